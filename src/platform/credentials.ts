@@ -1,0 +1,40 @@
+export type BiometryType =
+  | 'face_id'
+  | 'touch_id'
+  | 'fingerprint'
+  | 'face'
+  | 'other';
+
+export type CredentialReadResult =
+  | {status: 'found'; refreshToken: string}
+  | {status: 'missing'}
+  /** The biometric prompt was cancelled or failed. The token is still stored. */
+  | {status: 'denied'};
+
+/** Holds the refresh token in the keychain. */
+export interface CredentialStore {
+  /** Returns null when no biometrics are enrolled. */
+  getBiometryType(): Promise<BiometryType | null>;
+  saveRefreshToken(
+    refreshToken: string,
+    options: {requireBiometrics: boolean},
+  ): Promise<void>;
+  /** Shows `prompt` only if the token was saved with `requireBiometrics`. */
+  readRefreshToken(prompt: {
+    title: string;
+    cancelLabel: string;
+  }): Promise<CredentialReadResult>;
+  removeRefreshToken(): Promise<void>;
+}
+
+export type PasskeyResult =
+  | {status: 'completed'; credential: unknown}
+  | {status: 'cancelled'}
+  | {status: 'failed'};
+
+/** `options` and `credential` are WebAuthn's JSON forms; the app passes them through unread. */
+export interface PasskeyClient {
+  isSupported(): boolean;
+  createCredential(options: unknown): Promise<PasskeyResult>;
+  getCredential(options: unknown): Promise<PasskeyResult>;
+}
