@@ -1,0 +1,46 @@
+import type {ErrorCode} from '../services/apiTypes.generated';
+
+export type LocalFailureCode =
+  /** No response arrived: the server is unreachable or the request timed out. */
+  | 'network_error'
+  /** The response is not this API's, for example a Wi-Fi login page. */
+  | 'unexpected_response'
+  /** The session ended first, so the response was dropped. */
+  | 'session_ended'
+  /** The file of a queued attachment is no longer on the device. */
+  | 'file_missing'
+  /** The device's storage, keychain or another adapter threw an exception. */
+  | 'device_error';
+
+export type FailureCode = ErrorCode | LocalFailureCode;
+
+/** A serialisable error, for the Redux store. */
+export interface ApiFailure {
+  code: FailureCode;
+  /** The HTTP status; null without a response. */
+  status: number | null;
+  /** The input that a validation error refers to. */
+  field?: string;
+}
+
+export type ApiResult<Data> =
+  | {data: Data; error?: undefined}
+  | {data?: undefined; error: ApiFailure};
+
+export function createLocalFailure(code: FailureCode): ApiFailure {
+  return {code, status: null};
+}
+
+function isApiFailure(error: unknown): error is ApiFailure {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    'status' in error
+  );
+}
+
+/** Converts a caught exception or a query's `error` to an `ApiFailure`. */
+export function toApiFailure(error: unknown): ApiFailure {
+  return isApiFailure(error) ? error : createLocalFailure('device_error');
+}
