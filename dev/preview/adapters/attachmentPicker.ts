@@ -1,0 +1,91 @@
+import {
+  MAX_IMAGE_EDGE_PIXELS,
+  type AttachmentPicker,
+  type AttachmentSource,
+  type PickedFile,
+} from '../../../src/platform/attachments';
+import {getSettingStorageKey, readPreviewSetting} from '../previewSettings';
+
+const JPEG_QUALITY = 0.8;
+
+/** Resolves with no files if the user cancels. */
+function openFileChooser(
+  source: AttachmentSource,
+  maxCount: number,
+): Promise<File[]> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.hidden = true;
+  input.accept = source === 'document' ? 'application/pdf' : 'image/*';
+  input.multiple = source !== 'camera' && maxCount > 1;
+  // A detached input can be garbage-collected while its chooser is open.
+  document.body.append(input);
+  return new Promise(resolve => {
+    const resolveFiles = () => {
+      input.remove();
+      resolve([...(input.files ?? [])].slice(0, maxCount));
+    };
+    input.addEventListener('change', resolveFiles);
+    input.addEventListener('cancel', resolveFiles);
+    input.click();
+  });
+}
+
+function describeBlob(blob: Blob, longEdgePixels: number | null): PickedFile {
+  const uri = URL.createObjectURL(blob);
+  return {uri, mime: blob.type, bytes: blob.size, longEdgePixels};
+}
+
+/** Decoding applies the EXIF orientation, and encoding writes no EXIF data. */
+async function resizeImage(file: File): Promise<PickedFile> {
+  const bitmap = await createImageBitmap(file);
+  const longEdgePixels = Math.max(bitmap.width, bitmap.height);
+  const scale = Math.min(1, MAX_IMAGE_EDGE_PIXELS / longEdgePixels);
+  const width = Math.round(bitmap.width * scale);
+  const height = Math.round(bitmap.height * scale);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  const blob = await canvas.convertToBlob({
+    type: file.type === 'image/png' ? 'image/png' : 'image/jpeg',
+    quality: JPEG_QUALITY,
+  });
+  return describeBlob(blob, Math.max(width, height));
+}
+
+/** Every source, the camera included, opens the browser's file chooser. */
+export const attachmentPicker: AttachmentPicker = {
+  async pickFiles(source, maxCount) {
+    const camera = readPreviewSetting('camera');
+    if (source === 'camera' && camera === 'denied') {
+      return {status: 'permission_denied'};
+    }
+    if (source === 'camera' && camera === 'unavailable') {
+      return {status: 'unavailable'};
+    }
+    const files = await openFileChooser(source, maxCount);
+    if (files.length === 0) {
+      return {status: 'cancelled'};
+    }
+    if (source === 'document') {
+      return {
+        status: 'picked',
+        files: files.map(file => describeBlob(file, null)),
+      };
+    }
+    try {
+      return {
+        status: 'picked',
+        files: await Promise.all(files.map(resizeImage)),
+      };
+    } catch {
+      return {status: 'failed'};
+    }
+  },
+
+  /** Simulates a user who grants the permission there. */
+  openSystemSettings() {
+    localStorage.setItem(getSettingStorageKey('camera'), 'granted');
+    return Promise.resolve();
+  },
+};

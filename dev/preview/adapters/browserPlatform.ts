@@ -1,0 +1,41 @@
+import {version} from '../../../package.json';
+import type {AppPlatform} from '../../../src/platform/platform';
+import {readPreviewSetting} from '../previewSettings';
+import {attachmentPicker} from './attachmentPicker';
+import {createConnectivityMonitor} from './connectivityMonitor';
+import {credentialStore} from './credentialStore';
+import {DatePicker} from './DatePicker';
+import {PdfViewer, WebPage} from './documentViews';
+import {fileStore} from './fileStore';
+import {keyValueStore} from './keyValueStore';
+import {passkeyClient} from './passkeyClient';
+import {shareSheet} from './shareSheet';
+
+export function createBrowserPlatform(): AppPlatform {
+  // Each test points the same build at its own server.
+  const serverUrl =
+    readPreviewSetting('serverUrl') ?? String(import.meta.env.VITE_SERVER_URL);
+  return {
+    serverUrl,
+    appVersion: version,
+    device: {
+      name: 'Browser preview',
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      currency: null,
+      locale: navigator.language,
+    },
+    keyValueStore,
+    fileStore,
+    credentialStore,
+    passkeyClient,
+    attachmentPicker,
+    connectivityMonitor: createConnectivityMonitor(serverUrl),
+    shareSheet,
+    DatePicker,
+    PdfViewer,
+    WebPage,
+    // A detached screen has `display: none`, and its FlashList then mounts every row.
+    detachInactiveScreens: false,
+    openWebSocket: url => new WebSocket(url),
+  };
+}
