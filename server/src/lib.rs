@@ -1,1 +1,18 @@
 //! The Ledgerline HTTP API.
+
+pub mod accounts;
+pub mod cli;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod extract;
+pub mod files;
+mod health;
+pub mod ledger;
+pub mod live;
+pub mod middleware;
+pub mod openapi;
+pub mod router;
+pub mod server;
+pub mod state;
+pub mod validation;

@@ -1,0 +1,3 @@
+pub mod hasher;
+pub mod queries;
+pub mod verification;

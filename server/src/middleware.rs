@@ -1,0 +1,100 @@
+//! Behaviour shared by all routes: request ids, logging, security headers, CORS and timeouts.
+
+use std::time::Duration;
+
+use anyhow::anyhow;
+use axum::Router;
+use axum::extract::{MatchedPath, Request, State};
+use axum::http::{HeaderName, HeaderValue, header};
+use axum::middleware::{Next, map_response};
+use axum::response::{IntoResponse, Response};
+use tower_http::LatencyUnit;
+use tower_http::catch_panic::CatchPanicLayer;
+use tower_http::cors::{AllowHeaders, AllowMethods, CorsLayer};
+use tower_http::request_id::{MakeRequestUuid, PropagateRequestIdLayer, SetRequestIdLayer};
+use tower_http::trace::{DefaultOnResponse, TraceLayer};
+use tracing::{Level, Span};
+
+use crate::config::{Config, HttpUrl};
+use crate::error::{ApiError, ApiResult};
+
+const CORS_PREFLIGHT_MAX_AGE: Duration = Duration::from_hours(1);
+
+/// Defaults: a handler that sets one of these headers keeps its own value.
+const SECURITY_HEADERS: [(HeaderName, &str); 5] = [
+    (header::CACHE_CONTROL, "no-store"),
+    (
+        header::CONTENT_SECURITY_POLICY,
+        "default-src 'none'; frame-ancestors 'none'",
+    ),
+    (header::REFERRER_POLICY, "no-referrer"),
+    (header::STRICT_TRANSPORT_SECURITY, "max-age=31536000"),
+    (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
+];
+
+/// Wraps `router` in the shared layers. The layer added last sees a request first.
+pub fn add_shared_layers(router: Router, config: &Config) -> Router {
+    let mut router = router.layer(CatchPanicLayer::custom(|_| {
+        ApiError::Internal(anyhow!("the handler panicked")).into_response()
+    }));
+    if !config.cors_allowed_origins.is_empty() {
+        router = router.layer(build_cors_layer(&config.cors_allowed_origins));
+    }
+    let log_response = DefaultOnResponse::new()
+        .level(Level::INFO)
+        .latency_unit(LatencyUnit::Micros);
+    let trace_layer = TraceLayer::new_for_http()
+        .make_span_with(create_request_span)
+        .on_response(log_response)
+        .on_failure(());
+    router
+        .layer(map_response(add_security_headers))
+        .layer(trace_layer)
+        .layer(PropagateRequestIdLayer::x_request_id())
+        .layer(SetRequestIdLayer::x_request_id(MakeRequestUuid))
+}
+
+/// Answers 408 if the handler has not produced a response within `timeout`.
+pub async fn enforce_timeout(
+    State(timeout): State<Duration>,
+    request: Request,
+    next: Next,
+) -> ApiResult<Response> {
+    tokio::time::timeout(timeout, next.run(request))
+        .await
+        .map_err(|_| ApiError::RequestTimeout)
+}
+
+/// Records the route's template, because a URI can contain search text or a media id.
+fn create_request_span(request: &Request) -> Span {
+    let request_id = request.headers().get("x-request-id");
+    // At the error level, the span accompanies errors whatever `RUST_LOG` filters out.
+    tracing::error_span!(
+        "request",
+        request_id = request_id.and_then(|value| value.to_str().ok()),
+        method = request.method().as_str(),
+        route = request.extensions().get().map(MatchedPath::as_str),
+    )
+}
+
+async fn add_security_headers(mut response: Response) -> Response {
+    for (name, value) in SECURITY_HEADERS {
+        let entry = response.headers_mut().entry(name);
+        entry.or_insert(HeaderValue::from_static(value));
+    }
+    response
+}
+
+fn build_cors_layer(allowed_origins: &[HttpUrl]) -> CorsLayer {
+    let origins: Vec<HeaderValue> = allowed_origins
+        .iter()
+        .map(|HttpUrl(url)| url.origin().ascii_serialization())
+        .map(|origin| origin.parse().expect("a serialized origin is ASCII"))
+        .collect();
+    CorsLayer::new()
+        .allow_origin(origins)
+        .allow_methods(AllowMethods::mirror_request())
+        .allow_headers(AllowHeaders::mirror_request())
+        .expose_headers([header::CONTENT_DISPOSITION])
+        .max_age(CORS_PREFLIGHT_MAX_AGE)
+}

@@ -1,0 +1,31 @@
+use std::time::Duration;
+
+use axum::Router;
+use axum::middleware::from_fn_with_state;
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::error::ApiError;
+use crate::middleware::{add_shared_layers, enforce_timeout};
+use crate::state::AppState;
+use crate::{accounts, files, health, ledger};
+
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
+
+pub fn build_router(state: &AppState) -> Router {
+    let router = Router::from(collect_routes())
+        .fallback(async || ApiError::NotFound)
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .with_state(state.clone());
+    add_shared_layers(router, &state.config)
+}
+
+/// Every route, with its OpenAPI description.
+pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .merge(accounts::build_router())
+        .merge(health::build_router())
+        .merge(ledger::build_router())
+        .layer(from_fn_with_state(REQUEST_TIMEOUT, enforce_timeout))
+        // File transfers set their own, longer timeouts.
+        .merge(files::build_router())
+}

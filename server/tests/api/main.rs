@@ -1,0 +1,6 @@
+//! Integration tests, in one binary so that they link once. Each test has its own database.
+
+mod accounts;
+mod files;
+mod ledger;
+mod support;
