@@ -1,0 +1,4 @@
+import {generateApiFiles} from './support/apiFiles';
+import {runScript} from './support/script';
+
+runScript(generateApiFiles);
