@@ -1,0 +1,119 @@
+import {z} from 'zod';
+import type {
+  ApprovalPage,
+  BulkReviewResult,
+  ReviewDecision,
+  Transaction,
+} from '../../../src/services/apiTypes.generated';
+import {ApiError, findById, parseBody} from '../http';
+import {defineAdminRoute, type UserContext} from '../route';
+import {
+  assertPeriodOpen,
+  assertStatus,
+  buildDetail,
+  findPossibleDuplicate,
+  recordChange,
+} from '../transactions';
+import {selectPage} from './pagination';
+import {noteSchema} from './schemas';
+
+const reviewSchema = z.object({
+  note: noteSchema,
+  expected_version: z.int().optional(),
+});
+const bulkReviewSchema = z.object({
+  decision: z.enum(['approve', 'reject']),
+  note: noteSchema,
+  items: z.array(z.object({id: z.guid(), expected_version: z.int()})).max(200),
+});
+
+interface Review extends z.infer<typeof reviewSchema> {
+  id: string | undefined;
+  decision: ReviewDecision;
+}
+
+function applyReview(context: UserContext, review: Review): Transaction {
+  const transaction = findById(context.state.transactions, review.id);
+  const {note = null, expected_version = transaction.version} = review;
+  if (transaction.created_by === context.user.id) {
+    throw new ApiError('own_transaction');
+  }
+  assertStatus(transaction, ['pending']);
+  if (expected_version !== transaction.version) {
+    throw new ApiError('version_conflict');
+  }
+  if (review.decision === 'approve') {
+    assertPeriodOpen(context.state, transaction.date);
+  }
+  const status = review.decision === 'approve' ? 'approved' : 'rejected';
+  recordChange(context, transaction, status, note);
+  transaction.reviewed_by = context.user.id;
+  transaction.reviewed_at = transaction.updated_at;
+  transaction.review_note = note;
+  return transaction;
+}
+
+function reviewTransaction(context: UserContext, decision: ReviewDecision) {
+  const body = parseBody(reviewSchema, context.request);
+  const review = {...body, id: context.params.id, decision};
+  return buildDetail(context, applyReview(context, review));
+}
+
+function reviewInBulk(context: UserContext): BulkReviewResult {
+  const {items, ...review} = parseBody(bulkReviewSchema, context.request);
+  const result: BulkReviewResult = {reviewed_ids: [], skipped: []};
+  for (const item of items) {
+    try {
+      result.reviewed_ids.push(applyReview(context, {...review, ...item}).id);
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+      result.skipped.push({id: item.id, code: error.code});
+    }
+  }
+  return result;
+}
+
+export function listApprovalQueue({state, user}: UserContext): Transaction[] {
+  return state.transactions
+    .filter(row => row.status === 'pending' && row.created_by !== user.id)
+    .sort((a, b) => (a.submitted_at ?? '').localeCompare(b.submitted_at ?? ''));
+}
+
+function listApprovals(context: UserContext): ApprovalPage {
+  const queue = listApprovalQueue(context);
+  const listByCreator = (id: string) =>
+    queue.filter(({created_by}) => created_by === id);
+  const creatorId = context.request.query.created_by;
+  const {items, next_cursor} = selectPage(
+    creatorId ? listByCreator(creatorId) : queue,
+    context.request,
+  );
+  return {
+    items: items.map(transaction => ({
+      ...transaction,
+      possible_duplicate: findPossibleDuplicate(context, transaction),
+    })),
+    next_cursor,
+    total_count: queue.length,
+    creators: context.state.users
+      .map(({id, display_name}) => ({
+        id,
+        display_name,
+        pending_count: listByCreator(id).length,
+      }))
+      .filter(({pending_count}) => pending_count > 0),
+  };
+}
+
+export const approvalRoutes = [
+  defineAdminRoute('GET /approvals', listApprovals),
+  defineAdminRoute('POST /approvals/review', reviewInBulk),
+  defineAdminRoute('POST /transactions/{id}/approve', context =>
+    reviewTransaction(context, 'approve'),
+  ),
+  defineAdminRoute('POST /transactions/{id}/reject', context =>
+    reviewTransaction(context, 'reject'),
+  ),
+];

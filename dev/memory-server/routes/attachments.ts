@@ -1,0 +1,109 @@
+import {v4 as generateUuid} from 'uuid';
+import {
+  MAX_ATTACHMENT_BYTES,
+  MAX_ATTACHMENT_COUNT,
+} from '../../../src/domain/attachments';
+import type {
+  Attachment,
+  Transaction,
+} from '../../../src/services/apiTypes.generated';
+import {ApiError, findById, type ApiResponse} from '../http';
+import {makeIdempotent} from '../idempotency';
+import {
+  compilePattern,
+  defineUserRoute,
+  type PublicContext,
+  type Route,
+  type UserContext,
+} from '../route';
+import {authenticateRequest} from '../sessions';
+import {
+  buildDetail,
+  findEditableTransaction,
+  listVisibleTransactions,
+  recordChange,
+} from '../transactions';
+
+export const FILE_SIGNATURES = {
+  'image/jpeg': [0xff, 0xd8, 0xff],
+  'image/png': [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
+  'application/pdf': [0x25, 0x50, 0x44, 0x46, 0x2d],
+};
+
+function detectMime(content: Uint8Array): string {
+  for (const [mime, signature] of Object.entries(FILE_SIGNATURES)) {
+    if (signature.every((byte, index) => content[index] === byte)) {
+      return mime;
+    }
+  }
+  throw new ApiError('unsupported_media_type');
+}
+
+function addAttachment(context: UserContext): Attachment {
+  const transaction = findEditableTransaction(context);
+  const content = context.request.file;
+  if (!content) {
+    throw new ApiError('invalid_value', 'file');
+  }
+  if (content.length > MAX_ATTACHMENT_BYTES) {
+    throw new ApiError('file_too_large');
+  }
+  if (transaction.attachment_count >= MAX_ATTACHMENT_COUNT) {
+    throw new ApiError('too_many_attachments', 'file');
+  }
+  const attachment = {
+    id: generateUuid(),
+    media_public_id: generateUuid(),
+    mime: detectMime(content),
+    bytes: content.length,
+  };
+  context.state.mediaFiles.push({
+    transactionId: transaction.id,
+    attachment,
+    content,
+  });
+  transaction.attachment_count += 1;
+  recordChange(context, transaction, 'draft');
+  return attachment;
+}
+
+function removeAttachment(context: UserContext): Transaction {
+  const {state, params} = context;
+  const transaction = findEditableTransaction(context);
+  const index = state.mediaFiles.findIndex(
+    ({transactionId, attachment}) =>
+      transactionId === transaction.id && attachment.id === params.attachmentId,
+  );
+  if (index === -1) {
+    throw new ApiError('not_found');
+  }
+  state.mediaFiles.splice(index, 1);
+  transaction.attachment_count -= 1;
+  recordChange(context, transaction, 'draft');
+  return transaction;
+}
+
+function downloadMedia({state, request, params}: PublicContext): ApiResponse {
+  const user = authenticateRequest(state, request);
+  const file = state.mediaFiles.find(
+    ({attachment}) => attachment.media_public_id === params.id,
+  );
+  if (!file) {
+    throw new ApiError('not_found');
+  }
+  findById(listVisibleTransactions({state, user}), file.transactionId);
+  const headers = {'content-type': file.attachment.mime};
+  return {status: 200, headers, body: file.content};
+}
+
+export const attachmentRoutes: Route[] = [
+  defineUserRoute(
+    'POST /transactions/{id}/attachments',
+    makeIdempotent(addAttachment, (_context, attachment) => attachment),
+  ),
+  defineUserRoute(
+    'DELETE /transactions/{id}/attachments/{attachmentId}',
+    makeIdempotent(removeAttachment, buildDetail),
+  ),
+  {pattern: compilePattern('GET /media/{id}'), respond: downloadMedia},
+];

@@ -1,0 +1,20 @@
+import {z} from 'zod';
+
+export const dateSchema = z.iso.date();
+export const emailSchema = z.string().trim().toLowerCase();
+export const typeSchema = z.enum(['income', 'expense']);
+export const statusSchema = z.enum([
+  'draft',
+  'pending',
+  'approved',
+  'rejected',
+  'deleted',
+]);
+
+/** A description, note or reason. Blank text is stored as null. */
+export const noteSchema = z
+  .string()
+  .trim()
+  .max(500)
+  .transform(text => text || null)
+  .nullish();

@@ -1,0 +1,157 @@
+import {z} from 'zod';
+import {shiftDate} from '../../../src/domain/dates';
+import {getPeriodRange, shiftPeriod} from '../../../src/domain/periods';
+import type {
+  Dashboard,
+  Report,
+  ReportBucket,
+  ReportPeriod,
+  Totals,
+  Transaction,
+} from '../../../src/services/apiTypes.generated';
+import {getToday} from '../clock';
+import {parseInput} from '../http';
+import {addPercentages, sumAmounts} from '../percentages';
+import {defineUserRoute, type UserContext} from '../route';
+import {listVisibleTransactions} from '../transactions';
+import {listApprovalQueue} from './approvals';
+import {dateSchema, typeSchema} from './schemas';
+import {getCurrencyExponent} from './school';
+
+const reportSchema = z.object({
+  period: z.enum(['day', 'week', 'month', 'year']),
+  start: dateSchema.optional(),
+  currency: z.string().length(3).optional(),
+});
+
+function filterBy<Field extends keyof Transaction>(
+  rows: Transaction[],
+  field: Field,
+  value: Transaction[Field],
+) {
+  return rows.filter(row => row[field] === value);
+}
+
+function filterByPeriod(
+  rows: Transaction[],
+  period: ReportPeriod,
+  date: string,
+) {
+  const {from, to} = getPeriodRange(period, date);
+  return rows.filter(row => row.date >= from && row.date <= to);
+}
+
+function calculateTotals(rows: Transaction[]): Totals {
+  const income_minor = sumAmounts(filterBy(rows, 'type', 'income'));
+  const expense_minor = sumAmounts(filterBy(rows, 'type', 'expense'));
+  return {income_minor, expense_minor, net_minor: income_minor - expense_minor};
+}
+
+function summarizeCurrency(rows: Transaction[], currency: string) {
+  const currencies = new Set(rows.map(row => row.currency));
+  return {
+    ...calculateTotals(filterBy(rows, 'currency', currency)),
+    currency,
+    currency_exponent: getCurrencyExponent(currency),
+    other_currencies: [...currencies].filter(code => code !== currency).sort(),
+  };
+}
+
+function getDashboard(context: UserContext): Dashboard {
+  const {state, user} = context;
+  const today = getToday(state);
+  const rows = listVisibleTransactions(context)
+    .filter(({status}) => status !== 'deleted')
+    .reverse();
+  const monthRows = filterByPeriod(rows, 'month', today);
+  const todayRows = filterBy(rows, 'date', today);
+  const pendingRows =
+    user.role === 'admin'
+      ? listApprovalQueue(context)
+      : filterBy(rows, 'status', 'pending');
+  return {
+    ...summarizeCurrency(
+      filterBy(monthRows, 'status', 'approved'),
+      state.settings.currency,
+    ),
+    today,
+    pending_count: pendingRows.length,
+    today_count: todayRows.length,
+    today_transactions: todayRows.slice(0, 50),
+    recent_transactions: rows.slice(0, 10),
+  };
+}
+
+function buildBuckets(
+  rows: Transaction[],
+  period: ReportPeriod,
+  start: string,
+) {
+  const {from, to} = getPeriodRange(period, start);
+  const bucketPeriod = period === 'year' ? 'month' : 'day';
+  const buckets: ReportBucket[] = [];
+  for (let date = from; date <= to; date = shiftPeriod(bucketPeriod, date, 1)) {
+    const {income_minor, expense_minor} = calculateTotals(
+      filterByPeriod(rows, bucketPeriod, date),
+    );
+    buckets.push({date, income_minor, expense_minor});
+  }
+  return buckets;
+}
+
+function buildBreakdown(
+  rows: Transaction[],
+  field: 'category_id' | 'payment_method_id',
+  groups: {id: string}[],
+) {
+  return typeSchema.options.flatMap(type => {
+    const typeRows = filterBy(rows, 'type', type);
+    const groupTotals = groups
+      .map(({id}) => ({
+        id,
+        type,
+        amount_minor: sumAmounts(filterBy(typeRows, field, id)),
+      }))
+      .filter(({amount_minor}) => amount_minor > 0)
+      .sort((a, b) => b.amount_minor - a.amount_minor);
+    return addPercentages(groupTotals);
+  });
+}
+
+function getReport(context: UserContext): Report {
+  const {state, request} = context;
+  const {
+    period,
+    start = getToday(state),
+    currency = state.settings.currency,
+  } = parseInput(reportSchema, request.query);
+  const range = getPeriodRange(period, start);
+  const visibleRows = listVisibleTransactions(context);
+  const approvedRows = filterBy(visibleRows, 'status', 'approved');
+  const pendingRows = filterBy(visibleRows, 'status', 'pending');
+  const currencyRows = filterBy(approvedRows, 'currency', currency);
+  const rows = filterByPeriod(currencyRows, period, start);
+  return {
+    ...summarizeCurrency(filterByPeriod(approvedRows, period, start), currency),
+    ...range,
+    period,
+    previous: calculateTotals(
+      filterByPeriod(currencyRows, period, shiftDate(range.from, -1)),
+    ),
+    buckets: buildBuckets(rows, period, start),
+    categories: buildBreakdown(rows, 'category_id', state.categories).map(
+      ({id, ...total}) => ({category_id: id, ...total}),
+    ),
+    payment_methods: buildBreakdown(
+      rows,
+      'payment_method_id',
+      state.paymentMethods,
+    ).map(({id, ...total}) => ({payment_method_id: id, ...total})),
+    pending_count: filterByPeriod(pendingRows, period, start).length,
+  };
+}
+
+export const totalRoutes = [
+  defineUserRoute('GET /dashboard', getDashboard),
+  defineUserRoute('GET /reports', getReport),
+];

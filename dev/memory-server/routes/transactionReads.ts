@@ -1,0 +1,109 @@
+import {z} from 'zod';
+import {parseAmount} from '../../../src/domain/money';
+import type {
+  Transaction,
+  TransactionPage,
+  TransactionTemplate,
+} from '../../../src/services/apiTypes.generated';
+import {findById, parseInput} from '../http';
+import {defineUserRoute, type UserContext} from '../route';
+import {
+  buildDetail,
+  findVisibleTransaction,
+  listVisibleTransactions,
+} from '../transactions';
+import {selectPage} from './pagination';
+import {dateSchema, statusSchema, typeSchema} from './schemas';
+
+const MAX_TEMPLATE_COUNT = 6;
+
+const filterSchema = z
+  .object({
+    q: z.string().trim().max(200),
+    from: dateSchema,
+    to: dateSchema,
+    category: z.guid(),
+    type: typeSchema,
+    status: statusSchema,
+    payment_method: z.guid(),
+    created_by: z.guid(),
+    currency: z.string(),
+  })
+  .partial();
+
+function removeCaseAndAccents(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+function matchesSearch(transaction: Transaction, query: string): boolean {
+  const amount = parseAmount(query, transaction.currency_exponent);
+  const description = removeCaseAndAccents(transaction.description ?? '');
+  return (
+    description.includes(removeCaseAndAccents(query)) ||
+    query === `#${transaction.number}` ||
+    (amount.isValid && amount.amountMinor === transaction.amount_minor)
+  );
+}
+
+function matchesFilter(row: Transaction, filter: z.infer<typeof filterSchema>) {
+  return (
+    (filter.status ? row.status === filter.status : row.status !== 'deleted') &&
+    (!filter.from || row.date >= filter.from) &&
+    (!filter.to || row.date <= filter.to) &&
+    (!filter.category || row.category_id === filter.category) &&
+    (!filter.type || row.type === filter.type) &&
+    (!filter.payment_method ||
+      row.payment_method_id === filter.payment_method) &&
+    (!filter.created_by || row.created_by === filter.created_by) &&
+    (!filter.currency || row.currency === filter.currency) &&
+    (!filter.q || matchesSearch(row, filter.q))
+  );
+}
+
+function listTransactions(context: UserContext): TransactionPage {
+  const filter = parseInput(filterSchema, context.request.query);
+  const rows = listVisibleTransactions(context)
+    .filter(row => matchesFilter(row, filter))
+    .sort((a, b) => b.date.localeCompare(a.date) || b.number - a.number);
+  return selectPage(rows, context.request);
+}
+
+function listTemplates({state, user}: UserContext): TransactionTemplate[] {
+  const reusableRows = state.transactions.filter(
+    row =>
+      row.created_by === user.id &&
+      ['pending', 'approved'].includes(row.status) &&
+      row.currency === state.settings.currency &&
+      !findById(state.categories, row.category_id).archived &&
+      !findById(state.paymentMethods, row.payment_method_id).archived,
+  );
+  const templatesByKey = new Map<string, TransactionTemplate>();
+  for (const row of reusableRows.reverse()) {
+    const {type, amount_minor, category_id, payment_method_id, description} =
+      row;
+    const fields = {
+      type,
+      amount_minor,
+      category_id,
+      payment_method_id,
+      description,
+    };
+    const key = JSON.stringify(fields);
+    const use_count = (templatesByKey.get(key)?.use_count ?? 0) + 1;
+    templatesByKey.set(key, {...fields, use_count});
+  }
+  return [...templatesByKey.values()]
+    .sort((a, b) => b.use_count - a.use_count)
+    .slice(0, MAX_TEMPLATE_COUNT);
+}
+
+export const transactionReadRoutes = [
+  defineUserRoute('GET /transactions', listTransactions),
+  defineUserRoute('GET /transactions/{id}', context =>
+    buildDetail(context, findVisibleTransaction(context)),
+  ),
+  defineUserRoute('GET /transaction-templates', listTemplates),
+];

@@ -1,0 +1,101 @@
+import {v4 as generateUuid} from 'uuid';
+import {z} from 'zod';
+import type {
+  DeletionRequest,
+  InviteUserRequest,
+  User,
+} from '../../../src/services/apiTypes.generated';
+import {getTimestamp} from '../clock';
+import {ApiError, findById, parseBody} from '../http';
+import {defineAdminRoute, defineUserRoute, type UserContext} from '../route';
+import {revokeSessions} from '../sessions';
+import type {ServerState} from '../state';
+import {emailSchema} from './schemas';
+
+const roleSchema = z.enum(['staff', 'admin']);
+const profileSchema = z.object({
+  display_name: z.string().trim().min(1).max(80),
+});
+const invitationSchema = profileSchema.extend({
+  email: emailSchema.pipe(z.email()),
+  role: roleSchema,
+});
+const updateSchema = z
+  .object({role: roleSchema, active: z.boolean()})
+  .partial();
+
+export function insertUser(state: ServerState, fields: InviteUserRequest) {
+  if (state.users.some(({email}) => email === fields.email)) {
+    throw new ApiError('email_taken', 'email');
+  }
+  const user: User = {
+    ...fields,
+    id: generateUuid(),
+    active: true,
+    invitation_state: 'queued',
+    deletion_requested_at: null,
+    created_at: getTimestamp(state),
+  };
+  state.users.push(user);
+  return user;
+}
+
+function isActiveAdmin({role, active, invitation_state}: User) {
+  return role === 'admin' && active && invitation_state === 'accepted';
+}
+
+function updateUser({state, request, params}: UserContext): User {
+  const changes = parseBody(updateSchema, request);
+  const user = findById(state.users, params.id);
+  const otherUsers = state.users.filter(other => other !== user);
+  if (![...otherUsers, {...user, ...changes}].some(isActiveAdmin)) {
+    throw new ApiError('last_admin');
+  }
+  return Object.assign(user, changes);
+}
+
+function updateProfile({state, request, user}: UserContext): User {
+  user.display_name = parseBody(profileSchema, request).display_name;
+  for (const transaction of state.transactions) {
+    if (transaction.created_by === user.id) {
+      transaction.created_by_name = user.display_name;
+    }
+  }
+  return user;
+}
+
+function requestDeletion({state, user}: UserContext): DeletionRequest {
+  revokeSessions(state, user.id);
+  const openRequest = state.deletionRequests.find(
+    ({user_id}) => user_id === user.id,
+  );
+  if (openRequest) {
+    return openRequest;
+  }
+  user.deletion_requested_at = getTimestamp(state);
+  const deletionRequest: DeletionRequest = {
+    id: generateUuid(),
+    user_id: user.id,
+    display_name: user.display_name,
+    email: user.email,
+    requested_at: user.deletion_requested_at,
+    state: 'open',
+  };
+  state.deletionRequests.push(deletionRequest);
+  return deletionRequest;
+}
+
+export const userRoutes = [
+  defineUserRoute('GET /me', ({user}) => user),
+  defineUserRoute('PATCH /me', updateProfile),
+  defineAdminRoute('GET /users', ({state}) => state.users),
+  defineAdminRoute('POST /users', ({state, request}) =>
+    insertUser(state, parseBody(invitationSchema, request)),
+  ),
+  defineAdminRoute('PATCH /users/{id}', updateUser),
+  defineUserRoute('POST /deletion-requests', requestDeletion),
+  defineAdminRoute(
+    'GET /deletion-requests',
+    ({state}) => state.deletionRequests,
+  ),
+];

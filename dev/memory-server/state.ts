@@ -1,0 +1,99 @@
+import {v4 as generateUuid} from 'uuid';
+import type {
+  Attachment,
+  Category,
+  CategoryColor,
+  CategoryIcon,
+  DeletionRequest,
+  PaymentMethod,
+  Settings,
+  StatusEvent,
+  Transaction,
+  TransactionType,
+  User,
+} from '../../src/services/apiTypes.generated';
+
+export interface Session {
+  user: User;
+  expiresAt: number;
+  isRevoked: boolean;
+}
+
+export interface MediaFile {
+  transactionId: string;
+  attachment: Attachment;
+  content: Uint8Array<ArrayBuffer>;
+}
+
+export interface ServerState {
+  /** Added to the system clock. */
+  clockOffsetMs: number;
+  settings: Settings;
+  categories: Category[];
+  paymentMethods: PaymentMethod[];
+  users: User[];
+  passwordsByUserId: Map<string, string>;
+  sessionsByRefreshToken: Map<string, Session>;
+  accessTokens: Map<string, {session: Session; expiresAt: number}>;
+  deletionRequests: DeletionRequest[];
+  /** In creation order. */
+  transactions: Transaction[];
+  statusEvents: {transactionId: string; event: StatusEvent}[];
+  mediaFiles: MediaFile[];
+  /** By user id and `Idempotency-Key`: builds the response to a replay. */
+  replayResponders: Map<string, () => object>;
+}
+
+type CategorySeed = [name: string, icon: CategoryIcon, color: CategoryColor];
+
+function createCategories(type: TransactionType, seeds: CategorySeed[]) {
+  return seeds.map(([name, icon, color], sort): Category => {
+    return {id: generateUuid(), name, type, icon, color, archived: false, sort};
+  });
+}
+
+export function createInitialState(): ServerState {
+  return {
+    clockOffsetMs: 0,
+    settings: {
+      school_name: 'Riverside Music School',
+      currency: 'USD',
+      currency_exponent: 2,
+      time_zone: 'UTC',
+      week_start: 'mon',
+      closed_through_date: null,
+      setup_completed: true,
+    },
+    categories: [
+      ...createCategories('income', [
+        ['Student Fee', 'music_note', 'green'],
+        ['Admission', 'person_add', 'blue'],
+        ['Instrument Rental', 'guitar', 'teal'],
+        ['Events', 'ticket', 'pink'],
+        ['Other Income', 'cash', 'gray'],
+      ]),
+      ...createCategories('expense', [
+        ['Rent', 'building', 'amber'],
+        ['Salary', 'payroll', 'violet'],
+        ['Marketing', 'megaphone', 'pink'],
+        ['Utilities', 'bolt', 'sky'],
+        ['Instruments', 'piano', 'teal'],
+        ['Repairs', 'wrench', 'orange'],
+        ['Supplies', 'book', 'indigo'],
+        ['Other', 'dots', 'gray'],
+      ]),
+    ],
+    paymentMethods: ['Cash', 'Card', 'Bank transfer', 'Mobile payment'].map(
+      name => ({id: generateUuid(), name, archived: false}),
+    ),
+    users: [],
+    passwordsByUserId: new Map(),
+    sessionsByRefreshToken: new Map(),
+    accessTokens: new Map(),
+    deletionRequests: [],
+    transactions: [],
+    statusEvents: [],
+    mediaFiles: [],
+    replayResponders: new Map(),
+  };
+}

@@ -1,0 +1,125 @@
+import {v4 as generateUuid} from 'uuid';
+import type {
+  PossibleDuplicate,
+  Transaction,
+  TransactionDetail,
+  TransactionStatus,
+  User,
+} from '../../src/services/apiTypes.generated';
+import {getTimestamp} from './clock';
+import {ApiError, findById} from './http';
+import type {UserContext} from './route';
+import type {ServerState} from './state';
+
+export interface Viewer {
+  state: ServerState;
+  user: User;
+}
+
+/** Admins reach every transaction; staff reach their own until they are deleted. */
+export function listVisibleTransactions({state, user}: Viewer): Transaction[] {
+  return state.transactions.filter(
+    ({created_by, status}) =>
+      user.role === 'admin' || (created_by === user.id && status !== 'deleted'),
+  );
+}
+
+export function findVisibleTransaction(context: UserContext): Transaction {
+  return findById(listVisibleTransactions(context), context.params.id);
+}
+
+export function findOwnTransaction(context: UserContext): Transaction {
+  const transaction = findVisibleTransaction(context);
+  if (transaction.created_by !== context.user.id) {
+    throw new ApiError('forbidden');
+  }
+  return transaction;
+}
+
+export function findEditableTransaction(context: UserContext): Transaction {
+  const transaction = findOwnTransaction(context);
+  assertStatus(transaction, ['draft', 'rejected']);
+  return transaction;
+}
+
+export function assertStatus(
+  transaction: Transaction,
+  allowedStatuses: TransactionStatus[],
+) {
+  if (!allowedStatuses.includes(transaction.status)) {
+    throw new ApiError('status_conflict');
+  }
+}
+
+export function assertPeriodOpen({settings}: ServerState, date: string) {
+  if (settings.closed_through_date && date <= settings.closed_through_date) {
+    throw new ApiError('period_closed', 'date');
+  }
+}
+
+/** Counts one change to `transaction`, and logs it if the status is new. */
+export function recordChange(
+  {state, user}: Viewer,
+  transaction: Transaction,
+  status: TransactionStatus,
+  note: string | null = null,
+) {
+  const at = getTimestamp(state);
+  const previousStatus = transaction.version === 0 ? null : transaction.status;
+  transaction.status = status;
+  transaction.version += 1;
+  transaction.updated_at = at;
+  if (status === 'pending') {
+    transaction.submitted_at = at;
+  }
+  if (status !== previousStatus) {
+    state.statusEvents.push({
+      transactionId: transaction.id,
+      event: {
+        id: generateUuid(),
+        from_status: previousStatus,
+        to_status: status,
+        actor_id: user.id,
+        actor_name: user.display_name,
+        note,
+        at,
+      },
+    });
+  }
+}
+
+export function findPossibleDuplicate(
+  {state, user}: Viewer,
+  transaction: Transaction,
+): PossibleDuplicate | null {
+  const duplicate = state.transactions.find(
+    other =>
+      other.id !== transaction.id &&
+      ['pending', 'approved'].includes(other.status) &&
+      other.date === transaction.date &&
+      other.amount_minor === transaction.amount_minor &&
+      other.currency === transaction.currency &&
+      other.category_id === transaction.category_id,
+  );
+  if (!duplicate || user.role !== 'admin') {
+    return null;
+  }
+  const {id, client_id, number, status, created_by_name} = duplicate;
+  return {id, client_id, number, status, created_by_name};
+}
+
+export function buildDetail(
+  viewer: Viewer,
+  transaction: Transaction,
+): TransactionDetail {
+  return {
+    ...transaction,
+    attachments: viewer.state.mediaFiles
+      .filter(({transactionId}) => transactionId === transaction.id)
+      .map(({attachment}) => attachment),
+    status_events: viewer.state.statusEvents
+      .filter(({transactionId}) => transactionId === transaction.id)
+      .map(({event}) => event),
+    possible_duplicate: findPossibleDuplicate(viewer, transaction),
+  };
+}
