@@ -1,7 +1,35 @@
+//! The school's books: transactions, their review, their totals and the settings that govern them.
+
+mod approvals;
+pub mod categories;
+mod closings;
+mod currencies;
+mod dashboard;
+mod dates;
+mod names;
+pub mod pagination;
+mod partial_update;
+pub mod payment_methods;
+mod periods;
+mod reports;
+pub mod settings;
+mod templates;
+mod totals;
+pub mod transactions;
+
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(approvals::routes::build_router())
+        .merge(categories::routes::build_router())
+        .merge(closings::routes::build_router())
+        .merge(dashboard::routes::build_router())
+        .merge(payment_methods::routes::build_router())
+        .merge(reports::routes::build_router())
+        .merge(settings::routes::build_router())
+        .merge(templates::routes::build_router())
+        .merge(transactions::routes::build_router())
 }

@@ -1,0 +1,4 @@
+mod bulk_review;
+pub mod models;
+pub mod queries;
+pub mod routes;

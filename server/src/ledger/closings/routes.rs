@@ -1,0 +1,85 @@
+//! Reads about closing. `PATCH /settings` closes and reopens a period.
+
+use axum::extract::State;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use super::models::{ClosingEvent, ClosingPreview, ClosingPreviewParameters, CurrencyTotals};
+use super::queries;
+use crate::accounts::AdminUser;
+use crate::error::ApiResult;
+use crate::extract::{Json, Query};
+use crate::ledger::currencies::parse_currency;
+use crate::ledger::dates::{EARLIEST_DATE, check_query_date};
+use crate::ledger::periods::DateRange;
+use crate::ledger::settings::queries::load_settings;
+use crate::ledger::totals::{CurrencySum, count_pending, sum_by_currency};
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(list_closing_events))
+        .routes(routes!(preview_closing))
+}
+
+/// List every closing and reopening, newest first.
+#[utoipa::path(
+    get,
+    path = "/period-closings",
+    tag = "period closings",
+    security(("bearer" = ["admin"])),
+    responses((status = OK, body = Vec<ClosingEvent>)),
+)]
+async fn list_closing_events(
+    State(state): State<AppState>,
+    _admin: AdminUser,
+) -> ApiResult<Json<Vec<ClosingEvent>>> {
+    Ok(Json(queries::list_closing_events(&state.pool).await?))
+}
+
+/// Get the totals of the open dates that closing through a date would lock.
+#[utoipa::path(
+    get,
+    path = "/period-closings/preview",
+    tag = "period closings",
+    security(("bearer" = ["admin"])),
+    params(ClosingPreviewParameters),
+    responses((status = OK, body = ClosingPreview)),
+)]
+async fn preview_closing(
+    State(state): State<AppState>,
+    _admin: AdminUser,
+    Query(parameters): Query<ClosingPreviewParameters>,
+) -> ApiResult<Json<ClosingPreview>> {
+    let through = parameters.through;
+    check_query_date("through", through)?;
+    let settings = load_settings(&state.pool).await?;
+    let from = settings
+        .closed_through_date
+        .and_then(|date| date.succ_opt());
+    let range = DateRange {
+        from: from.unwrap_or(EARLIEST_DATE),
+        to: through,
+    };
+
+    let mut sums = sum_by_currency(&state.pool, range, None).await?;
+    sums.sort_by_key(|sum| sum.currency != settings.currency);
+    Ok(Json(ClosingPreview {
+        from,
+        through,
+        approved_count: sums.iter().map(|sum| sum.transaction_count).sum(),
+        totals: sums
+            .into_iter()
+            .map(build_currency_totals)
+            .collect::<ApiResult<_>>()?,
+        pending_count: count_pending(&state.pool, range, None).await?,
+    }))
+}
+
+fn build_currency_totals(sum: CurrencySum) -> ApiResult<CurrencyTotals> {
+    Ok(CurrencyTotals {
+        totals: sum.totals,
+        currency_exponent: parse_currency(&sum.currency)?.exponent,
+        currency: sum.currency,
+    })
+}

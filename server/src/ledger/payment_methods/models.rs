@@ -1,0 +1,24 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+#[derive(Serialize, ToSchema)]
+pub struct PaymentMethod {
+    pub id: Uuid,
+    pub name: String,
+    pub archived: bool,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct CreatePaymentMethodRequest {
+    #[schema(min_length = 1, max_length = 40)]
+    pub name: String,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct UpdatePaymentMethodRequest {
+    #[schema(nullable = false, min_length = 1, max_length = 40)]
+    pub name: Option<String>,
+    #[schema(nullable = false)]
+    pub archived: Option<bool>,
+}

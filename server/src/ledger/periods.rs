@@ -1,0 +1,95 @@
+//! Calendar arithmetic for totals. Callers bound their dates with `dates::check_query_date`.
+
+use chrono::{Datelike, Days, Months, NaiveDate, Weekday};
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ReportPeriod {
+    Day,
+    Week,
+    Month,
+    Year,
+}
+
+/// Includes both `from` and `to`.
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub struct DateRange {
+    pub from: NaiveDate,
+    pub to: NaiveDate,
+}
+
+impl ReportPeriod {
+    /// Returns the first day of the period that contains `date`.
+    pub fn get_first_day(self, date: NaiveDate) -> NaiveDate {
+        match self {
+            Self::Day => date,
+            Self::Week => date.week(Weekday::Mon).first_day(),
+            Self::Month => date - Days::new(date.day0().into()),
+            Self::Year => date - Days::new(date.ordinal0().into()),
+        }
+    }
+
+    /// Returns the period that contains `date`.
+    pub fn get_range(self, date: NaiveDate) -> DateRange {
+        let from = self.get_first_day(date);
+        let next_from = match self {
+            Self::Day => from + Days::new(1),
+            Self::Week => from + Days::new(7),
+            Self::Month => from + Months::new(1),
+            Self::Year => from + Months::new(12),
+        };
+        DateRange {
+            from,
+            to: next_from - Days::new(1),
+        }
+    }
+
+    /// Returns the period before the one that contains `date`.
+    pub fn get_previous_range(self, date: NaiveDate) -> DateRange {
+        self.get_range(self.get_first_day(date) - Days::new(1))
+    }
+
+    /// Returns the period that one bar of the report's chart covers.
+    pub fn get_bucket_period(self) -> Self {
+        match self {
+            Self::Day | Self::Week | Self::Month => Self::Day,
+            Self::Year => Self::Month,
+        }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn parse_date(text: &str) -> NaiveDate {
+        text.parse().unwrap()
+    }
+
+    fn build_range(from: &str, to: &str) -> DateRange {
+        DateRange {
+            from: parse_date(from),
+            to: parse_date(to),
+        }
+    }
+
+    #[test]
+    fn a_sunday_belongs_to_the_week_of_the_preceding_monday() {
+        let range = ReportPeriod::Week.get_range(parse_date("2026-01-04"));
+        assert_eq!(range, build_range("2025-12-29", "2026-01-04"));
+    }
+
+    #[test]
+    fn the_month_before_the_last_day_of_march_is_all_of_february() {
+        let range = ReportPeriod::Month.get_previous_range(parse_date("2024-03-31"));
+        assert_eq!(range, build_range("2024-02-01", "2024-02-29"));
+    }
+
+    #[test]
+    fn a_leap_year_runs_from_january_to_december() {
+        let range = ReportPeriod::Year.get_range(parse_date("2024-12-31"));
+        assert_eq!(range, build_range("2024-01-01", "2024-12-31"));
+    }
+}

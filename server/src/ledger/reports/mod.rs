@@ -1,0 +1,5 @@
+mod breakdowns;
+pub mod models;
+mod percentages;
+pub mod queries;
+pub mod routes;

@@ -1,0 +1,67 @@
+use chrono::NaiveDate;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use crate::ledger::periods::ReportPeriod;
+use crate::ledger::totals::Totals;
+use crate::ledger::transactions::models::TransactionType;
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct ReportParameters {
+    pub period: ReportPeriod,
+    /// Any date in the period; today by default.
+    pub start: Option<NaiveDate>,
+    /// The school's currency by default.
+    pub currency: Option<String>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct ReportBucket {
+    /// The bucket's first day.
+    pub date: NaiveDate,
+    pub income_minor: i64,
+    pub expense_minor: i64,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct CategoryTotal {
+    pub category_id: Uuid,
+    pub r#type: TransactionType,
+    pub amount_minor: i64,
+    /// The share of the type's total. Each type's percentages sum to exactly 100.0.
+    pub percentage: f64,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct PaymentMethodTotal {
+    pub payment_method_id: Uuid,
+    pub r#type: TransactionType,
+    pub amount_minor: i64,
+    /// The share of the type's total. Each type's percentages sum to exactly 100.0.
+    pub percentage: f64,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct Report {
+    #[serde(flatten)]
+    pub totals: Totals,
+    pub period: ReportPeriod,
+    pub from: NaiveDate,
+    pub to: NaiveDate,
+    pub currency: String,
+    pub currency_exponent: i16,
+    /// The currencies of the period's approved transactions that the report leaves out.
+    pub other_currencies: Vec<String>,
+    /// The totals of the preceding period.
+    pub previous: Totals,
+    /// One for each day of the period, or for each month of a year, including empty ones.
+    pub buckets: Vec<ReportBucket>,
+    /// Largest first.
+    pub categories: Vec<CategoryTotal>,
+    /// Largest first.
+    pub payment_methods: Vec<PaymentMethodTotal>,
+    /// The pending transactions dated in the period, which the report leaves out.
+    pub pending_count: i64,
+}

@@ -1,0 +1,65 @@
+use chrono::{NaiveDate, Utc};
+use chrono_tz::Tz;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::ledger::partial_update::deserialize_nullable;
+
+#[derive(Clone, Copy, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum WeekStart {
+    Mon,
+}
+
+#[derive(Clone, Serialize, ToSchema)]
+pub struct Settings {
+    pub school_name: String,
+    pub currency: String,
+    pub currency_exponent: i16,
+    /// An IANA time zone name.
+    #[schema(value_type = String)]
+    pub time_zone: Tz,
+    #[schema(inline)]
+    pub week_start: WeekStart,
+    /// The approved totals up to and including this date cannot change.
+    #[schema(required)]
+    pub closed_through_date: Option<NaiveDate>,
+    pub setup_completed: bool,
+}
+
+impl Settings {
+    /// Returns the current date in the school's time zone.
+    pub fn get_today(&self) -> NaiveDate {
+        Utc::now().with_timezone(&self.time_zone).date_naive()
+    }
+
+    pub fn check_period_is_open(&self, date: NaiveDate) -> ApiResult<()> {
+        match self.closed_through_date {
+            Some(closed_through_date) if date <= closed_through_date => {
+                let message =
+                    format!("date {date} is in the period closed through {closed_through_date}");
+                Err(ApiError::validation(
+                    ErrorCode::PeriodClosed,
+                    "date",
+                    message,
+                ))
+            }
+            _ => Ok(()),
+        }
+    }
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct UpdateSettingsRequest {
+    /// Saving the name also sets `setup_completed`.
+    #[schema(nullable = false, min_length = 1, max_length = 80)]
+    pub school_name: Option<String>,
+    #[schema(nullable = false)]
+    pub currency: Option<String>,
+    #[schema(nullable = false, value_type = Option<String>)]
+    pub time_zone: Option<Tz>,
+    /// A past date. `null` or an earlier date reopens a closed period.
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    pub closed_through_date: Option<Option<NaiveDate>>,
+}

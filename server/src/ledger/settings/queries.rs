@@ -1,0 +1,59 @@
+use sqlx::{PgConnection, PgExecutor};
+
+use super::models::{Settings, WeekStart};
+
+pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settings> {
+    let row = sqlx::query!(
+        "SELECT school_name, currency, currency_exponent, time_zone, closed_through_date,
+            setup_completed
+        FROM settings"
+    )
+    .fetch_one(executor)
+    .await?;
+    Ok(Settings {
+        school_name: row.school_name,
+        currency: row.currency,
+        currency_exponent: row.currency_exponent,
+        time_zone: row.time_zone.parse().map_err(sqlx::Error::decode)?,
+        week_start: WeekStart::Mon,
+        closed_through_date: row.closed_through_date,
+        setup_completed: row.setup_completed,
+    })
+}
+
+/// Loads the settings and blocks changes to them until the database transaction ends.
+///
+/// A write that holds this lock commits either before a closing or not at all.
+pub async fn lock_settings_for_share(connection: &mut PgConnection) -> sqlx::Result<Settings> {
+    sqlx::query!("LOCK TABLE settings IN ROW SHARE MODE")
+        .execute(&mut *connection)
+        .await?;
+    load_settings(connection).await
+}
+
+/// Waits for every holder of `lock_settings_for_share`. Plain reads are not blocked.
+///
+/// PostgreSQL grants table locks in order, whereas shared row locks could starve an update.
+pub async fn lock_settings_for_update(connection: &mut PgConnection) -> sqlx::Result<Settings> {
+    sqlx::query!("LOCK TABLE settings IN EXCLUSIVE MODE")
+        .execute(&mut *connection)
+        .await?;
+    load_settings(connection).await
+}
+
+pub async fn save_settings(connection: &mut PgConnection, settings: &Settings) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE settings
+        SET school_name = $1, currency = $2, currency_exponent = $3, time_zone = $4,
+            closed_through_date = $5, setup_completed = $6",
+        settings.school_name,
+        settings.currency,
+        settings.currency_exponent,
+        settings.time_zone.name(),
+        settings.closed_through_date,
+        settings.setup_completed,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

@@ -1,0 +1,141 @@
+use axum::extract::State;
+use chrono::Days;
+use chrono_tz::TZ_VARIANTS;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use super::models::{Settings, UpdateSettingsRequest};
+use super::queries;
+use crate::accounts::{AdminUser, CurrentUser};
+use crate::error::ApiResult;
+use crate::extract::Json;
+use crate::ledger::closings::queries::insert_closing_event;
+use crate::ledger::currencies::{Currency, list_current_currencies, parse_currency};
+use crate::ledger::dates::check_ledger_date;
+use crate::live::{self, Change};
+use crate::state::AppState;
+use crate::validation::parse_name;
+
+const MAX_SCHOOL_NAME_LENGTH: usize = 80;
+
+/// Excludes legacy names such as `EST` and `US/Eastern`, which `PATCH /settings` still accepts.
+const TIME_ZONE_PREFIXES: [&str; 11] = [
+    "Africa/",
+    "America/",
+    "Antarctica/",
+    "Arctic/",
+    "Asia/",
+    "Atlantic/",
+    "Australia/",
+    "Europe/",
+    "Indian/",
+    "Pacific/",
+    "UTC",
+];
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(get_settings, update_settings))
+        .routes(routes!(list_currencies))
+        .routes(routes!(list_time_zones))
+}
+
+/// Get the school's settings.
+#[utoipa::path(
+    get,
+    path = "/settings",
+    tag = "settings",
+    responses((status = OK, body = Settings)),
+)]
+async fn get_settings(
+    State(state): State<AppState>,
+    _user: CurrentUser,
+) -> ApiResult<Json<Settings>> {
+    Ok(Json(queries::load_settings(&state.pool).await?))
+}
+
+/// Change the school's settings, or close or reopen a period.
+#[utoipa::path(
+    patch,
+    path = "/settings",
+    tag = "settings",
+    security(("bearer" = ["admin"])),
+    responses((status = OK, body = Settings)),
+)]
+async fn update_settings(
+    State(state): State<AppState>,
+    AdminUser(admin): AdminUser,
+    Json(request): Json<UpdateSettingsRequest>,
+) -> ApiResult<Json<Settings>> {
+    let mut connection = state.pool.begin().await?;
+    let current_settings = queries::lock_settings_for_update(&mut connection).await?;
+    let previous_date = current_settings.closed_through_date;
+    let settings = apply_update(current_settings, request)?;
+
+    queries::save_settings(&mut connection, &settings).await?;
+    if settings.closed_through_date != previous_date {
+        insert_closing_event(
+            &mut connection,
+            admin.id,
+            previous_date,
+            settings.closed_through_date,
+        )
+        .await?;
+    }
+    live::notify(&mut connection, Change::Settings).await?;
+    connection.commit().await?;
+    Ok(Json(settings))
+}
+
+fn apply_update(mut settings: Settings, request: UpdateSettingsRequest) -> ApiResult<Settings> {
+    if let Some(school_name) = request.school_name {
+        settings.school_name = parse_name("school_name", &school_name, MAX_SCHOOL_NAME_LENGTH)?;
+        settings.setup_completed = true;
+    }
+    if let Some(code) = request.currency {
+        let currency = parse_currency(&code)?;
+        settings.currency = currency.code;
+        settings.currency_exponent = currency.exponent;
+    }
+    if let Some(time_zone) = request.time_zone {
+        settings.time_zone = time_zone;
+    }
+    if let Some(closed_through_date) = request.closed_through_date {
+        if let Some(date) = closed_through_date {
+            let yesterday = settings.get_today() - Days::new(1);
+            check_ledger_date("closed_through_date", date, yesterday)?;
+        }
+        settings.closed_through_date = closed_through_date;
+    }
+    Ok(settings)
+}
+
+/// List the currencies that a school can choose.
+#[utoipa::path(
+    get,
+    path = "/currencies",
+    tag = "settings",
+    responses((status = OK, body = Vec<Currency>)),
+)]
+async fn list_currencies(_user: CurrentUser) -> Json<Vec<Currency>> {
+    Json(list_current_currencies())
+}
+
+/// List the time zones that a school can choose.
+#[utoipa::path(
+    get,
+    path = "/time-zones",
+    tag = "settings",
+    responses((status = OK, body = Vec<String>)),
+)]
+async fn list_time_zones(_user: CurrentUser) -> Json<Vec<&'static str>> {
+    let names = TZ_VARIANTS
+        .iter()
+        .map(|time_zone| time_zone.name())
+        .filter(|name| {
+            TIME_ZONE_PREFIXES
+                .iter()
+                .any(|prefix| name.starts_with(prefix))
+        });
+    Json(names.collect())
+}

@@ -1,0 +1,28 @@
+use axum::extract::State;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use super::models::TransactionTemplate;
+use super::queries;
+use crate::accounts::CurrentUser;
+use crate::error::ApiResult;
+use crate::extract::Json;
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(list_transaction_templates))
+}
+
+/// List up to six of the caller's most frequent recent transactions.
+#[utoipa::path(
+    get,
+    path = "/transaction-templates",
+    tag = "transactions",
+    responses((status = OK, body = Vec<TransactionTemplate>)),
+)]
+async fn list_transaction_templates(
+    State(state): State<AppState>,
+    user: CurrentUser,
+) -> ApiResult<Json<Vec<TransactionTemplate>>> {
+    Ok(Json(queries::list_templates(&state.pool, user.id).await?))
+}

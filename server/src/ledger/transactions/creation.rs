@@ -1,0 +1,71 @@
+use sqlx::{Connection, PgConnection};
+use uuid::Uuid;
+
+use super::models::{CreateTransactionRequest, TransactionStatus};
+use super::queries::{self, NewTransaction};
+use super::transitions::get_initial_status;
+use super::validation::validate_creation;
+use crate::accounts::CurrentUser;
+use crate::error::ApiResult;
+use crate::ledger::settings::queries::lock_settings_for_share;
+use crate::live::{self, Change};
+
+pub enum Creation {
+    Inserted(Uuid),
+    Replayed(Uuid),
+}
+
+/// Creates the transaction unless `user` already has one with the request's `client_id`.
+///
+/// A replay is recognized before validation, because the rules can change after the first request.
+pub async fn create_or_replay(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    request: &CreateTransactionRequest,
+) -> ApiResult<Creation> {
+    if let Some(id) = queries::find_id_by_client_id(connection, user.id, request.client_id).await? {
+        return Ok(Creation::Replayed(id));
+    }
+    if let Some(id) = validate_and_insert(connection, user, request).await? {
+        return Ok(Creation::Inserted(id));
+    }
+    // A concurrent duplicate committed between the lookup and the insertion.
+    let id = queries::find_id_by_client_id(connection, user.id, request.client_id).await?;
+    Ok(Creation::Replayed(id.ok_or(sqlx::Error::RowNotFound)?))
+}
+
+async fn validate_and_insert(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    request: &CreateTransactionRequest,
+) -> ApiResult<Option<Uuid>> {
+    let mut connection = connection.begin().await?;
+    let settings = lock_settings_for_share(&mut connection).await?;
+    let fields = validate_creation(&mut connection, &settings, request).await?;
+    let status = get_initial_status(user.role, request.is_draft);
+    if status == TransactionStatus::Approved {
+        settings.check_period_is_open(fields.date)?;
+    }
+
+    let transaction = NewTransaction {
+        created_by: user.id,
+        client_id: request.client_id,
+        status,
+        currency: settings.currency,
+        currency_exponent: settings.currency_exponent,
+        fields,
+    };
+    let Some(id) = queries::insert_transaction(&mut connection, &transaction).await? else {
+        connection.rollback().await?;
+        return Ok(None);
+    };
+    live::notify(
+        &mut connection,
+        Change::Transactions {
+            created_by: user.id,
+        },
+    )
+    .await?;
+    connection.commit().await?;
+    Ok(Some(id))
+}

@@ -1,0 +1,12 @@
+mod creation;
+pub mod detail;
+pub mod filter;
+pub mod idempotency;
+pub mod models;
+pub mod queries;
+pub mod routes;
+mod search;
+mod status_routes;
+pub mod transitions;
+pub mod validation;
+pub mod writes;

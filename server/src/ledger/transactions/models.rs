@@ -1,0 +1,191 @@
+use chrono::{DateTime, NaiveDate, Utc};
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use crate::ledger::partial_update::deserialize_nullable;
+
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "transaction_type", rename_all = "snake_case")]
+pub enum TransactionType {
+    Income,
+    Expense,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "transaction_status", rename_all = "snake_case")]
+pub enum TransactionStatus {
+    Draft,
+    Pending,
+    Approved,
+    Rejected,
+    Deleted,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct Transaction {
+    pub id: Uuid,
+    /// Sequential in order of creation, without gaps.
+    pub number: i32,
+    pub client_id: Uuid,
+    pub r#type: TransactionType,
+    pub amount_minor: i32,
+    pub currency: String,
+    pub currency_exponent: i16,
+    pub date: NaiveDate,
+    pub category_id: Uuid,
+    pub payment_method_id: Uuid,
+    #[schema(required)]
+    pub description: Option<String>,
+    pub status: TransactionStatus,
+    /// Incremented by every change.
+    pub version: i32,
+    pub created_by: Uuid,
+    pub created_by_name: String,
+    #[schema(required)]
+    pub reviewed_by: Option<Uuid>,
+    #[schema(required)]
+    pub reviewed_at: Option<DateTime<Utc>>,
+    #[schema(required)]
+    pub review_note: Option<String>,
+    #[schema(required)]
+    pub submitted_at: Option<DateTime<Utc>>,
+    pub created_at: DateTime<Utc>,
+    pub updated_at: DateTime<Utc>,
+    pub attachment_count: i16,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct Attachment {
+    pub id: Uuid,
+    pub media_public_id: Uuid,
+    pub mime: String,
+    pub bytes: i32,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct StatusEvent {
+    pub id: Uuid,
+    /// `null` for the transaction's creation.
+    #[schema(required)]
+    pub from_status: Option<TransactionStatus>,
+    pub to_status: TransactionStatus,
+    pub actor_id: Uuid,
+    pub actor_name: String,
+    #[schema(required)]
+    pub note: Option<String>,
+    pub at: DateTime<Utc>,
+}
+
+/// Another pending or approved transaction with the same type, amount, date, category and description.
+#[derive(Serialize, ToSchema)]
+pub struct PossibleDuplicate {
+    pub id: Uuid,
+    pub client_id: Uuid,
+    pub number: i32,
+    pub status: TransactionStatus,
+    pub created_by_name: String,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct TransactionDetail {
+    #[serde(flatten)]
+    pub transaction: Transaction,
+    pub attachments: Vec<Attachment>,
+    /// Oldest first.
+    pub status_events: Vec<StatusEvent>,
+    /// Always `null` for staff.
+    #[schema(required)]
+    pub possible_duplicate: Option<PossibleDuplicate>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct TransactionPage {
+    pub items: Vec<Transaction>,
+    #[schema(required)]
+    pub next_cursor: Option<String>,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct CreateTransactionRequest {
+    /// Chosen by the client. A repeat by the same user returns the existing transaction.
+    pub client_id: Uuid,
+    pub r#type: TransactionType,
+    #[schema(minimum = 1, maximum = 100000000)]
+    pub amount_minor: i64,
+    /// Must be the school's current currency.
+    pub currency: String,
+    pub date: NaiveDate,
+    pub category_id: Uuid,
+    pub payment_method_id: Uuid,
+    #[schema(max_length = 500)]
+    pub description: Option<String>,
+    #[serde(default)]
+    pub is_draft: bool,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct UpdateTransactionRequest {
+    #[schema(nullable = false)]
+    pub r#type: Option<TransactionType>,
+    #[schema(nullable = false, minimum = 1, maximum = 100000000)]
+    pub amount_minor: Option<i64>,
+    #[schema(nullable = false)]
+    pub date: Option<NaiveDate>,
+    #[schema(nullable = false)]
+    pub category_id: Option<Uuid>,
+    #[schema(nullable = false)]
+    pub payment_method_id: Option<Uuid>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[schema(max_length = 500)]
+    pub description: Option<Option<String>>,
+    /// Any other current status answers 409.
+    #[schema(nullable = false)]
+    pub expected_status: Option<TransactionStatus>,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct DeleteTransactionParameters {
+    /// Any other current status answers 409.
+    pub expected_status: Option<TransactionStatus>,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct DeleteTransactionRequest {
+    #[schema(nullable = false, max_length = 500)]
+    pub reason: Option<String>,
+}
+
+#[derive(Default, Deserialize, ToSchema)]
+pub struct ReviewRequest {
+    #[schema(nullable = false, max_length = 500)]
+    pub note: Option<String>,
+    /// Any other current version answers 409.
+    #[schema(nullable = false)]
+    pub expected_version: Option<i32>,
+}
+
+/// The values that a transaction's creator enters and can edit.
+pub struct TransactionFields {
+    pub r#type: TransactionType,
+    pub amount_minor: i32,
+    pub date: NaiveDate,
+    pub category_id: Uuid,
+    pub payment_method_id: Uuid,
+    pub description: Option<String>,
+}
+
+/// The state that decides whether a write is permitted, read under a row lock.
+pub struct LockedTransaction {
+    pub id: Uuid,
+    pub status: TransactionStatus,
+    pub version: i32,
+    pub date: NaiveDate,
+    pub created_by: Uuid,
+    pub creator_is_active: bool,
+}

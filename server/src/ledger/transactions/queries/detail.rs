@@ -1,0 +1,104 @@
+use std::collections::HashMap;
+
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::select_transactions;
+use crate::ledger::transactions::models::{
+    Attachment, PossibleDuplicate, StatusEvent, Transaction, TransactionStatus,
+};
+
+pub async fn find_transaction(
+    connection: &mut PgConnection,
+    id: Uuid,
+) -> sqlx::Result<Option<Transaction>> {
+    select_transactions!("WHERE id = $1", id)
+        .fetch_optional(connection)
+        .await
+}
+
+pub async fn find_id_by_client_id(
+    connection: &mut PgConnection,
+    created_by: Uuid,
+    client_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM transactions WHERE created_by = $1 AND client_id = $2",
+        created_by,
+        client_id
+    )
+    .fetch_optional(connection)
+    .await
+}
+
+pub async fn list_attachments(
+    connection: &mut PgConnection,
+    transaction_id: Uuid,
+) -> sqlx::Result<Vec<Attachment>> {
+    sqlx::query_as!(
+        Attachment,
+        "SELECT id, media_public_id, mime, bytes
+        FROM attachments
+        WHERE transaction_id = $1
+        ORDER BY created_at",
+        transaction_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn list_status_events(
+    connection: &mut PgConnection,
+    transaction_id: Uuid,
+) -> sqlx::Result<Vec<StatusEvent>> {
+    sqlx::query_as!(
+        StatusEvent,
+        r#"SELECT id, from_status AS "from_status: _", to_status AS "to_status: _", actor_id, note, at,
+            (SELECT display_name FROM users WHERE users.id = actor_id) AS "actor_name!"
+        FROM status_events
+        WHERE transaction_id = $1
+        ORDER BY sequence_number"#,
+        transaction_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// Maps each of `ids` that has possible duplicates to the earliest one.
+pub async fn find_possible_duplicates(
+    connection: &mut PgConnection,
+    ids: &[Uuid],
+) -> sqlx::Result<HashMap<Uuid, PossibleDuplicate>> {
+    // The category determines the type, and a missing description equals no other.
+    let rows = sqlx::query!(
+        r#"SELECT original.id AS original_id, duplicate.id, duplicate.client_id, duplicate.number,
+            duplicate.status AS "status: TransactionStatus",
+            (SELECT display_name FROM users WHERE users.id = duplicate.created_by) AS "created_by_name!"
+        FROM transactions AS original
+        CROSS JOIN LATERAL (
+            SELECT id, client_id, number, status, created_by
+            FROM transactions
+            WHERE id <> original.id AND status IN ('pending', 'approved')
+                AND amount_minor = original.amount_minor AND currency = original.currency
+                AND date = original.date AND category_id = original.category_id
+                AND fold_case(description) = fold_case(original.description)
+            ORDER BY created_at
+            LIMIT 1
+        ) AS duplicate
+        WHERE original.id = ANY($1) AND original.status IN ('pending', 'approved')"#,
+        ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    let duplicates = rows.into_iter().map(|row| {
+        let duplicate = PossibleDuplicate {
+            id: row.id,
+            client_id: row.client_id,
+            number: row.number,
+            status: row.status,
+            created_by_name: row.created_by_name,
+        };
+        (row.original_id, duplicate)
+    });
+    Ok(duplicates.collect())
+}

@@ -1,0 +1,129 @@
+use axum::extract::State;
+use axum::http::StatusCode;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use super::creation::{Creation, create_or_replay};
+use super::detail::load_transaction_detail;
+use super::filter::{FilterParameters, TransactionFilter};
+use super::idempotency::IdempotencyKey;
+use super::models::{
+    CreateTransactionRequest, TransactionDetail, TransactionPage, UpdateTransactionRequest,
+};
+use super::transitions::Action;
+use super::validation::validate_update;
+use super::writes::{WriteRequest, WriteStart, apply_transition, begin_write};
+use super::{queries, status_routes};
+use crate::accounts::CurrentUser;
+use crate::error::{ApiError, ApiResult};
+use crate::extract::{Json, Path, Query};
+use crate::ledger::pagination::{Cursor, PageParameters};
+use crate::ledger::settings::queries::load_settings;
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(list_transactions, create_transaction))
+        .routes(routes!(get_transaction, update_transaction))
+        .merge(status_routes::build_router())
+}
+
+/// List transactions, latest date first. Staff get only their own.
+#[utoipa::path(
+    get,
+    path = "/transactions",
+    tag = "transactions",
+    params(FilterParameters, PageParameters),
+    responses((status = OK, body = TransactionPage)),
+)]
+async fn list_transactions(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Query(filter_parameters): Query<FilterParameters>,
+    Query(page_parameters): Query<PageParameters>,
+) -> ApiResult<Json<TransactionPage>> {
+    let filter = TransactionFilter::new(&user, filter_parameters)?;
+    let page =
+        queries::list_transactions(&state.pool, &filter, page_parameters.validate()?).await?;
+    Ok(Json(TransactionPage {
+        items: page.items,
+        next_cursor: page.next_cursor.map(Cursor::encode),
+    }))
+}
+
+/// Create a transaction: pending for staff, approved for an admin, or a draft.
+#[utoipa::path(
+    post,
+    path = "/transactions",
+    tag = "transactions",
+    responses(
+        (status = CREATED, body = TransactionDetail),
+        (status = OK, body = TransactionDetail, description = "`client_id` already exists"),
+    ),
+)]
+async fn create_transaction(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Json(request): Json<CreateTransactionRequest>,
+) -> ApiResult<(StatusCode, Json<TransactionDetail>)> {
+    let mut connection = state.pool.acquire().await?;
+    let (status_code, id) = match create_or_replay(&mut connection, &user, &request).await? {
+        Creation::Inserted(id) => (StatusCode::CREATED, id),
+        Creation::Replayed(id) => (StatusCode::OK, id),
+    };
+    let detail = load_transaction_detail(&mut connection, &user, id).await?;
+    Ok((status_code, Json(detail)))
+}
+
+/// Get a transaction with its attachments and history.
+#[utoipa::path(
+    get,
+    path = "/transactions/{id}",
+    tag = "transactions",
+    responses((status = OK, body = TransactionDetail)),
+)]
+async fn get_transaction(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<TransactionDetail>> {
+    let mut connection = state.pool.acquire().await?;
+    let detail = load_transaction_detail(&mut connection, &user, id).await?;
+    Ok(Json(detail))
+}
+
+/// Edit the caller's draft or rejected transaction. A rejected one becomes a draft.
+#[utoipa::path(
+    patch,
+    path = "/transactions/{id}",
+    tag = "transactions",
+    params(IdempotencyKey),
+    responses((status = OK, body = TransactionDetail)),
+)]
+async fn update_transaction(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+    idempotency_key: IdempotencyKey,
+    Json(request): Json<UpdateTransactionRequest>,
+) -> ApiResult<Json<TransactionDetail>> {
+    let write = WriteRequest {
+        idempotency_key,
+        expected_status: request.expected_status,
+        ..WriteRequest::new(id, Action::Edit)
+    };
+    let mut connection = state.pool.begin().await?;
+    if let WriteStart::Permitted(transition) = begin_write(&mut connection, &user, write).await? {
+        let settings = load_settings(&mut *connection).await?;
+        let current = queries::find_transaction(&mut connection, id)
+            .await?
+            .ok_or(ApiError::NotFound)?;
+        let fields = validate_update(&mut connection, &settings, current, request).await?;
+        queries::update_fields(&mut connection, id, &fields).await?;
+        apply_transition(&mut connection, transition).await?;
+    }
+    let detail = load_transaction_detail(&mut connection, &user, id).await?;
+    connection.commit().await?;
+    Ok(Json(detail))
+}

@@ -1,0 +1,167 @@
+//! The routes that change only a transaction's status.
+
+use axum::extract::State;
+use sqlx::PgPool;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use super::detail::load_transaction_detail;
+use super::idempotency::IdempotencyKey;
+use super::models::{
+    DeleteTransactionParameters, DeleteTransactionRequest, ReviewRequest, TransactionDetail,
+};
+use super::transitions::Action;
+use super::validation::parse_free_text;
+use super::writes::{WriteRequest, WriteStart, apply_transition, begin_write};
+use crate::accounts::{AdminUser, CurrentUser};
+use crate::error::ApiResult;
+use crate::extract::{Json, Path, Query};
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(submit_transaction))
+        .routes(routes!(withdraw_transaction))
+        .routes(routes!(approve_transaction))
+        .routes(routes!(reject_transaction))
+        .routes(routes!(delete_transaction))
+}
+
+/// Submit the caller's draft. It becomes pending for staff and approved for an admin.
+#[utoipa::path(
+    post,
+    path = "/transactions/{id}/submit",
+    tag = "transactions",
+    params(IdempotencyKey),
+    responses((status = OK, body = TransactionDetail)),
+)]
+async fn submit_transaction(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+    idempotency_key: IdempotencyKey,
+) -> ApiResult<Json<TransactionDetail>> {
+    let write = WriteRequest {
+        idempotency_key,
+        ..WriteRequest::new(id, Action::Submit)
+    };
+    change_status(&state.pool, &user, write).await
+}
+
+/// Return the caller's pending transaction to draft.
+#[utoipa::path(
+    post,
+    path = "/transactions/{id}/withdraw",
+    tag = "transactions",
+    params(IdempotencyKey),
+    responses((status = OK, body = TransactionDetail)),
+)]
+async fn withdraw_transaction(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+    idempotency_key: IdempotencyKey,
+) -> ApiResult<Json<TransactionDetail>> {
+    let write = WriteRequest {
+        idempotency_key,
+        ..WriteRequest::new(id, Action::Withdraw)
+    };
+    change_status(&state.pool, &user, write).await
+}
+
+/// Approve another user's pending transaction.
+#[utoipa::path(
+    post,
+    path = "/transactions/{id}/approve",
+    tag = "transactions",
+    security(("bearer" = ["admin"])),
+    request_body = Option<ReviewRequest>,
+    responses((status = OK, body = TransactionDetail)),
+)]
+async fn approve_transaction(
+    State(state): State<AppState>,
+    AdminUser(admin): AdminUser,
+    Path(id): Path<Uuid>,
+    body: Option<Json<ReviewRequest>>,
+) -> ApiResult<Json<TransactionDetail>> {
+    let write = build_review(id, Action::Approve, body)?;
+    change_status(&state.pool, &admin, write).await
+}
+
+/// Reject another user's pending transaction.
+#[utoipa::path(
+    post,
+    path = "/transactions/{id}/reject",
+    tag = "transactions",
+    security(("bearer" = ["admin"])),
+    request_body = Option<ReviewRequest>,
+    responses((status = OK, body = TransactionDetail)),
+)]
+async fn reject_transaction(
+    State(state): State<AppState>,
+    AdminUser(admin): AdminUser,
+    Path(id): Path<Uuid>,
+    body: Option<Json<ReviewRequest>>,
+) -> ApiResult<Json<TransactionDetail>> {
+    let write = build_review(id, Action::Reject, body)?;
+    change_status(&state.pool, &admin, write).await
+}
+
+/// Move a transaction to the deleted status. Its history and attachments are kept.
+///
+/// The creator can delete a draft or a rejected transaction. An admin can delete an approved one,
+/// and the drafts and rejected transactions of an inactive user.
+#[utoipa::path(
+    delete,
+    path = "/transactions/{id}",
+    tag = "transactions",
+    params(DeleteTransactionParameters, IdempotencyKey),
+    request_body = Option<DeleteTransactionRequest>,
+    responses((status = OK, body = TransactionDetail)),
+)]
+async fn delete_transaction(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+    Query(parameters): Query<DeleteTransactionParameters>,
+    idempotency_key: IdempotencyKey,
+    body: Option<Json<DeleteTransactionRequest>>,
+) -> ApiResult<Json<TransactionDetail>> {
+    let reason = body.and_then(|Json(request)| request.reason);
+    let write = WriteRequest {
+        idempotency_key,
+        expected_status: parameters.expected_status,
+        note: parse_free_text("reason", reason.as_deref())?,
+        ..WriteRequest::new(id, Action::Delete)
+    };
+    change_status(&state.pool, &user, write).await
+}
+
+fn build_review(
+    id: Uuid,
+    action: Action,
+    body: Option<Json<ReviewRequest>>,
+) -> ApiResult<WriteRequest> {
+    let request = body.map(|Json(request)| request).unwrap_or_default();
+    Ok(WriteRequest {
+        expected_version: request.expected_version,
+        note: parse_free_text("note", request.note.as_deref())?,
+        ..WriteRequest::new(id, action)
+    })
+}
+
+async fn change_status(
+    pool: &PgPool,
+    user: &CurrentUser,
+    write: WriteRequest,
+) -> ApiResult<Json<TransactionDetail>> {
+    let id = write.transaction_id;
+    let mut connection = pool.begin().await?;
+    if let WriteStart::Permitted(transition) = begin_write(&mut connection, user, write).await? {
+        apply_transition(&mut connection, transition).await?;
+    }
+    let detail = load_transaction_detail(&mut connection, user, id).await?;
+    connection.commit().await?;
+    Ok(Json(detail))
+}
