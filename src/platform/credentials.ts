@@ -1,9 +1,5 @@
 export type BiometryType =
-  | 'face_id'
-  | 'touch_id'
-  | 'fingerprint'
-  | 'face'
-  | 'other';
+  'face_id' | 'touch_id' | 'fingerprint' | 'face' | 'other';
 
 export type CredentialReadResult =
   | {status: 'found'; refreshToken: string}
