@@ -1,0 +1,74 @@
+export const auth = {
+  tagline: 'Sign in to your school’s books',
+  email: 'Email',
+  emailPlaceholder: 'you@school.example',
+  password: 'Password',
+  forgotPassword: 'Forgot password?',
+  rememberMe: 'Remember me',
+  rememberMeHint: 'Stay signed in for 30 days, even offline',
+  signIn: 'Sign in',
+  usePasskey: 'Use a passkey',
+  haveInvitation: 'I have an invitation code',
+  endReasons: {
+    expired: 'Your session has expired. Sign in again.',
+    revoked: 'This phone was signed out of your account. Sign in again.',
+    deactivated: '$t(failures.deactivated)',
+    deletion_requested:
+      'Your deletion request was sent to the school’s admins. To cancel it, sign in again.',
+  },
+  validation: {
+    emailRequired: 'Enter an email address.',
+    emailInvalid: 'Enter an email like name@school.example.',
+    passwordRequired: 'Enter your password.',
+    passwordTooShort: 'Use at least {{minimum}} characters.',
+    passwordTooLong: 'Use at most {{maximum}} characters.',
+    codeInvalid: 'Enter the 8 digits from the email.',
+  },
+  reset: {
+    title: 'Reset password',
+    heading: 'Forgot your password?',
+    message: 'Enter your email and we’ll send you a code to choose a new one.',
+    sendCode: 'Send code',
+    haveCode: 'I already have a code',
+  },
+  setPassword: {
+    code: 'Code',
+    codePlaceholder: '8 digits',
+    newPassword: 'New password',
+    passwordHint: 'At least {{minimum}} characters. A few words work well.',
+    submit: 'Set password and sign in',
+    passwordSaved: 'Password saved',
+    signInManually: 'Sign in with your new password.',
+    invitation: {
+      title: 'Accept invitation',
+      heading: 'Welcome to Ledgerline',
+      message:
+        'Enter the code from your invitation email and choose a password.',
+    },
+    reset: {
+      title: 'Reset password',
+      heading: 'Check your email',
+      message:
+        'If that address has an account, we’ve sent it a code. It works for 30 minutes.',
+    },
+  },
+  unlock: {
+    greeting: 'Welcome back, {{name}}',
+    promptTitle: 'Unlock Ledgerline',
+    usePassword: 'Use password',
+  },
+  unlockWith: {
+    face_id: 'Unlock with Face ID',
+    touch_id: 'Unlock with Touch ID',
+    fingerprint: 'Unlock with fingerprint',
+    face: 'Unlock with your face',
+    other: 'Unlock with biometrics',
+  },
+};
+
+export const legal = {
+  privacy: 'Privacy policy',
+  terms: 'Terms',
+  offline:
+    'This page comes from your school’s server. It loads when you’re back online.',
+};

@@ -1,0 +1,61 @@
+import type {FailureCode} from '../../domain/failure';
+
+const UPDATE_APP =
+  'The server didn’t understand that. Update Ledgerline and try again.';
+const SIGN_IN_AGAIN = 'You’ve been signed out. Sign in again.';
+
+export const failures: Record<FailureCode, string> = {
+  network_error: 'Needs connection. Check your network and try again.',
+  unexpected_response:
+    'The school’s server didn’t answer. If you’re on Wi-Fi, it may need you to log in.',
+  device_error:
+    'This phone couldn’t complete that. Check its free space and try again.',
+  file_missing:
+    'This receipt is no longer on the phone. Remove it and add it again.',
+  malformed_request: UPDATE_APP,
+  method_not_allowed: UPDATE_APP,
+  unauthorized: SIGN_IN_AGAIN,
+  session_ended: SIGN_IN_AGAIN,
+  session_expired: SIGN_IN_AGAIN,
+  session_revoked: SIGN_IN_AGAIN,
+  invalid_credentials: 'That email and password don’t match.',
+  deactivated:
+    'Your account has been deactivated. Ask an admin at your school.',
+  forbidden: 'Your account isn’t allowed to do that.',
+  own_transaction: 'Another admin has to review your own entry.',
+  not_found: 'It no longer exists.',
+  request_timeout: 'That took too long. Try again.',
+  status_conflict: 'The entry’s status changed in the meantime.',
+  version_conflict: 'The entry changed in the meantime. Look at it again.',
+  body_too_large: 'That’s too much text to send. Shorten it.',
+  file_too_large: 'A receipt can be at most 10 MB.',
+  unsupported_media_type: 'A receipt must be a JPEG, PNG or PDF.',
+  invalid_value: 'One of the details isn’t valid. Check them and try again.',
+  amount_out_of_range: 'The amount is outside the allowed range.',
+  date_in_future: 'The date can’t be later than tomorrow.',
+  date_too_early: 'The date can’t be before the year 2000.',
+  currency_mismatch:
+    'The school’s currency has changed. Check the amount and save again.',
+  category_type_mismatch: 'That category is for the other type of entry.',
+  category_archived: 'That category has been archived. Choose another.',
+  payment_method_archived:
+    'That payment method has been archived. Choose another.',
+  too_many_attachments: 'An entry can have at most 5 receipts.',
+  period_closed: 'The books are closed for that date.',
+  name_taken: 'That name is already in use. It may be archived.',
+  email_taken: 'Someone at the school already uses that email.',
+  last_category: 'Keep at least one income and one expense category.',
+  last_payment_method: 'Keep at least one payment method.',
+  last_admin:
+    'The school needs at least one active admin. Make someone else an admin first.',
+  invalid_code:
+    'That code is wrong or has expired. Check it, or ask for a new one.',
+  incorrect_password: 'That isn’t your current password.',
+  invalid_passkey: 'That passkey didn’t work. Try again, or use your password.',
+  rate_limited: 'Too many attempts. Wait a while and try again.',
+  internal_error: 'Something went wrong on the school’s server. Try again.',
+  service_unavailable:
+    'The school’s server is unavailable. Try again in a moment.',
+  storage_unavailable:
+    'The school’s server can’t store files right now. Try again later.',
+};

@@ -1,0 +1,1 @@
+export const datePicker = {confirm: 'Use this date'};

@@ -1,0 +1,40 @@
+import {createFormatters} from './formatters';
+import './i18n';
+
+const USD = {currency: 'USD', currency_exponent: 2};
+const formatters = createFormatters('en-US');
+
+describe('money', () => {
+  it('groups digits and keeps both decimals', () => {
+    expect(formatters.formatMoney(100_000_000, USD)).toBe('$1,000,000.00');
+  });
+
+  it('shows no decimals for a currency without minor units', () => {
+    expect(
+      formatters.formatMoney(8000, {currency: 'JPY', currency_exponent: 0}),
+    ).toBe('¥8,000');
+  });
+
+  it('marks a negative total with a minus sign', () => {
+    expect(formatters.formatMoney(-4550, USD)).toBe('−$45.50');
+  });
+
+  it('finds a currency symbol that follows the number', () => {
+    expect(createFormatters('de-DE').getCurrencySymbol('EUR')).toBe('€');
+  });
+});
+
+describe('formatRelativeDate', () => {
+  beforeEach(() => jest.useFakeTimers({now: new Date(2026, 0, 2, 23, 30)}));
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['2026-01-02', 'Today'],
+    ['2026-01-01', 'Yesterday'],
+    ['2026-01-03', 'Tomorrow'],
+    ['2026-10-01', 'Oct 1'],
+    ['2025-12-31', 'Dec 31, 2025'],
+  ])('shows %s as %s', (date, expectedText) => {
+    expect(formatters.formatRelativeDate(date)).toBe(expectedText);
+  });
+});

@@ -1,0 +1,146 @@
+import {t} from 'i18next';
+import {createContext, useContext} from 'react';
+import {formatCalendarDate, getDeviceToday, shiftDate} from '../domain/dates';
+import type {CurrencyUnit} from '../domain/money';
+import type {TransactionType} from '../services/apiTypes.generated';
+
+const MINUS_SIGN = '−';
+
+const DATE_STYLES = {
+  /** Jan 8 */
+  dayMonth: {month: 'short', day: 'numeric'},
+  /** Jan 8, 2027 */
+  dayMonthYear: {month: 'short', day: 'numeric', year: 'numeric'},
+  /** Fri, Jan 8 */
+  weekdayDayMonth: {weekday: 'short', month: 'short', day: 'numeric'},
+  /** Fri, Jan 8, 2027 */
+  full: {weekday: 'short', month: 'short', day: 'numeric', year: 'numeric'},
+  /** Fri */
+  weekday: {weekday: 'short'},
+  /** January */
+  month: {month: 'long'},
+  /** J */
+  monthInitial: {month: 'narrow'},
+  /** January 2027 */
+  monthYear: {month: 'long', year: 'numeric'},
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+/** Constructing an `Intl` formatter is slow on Hermes, so each is constructed once. */
+function getCached<Value>(
+  cache: Map<string, Value>,
+  key: string,
+  createValue: () => Value,
+): Value {
+  const value = cache.get(key) ?? createValue();
+  cache.set(key, value);
+  return value;
+}
+
+function createMoneyFormatters(locale: string) {
+  const numberFormats = new Map<string, Intl.NumberFormat>();
+
+  function formatMoney(
+    amountMinor: number,
+    {currency, currency_exponent: exponent}: CurrencyUnit,
+  ): string {
+    const numberFormat = getCached(
+      numberFormats,
+      `${currency}/${exponent}`,
+      () =>
+        new Intl.NumberFormat(locale, {
+          style: 'currency',
+          currency,
+          minimumFractionDigits: exponent,
+          maximumFractionDigits: exponent,
+        }),
+    );
+    const sign = amountMinor < 0 ? MINUS_SIGN : '';
+    return sign + numberFormat.format(Math.abs(amountMinor) / 10 ** exponent);
+  }
+
+  /** Prefixes income with a plus sign and an expense with a minus sign. */
+  function formatTransactionAmount(
+    transaction: CurrencyUnit & {type: TransactionType; amount_minor: number},
+  ): string {
+    const sign = transaction.type === 'income' ? '+' : MINUS_SIGN;
+    return sign + formatMoney(transaction.amount_minor, transaction);
+  }
+
+  /** Removes the digit from a formatted zero, because Hermes on iOS lacks `formatToParts`. */
+  function getCurrencySymbol(currency: string): string {
+    return formatMoney(0, {currency, currency_exponent: 0})
+      .replace((0).toLocaleString(locale), '')
+      .trim();
+  }
+
+  return {formatMoney, formatTransactionAmount, getCurrencySymbol};
+}
+
+function createDateFormatters(locale: string) {
+  const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+  /** Parses and formats in the same fixed time zone, so the device's cannot shift the day. */
+  function formatDate(date: string, style: DateStyle): string {
+    return getCached(
+      dateFormats,
+      style,
+      () =>
+        new Intl.DateTimeFormat(locale, {
+          ...DATE_STYLES[style],
+          timeZone: 'UTC',
+        }),
+    ).format(new Date(`${date}T00:00:00Z`));
+  }
+
+  /** "Jan 8", with the year unless it is the current one. */
+  function formatShortDate(date: string): string {
+    const isCurrentYear = date.slice(0, 4) === getDeviceToday().slice(0, 4);
+    return formatDate(date, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
+  }
+
+  /** "Today", "Yesterday", "Tomorrow" or the short date. */
+  function formatRelativeDate(date: string): string {
+    const today = getDeviceToday();
+    switch (date) {
+      case today:
+        return t('common.today');
+      case shiftDate(today, -1):
+        return t('common.yesterday');
+      case shiftDate(today, 1):
+        return t('common.tomorrow');
+      default:
+        return formatShortDate(date);
+    }
+  }
+
+  /** "Jan 6, 9:12 AM", in the device's time zone. */
+  function formatTimestamp(timestamp: string): string {
+    const instant = new Date(timestamp);
+    const time = instant.toLocaleTimeString(locale, {
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+    return `${formatShortDate(formatCalendarDate(instant))}, ${time}`;
+  }
+
+  return {formatDate, formatShortDate, formatRelativeDate, formatTimestamp};
+}
+
+export function createFormatters(locale: string) {
+  return {
+    locale,
+    ...createMoneyFormatters(locale),
+    ...createDateFormatters(locale),
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+export const FormattersContext = createContext(createFormatters('en-US'));
+
+/** Formats amounts and dates in the device's locale. */
+export function useFormatters(): Formatters {
+  return useContext(FormattersContext);
+}
