@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppTheme} from '../../styles/theme';
+import {Button} from '../common/Button';
+import type {IconName} from '../common/Icon';
+import {Introduction} from '../common/Introduction';
+import {BottomSheet} from './BottomSheet';
+
+interface ConfirmSheetProps {
+  icon: IconName;
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  /** Replaces the Cancel button. */
+  secondaryAction?: {label: string; onPress: () => void};
+  children?: ReactNode;
+  onConfirm: () => void;
+  onDismiss: () => void;
+}
+
+export function ConfirmSheet({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  isLoading,
+  secondaryAction,
+  children,
+  onConfirm,
+  onDismiss,
+}: ConfirmSheetProps) {
+  const {t} = useTranslation();
+  const {tones} = useAppTheme();
+  const cancelAction = {label: t('common.cancel'), onPress: onDismiss};
+  return (
+    <BottomSheet
+      title={title}
+      isTitleHidden
+      onDismiss={onDismiss}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'filled'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button variant="outlined" {...(secondaryAction ?? cancelAction)} />
+        </>
+      }>
+      <Introduction
+        icon={icon}
+        tint={isDestructive ? tones.danger : undefined}
+        title={title}
+        message={message}
+      />
+      {children}
+    </BottomSheet>
+  );
+}

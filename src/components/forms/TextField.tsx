@@ -1,0 +1,111 @@
+import {useState, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {useAppTheme} from '../../styles/theme';
+import {Icon, type IconName} from '../common/Icon';
+import {IconButton} from '../common/IconButton';
+import {TextLink} from '../common/TextLink';
+import {useFieldStyles} from './fieldStyles';
+import {FieldLabel, FieldMessage} from './FieldText';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Leaves `label` to screen readers, where an icon and a placeholder identify the field. */
+  isLabelHidden?: boolean;
+  labelLink?: {label: string; onPress: () => void};
+  icon?: IconName;
+  /** Hides the text and adds a button that reveals it. */
+  isPassword?: boolean;
+  hint?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+const PASSWORD_INPUT_PROPS: TextInputProps = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
+export function TextField({
+  label,
+  isLabelHidden,
+  labelLink,
+  icon,
+  isPassword = false,
+  hint,
+  error,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const {t} = useTranslation();
+  const {colors, dark} = useAppTheme();
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View style={fieldStyles.field}>
+      {!isLabelHidden && (
+        <View style={styles.labelRow}>
+          <FieldLabel text={label} />
+          {labelLink && <TextLink {...labelLink} style={styles.labelLink} />}
+        </View>
+      )}
+      <View
+        style={[
+          fieldStyles.frame,
+          isFocused && fieldStyles.focusedFrame,
+          Boolean(error) && fieldStyles.invalidFrame,
+        ]}>
+        {icon && <Icon name={icon} color={colors.onSurfaceVariant} />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          secureTextEntry={isPassword && !isRevealed}
+          {...(isPassword && PASSWORD_INPUT_PROPS)}
+          {...inputProps}
+          style={[
+            fieldStyles.value,
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+        {isPassword && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={
+              isRevealed ? t('common.hidePassword') : t('common.showPassword')
+            }
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={styles.revealButton}
+          />
+        )}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  labelLink: {marginVertical: -13},
+  multiline: {minHeight: 76, textAlignVertical: 'top'},
+  revealButton: {marginHorizontal: -10},
+});

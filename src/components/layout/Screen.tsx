@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {StatusBar, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles, useAppTheme} from '../../styles/theme';
+
+interface ScreenProps {
+  children: ReactNode;
+  statusBarColor?:
+    'header' | 'viewerBackground' | 'background' | 'primarySurface';
+}
+
+/** The root of every screen. It fills the status bar's area, so content never scrolls under it. */
+export function Screen({children, statusBarColor = 'header'}: ScreenProps) {
+  const styles = useStyles();
+  const {colors, dark} = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const isStatusBarDark =
+    dark ||
+    statusBarColor === 'header' ||
+    statusBarColor === 'viewerBackground';
+  return (
+    <View style={styles.screen}>
+      <StatusBar
+        barStyle={isStatusBarDark ? 'light-content' : 'dark-content'}
+      />
+      <View
+        style={{height: insets.top, backgroundColor: colors[statusBarColor]}}
+      />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+}));

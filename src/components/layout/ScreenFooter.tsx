@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {spacing} from '../../styles/metrics';
+import {createThemedStyles} from '../../styles/theme';
+
+const VERTICAL_PADDING = 12;
+
+/** Holds a screen's main actions below its scrolling content, above the keyboard. */
+export function ScreenFooter({children}: {children: ReactNode}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.footer,
+        {paddingBottom: insets.bottom + VERTICAL_PADDING},
+      ]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  footer: {
+    gap: 8,
+    paddingHorizontal: spacing.screen,
+    paddingTop: VERTICAL_PADDING,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+}));

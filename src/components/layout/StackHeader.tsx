@@ -1,0 +1,76 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {sizes, spacing} from '../../styles/metrics';
+import {createThemedStyles} from '../../styles/theme';
+import {AppText} from '../common/AppText';
+import {IconButton} from '../common/IconButton';
+import {HeaderOverscroll} from './HeaderOverscroll';
+
+interface StackHeaderProps {
+  title: string;
+  onBack: () => void;
+  /** Shows a close icon instead of the back arrow. */
+  isModal?: boolean;
+  /** An `IconButton` at the end of the bar. */
+  action?: ReactNode;
+}
+
+/** The fixed indigo bar of a pushed screen. */
+export function StackHeader({
+  title,
+  onBack,
+  isModal,
+  action,
+}: StackHeaderProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon={isModal ? 'close' : 'arrow-left'}
+        label={isModal ? t('common.close') : t('common.back')}
+        color="onHeader"
+        onPress={onBack}
+      />
+      <AppText
+        variant="section"
+        color="onHeader"
+        role="heading"
+        isCentered
+        style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+/** Continues a `StackHeader` inside the scrolling content. */
+export function StackHeaderExtension({children}: {children: ReactNode}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.extension}>
+      <HeaderOverscroll />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    backgroundColor: colors.header,
+  },
+  title: {flex: 1},
+  action: {minWidth: sizes.touchTarget},
+  extension: {
+    gap: 6,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: 18,
+    backgroundColor: colors.header,
+  },
+}));

@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {shadows} from '../../styles/colors';
+import {radii, spacing} from '../../styles/metrics';
+import {createThemedStyles, useAppTheme} from '../../styles/theme';
+import {Icon} from '../common/Icon';
+import {Touchable} from '../common/Touchable';
+
+export function AddButton({onPress}: {onPress: () => void}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useAppTheme();
+  return (
+    <Touchable
+      aria-label={t('dashboard.addEntry')}
+      onPress={onPress}
+      style={styles.button}>
+      <Icon name="plus" color={colors.onFill} size={28} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  button: {
+    position: 'absolute',
+    end: spacing.screen,
+    bottom: 16,
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.addButton,
+    boxShadow: shadows.raised,
+  },
+}));

@@ -1,0 +1,99 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {TransactionValues} from '../../domain/transactionView';
+import {useFormatters} from '../../i18n/formatters';
+import type {Category} from '../../services/apiTypes.generated';
+import {useAppTheme} from '../../styles/theme';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {CategoryAvatar} from './CategoryAvatar';
+
+/** Below this width, at normal text size, the amount moves to a line of its own. */
+const MIN_TEXT_WIDTH = 104;
+
+interface TransactionSummaryProps {
+  transaction: Pick<
+    TransactionValues,
+    'type' | 'amount_minor' | 'currency' | 'currency_exponent' | 'description'
+  >;
+  category: Category | undefined;
+  /** Shown after the category's name, for example the creator and the date. */
+  detail: string | undefined;
+  hasAttachments?: boolean;
+  /** Shown under the amount. */
+  badge?: ReactNode;
+}
+
+/** A transaction's icon, two lines of text and signed amount, for use inside a card. */
+export function TransactionSummary({
+  transaction,
+  category,
+  detail,
+  hasAttachments,
+  badge,
+}: TransactionSummaryProps) {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const {fontScale} = useWindowDimensions();
+  const {formatTransactionAmount} = useFormatters();
+  const {description, type} = transaction;
+  const subtitle = [description ? category?.name : t(`types.${type}`), detail]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View style={styles.summary}>
+      <CategoryAvatar category={category} />
+      <View style={styles.columns}>
+        <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {description ?? category?.name}
+          </AppText>
+          <View style={styles.subtitleRow}>
+            <AppText
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+            {hasAttachments && (
+              <Icon
+                name="paperclip"
+                color={colors.onSurfaceVariant}
+                size={14}
+              />
+            )}
+          </View>
+        </View>
+        <View style={styles.figures}>
+          <AppText
+            variant="bodyStrong"
+            color={type}
+            isTabular
+            maxFontSizeMultiplier={1.6}>
+            {formatTransactionAmount(transaction)}
+          </AppText>
+          {badge}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
+  texts: {flexGrow: 1, flexShrink: 1},
+  subtitleRow: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  subtitle: {flexShrink: 1},
+  figures: {alignItems: 'flex-end'},
+});
