@@ -1,0 +1,31 @@
+import {useSubmission} from '../../hooks/useSubmission';
+import type {AuthRouteProps} from '../../navigation/routes';
+import {ForgotPasswordScreen} from '../../screens/auth/ForgotPasswordScreen';
+import {useRequestPasswordResetMutation} from '../../store/api/accountApi';
+
+export function ForgotPasswordContainer({
+  navigation,
+  route,
+}: AuthRouteProps<'ForgotPassword'>) {
+  const [requestPasswordReset] = useRequestPasswordResetMutation();
+  const {submitRequest, ...submission} = useSubmission();
+
+  function openCodeForm(email: string) {
+    navigation.navigate('SetPassword', {purpose: 'reset', email});
+  }
+
+  async function requestCode(email: string) {
+    await requestPasswordReset({email}).unwrap();
+    openCodeForm(email);
+  }
+
+  return (
+    <ForgotPasswordScreen
+      {...submission}
+      initialEmail={route.params.email}
+      onSubmit={email => submitRequest(() => requestCode(email))}
+      onEnterCode={openCodeForm}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {normalizeCode} from '../../domain/credentials';
+import {useSessionActions} from '../../hooks/session/useSessionActions';
+import {useSubmission} from '../../hooks/useSubmission';
+import type {AuthRouteProps} from '../../navigation/routes';
+import {
+  SetPasswordScreen,
+  type SetPasswordValues,
+} from '../../screens/auth/SetPasswordScreen';
+import {useSetPasswordMutation} from '../../store/api/accountApi';
+
+export function SetPasswordContainer({
+  navigation,
+  route,
+}: AuthRouteProps<'SetPassword'>) {
+  const {t} = useTranslation();
+  const [setPassword] = useSetPasswordMutation();
+  const {signInWithPassword} = useSessionActions();
+  const {submitRequest, ...submission} = useSubmission();
+
+  async function setPasswordAndSignIn({
+    email,
+    code,
+    password,
+    rememberMe,
+  }: SetPasswordValues) {
+    await setPassword({email, code: normalizeCode(code), password}).unwrap();
+    try {
+      await signInWithPassword({email, password, rememberMe});
+    } catch {
+      // The code is consumed, so submitting this form again would fail.
+      showSuccessToast(
+        t('auth.setPassword.passwordSaved'),
+        t('auth.setPassword.signInManually'),
+      );
+      navigation.popTo('SignIn');
+    }
+  }
+
+  return (
+    <SetPasswordScreen
+      {...submission}
+      purpose={route.params.purpose}
+      initialEmail={route.params.email}
+      onSubmit={values => submitRequest(() => setPasswordAndSignIn(values))}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showFailureToast} from '../../components/feedback/toast';
+import {useSessionActions} from '../../hooks/session/useSessionActions';
+
+/** Returns a function that shows the biometric prompt and resolves with whether it passed. */
+export function useBiometricUnlock(): () => Promise<boolean> {
+  const {t} = useTranslation();
+  const {unlock} = useSessionActions();
+  return useCallback(async () => {
+    try {
+      return await unlock({
+        title: t('auth.unlock.promptTitle'),
+        cancelLabel: t('auth.unlock.usePassword'),
+      });
+    } catch (error) {
+      showFailureToast(error);
+      return false;
+    }
+  }, [t, unlock]);
+}

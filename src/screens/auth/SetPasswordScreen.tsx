@@ -1,0 +1,93 @@
+import {Controller, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  getCodeFieldProps,
+  getEmailFieldProps,
+  getNewPasswordFieldProps,
+} from '../../components/auth/credentialFields';
+import {RememberMeSwitch} from '../../components/auth/RememberMeSwitch';
+import {Introduction} from '../../components/common/Introduction';
+import {DiscardGuard} from '../../components/forms/DiscardGuard';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {FormTextField} from '../../components/forms/FormTextField';
+import type {ApiFailure} from '../../domain/failure';
+import type {SignInValues} from './SignInScreen';
+
+export interface SetPasswordValues extends SignInValues {
+  code: string;
+}
+
+interface SetPasswordScreenProps {
+  purpose: 'invitation' | 'reset';
+  initialEmail: string;
+  failure: ApiFailure | null;
+  isSubmitting: boolean;
+  onSubmit: (values: SetPasswordValues) => void;
+  onBack: () => void;
+}
+
+export function SetPasswordScreen({
+  purpose,
+  initialEmail,
+  onSubmit,
+  ...screenProps
+}: SetPasswordScreenProps) {
+  const {t} = useTranslation();
+  const {control, handleSubmit, setFocus, formState} =
+    useForm<SetPasswordValues>({
+      defaultValues: {
+        email: initialEmail,
+        code: '',
+        password: '',
+        rememberMe: true,
+      },
+    });
+  const submitForm = () => void handleSubmit(onSubmit)();
+
+  return (
+    <FormScreen
+      title={t(`auth.setPassword.${purpose}.title`)}
+      submitLabel={t('auth.setPassword.submit')}
+      onSubmit={submitForm}
+      {...screenProps}>
+      <Introduction
+        icon="email-open-outline"
+        title={t(`auth.setPassword.${purpose}.heading`)}
+        message={t(`auth.setPassword.${purpose}.message`)}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        {...getEmailFieldProps()}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('code')}
+      />
+      <FormTextField
+        control={control}
+        name="code"
+        {...getCodeFieldProps()}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        {...getNewPasswordFieldProps()}
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <Controller
+        control={control}
+        name="rememberMe"
+        render={({field}) => (
+          <RememberMeSwitch isOn={field.value} onChange={field.onChange} />
+        )}
+      />
+      <DiscardGuard
+        hasUnsavedInput={formState.isDirty && !screenProps.isSubmitting}
+      />
+    </FormScreen>
+  );
+}
