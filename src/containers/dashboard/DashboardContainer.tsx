@@ -1,0 +1,39 @@
+import type {TransactionFilters} from '../../domain/transactionFilters';
+import {useDashboard} from '../../hooks/data/useDashboard';
+import {useSettings} from '../../hooks/data/useSchoolData';
+import {useRowContext} from '../../hooks/useRowContext';
+import type {TabRouteProps} from '../../navigation/routes';
+import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
+import {AddButtonContainer} from '../transactions/AddButtonContainer';
+import {useOpenTransaction} from '../transactions/useOpenTransaction';
+
+export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
+  const query = useDashboard();
+  const settings = useSettings();
+  const rowContext = useRowContext();
+  const openTransaction = useOpenTransaction();
+
+  function openList(filters: TransactionFilters) {
+    navigation.navigate('Transactions', {filters});
+  }
+
+  function openPendingTransactions() {
+    if (rowContext.viewerRole === 'admin') {
+      navigation.navigate('Approvals');
+    } else {
+      openList({status: 'pending'});
+    }
+  }
+
+  return (
+    <DashboardScreen
+      query={query}
+      schoolName={settings.data?.school_name}
+      rowContext={rowContext}
+      addButton={<AddButtonContainer />}
+      onOpenTransaction={openTransaction}
+      onOpenList={openList}
+      onOpenPending={openPendingTransactions}
+    />
+  );
+}
