@@ -1,0 +1,44 @@
+import {useEffect, useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {Provider as StoreProvider} from 'react-redux';
+import {ErrorBoundary} from './components/feedback/ErrorBoundary';
+import {ToastHost} from './components/feedback/toast';
+import {KeyboardAvoidingRoot} from './components/layout/KeyboardAvoidingRoot';
+import {ThemeContainer} from './containers/app/ThemeContainer';
+import {PlatformContext} from './hooks/usePlatform';
+import {createFormatters, FormattersContext} from './i18n/formatters';
+import './i18n/i18n';
+import {RootNavigator} from './navigation/RootNavigator';
+import type {AppPlatform} from './platform/platform';
+import {createAppStore} from './store/createAppStore';
+
+export function App({platform}: {platform: AppPlatform}) {
+  const [{store, start}] = useState(() => createAppStore(platform));
+  const [formatters] = useState(() => createFormatters(platform.device.locale));
+  useEffect(() => start(), [start]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PlatformContext value={platform}>
+          <StoreProvider store={store}>
+            <FormattersContext value={formatters}>
+              <ThemeContainer>
+                <ErrorBoundary>
+                  <KeyboardAvoidingRoot>
+                    <RootNavigator />
+                  </KeyboardAvoidingRoot>
+                </ErrorBoundary>
+                <ToastHost />
+              </ThemeContainer>
+            </FormattersContext>
+          </StoreProvider>
+        </PlatformContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+export type SettingsRouteParams = {
+  Profile: undefined;
+};
+
+export const settingsRoutes = <></>;
