@@ -24,8 +24,7 @@ export interface ApiFailure {
 }
 
 export type ApiResult<Data> =
-  | {data: Data; error?: undefined}
-  | {data?: undefined; error: ApiFailure};
+  {data: Data; error?: undefined} | {data?: undefined; error: ApiFailure};
 
 export function createLocalFailure(code: FailureCode): ApiFailure {
   return {code, status: null};
@@ -43,4 +42,25 @@ function isApiFailure(error: unknown): error is ApiFailure {
 /** Converts a caught exception or a query's `error` to an `ApiFailure`. */
 export function toApiFailure(error: unknown): ApiFailure {
   return isApiFailure(error) ? error : createLocalFailure('device_error');
+}
+
+/** An `ApiFailure` as an exception. */
+export class FailureError extends Error implements ApiFailure {
+  readonly code: FailureCode;
+  readonly status: number | null;
+  readonly field?: string;
+
+  constructor({code, status, field}: ApiFailure) {
+    super(`Operation failed with code ${code}`);
+    this.code = code;
+    this.status = status;
+    this.field = field;
+  }
+}
+
+export function getDataOrThrow<Data>(result: ApiResult<Data>): Data {
+  if (result.error) {
+    throw new FailureError(result.error);
+  }
+  return result.data;
 }

@@ -43,7 +43,7 @@ function getUnsentActions(transaction: TransactionView): PermittedActions {
   const hasFailed = transaction.display_status === 'sync_failed';
   return {
     ...NO_ACTIONS,
-    canEdit: status !== 'deleted',
+    canEdit: status !== 'deleted' && !transaction.may_be_locked,
     canSubmit: status === 'draft' && !hasFailed,
     canDelete: status !== 'deleted',
     canRetry: hasFailed,

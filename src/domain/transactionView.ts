@@ -40,6 +40,8 @@ export interface TransactionView extends LocalTransaction {
   display_status: DisplayStatus;
   /** Set when `display_status` is `sync_failed`. */
   sync_error: FailureCode | null;
+  /** An admin's save was sent without a response, so the server may have locked the record. */
+  may_be_locked?: boolean;
 }
 
 export interface TransactionDetailView extends TransactionView {
@@ -52,6 +54,21 @@ export interface TransactionDetailView extends TransactionView {
 
 export function toTransactionView(transaction: Transaction): TransactionView {
   return {...transaction, display_status: transaction.status, sync_error: null};
+}
+
+export function getTransactionValues(
+  transaction: TransactionValues,
+): TransactionValues {
+  return {
+    type: transaction.type,
+    amount_minor: transaction.amount_minor,
+    currency: transaction.currency,
+    currency_exponent: transaction.currency_exponent,
+    date: transaction.date,
+    category_id: transaction.category_id,
+    payment_method_id: transaction.payment_method_id,
+    description: transaction.description,
+  };
 }
 
 /** Returns a list key that survives synchronisation. `client_id` is unique only per creator. */

@@ -1,0 +1,159 @@
+import type {
+  Attachment,
+  TransactionDetail,
+} from '../../services/apiTypes.generated';
+import type {ApiFailure, FailureCode} from '../failure';
+import {getAttemptedUpload} from './outbox';
+import type {Outbox, OutboxEntry, Write} from './outbox';
+import {isWriteObsolete, planNextWrite, putEntry} from './writePlanning';
+
+/** An upload answers with the attachment, every other write with the transaction. */
+export type WriteResponse = Attachment | TransactionDetail;
+
+const CONFLICT_STATUSES = [404, 409];
+const REFUSAL_STATUSES = [400, 403, 413, 415, 422];
+
+export function isAttachment(response: WriteResponse): response is Attachment {
+  return 'media_public_id' in response;
+}
+
+export function classifyFailure(
+  write: Write,
+  {code, status}: ApiFailure,
+): 'retryable' | 'refused' | 'conflict' {
+  if (code === 'file_missing') {
+    return 'refused';
+  }
+  if (
+    status === null ||
+    code === 'unexpected_response' ||
+    code === 'deactivated'
+  ) {
+    return 'retryable';
+  }
+  if (CONFLICT_STATUSES.includes(status)) {
+    // Before its creation, the outbox holds the only copy of a transaction.
+    return write.kind === 'create' ? 'refused' : 'conflict';
+  }
+  return REFUSAL_STATUSES.includes(status) ? 'refused' : 'retryable';
+}
+
+/** Fixes the entry's next write, unless an earlier one is still unanswered. */
+export function beginAttempt(
+  outbox: Outbox,
+  clientId: string,
+  idempotencyKey: string,
+): Outbox {
+  const entry = outbox.entries[clientId];
+  if (!entry || entry.attempt || entry.error) {
+    return outbox;
+  }
+  const write = planNextWrite(entry);
+  return putEntry(outbox, {
+    ...entry,
+    attempt: write && {write, idempotencyKey},
+  });
+}
+
+/**
+ * The synced state follows `write`, not the response: a repeated request answers with the
+ * current record, and adopting a reviewer's rejection from it would plan a second submission.
+ */
+function getSyncedChanges(
+  entry: OutboxEntry,
+  write: Write,
+  responseId: string,
+): Partial<OutboxEntry> {
+  switch (write.kind) {
+    case 'create':
+      return {
+        transaction: {...entry.transaction, id: responseId},
+        syncedStatus: write.status,
+        syncedValues: write.values,
+      };
+    case 'update':
+      return {syncedStatus: 'draft', syncedValues: write.values};
+    case 'upload_attachment': {
+      const others = entry.addedAttachments.filter(
+        ({id}) => id !== write.attachment.id,
+      );
+      const wasRemovedDuringUpload =
+        others.length === entry.addedAttachments.length;
+      return wasRemovedDuringUpload
+        ? {removedAttachmentIds: [...entry.removedAttachmentIds, responseId]}
+        : {addedAttachments: others};
+    }
+    case 'remove_attachment':
+      return {
+        removedAttachmentIds: entry.removedAttachmentIds.filter(
+          id => id !== write.attachmentId,
+        ),
+      };
+    case 'submit':
+      return {syncedStatus: write.status};
+    case 'withdraw':
+      return {syncedStatus: 'draft'};
+    case 'delete':
+      return {syncedStatus: 'deleted'};
+  }
+}
+
+function recordServerId(
+  outbox: Outbox,
+  write: Write,
+  response: WriteResponse,
+): Outbox {
+  if (write.kind === 'create' && !isAttachment(response)) {
+    return {
+      ...outbox,
+      createdTransactionIds: {
+        ...outbox.createdTransactionIds,
+        [response.client_id]: response.id,
+      },
+    };
+  }
+  if (write.kind === 'upload_attachment' && isAttachment(response)) {
+    return {
+      ...outbox,
+      uploadedAttachments: {
+        ...outbox.uploadedAttachments,
+        [write.attachment.id]: response,
+      },
+    };
+  }
+  return outbox;
+}
+
+export function completeAttempt(
+  outbox: Outbox,
+  clientId: string,
+  response: WriteResponse,
+): Outbox {
+  const entry = outbox.entries[clientId];
+  if (!entry?.attempt) {
+    return outbox;
+  }
+  const {write} = entry.attempt;
+  return putEntry(recordServerId(outbox, write, response), {
+    ...entry,
+    ...getSyncedChanges(entry, write, response.id),
+    attempt: null,
+  });
+}
+
+/** Suspends the entry, unless the user has already replaced the refused write. */
+export function refuseAttempt(
+  outbox: Outbox,
+  clientId: string,
+  code: FailureCode,
+): Outbox {
+  const entry = outbox.entries[clientId];
+  if (!entry?.attempt) {
+    return outbox;
+  }
+  const attachmentId = getAttemptedUpload(entry)?.id ?? null;
+  const error = isWriteObsolete(entry, entry.attempt.write)
+    ? null
+    : {code, attachmentId};
+  return putEntry(outbox, {...entry, attempt: null, error});
+}

@@ -1,0 +1,96 @@
+// These types are a stored format: changing one needs a migration (docs/offline.md).
+import type {
+  Attachment,
+  TransactionStatus,
+} from '../../services/apiTypes.generated';
+import type {LocalAttachment} from '../attachments';
+import type {FailureCode} from '../failure';
+import type {LocalTransaction, TransactionValues} from '../transactionView';
+
+/** One API request. `status` is the status that the request produces. */
+export type Write =
+  | {kind: 'create'; values: TransactionValues; status: TransactionStatus}
+  | {
+      kind: 'update';
+      values: TransactionValues;
+      expectedStatus: TransactionStatus;
+    }
+  | {kind: 'upload_attachment'; attachment: LocalAttachment}
+  | {kind: 'remove_attachment'; attachmentId: string}
+  | {kind: 'submit'; status: TransactionStatus}
+  | {kind: 'withdraw'}
+  | {kind: 'delete'; expectedStatus: TransactionStatus; reason: string | null};
+
+/** A write that the server may have committed. It is repeated unchanged until it is answered. */
+export interface Attempt {
+  write: Write;
+  idempotencyKey: string;
+}
+
+export interface SyncError {
+  code: FailureCode;
+  /** The local attachment whose upload was refused. */
+  attachmentId: string | null;
+}
+
+/** The unsent changes to one transaction. */
+export interface OutboxEntry {
+  /** The transaction as the user last saved it, with its target status. */
+  transaction: LocalTransaction;
+  /** The status that the next write expects on the server; null before creation. */
+  syncedStatus: TransactionStatus | null;
+  /** The values that the server has; null if they must be sent. */
+  syncedValues: TransactionValues | null;
+  addedAttachments: LocalAttachment[];
+  /** Server ids. */
+  removedAttachmentIds: string[];
+  deletionReason: string | null;
+  attempt: Attempt | null;
+  /** Suspends the entry's writes until the user acts. */
+  error: SyncError | null;
+}
+
+/** One user's unsent changes. */
+export interface Outbox {
+  /** By `client_id`, in the order of their first change. */
+  entries: Record<string, OutboxEntry>;
+  /** Server ids by `client_id`, for screens that were opened before the creation. */
+  createdTransactionIds: Record<string, string>;
+  /** Server records by local attachment id, for forms that were opened before the upload. */
+  uploadedAttachments: Record<string, Attachment>;
+  /** Makes a repeated save of one form a no-op. */
+  lastSavedFormId: string | null;
+}
+
+export const EMPTY_OUTBOX: Outbox = {
+  entries: {},
+  createdTransactionIds: {},
+  uploadedAttachments: {},
+  lastSavedFormId: null,
+};
+
+export function getAttemptedUpload({
+  attempt,
+}: OutboxEntry): LocalAttachment | null {
+  return attempt?.write.kind === 'upload_attachment'
+    ? attempt.write.attachment
+    : null;
+}
+
+/** Returns the attachments whose files `outbox` still needs. */
+export function listLocalAttachments(outbox: Outbox): LocalAttachment[] {
+  return Object.values(outbox.entries).flatMap(entry => {
+    const upload = getAttemptedUpload(entry);
+    const others = entry.addedAttachments.filter(({id}) => id !== upload?.id);
+    return upload ? [upload, ...others] : others;
+  });
+}
+
+/** Whether the server has approved the transaction, or may have. */
+export function mayBeLocked({syncedStatus, attempt}: OutboxEntry): boolean {
+  const isApproving =
+    attempt !== null &&
+    'status' in attempt.write &&
+    attempt.write.status === 'approved';
+  return isApproving || syncedStatus === 'approved';
+}

@@ -1,0 +1,83 @@
+import type {
+  Attachment,
+  Transaction,
+  TransactionDetail,
+} from '../../services/apiTypes.generated';
+import {toAttachmentView} from '../attachments';
+import type {AttachmentView} from '../attachments';
+import {toTransactionView} from '../transactionView';
+import type {TransactionDetailView, TransactionView} from '../transactionView';
+import {getAttemptedUpload, mayBeLocked} from './outbox';
+import type {OutboxEntry} from './outbox';
+
+export interface UploadProgress {
+  attachmentId: string;
+  fraction: number;
+}
+
+interface DetailSources {
+  entry: OutboxEntry | undefined;
+  detail: TransactionDetail | undefined;
+  /** The same transaction in a cached list. */
+  row: Transaction | undefined;
+  upload: UploadProgress | null;
+}
+
+export function toUnsentView(entry: OutboxEntry): TransactionView {
+  return {
+    ...entry.transaction,
+    display_status: entry.error ? 'sync_failed' : 'queued',
+    sync_error: entry.error?.code ?? null,
+    may_be_locked: mayBeLocked(entry),
+  };
+}
+
+function mergeAttachments(
+  storedAttachments: Attachment[],
+  entry: OutboxEntry,
+  upload: UploadProgress | null,
+): AttachmentView[] {
+  // The server lists a committed upload before the outbox learns its id. Show that file once.
+  const isUploadListed =
+    storedAttachments.at(-1)?.bytes === getAttemptedUpload(entry)?.bytes;
+  const stored = (
+    isUploadListed ? storedAttachments.slice(0, -1) : storedAttachments
+  )
+    .filter(({id}) => !entry.removedAttachmentIds.includes(id))
+    .map(toAttachmentView);
+  const local = entry.addedAttachments.map(attachment => ({
+    ...toAttachmentView(attachment),
+    upload_progress:
+      upload?.attachmentId === attachment.id ? upload.fraction : null,
+    upload_error:
+      entry.error?.attachmentId === attachment.id ? entry.error.code : null,
+  }));
+  return [...stored, ...local];
+}
+
+/** Combines everything that is known about one transaction. */
+export function buildDetailView({
+  entry,
+  detail,
+  row,
+  upload,
+}: DetailSources): TransactionDetailView | undefined {
+  const newest =
+    row && (!detail || row.version > detail.version) ? row : detail;
+  const view = entry
+    ? toUnsentView(entry)
+    : newest && toTransactionView(newest);
+  if (!view) {
+    return undefined;
+  }
+  const storedAttachments = detail?.attachments ?? [];
+  return {
+    ...view,
+    attachments: entry
+      ? mergeAttachments(storedAttachments, entry, upload)
+      : storedAttachments.map(toAttachmentView),
+    status_events: detail?.status_events ?? [],
+    possible_duplicate: detail?.possible_duplicate ?? null,
+    is_complete: detail !== undefined || view.id === null,
+  };
+}

@@ -1,0 +1,174 @@
+import type {
+  Role,
+  TransactionStatus,
+  User,
+} from '../../services/apiTypes.generated';
+import {createLocalFailure, FailureError} from '../failure';
+import type {CompletedForm} from '../transactionForm';
+import {getTransactionValues} from '../transactionView';
+import type {LocalTransaction} from '../transactionView';
+import {mayBeLocked} from './outbox';
+import type {Outbox, OutboxEntry} from './outbox';
+import {putEntry, removeEntry} from './writePlanning';
+
+const NO_CHANGES = {
+  addedAttachments: [],
+  removedAttachmentIds: [],
+  deletionReason: null,
+  attempt: null,
+  error: null,
+} satisfies Partial<OutboxEntry>;
+
+export function getSubmittedStatus(role: Role): TransactionStatus {
+  return role === 'admin' ? 'approved' : 'pending';
+}
+
+function createNewEntry(
+  form: CompletedForm,
+  user: User,
+  now: string,
+): OutboxEntry {
+  return {
+    ...NO_CHANGES,
+    syncedStatus: null,
+    syncedValues: null,
+    transaction: {
+      ...getTransactionValues(form.values),
+      id: null,
+      number: null,
+      client_id: form.formId,
+      status: 'draft',
+      version: 0,
+      created_by: user.id,
+      created_by_name: user.display_name,
+      reviewed_by: null,
+      reviewed_at: null,
+      review_note: null,
+      submitted_at: null,
+      created_at: now,
+      updated_at: now,
+      attachment_count: 0,
+    },
+  };
+}
+
+/** Returns the entry for `original`. A new entry expects the status that the user saw. */
+function getOrCreateEntry(
+  outbox: Outbox,
+  original: LocalTransaction,
+): OutboxEntry {
+  const entry = outbox.entries[original.client_id];
+  if (entry) {
+    return entry;
+  }
+  const id = original.id ?? outbox.createdTransactionIds[original.client_id];
+  if (id === undefined) {
+    throw new FailureError(createLocalFailure('not_found'));
+  }
+  const values = getTransactionValues(original);
+  return {
+    ...NO_CHANGES,
+    syncedStatus: original.status,
+    syncedValues: values,
+    // `original` is usually a view, whose display fields must not be stored.
+    transaction: {
+      ...values,
+      id,
+      number: original.number,
+      client_id: original.client_id,
+      status: original.status,
+      version: original.version,
+      created_by: original.created_by,
+      created_by_name: original.created_by_name,
+      reviewed_by: original.reviewed_by,
+      reviewed_at: original.reviewed_at,
+      review_note: original.review_note,
+      submitted_at: original.submitted_at,
+      created_at: original.created_at,
+      updated_at: original.updated_at,
+      attachment_count: original.attachment_count,
+    },
+  };
+}
+
+/** Splits the form's removals into files that were never uploaded and the server's attachments. */
+function mergeAttachmentChanges(
+  outbox: Outbox,
+  entry: OutboxEntry,
+  form: CompletedForm,
+) {
+  const keptAttachments = entry.addedAttachments.filter(
+    ({id}) => !form.removedAttachmentIds.includes(id),
+  );
+  const removedServerIds = form.removedAttachmentIds
+    .filter(id => !entry.addedAttachments.some(added => added.id === id))
+    .map(id => outbox.uploadedAttachments[id]?.id ?? id);
+  return {
+    addedAttachments: [...keptAttachments, ...form.addedAttachments],
+    removedAttachmentIds: [...entry.removedAttachmentIds, ...removedServerIds],
+  };
+}
+
+/** Throws `status_conflict` if the transaction was locked while `form` was open. */
+export function saveForm(
+  outbox: Outbox,
+  form: CompletedForm,
+  user: User,
+  now: string,
+): Outbox {
+  if (form.formId === outbox.lastSavedFormId) {
+    return outbox;
+  }
+  const entry = form.original
+    ? getOrCreateEntry(outbox, form.original)
+    : createNewEntry(form, user, now);
+  if (mayBeLocked(entry)) {
+    throw new FailureError(createLocalFailure('status_conflict'));
+  }
+  const addedCount =
+    form.addedAttachments.length - form.removedAttachmentIds.length;
+  return putEntry(
+    {...outbox, lastSavedFormId: form.formId},
+    {
+      ...entry,
+      ...mergeAttachmentChanges(outbox, entry, form),
+      error: null,
+      transaction: {
+        ...entry.transaction,
+        ...getTransactionValues(form.values),
+        status: form.isDraft ? 'draft' : getSubmittedStatus(user.role),
+        attachment_count: entry.transaction.attachment_count + addedCount,
+      },
+    },
+  );
+}
+
+/** Submits, withdraws or deletes `original`. */
+export function changeStatus(
+  outbox: Outbox,
+  original: LocalTransaction,
+  status: TransactionStatus,
+  deletionReason: string | null = null,
+): Outbox {
+  const entry = getOrCreateEntry(outbox, original);
+  return putEntry(outbox, {
+    ...entry,
+    transaction: {...entry.transaction, status},
+    deletionReason,
+    error: null,
+  });
+}
+
+export function clearSyncError(outbox: Outbox, clientId: string): Outbox {
+  const entry = outbox.entries[clientId];
+  return entry ? putEntry(outbox, {...entry, error: null}) : outbox;
+}
+
+export function discardRefusedChanges(
+  outbox: Outbox,
+  clientId: string,
+): Outbox {
+  return outbox.entries[clientId]?.error
+    ? removeEntry(outbox, clientId)
+    : outbox;
+}
