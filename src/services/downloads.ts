@@ -1,0 +1,95 @@
+import axios from 'axios';
+import {createLocalFailure, getDataOrThrow} from '../domain/failure';
+import type {ApiResult, FailureCode} from '../domain/failure';
+import {normalizeFilters} from '../domain/transactionFilters';
+import type {TransactionFilters} from '../domain/transactionFilters';
+import type {AppPlatform} from '../platform/platform';
+import type {FileDownload} from '../platform/storage';
+import {expandPath} from './apiRequest';
+import type {ApiRequest} from './apiRequest';
+import type {ApiSession} from './apiSession';
+import type {ExportFormat} from './apiTypes.generated';
+import {EXPORT_DIRECTORY, joinPath} from './storage/fileLocations';
+
+/** A download reports only its HTTP status, not the error body. */
+const FAILURE_CODES: Partial<Record<number, FailureCode>> = {
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'not_found',
+  422: 'invalid_value',
+  429: 'rate_limited',
+  500: 'internal_error',
+  503: 'service_unavailable',
+};
+
+const EXPORT_MIMES: Record<ExportFormat, string> = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  zip: 'application/zip',
+};
+
+type DownloadOptions = Omit<FileDownload, 'url' | 'headers'>;
+
+export interface ExportOptions extends Omit<DownloadOptions, 'destination'> {
+  format: ExportFormat;
+  filters: TransactionFilters;
+  fileBaseName: string;
+}
+
+/** Streams the response to `options.destination`. Never rejects. */
+export function downloadFile(
+  {serverUrl, fileStore}: AppPlatform,
+  apiSession: ApiSession,
+  request: ApiRequest,
+  options: DownloadOptions,
+): Promise<ApiResult<null>> {
+  const url = axios.getUri({
+    baseURL: serverUrl,
+    url: expandPath(request),
+    params: request.params,
+  });
+  return apiSession.callWithAuthorization<null>(async headers => {
+    try {
+      const {status} = await fileStore.downloadFile({...options, url, headers});
+      if (apiSession.isClosed) {
+        // The session's downloads were erased before this one finished.
+        await fileStore.removePath(options.destination);
+      }
+      return status === 200
+        ? {data: null}
+        : {
+            error: {
+              code: FAILURE_CODES[status] ?? 'unexpected_response',
+              status,
+            },
+          };
+    } catch {
+      return {error: createLocalFailure('network_error')};
+    }
+  });
+}
+
+/** Downloads an export and opens the share sheet. Rejects on failure and on abort. */
+export async function shareExport(
+  platform: AppPlatform,
+  apiSession: ApiSession,
+  {format, filters, fileBaseName, ...options}: ExportOptions,
+): Promise<void> {
+  const fileName = `${fileBaseName.replace(/[\\/:*?"<>|#%]/g, '-')}.${format}`;
+  const destination = joinPath(EXPORT_DIRECTORY, fileName);
+  // The receiving app may read a file after the sheet has closed, so it stays until the next export.
+  await platform.fileStore.removePath(EXPORT_DIRECTORY);
+  getDataOrThrow(
+    await downloadFile(
+      platform,
+      apiSession,
+      {
+        method: 'get',
+        url: '/exports/transactions',
+        params: {...normalizeFilters(filters), format},
+      },
+      {...options, destination},
+    ),
+  );
+  await platform.shareSheet.shareFile(destination, EXPORT_MIMES[format]);
+}

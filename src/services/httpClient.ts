@@ -1,0 +1,65 @@
+import axios from 'axios';
+import type {AxiosResponse} from 'axios';
+import {createLocalFailure} from '../domain/failure';
+import type {ApiResult} from '../domain/failure';
+import type {AppPlatform} from '../platform/platform';
+import {expandPath} from './apiRequest';
+import type {ApiRequest} from './apiRequest';
+import type {ErrorBody} from './apiTypes.generated';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Never rejects. */
+export type SendRequest = <Data>(
+  request: ApiRequest,
+) => Promise<ApiResult<Data>>;
+
+function isObject(body: unknown): body is object {
+  return typeof body === 'object' && body !== null;
+}
+
+function isErrorBody(body: unknown): body is ErrorBody {
+  return (
+    isObject(body) &&
+    'message' in body &&
+    'code' in body &&
+    typeof body.code === 'string'
+  );
+}
+
+function toApiResult<Data>({
+  status,
+  data,
+}: AxiosResponse<Data>): ApiResult<Data> {
+  if (status === 204 || (status < 300 && isObject(data))) {
+    return {data};
+  }
+  if (isErrorBody(data)) {
+    return {error: {code: data.code, status, field: data.field}};
+  }
+  // A reverse proxy refuses a large body with its own page, and would refuse every retry too.
+  return {
+    error: {
+      code: status === 413 ? 'file_too_large' : 'unexpected_response',
+      status,
+    },
+  };
+}
+
+export function createHttpClient(platform: AppPlatform): SendRequest {
+  const client = axios.create({
+    baseURL: platform.serverUrl,
+    adapter: platform.httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: () => true,
+  });
+  return async <Data>(request: ApiRequest) => {
+    try {
+      return toApiResult(
+        await client.request<Data>({...request, url: expandPath(request)}),
+      );
+    } catch {
+      return {error: createLocalFailure('network_error')};
+    }
+  };
+}

@@ -1,0 +1,93 @@
+import {isPlainObject} from '@reduxjs/toolkit';
+import {EMPTY_OUTBOX, listLocalAttachments} from '../../domain/outbox/outbox';
+import type {Outbox} from '../../domain/outbox/outbox';
+import type {AppPlatform} from '../../platform/platform';
+import {getUserKey} from '../storage/deviceStorage';
+import {parseVersioned, serializeVersioned} from '../storage/storedValue';
+import type {Migration} from '../storage/storedValue';
+import type {EnqueueTask} from '../taskQueue';
+import {releaseUnusedFiles, removeOrphanedFiles} from './outboxFiles';
+
+const OUTBOX_MIGRATIONS: Migration[] = [];
+
+interface OutboxStorageOptions {
+  platform: AppPlatform;
+  userId: string;
+  enqueueTask: EnqueueTask;
+  /** Receives each outbox after it is on disk. */
+  onStored: (outbox: Outbox) => void;
+  onUnreadable: () => void;
+}
+
+export interface OutboxStorage {
+  /** Applies `change` to the stored outbox atomically. Rejects, changing nothing, if storage fails. */
+  updateOutbox(change: (outbox: Outbox) => Outbox): Promise<Outbox>;
+  /** Removes the files that the outbox does not refer to. No form may be open. */
+  removeUnusedFiles(): Promise<void>;
+}
+
+function parseOutbox(text: string): Outbox | null {
+  try {
+    const outbox = parseVersioned(text, OUTBOX_MIGRATIONS) as Outbox;
+    return isPlainObject(outbox.entries) ? outbox : null;
+  } catch {
+    return null;
+  }
+}
+
+export function createOutboxStorage({
+  platform: {keyValueStore, fileStore},
+  userId,
+  enqueueTask,
+  onStored,
+  onUnreadable,
+}: OutboxStorageOptions): OutboxStorage {
+  const outboxKey = getUserKey(userId, 'outbox');
+  const backupKey = getUserKey(userId, 'outbox-unreadable');
+
+  /** Keeps `text` for recovery, and lets the user continue with an empty outbox. */
+  async function moveToBackup(text: string) {
+    const earlierBackups = (await keyValueStore.getItem(backupKey)) ?? '';
+    await keyValueStore.setItem(backupKey, `${earlierBackups}${text}\n`);
+    await keyValueStore.removeItem(outboxKey);
+    onUnreadable();
+  }
+
+  async function readOutbox(): Promise<Outbox> {
+    const text = await keyValueStore.getItem(outboxKey);
+    if (text === null) {
+      return EMPTY_OUTBOX;
+    }
+    const outbox = parseOutbox(text);
+    if (outbox === null) {
+      await moveToBackup(text);
+    }
+    return outbox ?? EMPTY_OUTBOX;
+  }
+
+  return {
+    updateOutbox: change =>
+      enqueueTask(async () => {
+        const previous = await readOutbox();
+        const current = change(previous);
+        if (current !== previous) {
+          await keyValueStore.setItem(
+            outboxKey,
+            serializeVersioned(current, OUTBOX_MIGRATIONS),
+          );
+          await releaseUnusedFiles(fileStore, userId, previous, current);
+        }
+        onStored(current);
+        return current;
+      }),
+
+    removeUnusedFiles: () =>
+      enqueueTask(async () => {
+        const usedAttachments = listLocalAttachments(await readOutbox());
+        // Any file may belong to an unreadable outbox.
+        if ((await keyValueStore.getItem(backupKey)) === null) {
+          await removeOrphanedFiles(fileStore, userId, usedAttachments);
+        }
+      }),
+  };
+}

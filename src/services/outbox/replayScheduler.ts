@@ -1,0 +1,88 @@
+import {getBackoffDelayMs} from '../backoff';
+import {createTaskQueue} from '../taskQueue';
+
+export interface ReplayStatus {
+  isSyncing: boolean;
+  /** A write has failed and will be repeated. */
+  isRetrying: boolean;
+}
+
+interface ReplaySchedulerOptions {
+  /** Returns the `client_id` of each entry that can be sent now, oldest first. */
+  listSendableIds: () => string[];
+  /** Sends the entry's next write. Resolves with false, or rejects, if it must be repeated. */
+  sendNextWrite: (clientId: string) => Promise<boolean>;
+  onStatusChanged: (status: ReplayStatus) => void;
+}
+
+/** The promises resolve when nothing more can be sent, and never reject. */
+export interface ReplayScheduler {
+  replayDueEntries(): Promise<void>;
+  replayWithoutBackoff(): Promise<void>;
+  stop(): void;
+}
+
+/** Sends one write at a time. Each entry has its own backoff, so that it cannot block the others. */
+export function createReplayScheduler({
+  listSendableIds,
+  sendNextWrite,
+  onStatusChanged,
+}: ReplaySchedulerOptions): ReplayScheduler {
+  const enqueueTask = createTaskQueue();
+  const failureCounts = new Map<string, number>();
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  let isStopped = false;
+
+  function scheduleRetry(clientId: string) {
+    if (isStopped) {
+      return;
+    }
+    const failureCount = (failureCounts.get(clientId) ?? 0) + 1;
+    const timer = setTimeout(() => {
+      retryTimers.delete(clientId);
+      void replayDueEntries();
+    }, getBackoffDelayMs(failureCount));
+    failureCounts.set(clientId, failureCount);
+    retryTimers.set(clientId, timer);
+  }
+
+  function cancelRetries() {
+    retryTimers.forEach(timer => clearTimeout(timer));
+    retryTimers.clear();
+  }
+
+  async function sendDueWrites() {
+    while (!isStopped) {
+      const sendableIds = listSendableIds();
+      const clientId = sendableIds.find(id => !retryTimers.has(id));
+      onStatusChanged({
+        isSyncing: clientId !== undefined,
+        isRetrying: sendableIds.some(id => failureCounts.has(id)),
+      });
+      if (clientId === undefined) {
+        return;
+      }
+      if (await sendNextWrite(clientId).catch(() => false)) {
+        failureCounts.delete(clientId);
+      } else {
+        scheduleRetry(clientId);
+      }
+    }
+  }
+
+  function replayDueEntries() {
+    return enqueueTask(sendDueWrites);
+  }
+
+  return {
+    replayDueEntries,
+    replayWithoutBackoff() {
+      cancelRetries();
+      return replayDueEntries();
+    },
+    stop() {
+      isStopped = true;
+      cancelRetries();
+    },
+  };
+}

@@ -1,0 +1,167 @@
+import type {LocalAttachment} from '../../domain/attachments';
+import {createLocalFailure} from '../../domain/failure';
+import type {ApiResult} from '../../domain/failure';
+import type {WriteResponse} from '../../domain/outbox/attempts';
+import type {Attempt, Write} from '../../domain/outbox/outbox';
+import type {UploadProgress} from '../../domain/outbox/outboxViews';
+import type {
+  LocalTransaction,
+  TransactionValues,
+} from '../../domain/transactionView';
+import type {FileStore} from '../../platform/storage';
+import type {ApiRequest} from '../apiRequest';
+import type {ApiSession} from '../apiSession';
+import {REQUEST_TIMEOUT_MS} from '../httpClient';
+import {getOutboxFileLocation} from '../storage/fileLocations';
+
+/** An upload's timeout allows a connection as slow as 20 kB/s. */
+const MIN_UPLOAD_BYTES_PER_MS = 20;
+
+interface WriteContext {
+  apiSession: ApiSession;
+  fileStore: FileStore;
+  transaction: LocalTransaction;
+  onUploadProgress: (progress: UploadProgress) => void;
+}
+
+function getEditableFields(values: TransactionValues) {
+  const {
+    type,
+    amount_minor,
+    date,
+    category_id,
+    payment_method_id,
+    description,
+  } = values;
+  return {
+    type,
+    amount_minor,
+    date,
+    category_id,
+    payment_method_id,
+    description,
+  };
+}
+
+/** Returns null if the file is missing, which Android would report as a network error. */
+async function buildUploadRequest(
+  id: string,
+  attachment: LocalAttachment,
+  {fileStore, transaction, onUploadProgress}: WriteContext,
+): Promise<ApiRequest | null> {
+  const location = getOutboxFileLocation(transaction.created_by, attachment);
+  if ((await fileStore.findFileUri(location)) === null) {
+    return null;
+  }
+  return {
+    method: 'post',
+    url: '/transactions/{id}/attachments',
+    pathParams: {id},
+    data: await fileStore.createUploadBody(location, attachment.mime),
+    headers: {'Content-Type': 'multipart/form-data'},
+    timeout:
+      REQUEST_TIMEOUT_MS +
+      Math.ceil(attachment.bytes / MIN_UPLOAD_BYTES_PER_MS),
+    onUploadProgress: ({progress = 0}) =>
+      onUploadProgress({attachmentId: attachment.id, fraction: progress}),
+  };
+}
+
+async function buildRequest(
+  write: Write,
+  context: WriteContext,
+): Promise<ApiRequest | null> {
+  const {id, client_id} = context.transaction;
+  if (write.kind === 'create') {
+    return {
+      method: 'post',
+      url: '/transactions',
+      data: {
+        ...getEditableFields(write.values),
+        client_id,
+        currency: write.values.currency,
+        is_draft: write.status === 'draft',
+      },
+    };
+  }
+  if (id === null) {
+    throw new Error(
+      `Write ${write.kind} needs the id of client_id ${client_id}`,
+    );
+  }
+  switch (write.kind) {
+    case 'update':
+      return {
+        method: 'patch',
+        url: '/transactions/{id}',
+        pathParams: {id},
+        data: {
+          ...getEditableFields(write.values),
+          expected_status: write.expectedStatus,
+        },
+      };
+    case 'upload_attachment':
+      return buildUploadRequest(id, write.attachment, context);
+    case 'remove_attachment':
+      return {
+        method: 'delete',
+        url: '/transactions/{id}/attachments/{attachment_id}',
+        pathParams: {id, attachment_id: write.attachmentId},
+      };
+    case 'submit':
+      return {
+        method: 'post',
+        url: '/transactions/{id}/submit',
+        pathParams: {id},
+      };
+    case 'withdraw':
+      return {
+        method: 'post',
+        url: '/transactions/{id}/withdraw',
+        pathParams: {id},
+      };
+    case 'delete':
+      return {
+        method: 'delete',
+        url: '/transactions/{id}',
+        pathParams: {id},
+        params: {expected_status: write.expectedStatus},
+        data: {reason: write.reason ?? undefined},
+      };
+  }
+}
+
+/** A foreign 2xx reply must not dequeue a write, so the body has to be the expected record. */
+function isExpectedResponse(
+  write: Write,
+  clientId: string,
+  body: unknown,
+): body is WriteResponse {
+  if (typeof body !== 'object' || body === null) {
+    return false;
+  }
+  return write.kind === 'upload_attachment'
+    ? 'media_public_id' in body
+    : 'client_id' in body && body.client_id === clientId;
+}
+
+export async function sendWrite(
+  {write, idempotencyKey}: Attempt,
+  context: WriteContext,
+): Promise<ApiResult<WriteResponse>> {
+  const request = await buildRequest(write, context);
+  if (request === null) {
+    return {error: createLocalFailure('file_missing')};
+  }
+  // A create is identified by its client_id.
+  if (write.kind !== 'create') {
+    request.headers = {...request.headers, 'Idempotency-Key': idempotencyKey};
+  }
+  const {data, error} = await context.apiSession.sendRequest<unknown>(request);
+  if (error) {
+    return {error};
+  }
+  return isExpectedResponse(write, context.transaction.client_id, data)
+    ? {data}
+    : {error: createLocalFailure('unexpected_response')};
+}

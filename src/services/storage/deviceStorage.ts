@@ -1,0 +1,35 @@
+import type {Appearance, FormDefaults} from '../../domain/preferences';
+import type {OpenForm} from '../../domain/transactionForm';
+import type {KeyValueStore} from '../../platform/storage';
+import type {User} from '../apiTypes.generated';
+import {createStoredValue} from './storedValue';
+
+export function getUserKey(userId: string, name: string): string {
+  return `users/${userId}/${name}`;
+}
+
+export function createDeviceStorage(store: KeyValueStore) {
+  return {
+    appearance: createStoredValue<Appearance>(store, 'appearance'),
+    /** The owner of the keychain's token. Without it the token is ignored, as after a reinstall. */
+    rememberedUser: createStoredValue<User>(store, 'remembered-user'),
+    /** These values outlive the user's sessions. */
+    getUserStorage: (userId: string) => ({
+      isBiometricEnabled: createStoredValue<boolean>(
+        store,
+        getUserKey(userId, 'biometric-enabled'),
+      ),
+      formDefaults: createStoredValue<FormDefaults>(
+        store,
+        getUserKey(userId, 'form-defaults'),
+      ),
+      openForm: createStoredValue<OpenForm>(
+        store,
+        getUserKey(userId, 'open-form'),
+      ),
+    }),
+  };
+}
+
+export type DeviceStorage = ReturnType<typeof createDeviceStorage>;
+export type UserStorage = ReturnType<DeviceStorage['getUserStorage']>;
