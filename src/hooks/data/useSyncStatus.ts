@@ -1,0 +1,19 @@
+import {useCallback} from 'react';
+import {syncNow} from '../../store/outbox/replay';
+import {selectUnsentViews} from '../../store/transactionSelectors';
+import {useAppDispatch, useAppSelector} from '../useAppStore';
+import {useIsOnline} from './useIsOnline';
+
+export function useSyncStatus() {
+  const dispatch = useAppDispatch();
+  return {
+    ...useAppSelector(state => state.outbox.replayStatus),
+    isOnline: useIsOnline(),
+    /** Includes `failedCount`. */
+    unsentCount: useAppSelector(state => selectUnsentViews(state).length),
+    failedCount: useAppSelector(
+      state => selectUnsentViews(state).filter(view => view.sync_error).length,
+    ),
+    syncNow: useCallback(() => dispatch(syncNow()), [dispatch]),
+  };
+}

@@ -1,0 +1,16 @@
+import {shallowEqual} from 'react-redux';
+import {useAppSelector} from '../useAppStore';
+
+export function useSession() {
+  return useAppSelector(
+    ({session, device}) => ({
+      status: session.status,
+      user: session.user,
+      isRemembered: session.isRemembered,
+      isBiometricEnabled: session.isBiometricEnabled,
+      endReason: session.endReason,
+      biometryType: device.biometryType,
+    }),
+    shallowEqual,
+  );
+}

@@ -1,0 +1,58 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {FLUSH, PERSIST, persistStore, REHYDRATE} from 'redux-persist';
+import type {Persistor} from 'redux-persist';
+import type {AppPlatform} from '../platform/platform';
+import {baseApi} from './api/baseApi';
+import {createAppServices} from './appServices';
+import type {AppServices} from './appServices';
+import {startBackgroundWork} from './backgroundWork';
+import {createRootReducer} from './rootReducer';
+import {closeActiveSession} from './session/activeSession';
+import {launchApp} from './session/launch';
+
+function createReduxStore(services: AppServices) {
+  return configureStore({
+    reducer: createRootReducer(services.platform.keyValueStore),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: services},
+        // These development checks would traverse every cached row on each action.
+        immutableCheck: false,
+        serializableCheck: {
+          ignoreState: true,
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+        },
+      }).concat(baseApi.middleware),
+    // The default waits for an animation frame, and the background work subscribes too.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({autoBatch: {type: 'tick'}}),
+  });
+}
+
+export type AppStore = ReturnType<typeof createReduxStore>;
+
+export function createAppStore(platform: AppPlatform) {
+  let persistor: Persistor;
+  const services = createAppServices(platform, () => persistor.flush());
+  const store = createReduxStore(services);
+  const cacheLoaded = new Promise<void>(resolve => {
+    persistor = persistStore(store, null, resolve);
+  });
+
+  /** Restores the session and starts the background work. Returns the stop function. */
+  function start(): () => void {
+    const stopBackgroundWork = startBackgroundWork(store, services);
+    void services.enqueueSessionTask(async () => {
+      await cacheLoaded;
+      await store.dispatch(launchApp());
+    });
+    return () => {
+      stopBackgroundWork();
+      closeActiveSession(services);
+      // A launch or sign-in that is still running opens its session later.
+      void services.enqueueSessionTask(() => closeActiveSession(services));
+    };
+  }
+
+  return {store, start};
+}

@@ -1,0 +1,161 @@
+import {v4 as generateUuid} from 'uuid';
+import type {FailureCode} from '../../domain/failure';
+import {
+  beginAttempt,
+  classifyFailure,
+  completeAttempt,
+  isAttachment,
+  refuseAttempt,
+} from '../../domain/outbox/attempts';
+import type {WriteResponse} from '../../domain/outbox/attempts';
+import {removeEntry} from '../../domain/outbox/writePlanning';
+import type {LocalTransaction} from '../../domain/transactionView';
+import type {TransactionDetail} from '../../services/apiTypes.generated';
+import {sendWrite} from '../../services/outbox/sendWrite';
+import {baseApi} from '../api/baseApi';
+import {cacheWrittenTransaction} from '../api/transactionsApi';
+import {requireActiveSession} from '../appServices';
+import type {ActiveSession} from '../appServices';
+import type {AppThunk, RootState} from '../rootReducer';
+import {selectCachedDetail} from '../transactionSelectors';
+import {noticeAdded, uploadProgressed} from './outboxSlice';
+
+/** Offline, nothing is attempted, so that a later edit still replaces the queued values. */
+export function selectSendableIds({device, outbox}: RootState): string[] {
+  return Object.values(outbox.stored.entries)
+    .filter(entry => device.isOnline === true && entry.error === null)
+    .map(entry => entry.transaction.client_id);
+}
+
+function applyResponse(
+  cached: TransactionDetail | undefined,
+  response: WriteResponse,
+): TransactionDetail | undefined {
+  if (!isAttachment(response)) {
+    return cached && cached.version > response.version ? cached : response;
+  }
+  if (!cached) {
+    return undefined;
+  }
+  const attachments = [
+    ...cached.attachments.filter(({id}) => id !== response.id),
+    response,
+  ];
+  return {...cached, attachments, attachment_count: attachments.length};
+}
+
+/** The response reaches the stored cache first, so that the transaction is always in one of the two. */
+function handleSuccess(
+  session: ActiveSession,
+  transaction: LocalTransaction,
+  response: WriteResponse,
+): AppThunk {
+  return async (dispatch, getState, {flushCache}) => {
+    // A query that started before the write would overwrite the response with older data.
+    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+    if (session.apiSession.isClosed) {
+      return;
+    }
+    const detail = applyResponse(
+      selectCachedDetail(getState(), transaction.id),
+      response,
+    );
+    if (detail) {
+      dispatch(cacheWrittenTransaction(detail));
+      await flushCache();
+    }
+    const {entries} = await session.outboxStorage.updateOutbox(outbox =>
+      completeAttempt(outbox, transaction.client_id, response),
+    );
+    if (!entries[transaction.client_id]) {
+      dispatch(baseApi.util.invalidateTags(['transactions']));
+    }
+  };
+}
+
+function handleRefusal(
+  session: ActiveSession,
+  transaction: LocalTransaction,
+  code: FailureCode,
+): AppThunk {
+  return async dispatch => {
+    const {entries} = await session.outboxStorage.updateOutbox(outbox =>
+      refuseAttempt(outbox, transaction.client_id, code),
+    );
+    if (entries[transaction.client_id]?.error && !session.apiSession.isClosed) {
+      dispatch(noticeAdded({kind: 'refused', code, transaction}));
+      // The form accepted these values, so its cached choices may be out of date.
+      dispatch(
+        baseApi.util.invalidateTags([
+          'settings',
+          'categories',
+          'payment_methods',
+        ]),
+      );
+    }
+  };
+}
+
+function handleConflict(
+  session: ActiveSession,
+  transaction: LocalTransaction,
+  code: FailureCode,
+): AppThunk {
+  return async dispatch => {
+    await session.outboxStorage.updateOutbox(outbox =>
+      removeEntry(outbox, transaction.client_id),
+    );
+    if (!session.apiSession.isClosed) {
+      dispatch(noticeAdded({kind: 'conflict', code, transaction}));
+      dispatch(baseApi.util.invalidateTags(['transactions']));
+    }
+  };
+}
+
+/** Sends one write of the entry `clientId`. Resolves with false if the write must be repeated. */
+export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, services) => {
+    const session = requireActiveSession(services);
+    const {fileStore, connectivityMonitor} = services.platform;
+    // The attempt is on disk before its request leaves, so a restart repeats the same request.
+    const {entries} = await session.outboxStorage.updateOutbox(outbox =>
+      beginAttempt(outbox, clientId, generateUuid()),
+    );
+    const entry = entries[clientId];
+    if (!entry?.attempt) {
+      return true;
+    }
+
+    const {transaction, attempt} = entry;
+    const {data, error} = await sendWrite(attempt, {
+      apiSession: session.apiSession,
+      fileStore,
+      transaction,
+      onUploadProgress: progress => dispatch(uploadProgressed(progress)),
+    });
+    dispatch(uploadProgressed(null));
+    if (!error) {
+      await dispatch(handleSuccess(session, transaction, data));
+      return true;
+    }
+    switch (classifyFailure(attempt.write, error)) {
+      case 'refused':
+        await dispatch(handleRefusal(session, transaction, error.code));
+        return true;
+      case 'conflict':
+        await dispatch(handleConflict(session, transaction, error.code));
+        return true;
+      case 'retryable':
+        await connectivityMonitor.checkConnection();
+        return false;
+    }
+  };
+}
+
+/** Checks the connection and sends the outbox without waiting for a backoff. */
+export function syncNow(): AppThunk {
+  return async (_dispatch, _getState, services) => {
+    await services.platform.connectivityMonitor.checkConnection();
+    await services.activeSession?.replayScheduler.replayWithoutBackoff();
+  };
+}

@@ -1,0 +1,43 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import {createMigrate, persistReducer} from 'redux-persist';
+import type {MigrationManifest} from 'redux-persist';
+import type {KeyValueStore} from '../platform/storage';
+import {baseApi} from './api/baseApi';
+import type {AppServices} from './appServices';
+import {offlineCacheReducer} from './offlineCacheSlice';
+import {deviceReducer} from './deviceSlice';
+import {outboxReducer} from './outbox/outboxSlice';
+import {sessionReducer} from './session/sessionSlice';
+
+const CACHE_VERSION = 1;
+const CACHE_MIGRATIONS: MigrationManifest = {};
+
+export function createRootReducer(storage: KeyValueStore) {
+  return combineReducers({
+    [baseApi.reducerPath]: baseApi.reducer,
+    device: deviceReducer,
+    session: sessionReducer,
+    outbox: outboxReducer,
+    offlineCache: persistReducer(
+      {
+        key: 'offline-cache',
+        storage,
+        version: CACHE_VERSION,
+        migrate: createMigrate(CACHE_MIGRATIONS),
+        // After its default timeout, redux-persist would overwrite a cache that is slow to load.
+        timeout: 0,
+      },
+      offlineCacheReducer,
+    ),
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  AppServices,
+  UnknownAction
+>;

@@ -1,0 +1,136 @@
+import {
+  createLocalFailure,
+  FailureError,
+  getDataOrThrow,
+} from '../../domain/failure';
+import type {ApiResult} from '../../domain/failure';
+import type {
+  LoginRequest,
+  PasskeyChallenge,
+  SessionTokens,
+} from '../../services/apiTypes.generated';
+import {requireActiveSession} from '../appServices';
+import type {AppServices} from '../appServices';
+import type {AppThunk} from '../rootReducer';
+import {
+  closeActiveSession,
+  endSession,
+  endSessionInTask,
+  openSession,
+} from './activeSession';
+import {forgetSession, rememberSession} from './rememberedSession';
+
+export interface PasskeySignIn {
+  rememberMe: boolean;
+}
+
+export interface PasswordSignIn extends PasskeySignIn {
+  email: string;
+  password: string;
+}
+
+/** Does not wait for the server. Offline, the token is discarded and expires unused. */
+function revokeActiveSession(services: AppServices) {
+  if (services.activeSession) {
+    const data = {
+      refresh_token: services.activeSession.apiSession.refreshToken,
+    };
+    closeActiveSession(services);
+    void services.sendPublicRequest({
+      method: 'post',
+      url: '/auth/logout',
+      data,
+    });
+  }
+}
+
+/** Also replaces a locked session. If its user signs in again, the cache and the screens stay. */
+function signIn(credentials: LoginRequest, rememberMe: boolean): AppThunk {
+  return async (dispatch, getState, services) => {
+    const tokens = getDataOrThrow(
+      await services.sendPublicRequest<SessionTokens>({
+        method: 'post',
+        url: '/auth/login',
+        data: {
+          ...credentials,
+          remember_me: rememberMe,
+          device_name: services.platform.device.name,
+        },
+      }),
+    );
+    await services.enqueueSessionTask(async () => {
+      const {user} = tokens;
+      const lockedUser = getState().session.user;
+      revokeActiveSession(services);
+      if (lockedUser && lockedUser.id !== user.id) {
+        await dispatch(endSessionInTask(null));
+      } else {
+        await forgetSession(services);
+      }
+      const properties = rememberMe
+        ? await dispatch(rememberSession(tokens))
+        : {user, isRemembered: false, isBiometricEnabled: false};
+      await dispatch(
+        openSession(properties, {
+          accessToken: tokens.access_token,
+          refreshToken: tokens.refresh_token,
+        }),
+      );
+    });
+  };
+}
+
+export function signInWithPassword({
+  email,
+  password,
+  rememberMe,
+}: PasswordSignIn): AppThunk {
+  return signIn({email, password}, rememberMe);
+}
+
+/** Resolves without signing in if the user cancels the system dialog. */
+export function signInWithPasskey({rememberMe}: PasskeySignIn): AppThunk {
+  return async (dispatch, _getState, {platform, sendPublicRequest}) => {
+    const {challenge_id, options} = getDataOrThrow(
+      await sendPublicRequest<PasskeyChallenge>({
+        method: 'post',
+        url: '/auth/passkey-challenge',
+      }),
+    );
+    const result = await platform.passkeyClient.getCredential(options);
+    if (result.status === 'failed') {
+      throw new FailureError(createLocalFailure('invalid_passkey'));
+    }
+    if (result.status === 'completed') {
+      await dispatch(
+        signIn({challenge_id, credential: result.credential}, rememberMe),
+      );
+    }
+  };
+}
+
+export function signOut(): AppThunk {
+  return (dispatch, _getState, services) => {
+    revokeActiveSession(services);
+    return dispatch(endSession(null));
+  };
+}
+
+export function requestAccountDeletion(): AppThunk {
+  return async (dispatch, _getState, services) => {
+    const {apiSession} = requireActiveSession(services);
+    // The request revokes the session. If a concurrent request notices that first, `apiSession`
+    // drops this response, so it is captured before.
+    let response: ApiResult<unknown> | undefined;
+    const result = await apiSession.callWithAuthorization(async headers => {
+      response = await services.sendPublicRequest({
+        method: 'post',
+        url: '/deletion-requests',
+        headers,
+      });
+      return response;
+    });
+    getDataOrThrow(response?.data ? response : result);
+    await dispatch(endSession('deletion_requested'));
+  };
+}

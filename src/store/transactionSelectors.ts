@@ -1,0 +1,96 @@
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import type {OutboxEntry} from '../domain/outbox/outbox';
+import {toUnsentView} from '../domain/outbox/outboxViews';
+import {mergeUnsentIntoDashboard} from '../domain/transactionLists';
+import {toTransactionView} from '../domain/transactionView';
+import type {
+  TransactionReference,
+  TransactionView,
+} from '../domain/transactionView';
+import type {Transaction} from '../services/apiTypes.generated';
+import {approvalsApi} from './api/approvalsApi';
+import {transactionsApi} from './api/transactionsApi';
+import type {RootState} from './rootReducer';
+
+// An unchanged record keeps its view, so that memoised rows do not re-render.
+const getSyncedView = weakMapMemoize(toTransactionView);
+const getUnsentView = weakMapMemoize(toUnsentView);
+
+export function getSyncedViews(transactions: Transaction[]): TransactionView[] {
+  return transactions.map(transaction => getSyncedView(transaction));
+}
+
+export const selectUnsentViews = createSelector(
+  [(state: RootState) => state.outbox.stored.entries],
+  entries => Object.values(entries).map(entry => getUnsentView(entry)),
+);
+
+export const selectDashboardView = createSelector(
+  [(state: RootState) => state.offlineCache.dashboard, selectUnsentViews],
+  (dashboard, unsentViews) =>
+    dashboard &&
+    mergeUnsentIntoDashboard(
+      {
+        ...dashboard,
+        today_transactions: getSyncedViews(dashboard.today_transactions),
+        recent_transactions: getSyncedViews(dashboard.recent_transactions),
+      },
+      unsentViews,
+    ),
+);
+
+export function selectTransactionId(
+  state: RootState,
+  reference: TransactionReference,
+): string | null {
+  return (
+    reference.id ??
+    state.outbox.stored.createdTransactionIds[reference.client_id] ??
+    null
+  );
+}
+
+export function selectCachedDetail(state: RootState, id: string | null) {
+  return state.offlineCache.details.find(detail => detail.id === id);
+}
+
+function listCachedRows(state: RootState): Transaction[] {
+  const {dashboard, firstPage} = state.offlineCache;
+  const transactionLists = transactionsApi.util
+    .selectCachedArgsForQuery(state, 'listTransactions')
+    .map(
+      filters =>
+        transactionsApi.endpoints.listTransactions.select(filters)(state).data,
+    );
+  const approvalLists = approvalsApi.util
+    .selectCachedArgsForQuery(state, 'listApprovals')
+    .map(
+      filter => approvalsApi.endpoints.listApprovals.select(filter)(state).data,
+    );
+  const pages = [...transactionLists, ...approvalLists].flatMap(
+    list => list?.pages ?? [],
+  );
+  return [
+    ...pages.flatMap(page => page.items),
+    ...(dashboard?.today_transactions ?? []),
+    ...(dashboard?.recent_transactions ?? []),
+    ...(firstPage?.items ?? []),
+  ];
+}
+
+/** Returns the newest version of transaction `id` in any cached list. */
+export function selectCachedRow(
+  state: RootState,
+  id: string | null,
+): Transaction | undefined {
+  return listCachedRows(state)
+    .filter(row => row.id === id)
+    .sort((left, right) => right.version - left.version)[0];
+}
+
+export function selectOutboxEntry(
+  state: RootState,
+  reference: TransactionReference,
+): OutboxEntry | undefined {
+  return state.outbox.stored.entries[reference.client_id];
+}
