@@ -1,1 +1,12 @@
-
+mod approvals;
+mod bulk_review;
+mod categories;
+mod closings;
+mod dashboard;
+mod duplicates;
+pub mod fixtures;
+mod payment_methods;
+mod reports;
+mod settings;
+mod templates;
+mod transactions;

@@ -1,0 +1,91 @@
+use serde_json::json;
+use sqlx::PgPool;
+
+use crate::ledger::fixtures::{TestSchool, assert_fields, collect_field};
+
+#[sqlx::test]
+async fn a_new_school_uses_dollars_and_utc_and_awaits_set_up(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    assert_eq!(
+        school.staff.get("/settings").await.json(),
+        json!({
+            "school_name": "Music School", "currency": "USD", "currency_exponent": 2,
+            "time_zone": "UTC", "week_start": "mon", "closed_through_date": null,
+            "setup_completed": false,
+        }),
+    );
+}
+
+#[sqlx::test]
+async fn saving_the_name_completes_the_set_up(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+
+    school
+        .update_settings(json!({"school_name": " École  Ravel "}))
+        .await;
+
+    assert_fields(
+        &school.staff.get("/settings").await.json(),
+        json!({"school_name": "École Ravel", "setup_completed": true}),
+    );
+}
+
+#[sqlx::test]
+async fn an_update_keeps_the_fields_that_it_omits(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let changes = json!({"currency": "EUR", "closed_through_date": "2026-01-31"});
+    school.update_settings(changes.clone()).await;
+
+    let settings = school
+        .update_settings(json!({"time_zone": "Europe/Paris"}))
+        .await;
+
+    assert_fields(&settings, changes);
+}
+
+#[sqlx::test]
+async fn an_invalid_setting_is_refused_by_name(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    for (field, value) in [
+        ("school_name", " "),
+        ("school_name", &"a".repeat(81)),
+        ("currency", "ABC"),
+        ("currency", "KWD"),
+        ("time_zone", "Mars/Olympus"),
+    ] {
+        let response = school.admin.patch("/settings", json!({field: value})).await;
+        response.assert_invalid_field("invalid_value", field);
+    }
+}
+
+#[sqlx::test]
+async fn only_circulating_currencies_with_zero_or_two_decimals_are_offered(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+
+    let codes = collect_field(&school.admin.get("/currencies").await.json(), "code");
+
+    for (code, is_offered) in [
+        ("EUR", true),
+        ("JPY", true),
+        ("KWD", false),
+        ("XAU", false),
+        ("HRK", false),
+    ] {
+        assert_eq!(codes.contains(&json!(code)), is_offered, "{code}");
+    }
+}
+
+#[sqlx::test]
+async fn time_zones_are_offered_by_region(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+
+    let names = school.admin.get("/time-zones").await.json();
+
+    for (name, is_offered) in [("America/Los_Angeles", true), ("UTC", true), ("EST", false)] {
+        assert_eq!(
+            names.as_array().unwrap().contains(&json!(name)),
+            is_offered,
+            "{name}"
+        );
+    }
+}

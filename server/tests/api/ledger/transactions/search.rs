@@ -1,0 +1,118 @@
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use crate::ledger::fixtures::{TestSchool, list_numbers};
+
+async fn search_numbers(school: &TestSchool, query: &str) -> Vec<Value> {
+    let encoded_query: String = url::form_urlencoded::byte_serialize(query.as_bytes()).collect();
+    list_numbers(&school.staff, &format!("q={encoded_query}")).await
+}
+
+async fn create_descriptions(school: &TestSchool, descriptions: &[&str]) {
+    for description in descriptions {
+        school
+            .create_pending(json!({"description": description}))
+            .await;
+    }
+}
+
+#[sqlx::test]
+async fn text_matches_ignoring_case_and_accents_in_any_script(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    for (description, queries) in [
+        ("Étude books", ["étude", "ÉTUDE", "etude"]),
+        ("Łukasz and Søren", ["lukasz", "SOREN", "søren"]),
+        ("Hauptstraße", ["strasse", "STRASSE", "straße"]),
+        (
+            "Nguyễn Đức",
+            ["nguyen duc", "NGUYỄN", "nguye\u{302}\u{303}n"],
+        ),
+        ("Işık İzmir", ["isik", "IŞIK", "izmir"]),
+        ("Μουσικής", ["μουσικης", "ΜΟΥΣΙΚΗΣ", "ΜΟΥΣ"]),
+        ("Ёлка", ["елка", "ЁЛКА", "ёлка"]),
+        ("مُوسِيقَى", ["موسيقى", "مُوسِيقَى", "موسي"]),
+        ("שִׁעוּר", ["שעור", "שִׁעוּר", "שע"]),
+        ("ピアノ月謝", ["ピアノ", "ﾋﾟｱﾉ", "謝"]),
+        ("Mia’s\n  cello", ["mia's", "mia’s cello", " MIA'S  CELLO "]),
+    ] {
+        let transaction = school
+            .create_pending(json!({"description": description}))
+            .await;
+        let expected_number = transaction["number"].as_i64().unwrap();
+        for query in queries {
+            assert_eq!(
+                search_numbers(&school, query).await,
+                [expected_number],
+                "{query}"
+            );
+        }
+    }
+}
+
+#[sqlx::test]
+async fn wildcard_characters_match_only_themselves(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    create_descriptions(&school, &["10% off", "100 picks", "room_2", r"a\b"]).await;
+
+    for (query, expected_number) in [("%", 1), ("％", 1), ("_", 3), (r"\", 4)] {
+        assert_eq!(
+            search_numbers(&school, query).await,
+            [expected_number],
+            "{query}"
+        );
+    }
+}
+
+#[sqlx::test]
+async fn a_blank_query_matches_every_transaction(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    school.create_draft().await;
+
+    assert_eq!(search_numbers(&school, " ").await, [1]);
+}
+
+#[sqlx::test]
+async fn an_amount_matches_however_it_is_typed(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    for amount_minor in [4550, 455, 14_550] {
+        school
+            .create_pending(json!({"amount_minor": amount_minor}))
+            .await;
+    }
+
+    for query in ["45.5", "45.50", "45,50", "$45.50"] {
+        assert_eq!(search_numbers(&school, query).await, [1], "{query}");
+    }
+}
+
+#[sqlx::test]
+async fn an_amount_is_compared_with_each_transactions_own_exponent(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    for currency in ["USD", "JPY"] {
+        school.update_settings(json!({"currency": currency})).await;
+        for amount_minor in [8000, 800_000] {
+            school
+                .create_pending(json!({"currency": currency, "amount_minor": amount_minor}))
+                .await;
+        }
+    }
+
+    assert_eq!(search_numbers(&school, "8000").await, [3, 2]);
+}
+
+#[sqlx::test]
+async fn digits_match_both_amounts_and_descriptions(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    school.create_pending(json!({"amount_minor": 10_000})).await;
+    create_descriptions(&school, &["100 picks", "Strings"]).await;
+
+    assert_eq!(search_numbers(&school, "100").await, [2, 1]);
+}
+
+#[sqlx::test]
+async fn a_hash_and_digits_match_the_transaction_number(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    create_descriptions(&school, &["Picks", "Strings", "Reeds"]).await;
+
+    assert_eq!(search_numbers(&school, "#2").await, [2]);
+}
