@@ -1,0 +1,100 @@
+import {useState, type ReactNode} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {ApiFailure} from '../../domain/failure';
+import {Button} from '../common/Button';
+import {BottomSheet} from '../feedback/BottomSheet';
+import {FailureNotice} from '../feedback/Notice';
+import {DiscardSheet} from '../forms/DiscardSheet';
+import {FormTextField} from '../forms/FormTextField';
+import {ButtonRow} from '../layout/ButtonRow';
+
+const MAX_NOTE_LENGTH = 500;
+
+export interface NoteSheetProps {
+  title: string;
+  /** Describes what is being confirmed. */
+  children: ReactNode;
+  noteLabel: string;
+  notePlaceholder: string;
+  initialNote?: string;
+  confirmLabel: string;
+  isDestructive: boolean;
+  failure: ApiFailure | null;
+  isSubmitting: boolean;
+  /** `note` is trimmed, and undefined if blank. */
+  onConfirm: (note: string | undefined) => void;
+  onDismiss: () => void;
+}
+
+/** Confirms an admin's decision, with an optional note for the transaction's history. */
+export function NoteSheet({
+  title,
+  children,
+  noteLabel,
+  notePlaceholder,
+  initialNote = '',
+  confirmLabel,
+  isDestructive,
+  failure,
+  isSubmitting,
+  onConfirm,
+  onDismiss,
+}: NoteSheetProps) {
+  const {t} = useTranslation();
+  const {control, getValues} = useForm({defaultValues: {note: initialNote}});
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const getNote = () => getValues('note').trim() || undefined;
+
+  function requestDismissal() {
+    const note = getNote();
+    if (note === undefined || note === initialNote || isSubmitting) {
+      onDismiss();
+    } else {
+      setIsConfirmingDiscard(true);
+    }
+  }
+
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardSheet
+        onDiscard={onDismiss}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+  return (
+    <BottomSheet
+      title={title}
+      onDismiss={requestDismissal}
+      footer={
+        <>
+          <FailureNotice failure={failure} />
+          <ButtonRow>
+            <Button
+              label={t('common.cancel')}
+              variant="outlined"
+              isDisabled={isSubmitting}
+              onPress={requestDismissal}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'filled'}
+              isLoading={isSubmitting}
+              onPress={() => onConfirm(getNote())}
+            />
+          </ButtonRow>
+        </>
+      }>
+      {children}
+      <FormTextField
+        control={control}
+        name="note"
+        label={noteLabel}
+        placeholder={notePlaceholder}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+      />
+    </BottomSheet>
+  );
+}

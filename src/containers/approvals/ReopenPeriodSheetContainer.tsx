@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
+import {FailureNotice} from '../../components/feedback/Notice';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {EARLIEST_DATE, shiftDate} from '../../domain/dates';
+import {useSettings} from '../../hooks/data/useSchoolData';
+import {useSubmission} from '../../hooks/useSubmission';
+import {useFormatters} from '../../i18n/formatters';
+import {useUpdateSettingsMutation} from '../../store/api/schoolApi';
+
+interface ReopenPeriodSheetContainerProps {
+  /** The date of the transaction that cannot be approved. */
+  date: string;
+  onRejectInstead: () => void;
+  onClose: () => void;
+}
+
+/** Offers to reopen the books from `date`. Earlier days stay closed. */
+export function ReopenPeriodSheetContainer({
+  date,
+  onRejectInstead,
+  onClose,
+}: ReopenPeriodSheetContainerProps) {
+  const {t} = useTranslation();
+  const {formatShortDate} = useFormatters();
+  const settings = useSettings();
+  const [updateSettings] = useUpdateSettingsMutation();
+  const {submitRequest, isSubmitting, failure} = useSubmission();
+  const textValues = {date: formatShortDate(date)};
+
+  async function reopenPeriod() {
+    await updateSettings({
+      closed_through_date: date > EARLIEST_DATE ? shiftDate(date, -1) : null,
+    }).unwrap();
+    await settings.refetch();
+    showSuccessToast(t('review.closedPeriod.reopened', textValues));
+  }
+
+  return (
+    <ConfirmSheet
+      icon="lock-outline"
+      title={t('review.closedPeriod.title', textValues)}
+      message={t('review.closedPeriod.message')}
+      confirmLabel={t('review.closedPeriod.reopen', textValues)}
+      isLoading={isSubmitting}
+      secondaryAction={{
+        label: t('review.closedPeriod.reject'),
+        onPress: onRejectInstead,
+      }}
+      onConfirm={() => submitRequest(reopenPeriod)}
+      onDismiss={onClose}>
+      <FailureNotice failure={failure} />
+    </ConfirmSheet>
+  );
+}

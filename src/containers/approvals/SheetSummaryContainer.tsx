@@ -1,0 +1,25 @@
+import {SheetSummary} from '../../components/approvals/SheetSummary';
+import {TransactionSummary} from '../../components/transactions/TransactionSummary';
+import {getFirstName} from '../../domain/people';
+import type {LocalTransaction} from '../../domain/transactionView';
+import {useRowContext} from '../../hooks/useRowContext';
+import {useFormatters} from '../../i18n/formatters';
+
+/** Identifies the transaction that an admin is about to review or delete. */
+export function SheetSummaryContainer({
+  transaction,
+}: {
+  transaction: LocalTransaction;
+}) {
+  const {categoriesById} = useRowContext();
+  const {formatShortDate} = useFormatters();
+  return (
+    <SheetSummary>
+      <TransactionSummary
+        transaction={transaction}
+        category={categoriesById.get(transaction.category_id)}
+        detail={`${getFirstName(transaction.created_by_name)} · ${formatShortDate(transaction.date)}`}
+      />
+    </SheetSummary>
+  );
+}
