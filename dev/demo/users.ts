@@ -4,6 +4,8 @@ import type {
 } from '../../src/services/apiTypes.generated';
 import type {NewUser} from '../support/serverProcess';
 
+export const SCHOOL_NAME = 'Riverside Music School';
+
 const TEST_PASSWORD = 'riverside-demo';
 
 /** The email address is the first name at riverside.example. */

@@ -17,3 +17,11 @@ export function readVariable(name: string): string | undefined {
   const value = process.env[name];
   return value === '' ? undefined : value;
 }
+
+export function readRequiredVariable(name: string): string {
+  const value = readVariable(name);
+  if (value === undefined) {
+    throw new Error(`The environment variable ${name} is not set.`);
+  }
+  return value;
+}

@@ -42,7 +42,7 @@ export function startPackageBinary(
   );
 }
 
-export function createExitError(child: ChildProcess): ScriptError {
+function createExitError(child: ChildProcess): ScriptError {
   const exitStatus = String(child.signalCode ?? child.exitCode);
   return new ScriptError(
     `"${child.spawnargs.join(' ')}" exited with ${exitStatus}.`,
@@ -61,6 +61,13 @@ export async function waitForSuccess(child: ChildProcess): Promise<void> {
   if (child.exitCode !== 0) {
     throw createExitError(child);
   }
+}
+
+/** For processes that must keep running. */
+export async function rejectOnFirstExit(
+  children: ChildProcess[],
+): Promise<never> {
+  throw createExitError(await Promise.race(children.map(waitForExit)));
 }
 
 export async function stopProcess(

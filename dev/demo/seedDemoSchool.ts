@@ -1,0 +1,131 @@
+import type {
+  CreateTransactionRequest,
+  TransactionDetail,
+} from '../../src/services/apiTypes.generated';
+import type {NewUser} from '../support/serverProcess';
+import {
+  buildTransactionRequest,
+  UserClient,
+  type FilePayload,
+} from '../support/userClient';
+import type {DemoTransaction} from './demoTransaction';
+import {planTransactions} from './planTransactions';
+import {drawInvoicePdf, drawReceiptPhoto} from './receipts';
+import {
+  DEMO_USERS,
+  INVITED_USER,
+  SCHOOL_NAME,
+  type DemoUserName,
+} from './users';
+
+type DemoClients = Record<DemoUserName, UserClient>;
+type UserCreator = (user: NewUser) => Promise<unknown>;
+
+async function createDemoUsers(
+  serverUrl: string,
+  createUser: UserCreator,
+): Promise<DemoClients> {
+  const clients = new Map<string, UserClient>();
+  for (const [name, user] of Object.entries(DEMO_USERS)) {
+    await createUser(user);
+    clients.set(name, await UserClient.signIn(serverUrl, user));
+  }
+  return Object.fromEntries(clients) as DemoClients;
+}
+
+function drawAttachment(transaction: DemoTransaction): FilePayload | null {
+  const {receiptVendor, invoiceVendor, description, amountMinor, date} =
+    transaction;
+  const content = {item: description, amountMinor, date};
+  if (receiptVendor) {
+    return drawReceiptPhoto({...content, vendor: receiptVendor});
+  }
+  if (invoiceVendor) {
+    return drawInvoicePdf({...content, vendor: invoiceVendor});
+  }
+  return null;
+}
+
+/** As in the app, a transaction with an attachment starts as a draft. */
+async function createWithAttachment(
+  creator: UserClient,
+  request: CreateTransactionRequest,
+  attachment: FilePayload | null,
+): Promise<TransactionDetail> {
+  if (attachment === null) {
+    return creator.post('/transactions', request);
+  }
+  const draft = await creator.post<TransactionDetail>('/transactions', {
+    ...request,
+    is_draft: true,
+  });
+  await creator.uploadAttachment(draft.id, attachment);
+  return request.is_draft ? draft : creator.submitTransaction(draft.id);
+}
+
+async function seedTransaction(
+  clients: DemoClients,
+  transaction: DemoTransaction,
+  request: CreateTransactionRequest,
+): Promise<void> {
+  const {outcome, note} = transaction;
+  const creator = clients[transaction.creator];
+  const reviewer = clients.elena;
+  const attachment = drawAttachment(transaction);
+  const isResubmitted = outcome === 'resubmitted';
+  const {id, status} = await createWithAttachment(
+    creator,
+    request,
+    isResubmitted ? null : attachment,
+  );
+
+  if (
+    status === 'pending' &&
+    (outcome === 'approved' || outcome === 'deleted')
+  ) {
+    await reviewer.approveTransaction(
+      id,
+      outcome === 'approved' ? note : undefined,
+    );
+  }
+  if (outcome === 'deleted') {
+    await reviewer.delete(`/transactions/${id}`, {reason: note});
+  }
+  if (outcome === 'rejected' || isResubmitted) {
+    await reviewer.rejectTransaction(id, note);
+  }
+  if (isResubmitted && attachment) {
+    await creator.uploadAttachment(id, attachment);
+    await creator.submitTransaction(id);
+  }
+}
+
+/** Fills an empty server with the demo school, in this machine's time zone. */
+export async function seedDemoSchool(
+  serverUrl: string,
+  createUser: UserCreator,
+): Promise<void> {
+  const clients = await createDemoUsers(serverUrl, createUser);
+  const admin = clients.elena;
+  await admin.updateSettings({
+    school_name: SCHOOL_NAME,
+    time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+
+  const schoolData = await admin.getSchoolData();
+  for (const transaction of planTransactions(new Date())) {
+    const request = buildTransactionRequest(schoolData, {
+      date: transaction.date,
+      category: transaction.category,
+      description: transaction.description,
+      amount_minor: transaction.amountMinor,
+      paymentMethod: transaction.paymentMethod,
+      is_draft: transaction.outcome === 'draft',
+    });
+    await seedTransaction(clients, transaction, request);
+  }
+
+  await admin.post('/users', INVITED_USER);
+  await admin.patch(`/users/${clients.dan.user.id}`, {active: false});
+  await clients.nora.post('/deletion-requests');
+}
