@@ -1,0 +1,9 @@
+import {defineConfig} from '@playwright/test';
+import {baseConfig} from '../support/baseConfig';
+
+export default defineConfig(baseConfig, {
+  testMatch: '*.scenes.ts',
+  outputDir: '../../build/test-results/screenshots',
+  timeout: 300_000,
+  use: {deviceScaleFactor: 2},
+});

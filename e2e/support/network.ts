@@ -1,0 +1,51 @@
+import type {Page} from '@playwright/test';
+import type {ErrorBody} from '../../src/services/apiTypes.generated';
+
+const SERVER_ERROR: ErrorBody = {
+  code: 'internal_error',
+  message: 'Simulated server error',
+};
+
+function matchPathPrefix(pathPrefix: string) {
+  return (url: URL) => url.pathname.startsWith(pathPrefix);
+}
+
+/** Leaves matching requests unanswered, for a loading state. */
+export async function stallRequests(
+  page: Page,
+  pathPrefix: string,
+): Promise<void> {
+  await page.route(matchPathPrefix(pathPrefix), () => undefined);
+}
+
+/** Answers matching requests with status 500, for an error state. */
+export async function failRequests(
+  page: Page,
+  pathPrefix: string,
+): Promise<void> {
+  await page.route(matchPathPrefix(pathPrefix), route =>
+    route.fulfill({status: 500, json: SERVER_ERROR}),
+  );
+}
+
+/** Reverts `stallRequests` and `failRequests`. */
+export function restoreRequests(page: Page): Promise<void> {
+  return page.unrouteAll({behavior: 'ignoreErrors'});
+}
+
+/** Simulates airplane mode. As on a phone, the app itself still starts on `page.reload()`. */
+export async function setOffline(
+  page: Page,
+  isOffline: boolean,
+): Promise<void> {
+  const context = page.context();
+  const previewUrlPattern = `${new URL(page.url()).origin}/**`;
+  if (isOffline) {
+    await context.route(previewUrlPattern, async route =>
+      route.fulfill({response: await route.fetch()}),
+    );
+  } else {
+    await context.unroute(previewUrlPattern);
+  }
+  await context.setOffline(isOffline);
+}
