@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../styles/metrics';
@@ -10,6 +10,7 @@ interface ScrollContentProps {
   header?: ReactNode;
   gap?: number;
   onRefresh?: () => Promise<unknown>;
+  ref?: Ref<ScrollView>;
 }
 
 /** A screen's padded, scrolling body. Its controls respond to the first tap while the keyboard is open. */
@@ -18,10 +19,12 @@ export function ScrollContent({
   header,
   gap = spacing.formGap,
   onRefresh,
+  ref,
 }: ScrollContentProps) {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       refreshControl={
