@@ -1,0 +1,46 @@
+import {stat} from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import {PDF_MIME} from '../../../domain/attachments';
+import type {PickedFile, PickResult} from '../../attachments';
+import {getErrorProperty} from '../errors';
+import {convertUriToPath} from '../storage/paths';
+
+/** On Android the picked URI belongs to a content provider and is readable only briefly. */
+async function copyToCache(
+  document: DocumentPickerResponse,
+): Promise<PickedFile> {
+  const [copy] = await keepLocalCopy({
+    files: [{uri: document.uri, fileName: 'document.pdf'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`Copying ${document.uri} failed: ${copy.copyError}`);
+  }
+  // A provider may omit the size, and may ignore the requested type.
+  const {size} = await stat(convertUriToPath(copy.localUri));
+  return {
+    uri: copy.localUri,
+    mime: document.hasRequestedType ? PDF_MIME : 'application/octet-stream',
+    bytes: size,
+    longEdgePixels: null,
+  };
+}
+
+/** Picks one PDF, because the system picker cannot limit a multiple selection. */
+export async function pickDocument(): Promise<PickResult> {
+  try {
+    const [document] = await pick({type: [types.pdf]});
+    return {status: 'picked', files: [await copyToCache(document)]};
+  } catch (error) {
+    if (getErrorProperty(error, 'code') === errorCodes.OPERATION_CANCELED) {
+      return {status: 'cancelled'};
+    }
+    throw error;
+  }
+}

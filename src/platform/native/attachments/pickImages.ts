@@ -1,0 +1,78 @@
+import {Platform} from 'react-native';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+  type ImagePickerResponse,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {
+  MAX_IMAGE_EDGE_PIXELS,
+  type PickedFile,
+  type PickResult,
+} from '../../attachments';
+
+/** A quality below 1 makes the picker re-encode every image, which converts HEIC and drops GPS data. */
+const IMAGE_OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: MAX_IMAGE_EDGE_PIXELS,
+  maxHeight: MAX_IMAGE_EDGE_PIXELS,
+  quality: 0.8,
+  assetRepresentationMode: 'compatible',
+};
+
+function convertAsset({uri, type, fileSize, width, height}: Asset): PickedFile {
+  // iOS reports a photo that it could not download from iCloud as an empty asset.
+  if (!uri || !type || !fileSize || !width || !height) {
+    throw new Error('The picked asset lacks its uri, type, size or dimensions');
+  }
+  return {
+    uri,
+    mime: type === 'image/jpg' ? 'image/jpeg' : type,
+    bytes: fileSize,
+    longEdgePixels: Math.max(width, height),
+  };
+}
+
+function convertResponse(response: ImagePickerResponse): PickResult {
+  if (response.didCancel) {
+    return {status: 'cancelled'};
+  }
+  switch (response.errorCode) {
+    case undefined:
+      return {
+        status: 'picked',
+        files: (response.assets ?? []).map(convertAsset),
+      };
+    case 'camera_unavailable':
+      return {status: 'unavailable'};
+    case 'permission':
+      return {status: 'permission_denied'};
+    case 'others':
+      return {status: 'failed'};
+  }
+}
+
+export async function takePhoto(): Promise<PickResult> {
+  // The image picker neither requests this permission nor reports its denial.
+  const permission = await request(
+    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
+  );
+  if (permission === RESULTS.UNAVAILABLE) {
+    return {status: 'unavailable'};
+  }
+  if (permission !== RESULTS.GRANTED) {
+    return {status: 'permission_denied'};
+  }
+  return convertResponse(
+    await launchCamera({...IMAGE_OPTIONS, presentationStyle: 'fullScreen'}),
+  );
+}
+
+/** The system photo picker needs no permission. */
+export async function pickPhotos(maxCount: number): Promise<PickResult> {
+  return convertResponse(
+    await launchImageLibrary({...IMAGE_OPTIONS, selectionLimit: maxCount}),
+  );
+}

@@ -1,0 +1,13 @@
+import Share from 'react-native-share';
+import type {ShareSheet} from '../../device';
+import {getFileUri} from '../storage/paths';
+
+export const shareSheet: ShareSheet = {
+  async shareFile(location, mime) {
+    await Share.open({
+      url: getFileUri(location),
+      type: mime,
+      failOnCancel: false,
+    });
+  },
+};
