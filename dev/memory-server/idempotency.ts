@@ -1,3 +1,4 @@
+import {ApiError} from './http';
 import type {UserContext} from './route';
 
 /**
@@ -9,17 +10,23 @@ export function makeIdempotent<Result>(
   buildBody: (context: UserContext, result: Result) => object,
 ) {
   return (context: UserContext): object => {
-    const {state, user, request} = context;
+    const {state, user, request, params} = context;
     if (request.idempotencyKey === undefined) {
       return buildBody(context, write(context));
     }
     const replayKey = `${user.id} ${request.idempotencyKey}`;
-    let respond = state.replayResponders.get(replayKey);
-    if (!respond) {
+    let completedWrite = state.completedWrites.get(replayKey);
+    if (!completedWrite) {
       const result = write(context);
-      respond = () => buildBody(context, result);
-      state.replayResponders.set(replayKey, respond);
+      completedWrite = {
+        transactionId: params.id,
+        buildBody: () => buildBody(context, result),
+      };
+      state.completedWrites.set(replayKey, completedWrite);
     }
-    return respond();
+    if (completedWrite.transactionId !== params.id) {
+      throw new ApiError('invalid_value', 'Idempotency-Key');
+    }
+    return completedWrite.buildBody();
   };
 }

@@ -25,7 +25,7 @@ export function refreshSession(
 ): SessionTokens {
   const session = state.sessionsByRefreshToken.get(refreshToken);
   if (!session) {
-    throw new ApiError('session_revoked');
+    throw new ApiError('session_expired');
   }
   assertSessionUsable(state, session);
   const accessToken = generateUuid();

@@ -40,8 +40,8 @@ export interface ServerState {
   transactions: Transaction[];
   statusEvents: {transactionId: string; event: StatusEvent}[];
   mediaFiles: MediaFile[];
-  /** By user id and `Idempotency-Key`: builds the response to a replay. */
-  replayResponders: Map<string, () => object>;
+  /** By user id and `Idempotency-Key`. */
+  completedWrites: Map<string, {transactionId?: string; buildBody(): object}>;
 }
 
 type CategorySeed = [name: string, icon: CategoryIcon, color: CategoryColor];
@@ -94,6 +94,6 @@ export function createInitialState(): ServerState {
     transactions: [],
     statusEvents: [],
     mediaFiles: [],
-    replayResponders: new Map(),
+    completedWrites: new Map(),
   };
 }

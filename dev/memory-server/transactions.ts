@@ -11,16 +11,21 @@ import {ApiError, findById} from './http';
 import type {UserContext} from './route';
 import type {ServerState} from './state';
 
-export interface Viewer {
+export const UNSUBMITTED_FIELDS = {
+  submitted_at: null,
+  reviewed_by: null,
+  reviewed_at: null,
+  review_note: null,
+};
+
+interface Viewer {
   state: ServerState;
   user: User;
 }
 
-/** Admins reach every transaction; staff reach their own until they are deleted. */
 export function listVisibleTransactions({state, user}: Viewer): Transaction[] {
   return state.transactions.filter(
-    ({created_by, status}) =>
-      user.role === 'admin' || (created_by === user.id && status !== 'deleted'),
+    ({created_by}) => user.role === 'admin' || created_by === user.id,
   );
 }
 
@@ -51,13 +56,13 @@ export function assertStatus(
   }
 }
 
-export function assertPeriodOpen({settings}: ServerState, date: string) {
+function assertPeriodOpen({settings}: ServerState, date: string) {
   if (settings.closed_through_date && date <= settings.closed_through_date) {
     throw new ApiError('period_closed', 'date');
   }
 }
 
-/** Counts one change to `transaction`, and logs it if the status is new. */
+/** Counts one change to `transaction`, and logs it if the status is new. A closed period's totals cannot change. */
 export function recordChange(
   {state, user}: Viewer,
   transaction: Transaction,
@@ -66,11 +71,20 @@ export function recordChange(
 ) {
   const at = getTimestamp(state);
   const previousStatus = transaction.version === 0 ? null : transaction.status;
+  if ([previousStatus, status].includes('approved')) {
+    assertPeriodOpen(state, transaction.date);
+  }
   transaction.status = status;
   transaction.version += 1;
   transaction.updated_at = at;
-  if (status === 'pending') {
-    transaction.submitted_at = at;
+  if (status === 'draft') {
+    Object.assign(transaction, UNSUBMITTED_FIELDS);
+  } else if (previousStatus === 'pending') {
+    transaction.reviewed_by = user.id;
+    transaction.reviewed_at = at;
+    transaction.review_note = note;
+  } else {
+    transaction.submitted_at ??= at;
   }
   if (status !== previousStatus) {
     state.statusEvents.push({
@@ -88,20 +102,27 @@ export function recordChange(
   }
 }
 
+export function isSubmitted({status}: Transaction): boolean {
+  return status === 'pending' || status === 'approved';
+}
+
 export function findPossibleDuplicate(
   {state, user}: Viewer,
   transaction: Transaction,
 ): PossibleDuplicate | null {
-  const duplicate = state.transactions.find(
+  const submittedRows = state.transactions.filter(isSubmitted);
+  const duplicate = submittedRows.find(
     other =>
       other.id !== transaction.id &&
-      ['pending', 'approved'].includes(other.status) &&
       other.date === transaction.date &&
       other.amount_minor === transaction.amount_minor &&
       other.currency === transaction.currency &&
-      other.category_id === transaction.category_id,
+      other.category_id === transaction.category_id &&
+      other.description !== null &&
+      other.description.toLowerCase() ===
+        transaction.description?.toLowerCase(),
   );
-  if (!duplicate || user.role !== 'admin') {
+  if (!duplicate || !isSubmitted(transaction) || user.role !== 'admin') {
     return null;
   }
   const {id, client_id, number, status, created_by_name} = duplicate;

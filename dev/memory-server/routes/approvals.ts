@@ -8,7 +8,6 @@ import type {
 import {ApiError, findById, parseBody} from '../http';
 import {defineAdminRoute, type UserContext} from '../route';
 import {
-  assertPeriodOpen,
   assertStatus,
   buildDetail,
   findPossibleDuplicate,
@@ -42,14 +41,8 @@ function applyReview(context: UserContext, review: Review): Transaction {
   if (expected_version !== transaction.version) {
     throw new ApiError('version_conflict');
   }
-  if (review.decision === 'approve') {
-    assertPeriodOpen(context.state, transaction.date);
-  }
   const status = review.decision === 'approve' ? 'approved' : 'rejected';
   recordChange(context, transaction, status, note);
-  transaction.reviewed_by = context.user.id;
-  transaction.reviewed_at = transaction.updated_at;
-  transaction.review_note = note;
   return transaction;
 }
 
@@ -103,7 +96,8 @@ function listApprovals(context: UserContext): ApprovalPage {
         display_name,
         pending_count: listByCreator(id).length,
       }))
-      .filter(({pending_count}) => pending_count > 0),
+      .filter(({pending_count}) => pending_count > 0)
+      .sort((a, b) => a.display_name.localeCompare(b.display_name)),
   };
 }
 

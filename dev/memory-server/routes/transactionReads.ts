@@ -10,6 +10,7 @@ import {defineUserRoute, type UserContext} from '../route';
 import {
   buildDetail,
   findVisibleTransaction,
+  isSubmitted,
   listVisibleTransactions,
 } from '../transactions';
 import {selectPage} from './pagination';
@@ -66,6 +67,7 @@ function matchesFilter(row: Transaction, filter: z.infer<typeof filterSchema>) {
 function listTransactions(context: UserContext): TransactionPage {
   const filter = parseInput(filterSchema, context.request.query);
   const rows = listVisibleTransactions(context)
+    .filter(row => row.status !== 'deleted' || context.user.role === 'admin')
     .filter(row => matchesFilter(row, filter))
     .sort((a, b) => b.date.localeCompare(a.date) || b.number - a.number);
   return selectPage(rows, context.request);
@@ -75,7 +77,7 @@ function listTemplates({state, user}: UserContext): TransactionTemplate[] {
   const reusableRows = state.transactions.filter(
     row =>
       row.created_by === user.id &&
-      ['pending', 'approved'].includes(row.status) &&
+      isSubmitted(row) &&
       row.currency === state.settings.currency &&
       !findById(state.categories, row.category_id).archived &&
       !findById(state.paymentMethods, row.payment_method_id).archived,

@@ -16,13 +16,13 @@ import {makeIdempotent} from '../idempotency';
 import {defineUserRoute, type UserContext} from '../route';
 import type {ServerState} from '../state';
 import {
-  assertPeriodOpen,
   assertStatus,
   buildDetail,
   findEditableTransaction,
   findOwnTransaction,
   findVisibleTransaction,
   recordChange,
+  UNSUBMITTED_FIELDS,
 } from '../transactions';
 import {dateSchema, noteSchema, statusSchema, typeSchema} from './schemas';
 
@@ -60,7 +60,6 @@ function validateFields(
   if (fields.date > getLatestTransactionDate(getToday(state))) {
     throw new ApiError('date_in_future', 'date');
   }
-  assertPeriodOpen(state, fields.date);
   if (!category) {
     throw new ApiError('invalid_value', 'category_id');
   }
@@ -111,16 +110,13 @@ function createTransaction(context: UserContext): Transaction {
     version: 0,
     created_by: user.id,
     created_by_name: user.display_name,
-    reviewed_by: null,
-    reviewed_at: null,
-    review_note: null,
-    submitted_at: null,
+    ...UNSUBMITTED_FIELDS,
     created_at: now,
     updated_at: now,
     attachment_count: 0,
   };
-  state.transactions.push(transaction);
   recordChange(context, transaction, transaction.status);
+  state.transactions.push(transaction);
   return transaction;
 }
 
@@ -137,7 +133,6 @@ function updateTransaction(context: UserContext): Transaction {
 function submitTransaction(context: UserContext): Transaction {
   const transaction = findOwnTransaction(context);
   assertStatus(transaction, ['draft']);
-  assertPeriodOpen(context.state, transaction.date);
   recordChange(context, transaction, getSubmittedStatus(context.user));
   return transaction;
 }
@@ -155,14 +150,14 @@ function deleteTransaction(context: UserContext): Transaction {
   const {expected_status} = parseInput(expectationSchema, request.query);
   const transaction = findVisibleTransaction(context);
   assertStatus(transaction, [expected_status ?? transaction.status]);
-  if (user.role === 'admin' && transaction.status === 'approved') {
-    assertPeriodOpen(state, transaction.date);
-  } else {
-    assertStatus(transaction, ['draft', 'rejected']);
-    const creator = findById(state.users, transaction.created_by);
-    if (creator !== user && creator.active) {
-      throw new ApiError('forbidden');
-    }
+  assertStatus(transaction, ['draft', 'rejected', 'approved']);
+  const creator = findById(state.users, transaction.created_by);
+  const isPermitted =
+    transaction.status === 'approved'
+      ? user.role === 'admin'
+      : creator === user || !creator.active;
+  if (!isPermitted) {
+    throw new ApiError('forbidden');
   }
   recordChange(context, transaction, 'deleted', reason);
   return transaction;
