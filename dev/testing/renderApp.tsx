@@ -1,0 +1,33 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {App} from '../../src/App';
+import type {Role, User} from '../../src/services/apiTypes.generated';
+import {createTestPlatform, type TestPlatform} from './createTestPlatform';
+import {createTestServer, TEST_PASSWORD} from './createTestServer';
+
+export function renderApp(platform: TestPlatform) {
+  render(<App platform={platform} />);
+}
+
+export function restartApp(platform: TestPlatform) {
+  screen.unmount();
+  renderApp(platform);
+}
+
+/** Submits the sign-in form with Remember me on, and waits for the Dashboard. */
+export async function signIn({email}: User) {
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
+  fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+  await screen.findByRole('button', {name: 'Add entry'});
+}
+
+/** Pass `server` to start from data that the test has added. */
+export async function renderSignedInApp(
+  role: Role,
+  server = createTestServer(),
+) {
+  const platform = createTestPlatform(server);
+  renderApp(platform);
+  await signIn(server[role]);
+  return {server, platform};
+}
