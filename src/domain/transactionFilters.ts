@@ -2,6 +2,7 @@ import type {
   TransactionStatus,
   TransactionType,
 } from '../services/apiTypes.generated';
+import {parseAmount} from './money';
 import type {LocalTransaction} from './transactionView';
 
 export interface TransactionFilters {
@@ -36,12 +37,12 @@ function removeCaseAndAccents(text: string): string {
 }
 
 function matchesSearch(transaction: LocalTransaction, query: string): boolean {
-  const amount = transaction.amount_minor / 10 ** transaction.currency_exponent;
+  const amount = parseAmount(query, transaction.currency_exponent);
   return (
     removeCaseAndAccents(transaction.description ?? '').includes(
       removeCaseAndAccents(query),
     ) ||
-    Number(query.replace(',', '.')) === amount ||
+    (amount.isValid && amount.amountMinor === transaction.amount_minor) ||
     (transaction.number !== null && query === `#${transaction.number}`)
   );
 }

@@ -111,7 +111,10 @@ export function startBackgroundWork(
       return;
     }
     dispatch(deviceChanged({isOnline}));
-    if (isOnline) {
+    if (wasOnline === null) {
+      // Only the outbox waits for the first report.
+      void services.activeSession?.replayScheduler.replayDueEntries();
+    } else if (isOnline) {
       resumeSync();
     }
   }

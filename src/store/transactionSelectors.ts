@@ -1,4 +1,5 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
 import type {OutboxEntry} from '../domain/outbox/outbox';
 import {toUnsentView} from '../domain/outbox/outboxViews';
 import {mergeUnsentIntoDashboard} from '../domain/transactionLists';
@@ -12,13 +13,29 @@ import {approvalsApi} from './api/approvalsApi';
 import {transactionsApi} from './api/transactionsApi';
 import type {RootState} from './rootReducer';
 
-// An unchanged record keeps its view, so that memoised rows do not re-render.
-const getSyncedView = weakMapMemoize(toTransactionView);
 const getUnsentView = weakMapMemoize(toUnsentView);
 
-export function getSyncedViews(transactions: Transaction[]): TransactionView[] {
-  return transactions.map(transaction => getSyncedView(transaction));
+/**
+ * Returns a converter for one list. An unchanged record keeps its view, also at another index,
+ * so that memoised rows do not re-render.
+ */
+export function createViewConverter() {
+  let viewsById = new Map<string | null, TransactionView>();
+  return (transactions: Transaction[]): TransactionView[] => {
+    const views = transactions.map(transaction =>
+      copyWithStructuralSharing(
+        viewsById.get(transaction.id),
+        toTransactionView(transaction),
+      ),
+    );
+    // The map also drops the second copy of a record that was redated between two page requests.
+    viewsById = new Map(views.map(view => [view.id, view]));
+    return [...viewsById.values()];
+  };
 }
+
+const getTodayViews = createViewConverter();
+const getRecentViews = createViewConverter();
 
 export const selectUnsentViews = createSelector(
   [(state: RootState) => state.outbox.stored.entries],
@@ -32,8 +49,8 @@ export const selectDashboardView = createSelector(
     mergeUnsentIntoDashboard(
       {
         ...dashboard,
-        today_transactions: getSyncedViews(dashboard.today_transactions),
-        recent_transactions: getSyncedViews(dashboard.recent_transactions),
+        today_transactions: getTodayViews(dashboard.today_transactions),
+        recent_transactions: getRecentViews(dashboard.recent_transactions),
       },
       unsentViews,
     ),

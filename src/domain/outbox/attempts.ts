@@ -10,7 +10,8 @@ import {isWriteObsolete, planNextWrite, putEntry} from './writePlanning';
 /** An upload answers with the attachment, every other write with the transaction. */
 export type WriteResponse = Attachment | TransactionDetail;
 
-const CONFLICT_STATUSES = [404, 409];
+/** A conflict drops the user's changes, so a gateway's own 404 must not count as one. */
+const CONFLICT_CODES: FailureCode[] = ['not_found', 'status_conflict'];
 const REFUSAL_STATUSES = [400, 403, 413, 415, 422];
 
 export function isAttachment(response: WriteResponse): response is Attachment {
@@ -31,7 +32,7 @@ export function classifyFailure(
   ) {
     return 'retryable';
   }
-  if (CONFLICT_STATUSES.includes(status)) {
+  if (CONFLICT_CODES.includes(code)) {
     // Before its creation, the outbox holds the only copy of a transaction.
     return write.kind === 'create' ? 'refused' : 'conflict';
   }

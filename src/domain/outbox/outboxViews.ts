@@ -7,7 +7,7 @@ import {toAttachmentView} from '../attachments';
 import type {AttachmentView} from '../attachments';
 import {toTransactionView} from '../transactionView';
 import type {TransactionDetailView, TransactionView} from '../transactionView';
-import {getAttemptedUpload, mayBeLocked} from './outbox';
+import {mayBeLocked} from './outbox';
 import type {OutboxEntry} from './outbox';
 
 export interface UploadProgress {
@@ -37,13 +37,12 @@ function mergeAttachments(
   entry: OutboxEntry,
   upload: UploadProgress | null,
 ): AttachmentView[] {
-  // The server lists a committed upload before the outbox learns its id. Show that file once.
-  const isUploadListed =
-    storedAttachments.at(-1)?.bytes === getAttemptedUpload(entry)?.bytes;
-  const stored = (
-    isUploadListed ? storedAttachments.slice(0, -1) : storedAttachments
-  )
+  // The server lists a committed upload, last, before the outbox learns its id. The limit hides that copy.
+  const storedCount =
+    entry.transaction.attachment_count - entry.addedAttachments.length;
+  const stored = storedAttachments
     .filter(({id}) => !entry.removedAttachmentIds.includes(id))
+    .slice(0, storedCount)
     .map(toAttachmentView);
   const local = entry.addedAttachments.map(attachment => ({
     ...toAttachmentView(attachment),

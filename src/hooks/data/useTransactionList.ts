@@ -1,27 +1,17 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {isUnfiltered, normalizeFilters} from '../../domain/transactionFilters';
 import type {TransactionFilters} from '../../domain/transactionFilters';
 import {mergeUnsentIntoList} from '../../domain/transactionLists';
-import type {
-  Transaction,
-  TransactionPage,
-} from '../../services/apiTypes.generated';
 import {
   fetchNextTransactionPage,
   transactionsApi,
 } from '../../store/api/transactionsApi';
 import {
-  getSyncedViews,
+  createViewConverter,
   selectUnsentViews,
 } from '../../store/transactionSelectors';
 import {useAppDispatch, useAppSelector} from '../useAppStore';
 import {useQueryState} from './queryState';
-
-/** A transaction that was redated between two page requests is in both pages. */
-function listUniqueRows(pages: TransactionPage[]): Transaction[] {
-  const rows = pages.flatMap(page => page.items);
-  return [...new Map(rows.map(row => [row.id, row])).values()];
-}
 
 /** Pass memoised `filters` to keep the identity of `data`. */
 export function useTransactionList(filters: TransactionFilters) {
@@ -35,15 +25,18 @@ export function useTransactionList(filters: TransactionFilters) {
   );
   const unsentViews = useAppSelector(selectUnsentViews);
 
-  const views = useMemo(() => {
-    const rows = currentData
-      ? listUniqueRows(currentData.pages)
-      : offlinePage?.items;
-    return (
-      rows &&
-      mergeUnsentIntoList(getSyncedViews(rows), unsentViews, queryFilters)
-    );
-  }, [currentData, offlinePage, unsentViews, queryFilters]);
+  const [convertToViews] = useState(createViewConverter);
+  const syncedViews = useMemo(() => {
+    const rows =
+      currentData?.pages.flatMap(page => page.items) ?? offlinePage?.items;
+    return rows && convertToViews(rows);
+  }, [convertToViews, currentData, offlinePage]);
+  const views = useMemo(
+    () =>
+      syncedViews &&
+      mergeUnsentIntoList(syncedViews, unsentViews, queryFilters),
+    [syncedViews, unsentViews, queryFilters],
+  );
 
   const dispatch = useAppDispatch();
   const fetchNextPage = useCallback(() => {

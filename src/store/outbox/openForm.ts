@@ -13,18 +13,15 @@ export type AttachmentPickResult =
   ({status: 'picked'} & ImportResult) | Exclude<PickResult, {status: 'picked'}>;
 
 export function getOpenForm(): AppThunk<OpenForm | null> {
-  return (_dispatch, getState, {activeSession}) => {
-    const form = activeSession?.openForm ?? null;
-    // The app can be terminated between saving a form and removing its stored copy.
-    return form?.formId === getState().outbox.stored.lastSavedFormId
-      ? null
-      : form;
-  };
+  return (_dispatch, _getState, {activeSession}) =>
+    activeSession?.openForm ?? null;
 }
 
+/** Ignores a form that has been saved. */
 export function storeOpenForm(form: OpenForm): AppThunk {
-  return async (_dispatch, _getState, {activeSession, enqueueStorageTask}) => {
-    if (activeSession) {
+  return async (_dispatch, getState, {activeSession, enqueueStorageTask}) => {
+    const {lastSavedFormId} = getState().outbox.stored;
+    if (activeSession && form.formId !== lastSavedFormId) {
       activeSession.openForm = form;
       await Promise.allSettled([
         enqueueStorageTask(() =>
@@ -60,7 +57,9 @@ export function finishForm(
       paymentMethodId: values.payment_method_id,
     };
     session.openForm = null;
-    dispatch(formDefaultsChanged(formDefaults));
+    if (!session.apiSession.isClosed) {
+      dispatch(formDefaultsChanged(formDefaults));
+    }
     void Promise.allSettled([
       enqueueStorageTask(() => userStorage.openForm.remove()),
       enqueueStorageTask(() => userStorage.formDefaults.write(formDefaults)),

@@ -1,5 +1,4 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
-import type {Outbox} from '../../domain/outbox/outbox';
 import type {SessionEndReason} from '../../domain/session';
 import {ApiSession} from '../../services/apiSession';
 import {createOutboxStorage} from '../../services/outbox/outboxStorage';
@@ -8,6 +7,7 @@ import {DOWNLOAD_DIRECTORY} from '../../services/storage/fileLocations';
 import {baseApi} from '../api/baseApi';
 import type {ActiveSession, AppServices} from '../appServices';
 import {cacheOwnerChanged} from '../offlineCacheSlice';
+import {loadUnsentWork} from '../outbox/loadUnsentWork';
 import {
   noticeAdded,
   outboxStored,
@@ -62,33 +62,6 @@ function createActiveSession(
       }),
       openForm: null,
     };
-  };
-}
-
-function removeServerIds(outbox: Outbox): Outbox {
-  return {...outbox, createdTransactionIds: {}, uploadedAttachments: {}};
-}
-
-/** Loads the user's outbox and open form, and removes what neither of them refers to. */
-function loadUnsentWork(session: ActiveSession): AppThunk {
-  return async (dispatch, getState, {enqueueStorageTask}) => {
-    const {userStorage, outboxStorage} = session;
-    session.openForm = await enqueueStorageTask(() =>
-      userStorage.openForm.read(),
-    );
-    try {
-      await outboxStorage.updateOutbox(outbox => outbox);
-    } catch {
-      dispatch(noticeAdded({kind: 'outbox_unreadable'}));
-      return;
-    }
-    // A restored form, or a screen behind the unlock screen, may still hold local ids and files.
-    if (session.openForm === null && getState().session.status !== 'relocked') {
-      void Promise.allSettled([
-        outboxStorage.updateOutbox(removeServerIds),
-        outboxStorage.removeUnusedFiles(),
-      ]);
-    }
   };
 }
 
