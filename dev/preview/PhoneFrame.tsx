@@ -12,7 +12,10 @@ import {
 export function PhoneFrame() {
   return (
     <div className="phone-frame">
-      <iframe title="Ledgerline" src="/?framed" />
+      <div className="phone-bezel">
+        {/* Browsers refuse to nest a page in itself unless the URL differs. */}
+        <iframe title="Ledgerline" src="/?framed" />
+      </div>
       <aside>
         <h1>Simulated phone</h1>
         <SettingSelect

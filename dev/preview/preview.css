@@ -63,13 +63,30 @@ textarea {
   font: 14px/1.5 Inter-Regular;
 }
 
-.phone-frame iframe {
-  flex: none;
-  width: 390px;
-  height: min(844px, 100vh - 40px);
-  border: 8px solid light-dark(#111827, #374151);
-  border-radius: 32px;
+.phone-bezel {
+  padding: 0 10px 20px;
+  border-radius: 36px;
+  background: light-dark(#030712, #374151);
   box-shadow: 0 24px 48px rgb(0 0 0 / 25%);
+}
+
+/* The speaker. */
+.phone-bezel::before {
+  content: '';
+  display: block;
+  width: 56px;
+  height: 4px;
+  margin: 12px auto;
+  border-radius: 2px;
+  background: #6b7280;
+}
+
+.phone-bezel iframe {
+  display: block;
+  width: 390px;
+  height: min(844px, 100vh - 72px);
+  border: 0;
+  border-radius: 16px;
 }
 
 .phone-frame aside {
