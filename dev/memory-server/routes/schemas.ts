@@ -15,6 +15,6 @@ export const statusSchema = z.enum([
 export const noteSchema = z
   .string()
   .trim()
-  .max(500)
+  .refine(text => Array.from(text).length <= 500)
   .transform(text => text || null)
   .nullish();

@@ -98,11 +98,9 @@ describe('photo library', () => {
   });
 
   test('an asset without content is a failure', async () => {
-    jest
-      .mocked(launchImageLibrary)
-      .mockResolvedValue({
-        assets: [{...ASSET, fileSize: undefined, width: 0, height: 0}],
-      });
+    jest.mocked(launchImageLibrary).mockResolvedValue({
+      assets: [{...ASSET, fileSize: undefined, width: 0, height: 0}],
+    });
 
     expect(await attachmentPicker.pickFiles('photo_library', 5)).toEqual({
       status: 'failed',

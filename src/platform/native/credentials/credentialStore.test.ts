@@ -1,13 +1,13 @@
+import type * as ReactNative from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import {createFakeKeyValueStore} from '../../../../dev/testing/fakes/keyValueStore';
 import {createCredentialStore} from './credentialStore';
 
 // The library requires its native module on import; its enums are used as they are.
 jest.mock('react-native-keychain', () => {
-  const {NativeModules} = jest.requireActual<{
-    NativeModules: Record<string, object>;
-  }>('react-native');
-  NativeModules.RNKeychainManager = {};
+  const {TurboModuleRegistry} =
+    jest.requireActual<typeof ReactNative>('react-native');
+  jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValueOnce({});
   return jest.createMockFromModule<object>('react-native-keychain');
 });
 
