@@ -1,1 +1,62 @@
-export const transactionList = {};
+export const transactionList = {
+  search: 'Search description or amount',
+  searchShort: 'Search entries',
+  clearSearch: 'Clear search',
+  emptyTitle: 'No entries yet',
+  emptyMessage: 'Every fee and expense will be listed here, day by day.',
+  addFirst: 'Add the first entry',
+  noMatchesTitle: 'No matches',
+  noMatchesMessage:
+    'Try fewer filters, or search for a word, an amount or an entry’s number, like #12.',
+  clearFilters: 'Clear filters',
+  offline: 'Entries load when you’re back online. You can still add them.',
+  offlineFiltered:
+    'Search and filters work when you’re back online. Clear them to see the latest entries.',
+};
+
+export const paging = {
+  loadMore: 'Load more',
+  offline: 'More entries load when you’re back online.',
+  failed: 'Couldn’t load more entries.',
+};
+
+export const filters = {
+  names: {
+    dates: 'Date',
+    category: 'Category',
+    type: 'Type',
+    status: 'Status',
+    payment_method: 'Payment method',
+    created_by: 'Person',
+    currency: 'Currency',
+  },
+  any: {
+    dates: 'Any date',
+    category: 'All categories',
+    type: 'Income and expense',
+    status: 'Any status',
+    payment_method: 'All payment methods',
+    created_by: 'Everyone',
+  },
+  active: '{{name}}: {{value}}',
+  remove: 'Remove filter: {{value}}',
+  archived: 'Archived',
+  deactivated: 'Deactivated',
+};
+
+export const dateRanges = {
+  presets: {
+    today: 'Today',
+    thisWeek: 'This week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    lastYear: 'Last year',
+  },
+  custom: 'Custom range',
+  customHint: 'Choose the first and last day',
+  range: '{{from}} – {{to}}',
+  from: 'From',
+  to: 'To',
+  apply: 'Apply',
+};

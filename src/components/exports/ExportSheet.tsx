@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {ApiFailure} from '../../domain/failure';
+import type {ExportProgress} from '../../hooks/data/useExport';
+import type {ExportFormat} from '../../services/apiTypes.generated';
+import {Button} from '../common/Button';
+import {BottomSheet} from '../feedback/BottomSheet';
+import {FailureNotice, Notice} from '../feedback/Notice';
+import {ExportProgressBar} from './ExportProgressBar';
+import {ExportScope, type ExportScopeProps} from './ExportScope';
+import {FormatOptions} from './FormatOptions';
+
+interface ExportSheetProps extends ExportScopeProps {
+  format: ExportFormat;
+  rangeFields: ReactNode;
+  isOnline: boolean;
+  /** Null while no export is running. */
+  progress: ExportProgress | null;
+  failure: ApiFailure | null;
+  onChangeFormat: (format: ExportFormat) => void;
+  onStart: () => void;
+  onCancel: () => void;
+  onDismiss: () => void;
+}
+
+export function ExportSheet({
+  format,
+  rangeFields,
+  isOnline,
+  progress,
+  failure,
+  onChangeFormat,
+  onStart,
+  onCancel,
+  onDismiss,
+  ...scopeProps
+}: ExportSheetProps) {
+  const {t} = useTranslation();
+  const footer = progress ? (
+    <>
+      <ExportProgressBar {...progress} />
+      <Button
+        label={t('exporting.cancel')}
+        variant="outlined"
+        onPress={onCancel}
+      />
+    </>
+  ) : (
+    <>
+      {isOnline ? (
+        <FailureNotice failure={failure} />
+      ) : (
+        <Notice
+          tone="neutral"
+          icon="cloud-off-outline"
+          title={t('common.needsConnection')}
+          detail={t('exporting.offline')}
+        />
+      )}
+      <Button
+        label={t('exporting.start')}
+        icon="export-variant"
+        isDisabled={!isOnline}
+        onPress={onStart}
+      />
+    </>
+  );
+  const isRunning = progress !== null;
+  return (
+    <BottomSheet
+      title={t('exporting.title')}
+      footer={footer}
+      onDismiss={onDismiss}>
+      <ExportScope {...scopeProps} />
+      <View
+        aria-hidden={isRunning}
+        aria-disabled={isRunning}
+        style={[styles.options, isRunning && styles.disabledOptions]}>
+        {rangeFields}
+        <FormatOptions selectedFormat={format} onSelect={onChangeFormat} />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: {gap: 8},
+  disabledOptions: {opacity: 0.45, pointerEvents: 'none'},
+});

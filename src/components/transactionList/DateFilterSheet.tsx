@@ -1,0 +1,90 @@
+import {useState, type ComponentType} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getDeviceToday} from '../../domain/dates';
+import {shiftPeriod, type DateRange} from '../../domain/periods';
+import {
+  findPresetName,
+  listDatePresets,
+} from '../../domain/transactionList/dateRanges';
+import {formatDateRange} from '../../i18n/formatDateRange';
+import {useFormatters} from '../../i18n/formatters';
+import type {DatePickerProps} from '../../platform/views';
+import {Button} from '../common/Button';
+import {BottomSheet} from '../feedback/BottomSheet';
+import {OptionSheet} from '../feedback/OptionSheet';
+import {DateRangeFields} from './DateRangeFields';
+
+interface DateFilterSheetProps {
+  range: DateRange | undefined;
+  DatePicker: ComponentType<DatePickerProps>;
+  onSelect: (range: DateRange | undefined) => void;
+  onDismiss: () => void;
+}
+
+export function DateFilterSheet({
+  range,
+  DatePicker,
+  onSelect,
+  onDismiss,
+}: DateFilterSheetProps) {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const [customRange, setCustomRange] = useState<DateRange | null>(null);
+  const today = getDeviceToday();
+  const presets = listDatePresets(today);
+  const selectedValue = range && (findPresetName(range, today) ?? 'custom');
+
+  function selectOption(value: string | undefined) {
+    if (value === 'custom') {
+      setCustomRange(
+        range ?? {from: shiftPeriod('month', today, 0), to: today},
+      );
+    } else {
+      onSelect(presets.find(preset => preset.name === value)?.range);
+    }
+  }
+
+  if (customRange) {
+    return (
+      <BottomSheet
+        title={t('dateRanges.custom')}
+        onDismiss={onDismiss}
+        footer={
+          <Button
+            label={t('dateRanges.apply')}
+            onPress={() => onSelect(customRange)}
+          />
+        }>
+        <DateRangeFields
+          range={customRange}
+          DatePicker={DatePicker}
+          onChange={setCustomRange}
+        />
+      </BottomSheet>
+    );
+  }
+  return (
+    <OptionSheet
+      title={t('filters.names.dates')}
+      options={[
+        {value: undefined, title: t('filters.any.dates')},
+        ...presets.map(preset => ({
+          value: preset.name,
+          title: t(`dateRanges.presets.${preset.name}`),
+          subtitle: formatDateRange(preset.range, formatters),
+        })),
+        {
+          value: 'custom',
+          title: t('dateRanges.custom'),
+          subtitle:
+            range && selectedValue === 'custom'
+              ? formatDateRange(range, formatters)
+              : t('dateRanges.customHint'),
+        },
+      ]}
+      selectedValue={selectedValue}
+      onSelect={selectOption}
+      onDismiss={onDismiss}
+    />
+  );
+}

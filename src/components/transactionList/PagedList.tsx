@@ -1,0 +1,80 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {useRef, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../styles/metrics';
+import {LoadFailure} from '../feedback/LoadFailure';
+import {PullToRefresh} from '../feedback/PullToRefresh';
+import {ListSkeleton} from '../feedback/Skeleton';
+import {ScrollContent} from '../layout/ScrollContent';
+import {PagingFooter, type PagedQueryState} from './PagingFooter';
+
+/** FlashList's default would leave a new first row above the viewport. */
+const NO_SCROLL_ANCHORING = {disabled: true};
+
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'CellRendererComponent'
+  | 'ListHeaderComponent'
+  | 'testID'
+> {
+  query: PagedQueryState<unknown>;
+  /** Undefined until the first page has loaded. */
+  items: Item[] | undefined;
+  emptyState: ReactNode;
+  offlineMessage: string;
+}
+
+/** A virtualised list that loads pages as it scrolls, with its loading, empty and failure states. */
+export function PagedList<Item>({
+  query,
+  items,
+  emptyState,
+  offlineMessage,
+  ...listProps
+}: PagedListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
+  if (!items?.length) {
+    return (
+      <ScrollContent onRefresh={query.refetch}>
+        {query.isLoading && <ListSkeleton rowCount={4} />}
+        {items && emptyState}
+        {!items && query.failure && (
+          <LoadFailure
+            failure={query.failure}
+            offlineMessage={offlineMessage}
+            onRetry={query.refetch}
+          />
+        )}
+      </ScrollContent>
+    );
+  }
+  return (
+    <FlashList
+      {...listProps}
+      ref={listRef}
+      data={items}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      onEndReached={query.fetchNextPage}
+      onEndReachedThreshold={1.5}
+      ListFooterComponent={<PagingFooter query={query} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.screen, paddingBottom: 12},
+});

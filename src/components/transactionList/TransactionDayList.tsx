@@ -1,0 +1,66 @@
+import {useCallback, useMemo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getRowDetail, type RowContext} from '../../domain/rowContext';
+import {
+  insertDayHeadings,
+  type DayListItem,
+} from '../../domain/transactionList/dayHeadings';
+import type {TransactionView} from '../../domain/transactionView';
+import {spacing} from '../../styles/metrics';
+import {TransactionRow} from '../transactions/TransactionRow';
+import {DayHeading} from './DayHeading';
+import {PagedList} from './PagedList';
+import type {PagedQueryState} from './PagingFooter';
+
+interface TransactionDayListProps {
+  query: PagedQueryState<TransactionView>;
+  rowContext: RowContext;
+  emptyState: ReactNode;
+  offlineMessage: string;
+  onOpenTransaction: (transaction: TransactionView) => void;
+}
+
+const getItemKey = (item: DayListItem) => item.key;
+const getItemKind = (item: DayListItem) => item.kind;
+
+export function TransactionDayList({
+  rowContext,
+  onOpenTransaction,
+  ...listProps
+}: TransactionDayListProps) {
+  const transactions = listProps.query.data;
+  const items = useMemo(
+    () => transactions && insertDayHeadings(transactions),
+    [transactions],
+  );
+  const renderItem = useCallback(
+    ({item}: {item: DayListItem}) =>
+      item.kind === 'heading' ? (
+        <DayHeading date={item.date} />
+      ) : (
+        <View style={styles.row}>
+          <TransactionRow
+            transaction={item.transaction}
+            category={rowContext.categoriesById.get(
+              item.transaction.category_id,
+            )}
+            detail={getRowDetail(item.transaction, rowContext)}
+            onPress={onOpenTransaction}
+          />
+        </View>
+      ),
+    [rowContext, onOpenTransaction],
+  );
+  return (
+    <PagedList
+      {...listProps}
+      testID="transaction-list"
+      items={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemKind}
+      renderItem={renderItem}
+    />
+  );
+}
+
+const styles = StyleSheet.create({row: {paddingBottom: spacing.cardGap}});

@@ -1,0 +1,41 @@
+import {t} from 'i18next';
+import type {DateRange} from '../../domain/periods';
+import type {TransactionFilters} from '../../domain/transactionFilters';
+import {
+  getFilterRange,
+  type FilterName,
+  type OptionFilterName,
+} from '../../domain/transactionList/filterNames';
+import type {FilterOptions} from './filterOptions';
+
+export interface FilterDescription {
+  name: FilterName;
+  /** Undefined while the filter is not applied. */
+  valueLabel: string | undefined;
+}
+
+/** Describes every filter except the search, in display order. */
+export function describeFilters(
+  filters: TransactionFilters,
+  options: FilterOptions,
+  formatRange: (range: DateRange) => string,
+): FilterDescription[] {
+  function describeOption(name: OptionFilterName): FilterDescription {
+    const value = filters[name];
+    const option = options[name].find(candidate => candidate.value === value);
+    // An anonymised user is no longer an option, but their filter must stay removable.
+    const label = option?.title ?? t(`filters.names.${name}`);
+    return {name, valueLabel: value && label};
+  }
+
+  const range = getFilterRange(filters);
+  return [
+    {name: 'dates', valueLabel: range && formatRange(range)},
+    describeOption('category'),
+    describeOption('type'),
+    describeOption('status'),
+    describeOption('payment_method'),
+    describeOption('created_by'),
+    {name: 'currency', valueLabel: filters.currency},
+  ];
+}

@@ -1,0 +1,74 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ExportSheet} from '../../components/exports/ExportSheet';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {DateRangeFields} from '../../components/transactionList/DateRangeFields';
+import {getDeviceToday} from '../../domain/dates';
+import {getExportBaseName} from '../../domain/exports/exportFileName';
+import type {DateRange} from '../../domain/periods';
+import type {TransactionFilters} from '../../domain/transactionFilters';
+import {useExport} from '../../hooks/data/useExport';
+import {useSyncStatus} from '../../hooks/data/useSyncStatus';
+import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {usePlatform} from '../../hooks/usePlatform';
+import {useSubmission} from '../../hooks/useSubmission';
+import type {ExportFormat} from '../../services/apiTypes.generated';
+import {useFilterOptions} from '../transactionList/useFilterOptions';
+
+interface ExportSheetContainerProps {
+  fixedFilters?: TransactionFilters;
+  /** Adds date fields to the sheet, starting at this range. */
+  initialRange?: DateRange;
+  onClose: () => void;
+}
+
+export function ExportSheetContainer({
+  fixedFilters,
+  initialRange,
+  onClose,
+}: ExportSheetContainerProps) {
+  const {t} = useTranslation();
+  const {DatePicker} = usePlatform();
+  const {role} = useCurrentUser();
+  const {isOnline, unsentCount} = useSyncStatus();
+  const filterOptions = useFilterOptions();
+  const {exportTransactions, cancelExport, progress} = useExport();
+  const {submitRequest, failure} = useSubmission();
+  const [format, setFormat] = useState<ExportFormat>('xlsx');
+  const [range, setRange] = useState(initialRange);
+  const filters = {...fixedFilters, ...range};
+
+  async function shareExport() {
+    const baseName = getExportBaseName(filters, getDeviceToday());
+    if ((await exportTransactions(format, filters, baseName)) === 'shared') {
+      showSuccessToast(t('exporting.finished'));
+      onClose();
+    }
+  }
+
+  return (
+    <ExportSheet
+      format={format}
+      filters={filters}
+      filterOptions={filterOptions}
+      viewerRole={role}
+      unsentCount={unsentCount}
+      rangeFields={
+        range && (
+          <DateRangeFields
+            range={range}
+            DatePicker={DatePicker}
+            onChange={setRange}
+          />
+        )
+      }
+      isOnline={isOnline}
+      progress={progress}
+      failure={failure}
+      onChangeFormat={setFormat}
+      onStart={() => submitRequest(shareExport)}
+      onCancel={cancelExport}
+      onDismiss={onClose}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import {useState} from 'react';
+import {useTransactionList} from '../../hooks/data/useTransactionList';
+import {usePlatform} from '../../hooks/usePlatform';
+import {useRowContext} from '../../hooks/useRowContext';
+import type {TabRouteProps} from '../../navigation/routes';
+import {TransactionListScreen} from '../../screens/transactionList/TransactionListScreen';
+import {ExportSheetContainer} from '../exports/ExportSheetContainer';
+import {useOpenTransaction} from '../transactions/useOpenTransaction';
+import {useFilterOptions} from './useFilterOptions';
+import {useTransactionFilters} from './useTransactionFilters';
+
+export function TransactionListContainer({
+  navigation,
+  route,
+}: TabRouteProps<'Transactions'>) {
+  const {DatePicker} = usePlatform();
+  const {filters, replacementCount, changeFilters, replaceFilters} =
+    useTransactionFilters(route.params?.filters);
+  const query = useTransactionList(filters);
+  const rowContext = useRowContext();
+  const filterOptions = useFilterOptions();
+  const openTransaction = useOpenTransaction();
+  const [isExportOpen, setIsExportOpen] = useState(false);
+
+  return (
+    <>
+      <TransactionListScreen
+        query={query}
+        rowContext={rowContext}
+        filters={filters}
+        filterOptions={filterOptions}
+        searchFieldKey={replacementCount}
+        DatePicker={DatePicker}
+        onChangeFilters={changeFilters}
+        onClearFilters={() => replaceFilters({})}
+        onOpenTransaction={openTransaction}
+        onAddTransaction={() => navigation.navigate('TransactionForm')}
+        onExport={() => setIsExportOpen(true)}
+      />
+      {isExportOpen && (
+        <ExportSheetContainer
+          fixedFilters={filters}
+          onClose={() => setIsExportOpen(false)}
+        />
+      )}
+    </>
+  );
+}

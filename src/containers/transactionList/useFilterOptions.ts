@@ -1,0 +1,16 @@
+import {useMemo} from 'react';
+import {buildFilterOptions} from '../../components/transactionList/filterOptions';
+import {useRowContext} from '../../hooks/useRowContext';
+import {useListUsersQuery} from '../../store/api/usersApi';
+
+/** Only an admin gets options for `created_by`. */
+export function useFilterOptions() {
+  const rowContext = useRowContext();
+  const {currentData: users} = useListUsersQuery(undefined, {
+    skip: rowContext.viewerRole !== 'admin',
+  });
+  return useMemo(
+    () => buildFilterOptions(rowContext, users),
+    [rowContext, users],
+  );
+}
