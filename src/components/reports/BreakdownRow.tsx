@@ -1,0 +1,89 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatters} from '../../i18n/formatters';
+import {spacing} from '../../styles/metrics';
+import {useAppTheme} from '../../styles/theme';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {RatioBar} from '../common/RatioBar';
+import {Touchable} from '../common/Touchable';
+
+interface BreakdownRowProps {
+  name: string | undefined;
+  avatar: ReactNode;
+  barColor: string;
+  amount: string;
+  percentage: number;
+  onPress: () => void;
+}
+
+export function BreakdownRow({
+  name,
+  avatar,
+  barColor,
+  amount,
+  percentage,
+  onPress,
+}: BreakdownRowProps) {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const {locale} = useFormatters();
+  const percentageText = t('reports.percentage', {
+    value: percentage.toLocaleString(locale, {
+      minimumFractionDigits: 1,
+      maximumFractionDigits: 1,
+    }),
+  });
+  return (
+    <Touchable
+      aria-label={[name, amount, percentageText].join(', ')}
+      accessibilityHint={t('reports.openEntries')}
+      onPress={onPress}
+      style={styles.row}>
+      {avatar}
+      <View style={styles.lines}>
+        <View style={[styles.line, styles.wrappingLine]}>
+          <AppText variant="bodyStrong" style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="bodyStrong" isTabular maxFontSizeMultiplier={1.4}>
+            {amount}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <RatioBar
+            ratio={percentage / 100}
+            color={barColor}
+            trackColor={colors.outline}
+            style={styles.bar}
+          />
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            isTabular
+            style={styles.percentage}>
+            {percentageText}
+          </AppText>
+        </View>
+      </View>
+      <Icon name="chevron-right" color={colors.outlineStrong} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.cardPadding,
+    paddingEnd: 6,
+    paddingVertical: 12,
+  },
+  lines: {flex: 1, gap: 2, marginStart: 12, marginEnd: 4},
+  line: {flexDirection: 'row', alignItems: 'center', columnGap: 8},
+  wrappingLine: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  name: {flexGrow: 1, flexShrink: 1},
+  bar: {flex: 1},
+  percentage: {minWidth: 52, textAlign: 'right'},
+});

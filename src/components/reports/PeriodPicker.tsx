@@ -1,0 +1,112 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {getDeviceToday} from '../../domain/dates';
+import {getPeriodRange} from '../../domain/periods';
+import {
+  changePeriodLength,
+  getAdjacentPeriod,
+  type PeriodSelection,
+} from '../../domain/reports/periodSelection';
+import {isInClosedPeriod} from '../../domain/transactionActions';
+import {formatDateRange} from '../../i18n/formatDateRange';
+import {useFormatters} from '../../i18n/formatters';
+import {useAppTheme} from '../../styles/theme';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {IconButton} from '../common/IconButton';
+import {SegmentedControl} from '../forms/SegmentedControl';
+
+const PERIODS = ['day', 'week', 'month', 'year'] as const;
+
+export interface PeriodPickerProps {
+  selection: PeriodSelection;
+  closedThroughDate: string | null;
+  onSelectPeriod: (selection: PeriodSelection) => void;
+}
+
+export function PeriodPicker({
+  selection,
+  closedThroughDate,
+  onSelectPeriod,
+}: PeriodPickerProps) {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const formatters = useFormatters();
+  const today = getDeviceToday();
+  const range = getPeriodRange(selection.period, selection.date);
+
+  function renderArrow(direction: 'previous' | 'next') {
+    const isNext = direction === 'next';
+    const target = getAdjacentPeriod(selection, isNext ? 1 : -1, today);
+    return (
+      <IconButton
+        icon={isNext ? 'chevron-right' : 'chevron-left'}
+        label={t(`reports.${direction}.${selection.period}`)}
+        color="onHeader"
+        isDisabled={target === null}
+        onPress={() => onSelectPeriod(target ?? selection)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('reports.period')}
+        options={PERIODS.map(value => ({
+          value,
+          label: t(`reports.periods.${value}`),
+        }))}
+        value={selection.period}
+        onChange={period =>
+          onSelectPeriod(changePeriodLength(selection, period, today))
+        }
+      />
+      <View style={styles.row}>
+        {renderArrow('previous')}
+        <View accessible aria-live="polite" style={styles.titles}>
+          <AppText
+            testID="report-period"
+            variant="bodyStrong"
+            color="onHeader"
+            isCentered>
+            {formatDateRange(range, formatters)}
+          </AppText>
+          {closedThroughDate !== null &&
+            isInClosedPeriod(range.from, closedThroughDate) && (
+              <View style={styles.closedMark}>
+                <Icon
+                  name="lock-outline"
+                  color={colors.onHeaderMuted}
+                  size={13}
+                />
+                <AppText
+                  variant="badge"
+                  color="onHeaderMuted"
+                  style={styles.closedText}>
+                  {isInClosedPeriod(range.to, closedThroughDate)
+                    ? t('reports.closed')
+                    : t('reports.closedThrough', {
+                        date: formatters.formatShortDate(closedThroughDate),
+                      })}
+                </AppText>
+              </View>
+            )}
+        </View>
+        {renderArrow('next')}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -10,
+    marginVertical: -7,
+  },
+  titles: {flex: 1, alignItems: 'center'},
+  closedMark: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  closedText: {flexShrink: 1},
+});

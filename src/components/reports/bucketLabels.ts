@@ -1,0 +1,25 @@
+import type {Formatters} from '../../i18n/formatters';
+import type {ReportPeriod} from '../../services/apiTypes.generated';
+
+const DAYS_BETWEEN_MONTH_TICKS = 7;
+
+export function formatBucketTitle(
+  date: string,
+  period: ReportPeriod,
+  {formatDate}: Formatters,
+): string {
+  return formatDate(date, period === 'year' ? 'monthYear' : 'weekdayDayMonth');
+}
+
+/** Returns null for the days of a month that have no room for a label. */
+export function formatBucketTick(
+  date: string,
+  period: ReportPeriod,
+  {formatDate}: Formatters,
+): string | null {
+  if (period !== 'month') {
+    return formatDate(date, period === 'year' ? 'monthInitial' : 'weekday');
+  }
+  const day = Number(date.slice(-2));
+  return day % DAYS_BETWEEN_MONTH_TICKS === 1 ? String(day) : null;
+}

@@ -1,0 +1,31 @@
+import type {ReportPeriod} from '../../services/apiTypes.generated';
+import {EARLIEST_DATE, getLatestTransactionDate} from '../dates';
+import {getPeriodRange, shiftPeriod} from '../periods';
+
+export interface PeriodSelection {
+  period: ReportPeriod;
+  /** Any date in the period. */
+  date: string;
+}
+
+/** Stays on `today` if the selected period contains it, and otherwise on the selected date. */
+export function changePeriodLength(
+  selection: PeriodSelection,
+  period: ReportPeriod,
+  today: string,
+): PeriodSelection {
+  const {from, to} = getPeriodRange(selection.period, selection.date);
+  return {period, date: from <= today && today <= to ? today : selection.date};
+}
+
+/** Returns null if no transaction can be dated in the adjacent period. */
+export function getAdjacentPeriod(
+  {period, date}: PeriodSelection,
+  offset: -1 | 1,
+  today: string,
+): PeriodSelection | null {
+  const {from, to} = getPeriodRange(period, shiftPeriod(period, date, offset));
+  return to < EARLIEST_DATE || from > getLatestTransactionDate(today)
+    ? null
+    : {period, date: from};
+}

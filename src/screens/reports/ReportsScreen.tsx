@@ -1,0 +1,119 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ExportButton} from '../../components/exports/ExportButton';
+import {LoadFailure} from '../../components/feedback/LoadFailure';
+import {Notice} from '../../components/feedback/Notice';
+import {Chip, ChipRow} from '../../components/forms/Chip';
+import {HeaderOverscroll} from '../../components/layout/HeaderOverscroll';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {TabHeader} from '../../components/layout/TabHeader';
+import {
+  PeriodPicker,
+  type PeriodPickerProps,
+} from '../../components/reports/PeriodPicker';
+import {
+  ReportContent,
+  ReportContentSkeleton,
+} from '../../components/reports/ReportContent';
+import {
+  ReportTotals,
+  ReportTotalsSkeleton,
+} from '../../components/reports/ReportTotals';
+import type {RowContext} from '../../domain/rowContext';
+import type {TransactionFilters} from '../../domain/transactionFilters';
+import type {QueryState} from '../../hooks/data/queryState';
+import type {Report} from '../../services/apiTypes.generated';
+
+interface ReportsScreenProps extends PeriodPickerProps {
+  query: QueryState<Report>;
+  rowContext: RowContext;
+  currencies: string[];
+  selectedCurrency: string | undefined;
+  onSelectCurrency: (currency: string) => void;
+  onOpenList: (filters: TransactionFilters) => void;
+  onExport: () => void;
+}
+
+export function ReportsScreen({
+  query,
+  rowContext,
+  currencies,
+  selectedCurrency,
+  onSelectCurrency,
+  onOpenList,
+  onExport,
+  ...periodPickerProps
+}: ReportsScreenProps) {
+  const {t} = useTranslation();
+  const {data: report, failure, isLoading, isFetching, refetch} = query;
+  const header = (
+    <>
+      <HeaderOverscroll />
+      <TabHeader
+        title={t('tabs.Reports')}
+        subtitle={
+          rowContext.viewerRole === 'staff'
+            ? t('reports.ownEntries')
+            : undefined
+        }
+        action={<ExportButton onPress={onExport} />}>
+        <PeriodPicker {...periodPickerProps} />
+        {isLoading && <ReportTotalsSkeleton />}
+        {report && <ReportTotals report={report} />}
+      </TabHeader>
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScrollContent header={header} onRefresh={refetch}>
+        {currencies.length > 1 && (
+          <View style={styles.currencies}>
+            <ChipRow role="radiogroup" aria-label={t('reports.currency')}>
+              {currencies.map(currency => (
+                <Chip
+                  key={currency}
+                  role="radio"
+                  aria-checked={currency === selectedCurrency}
+                  label={currency}
+                  isSelected={currency === selectedCurrency}
+                  leadingIcon={
+                    currency === selectedCurrency ? 'check' : undefined
+                  }
+                  onPress={() => onSelectCurrency(currency)}
+                />
+              ))}
+            </ChipRow>
+          </View>
+        )}
+        {isLoading && <ReportContentSkeleton />}
+        {report && failure && !isFetching && (
+          <Notice
+            tone="danger"
+            icon="refresh"
+            title={t('reports.stale')}
+            detail={t(`failures.${failure.code}`)}
+            onPress={() => void refetch()}
+          />
+        )}
+        {report && (
+          <ReportContent
+            report={report}
+            rowContext={rowContext}
+            onOpenList={onOpenList}
+          />
+        )}
+        {!report && failure && (
+          <LoadFailure
+            failure={failure}
+            offlineMessage={t('reports.offline')}
+            onRetry={refetch}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({currencies: {marginVertical: -6}});
