@@ -1,13 +1,41 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {ApprovalsContainer} from '../containers/approvals/ApprovalsContainer';
 import {DashboardContainer} from '../containers/dashboard/DashboardContainer';
+import {ReportsContainer} from '../containers/reports/ReportsContainer';
 import {SettingsContainer} from '../containers/settings/SettingsContainer';
+import {TransactionListContainer} from '../containers/transactionList/TransactionListContainer';
+import {useDashboard} from '../hooks/data/useDashboard';
+import {useCurrentUser} from '../hooks/session/useCurrentUser';
 import {usePlatform} from '../hooks/usePlatform';
 import type {TabParams} from './routes';
 import {useTabScreenOptions} from './useTabScreenOptions';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+const MAX_BADGE_COUNT = 99;
+
+function useApprovalsTabOptions(): BottomTabNavigationOptions {
+  const {t} = useTranslation();
+  const count = useDashboard().data?.pending_count ?? 0;
+  if (count === 0) {
+    return {};
+  }
+  return {
+    tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
+    tabBarAccessibilityLabel: t('tabs.labelWithCount', {
+      label: t('tabs.Approvals'),
+      count,
+    }),
+  };
+}
+
 export function MainTabs() {
+  const {role} = useCurrentUser();
+  const approvalsOptions = useApprovalsTabOptions();
   const {detachInactiveScreens} = usePlatform();
   const screenOptions = useTabScreenOptions();
   return (
@@ -16,6 +44,15 @@ export function MainTabs() {
       detachInactiveScreens={detachInactiveScreens}
       screenOptions={screenOptions}>
       <Tabs.Screen name="Dashboard" component={DashboardContainer} />
+      <Tabs.Screen name="Transactions" component={TransactionListContainer} />
+      {role === 'admin' && (
+        <Tabs.Screen
+          name="Approvals"
+          component={ApprovalsContainer}
+          options={approvalsOptions}
+        />
+      )}
+      <Tabs.Screen name="Reports" component={ReportsContainer} />
       <Tabs.Screen name="Settings" component={SettingsContainer} />
     </Tabs.Navigator>
   );

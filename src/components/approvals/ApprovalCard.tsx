@@ -1,0 +1,165 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {getFirstName} from '../../domain/people';
+import type {RowContext} from '../../domain/rowContext';
+import {isInClosedPeriod} from '../../domain/transactionActions';
+import type {TransactionReference} from '../../domain/transactionView';
+import {useFormatters} from '../../i18n/formatters';
+import type {
+  PendingTransaction,
+  ReviewDecision,
+} from '../../services/apiTypes.generated';
+import {radii, spacing} from '../../styles/metrics';
+import {createThemedStyles, useAppTheme} from '../../styles/theme';
+import {Card} from '../common/Card';
+import {Icon} from '../common/Icon';
+import {Touchable, type TouchableProps} from '../common/Touchable';
+import {TransactionSummary} from '../transactions/TransactionSummary';
+import {ApprovalMarks} from './ApprovalMarks';
+import {DecisionButtons, DECISIONS} from './DecisionButtons';
+import {SwipeToReview} from './SwipeToReview';
+
+const BORDER_WIDTH = 1.5;
+const PADDING = spacing.cardPadding - BORDER_WIDTH;
+
+/** Keep the callbacks' identities stable, so that unchanged cards skip rendering. */
+export interface SharedApprovalCardProps {
+  rowContext: RowContext;
+  closedThroughDate: string | null;
+  onOpenTransaction: (reference: TransactionReference) => void;
+  onReview: (transaction: PendingTransaction, decision: ReviewDecision) => void;
+  onToggleSelected: (transaction: PendingTransaction) => void;
+}
+
+interface ApprovalCardProps extends SharedApprovalCardProps {
+  transaction: PendingTransaction;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+}
+
+export const ApprovalCard = memo(function ApprovalCard({
+  transaction,
+  isSelected,
+  rowContext,
+  closedThroughDate,
+  onOpenTransaction,
+  onReview,
+  onToggleSelected,
+}: ApprovalCardProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useAppTheme();
+  const {formatMoney, formatRelativeDate} = useFormatters();
+  const isSelecting = isSelected !== undefined;
+  const category = rowContext.categoriesById.get(transaction.category_id);
+  const date = formatRelativeDate(transaction.date);
+  const startReview = (decision: ReviewDecision) =>
+    onReview(transaction, decision);
+  const toggleSelected = () => onToggleSelected(transaction);
+
+  const accessibilityLabel = [
+    transaction.description,
+    category?.name,
+    `${t(`types.${transaction.type}`)} ${formatMoney(transaction.amount_minor, transaction)}`,
+    transaction.created_by_name,
+    date,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const modeProps: Partial<TouchableProps> = isSelecting
+    ? {role: 'checkbox', 'aria-checked': isSelected, onPress: toggleSelected}
+    : {
+        onPress: () => onOpenTransaction(transaction),
+        onLongPress: toggleSelected,
+        accessibilityActions: DECISIONS.map(name => ({
+          name,
+          label: t(`approvals.${name}`),
+        })),
+        onAccessibilityAction: ({nativeEvent: {actionName}}) => {
+          if (actionName === 'approve' || actionName === 'reject') {
+            startReview(actionName);
+          }
+        },
+      };
+
+  return (
+    <SwipeToReview isEnabled={!isSelecting} onCommit={startReview}>
+      <Card
+        testID="approval-card"
+        style={[styles.card, isSelected && styles.selectedCard]}>
+        {/* A sibling of the content, so that the card's buttons are not nested in another control. */}
+        <Touchable
+          aria-label={accessibilityLabel}
+          style={styles.surface}
+          {...modeProps}>
+          {null}
+        </Touchable>
+        <View aria-hidden style={styles.summaryRow}>
+          {isSelecting && (
+            <Icon
+              name={isSelected ? 'check-circle' : 'circle-outline'}
+              color={isSelected ? colors.primary : colors.outlineStrong}
+              size={24}
+            />
+          )}
+          <View style={styles.summary}>
+            <TransactionSummary
+              transaction={transaction}
+              category={category}
+              detail={`${getFirstName(transaction.created_by_name)} · ${date}`}
+            />
+          </View>
+        </View>
+        <View style={[styles.footer, isSelecting && styles.selectingFooter]}>
+          <ApprovalMarks
+            transaction={transaction}
+            paymentMethodName={
+              rowContext.paymentMethodsById.get(transaction.payment_method_id)
+                ?.name
+            }
+            isClosed={isInClosedPeriod(transaction.date, closedThroughDate)}
+            onOpenTransaction={onOpenTransaction}
+          />
+          {!isSelecting && (
+            <DecisionButtons
+              subject={transaction.description ?? category?.name}
+              onDecide={startReview}
+            />
+          )}
+        </View>
+      </Card>
+    </SwipeToReview>
+  );
+});
+
+const useStyles = createThemedStyles(({colors}) => ({
+  card: {
+    gap: 2,
+    padding: PADDING,
+    paddingBottom: 6,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.surface,
+  },
+  selectedCard: {borderColor: colors.primary},
+  surface: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.card - BORDER_WIDTH,
+  },
+  summaryRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    pointerEvents: 'none',
+  },
+  summary: {flex: 1},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 4,
+    pointerEvents: 'box-none',
+  },
+  selectingFooter: {minHeight: 30, paddingStart: 34},
+}));

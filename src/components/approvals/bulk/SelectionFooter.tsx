@@ -1,0 +1,115 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  MAX_SELECTION_SIZE,
+  sumSelection,
+  type Selection,
+} from '../../../domain/approvals/selection';
+import {useFormatters} from '../../../i18n/formatters';
+import type {ReviewDecision} from '../../../services/apiTypes.generated';
+import {spacing} from '../../../styles/metrics';
+import {createThemedStyles} from '../../../styles/theme';
+import {AppText} from '../../common/AppText';
+import {Button} from '../../common/Button';
+import {TextLink} from '../../common/TextLink';
+import {ButtonRow} from '../../layout/ButtonRow';
+import {DECISIONS} from '../DecisionButtons';
+
+export interface SelectionFooterProps {
+  selection: Selection;
+  /** The length of the shown queue, including pages that are not loaded. */
+  shownCount: number;
+  canSelectMore: boolean;
+  isSelectingAll: boolean;
+  onSelectAll: () => void;
+  onClear: () => void;
+  onReviewSelection: (decision: ReviewDecision) => void;
+}
+
+export function SelectionFooter({
+  selection,
+  shownCount,
+  canSelectMore,
+  isSelectingAll,
+  onSelectAll,
+  onClear,
+  onReviewSelection,
+}: SelectionFooterProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatTransactionAmount} = useFormatters();
+  const selectAllLabel =
+    shownCount > MAX_SELECTION_SIZE
+      ? t('bulkReview.selectOldest', {count: MAX_SELECTION_SIZE})
+      : t('bulkReview.selectAll', {count: shownCount});
+
+  return (
+    <View style={styles.footer}>
+      <View style={styles.row}>
+        <View
+          accessible
+          testID="selection-summary"
+          aria-live="polite"
+          style={styles.summary}>
+          <AppText variant="section" maxFontSizeMultiplier={1.4}>
+            {t('bulkReview.selected', {count: selection.size})}
+          </AppText>
+          <View style={styles.row}>
+            {sumSelection(selection).map(total => (
+              <AppText
+                key={`${total.currency}/${total.type}`}
+                variant="label"
+                color={total.type}
+                isTabular
+                maxFontSizeMultiplier={1.4}>
+                {formatTransactionAmount(total)}
+              </AppText>
+            ))}
+          </View>
+        </View>
+        {canSelectMore ? (
+          <TextLink
+            label={isSelectingAll ? t('bulkReview.selecting') : selectAllLabel}
+            onPress={onSelectAll}
+          />
+        ) : (
+          <TextLink label={t('bulkReview.clearSelection')} onPress={onClear} />
+        )}
+      </View>
+      <ButtonRow>
+        {DECISIONS.map(decision => (
+          <Button
+            key={decision}
+            label={t(`approvals.${decision}`)}
+            accessibilityLabel={t(`bulkReview.actions.${decision}`)}
+            variant={decision === 'approve' ? 'filled' : 'dangerOutlined'}
+            icon={decision === 'approve' ? 'check' : undefined}
+            isSmall
+            isDisabled={selection.size === 0 || isSelectingAll}
+            onPress={() => onReviewSelection(decision)}
+          />
+        ))}
+      </ButtonRow>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  // Unlike `ScreenFooter`, this sits on the tab bar, which already clears the home bar.
+  footer: {
+    gap: 8,
+    paddingHorizontal: spacing.screen,
+    paddingTop: 8,
+    paddingBottom: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
+  summary: {flex: 1, minWidth: '50%'},
+}));

@@ -1,0 +1,103 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SelectionSummary} from '../../components/approvals/bulk/SelectionSummary';
+import {SkippedSheet} from '../../components/approvals/bulk/SkippedSheet';
+import {ReviewSheet} from '../../components/approvals/ReviewSheet';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {
+  listSkippedTransactions,
+  type Selection,
+} from '../../domain/approvals/selection';
+import {useRowContext} from '../../hooks/useRowContext';
+import {useSubmission} from '../../hooks/useSubmission';
+import type {
+  BulkReviewResult,
+  ReviewDecision,
+} from '../../services/apiTypes.generated';
+import {useReviewTransactionsMutation} from '../../store/api/approvalsApi';
+import {useOpenTransaction} from '../transactions/useOpenTransaction';
+
+export interface BulkReview {
+  selection: Selection;
+  decision: ReviewDecision;
+}
+
+interface BulkReviewContainerProps extends BulkReview {
+  closedThroughDate: string | null;
+  onReviewed: () => void;
+  onClose: () => void;
+}
+
+/** Confirms and sends a bulk review, then names the transactions that it skipped. */
+export function BulkReviewContainer({
+  selection,
+  decision,
+  closedThroughDate,
+  onReviewed,
+  onClose,
+}: BulkReviewContainerProps) {
+  const {t} = useTranslation();
+  const isFocused = useIsFocused();
+  const rowContext = useRowContext();
+  const openTransaction = useOpenTransaction();
+  const [reviewTransactions] = useReviewTransactionsMutation();
+  const {submitRequest, isSubmitting, failure} = useSubmission();
+  const [partialResult, setPartialResult] = useState<BulkReviewResult | null>(
+    null,
+  );
+  const describeResult = (result: BulkReviewResult) =>
+    t(`bulkReview.results.${decision}`, {count: result.reviewed_ids.length});
+
+  async function sendReview(note: string | undefined) {
+    const items = [...selection.values()].map(({id, version}) => ({
+      id,
+      expected_version: version,
+    }));
+    const result = await reviewTransactions({decision, note, items}).unwrap();
+    onReviewed();
+    if (result.skipped.length > 0) {
+      setPartialResult(result);
+    } else {
+      showSuccessToast(describeResult(result));
+      onClose();
+    }
+  }
+
+  /** The sheet stays open during the request, so that skipped transactions are always reported. */
+  function closeUnlessSubmitting() {
+    if (!isSubmitting) {
+      onClose();
+    }
+  }
+
+  if (partialResult) {
+    // The sheet hides while a skipped transaction is open, and returns afterwards.
+    return (
+      isFocused && (
+        <SkippedSheet
+          title={describeResult(partialResult)}
+          skipped={listSkippedTransactions(selection, partialResult)}
+          rowContext={rowContext}
+          onOpenTransaction={openTransaction}
+          onDismiss={onClose}
+        />
+      )
+    );
+  }
+  return (
+    <ReviewSheet
+      decision={decision}
+      title={t(`bulkReview.titles.${decision}`, {count: selection.size})}
+      failure={failure}
+      isSubmitting={isSubmitting}
+      onConfirm={note => submitRequest(() => sendReview(note))}
+      onDismiss={closeUnlessSubmitting}>
+      <SelectionSummary
+        selection={selection}
+        decision={decision}
+        closedThroughDate={closedThroughDate}
+      />
+    </ReviewSheet>
+  );
+}

@@ -1,0 +1,40 @@
+import {useMemo} from 'react';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {useAppDispatch} from '../../hooks/useAppStore';
+import {
+  listUniqueApprovals,
+  loadApprovals,
+} from '../../store/api/approvalPaging';
+import {useListApprovalsInfiniteQuery} from '../../store/api/approvalsApi';
+
+/** The pending transactions of `creatorId`, or of everyone, oldest first. */
+export function useApprovalQueue(creatorId: string | undefined) {
+  const dispatch = useAppDispatch();
+  const filter = {created_by: creatorId};
+  const pagesQuery = useListApprovalsInfiniteQuery(filter);
+  const {currentData, hasNextPage} = pagesQuery;
+  const transactions = useMemo(() => {
+    const rows = currentData && listUniqueApprovals(currentData.pages);
+    // Reviewing every loaded row empties the pages until their refetch, but not the queue.
+    return rows?.length === 0 && hasNextPage ? undefined : rows;
+  }, [currentData, hasNextPage]);
+  const queryState = useOnlineQueryState(pagesQuery, transactions);
+  // These counts ignore the filter, so the previous filter's `data` serves while this one loads.
+  const firstPage =
+    queryState.data || queryState.isLoading
+      ? pagesQuery.data?.pages[0]
+      : undefined;
+
+  function fetchNextPage() {
+    if (hasNextPage) {
+      void pagesQuery.fetchNextPage();
+    }
+  }
+
+  return {
+    query: {...queryState, hasNextPage, fetchNextPage},
+    totalCount: firstPage?.total_count,
+    creators: firstPage?.creators ?? [],
+    loadOldest: (count: number) => dispatch(loadApprovals(filter, count)),
+  };
+}
