@@ -5,14 +5,25 @@ import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 
-export function AddButton({onPress}: {onPress: () => void}) {
+interface AddButtonProps {
+  onPress: () => void;
+  /** Called for a long press, and for its screen reader action. */
+  onShowTemplates: () => void;
+}
+
+export function AddButton({onPress, onShowTemplates}: AddButtonProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useAppTheme();
   return (
     <Touchable
       aria-label={t('dashboard.addEntry')}
+      accessibilityActions={[
+        {name: 'showTemplates', label: t('quickAdd.showTemplates')},
+      ]}
+      onAccessibilityAction={onShowTemplates}
       onPress={onPress}
+      onLongPress={onShowTemplates}
       style={styles.button}>
       <Icon name="plus" color={colors.onFill} size={28} />
     </Touchable>

@@ -1,8 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {AddButton} from '../../components/transactions/AddButton';
+import type {FormSource} from '../../domain/form/formSource';
 import type {AppNavigation} from '../../navigation/routes';
+import {QuickAddSheetContainer} from '../transactionForm/QuickAddSheetContainer';
+import {useFormRestoration} from '../transactionForm/useFormRestoration';
 
 export function AddButtonContainer() {
   const navigation = useNavigation<AppNavigation>();
-  return <AddButton onPress={() => navigation.navigate('TransactionForm')} />;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useFormRestoration();
+
+  function openForm(source?: FormSource) {
+    setIsSheetOpen(false);
+    navigation.navigate('TransactionForm', source);
+  }
+
+  return (
+    <>
+      <AddButton
+        onPress={() => openForm()}
+        onShowTemplates={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <QuickAddSheetContainer
+          onOpenForm={openForm}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }

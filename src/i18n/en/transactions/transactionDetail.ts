@@ -1,3 +1,94 @@
+export const transactionDetail = {
+  title: 'Entry',
+  moreActions: 'More actions',
+  offline: 'This entry isn’t on your phone yet. Connect to open it.',
+  goneTitle: 'This entry is gone',
+  goneMessage: 'It was deleted, or you no longer have access to it.',
+  goBack: 'Go back',
+  closedPeriodBadge: 'Closed period',
+  addedBy: 'Added by',
+  number: 'Entry number',
+  noNumber: 'Not sent yet',
+  incompleteOffline: 'Receipts and history appear once you’re back online.',
+  incompleteFailed: 'Couldn’t load the receipts and history',
+  reviewOffline: 'You can review this entry once you’re back online.',
+  notices: {
+    rejected: 'This entry was rejected',
+    rejectedBy: '{{name}} rejected this entry',
+    noNote: 'No note was left.',
+    syncFailed: 'This entry couldn’t be sent',
+    queued: 'Saved on this phone',
+    queuedDetail: 'It will be sent as soon as the connection is back.',
+    queuedDeletion: 'It will be deleted as soon as the connection is back.',
+    duplicate: 'Possible duplicate',
+    duplicateDetail: 'Matches entry #{{number}} by {{name}} ({{status}})',
+    closedPeriod:
+      'An admin has to reopen them, or the entry needs a later date.',
+  },
+  history: {
+    title: 'History',
+    created: 'Started by {{name}}',
+    submitted: 'Submitted by {{name}}',
+    resubmitted: 'Submitted again by {{name}}',
+    withdrawn: 'Withdrawn by {{name}}',
+    edited: 'Edited by {{name}}',
+    recorded: 'Recorded by {{name}}, an admin',
+    approved: 'Approved by {{name}}',
+    rejected: 'Rejected by {{name}}',
+    deleted: 'Deleted by {{name}}',
+  },
+  actions: {
+    approve: 'Approve',
+    reject: 'Reject',
+    submit: 'Submit',
+    save: 'Save',
+    edit: 'Edit',
+    fix: 'Edit entry',
+    retry: 'Send again',
+    withdraw: 'Withdraw',
+    add_again: 'Add again',
+    delete: 'Delete',
+    discard: 'Discard',
+    discard_changes: 'Discard changes',
+  },
+  confirmations: {
+    save: {
+      title: 'Save this entry?',
+      message: 'It will count in the totals and can’t be edited afterwards.',
+      done: 'Entry saved',
+    },
+    withdraw: {
+      title: 'Withdraw this entry?',
+      message:
+        'It stops waiting for approval and becomes a draft that you can edit and submit again.',
+      done: 'Entry withdrawn',
+    },
+    delete: {
+      title: 'Delete this entry?',
+      message: 'It will be removed from your entries. This can’t be undone.',
+      done: 'Entry deleted',
+    },
+    discard: {
+      title: 'Discard this entry?',
+      message:
+        'It won’t be sent to the school, and its receipts will be removed from this phone.',
+      done: 'Entry discarded',
+    },
+    discard_changes: {
+      title: 'Discard unsent changes?',
+      message:
+        'The entry goes back to the last version that reached the school.',
+      done: 'Changes discarded',
+    },
+  },
+  adminDeletion: {
+    message:
+      'It won’t count anywhere, and can’t be restored. Admins can still find it under Deleted.',
+    reasonLabel: 'Reason (optional)',
+    reasonPlaceholder: 'Kept in the entry’s history',
+  },
+};
+
 export const review = {
   noteLabel: 'Note (optional)',
   approve: {

@@ -1,0 +1,55 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {AttachmentView} from '../../domain/attachments';
+import {FieldMessage} from '../forms/FieldText';
+import {AttachmentThumbnail} from './AttachmentThumbnail';
+
+interface AttachmentGridProps {
+  attachments: AttachmentView[];
+  renderPreview: (attachment: AttachmentView) => ReactNode;
+  onOpen: (index: number) => void;
+  onRemove?: (attachmentId: string) => void;
+}
+
+/** Thumbnails, followed by the error of each file that could not be uploaded. */
+export function AttachmentGrid({
+  attachments,
+  renderPreview,
+  onOpen,
+  onRemove,
+}: AttachmentGridProps) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <View style={styles.grid}>
+        {attachments.map((attachment, index) => (
+          <AttachmentThumbnail
+            key={attachment.id}
+            attachment={attachment}
+            number={index + 1}
+            onOpen={() => onOpen(index)}
+            onRemove={onRemove && (() => onRemove(attachment.id))}>
+            {renderPreview(attachment)}
+          </AttachmentThumbnail>
+        ))}
+      </View>
+      {attachments.map(
+        ({id, upload_error}, index) =>
+          upload_error && (
+            <FieldMessage
+              key={id}
+              error={t('attachments.uploadError', {
+                number: index + 1,
+                reason: t(`failures.${upload_error}`),
+              })}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: -8},
+});

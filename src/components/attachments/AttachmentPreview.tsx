@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, View} from 'react-native';
+import type {QueryState} from '../../hooks/data/queryState';
+import {useAppTheme} from '../../styles/theme';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+
+/** Fills a thumbnail with the image at `query.data`. */
+export function ImagePreview({query}: {query: QueryState<string>}) {
+  const {colors} = useAppTheme();
+  return (
+    <View style={styles.placeholder}>
+      <Icon
+        name={query.failure ? 'image-off-outline' : 'image-outline'}
+        color={colors.outlineStrong}
+        size={26}
+      />
+      {query.data !== undefined && (
+        <Image
+          source={{uri: query.data}}
+          resizeMethod="resize"
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+export function PdfPreview() {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  return (
+    <View
+      style={[styles.placeholder, {backgroundColor: colors.primarySurface}]}>
+      <Icon name="file-document-outline" color={colors.primary} size={26} />
+      <AppText variant="badge" color="primary" maxFontSizeMultiplier={1.4}>
+        {t('attachments.sources.document')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+});

@@ -1,0 +1,124 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {AttachmentView} from '../../domain/attachments';
+import {radii, sizes} from '../../styles/metrics';
+import {createThemedStyles, useAppTheme} from '../../styles/theme';
+import {IconCircle} from '../common/IconCircle';
+import {RatioBar} from '../common/RatioBar';
+import {Touchable} from '../common/Touchable';
+
+const THUMBNAIL_SIZE = 72;
+/** How far the remove button's touch target extends beyond the thumbnail. */
+const REMOVE_BUTTON_OVERHANG = 14;
+
+interface AttachmentThumbnailProps {
+  attachment: AttachmentView;
+  /** Starts at 1. */
+  number: number;
+  children: ReactNode;
+  onOpen: () => void;
+  onRemove?: () => void;
+}
+
+export function AttachmentThumbnail({
+  attachment,
+  number,
+  children,
+  onOpen,
+  onRemove,
+}: AttachmentThumbnailProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors, tones} = useAppTheme();
+  const {upload_progress: progress, upload_error: error} = attachment;
+  return (
+    <View style={onRemove ? styles.removableCell : styles.cell}>
+      <View>
+        <Touchable
+          aria-label={t('attachments.name', {number})}
+          onPress={onOpen}
+          style={styles.thumbnail}>
+          {children}
+        </Touchable>
+        {progress !== null && (
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t('attachments.uploading', {number})}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.round(progress * 100)}
+            style={styles.overlay}>
+            <RatioBar
+              ratio={progress}
+              color={colors.onFill}
+              trackColor={colors.backdrop}
+              style={styles.progressBar}
+            />
+          </View>
+        )}
+        {error !== null && (
+          <View style={[styles.overlay, styles.errorOverlay]}>
+            <IconCircle
+              icon="exclamation-thick"
+              tint={tones.danger}
+              size={28}
+            />
+          </View>
+        )}
+      </View>
+      {onRemove && (
+        <Touchable
+          aria-label={t('attachments.removal.button', {number})}
+          onPress={onRemove}
+          style={styles.removeButton}>
+          <IconCircle
+            icon="close-thick"
+            size={24}
+            tint={{background: colors.onSurface, foreground: colors.surface}}
+          />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  cell: {paddingEnd: 8, paddingBottom: 8},
+  removableCell: {
+    paddingTop: REMOVE_BUTTON_OVERHANG,
+    paddingEnd: REMOVE_BUTTON_OVERHANG,
+    paddingBottom: 10,
+    marginTop: -10,
+  },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.backdrop,
+    pointerEvents: 'none',
+  },
+  errorOverlay: {borderWidth: 2, borderColor: colors.error},
+  progressBar: {width: '70%'},
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+}));

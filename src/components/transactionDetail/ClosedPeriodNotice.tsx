@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {isInClosedPeriod} from '../../domain/transactionActions';
+import {useFormatters} from '../../i18n/formatters';
+import {Notice} from '../feedback/Notice';
+
+interface ClosedPeriodNoticeProps {
+  date: string;
+  closedThroughDate: string | null;
+  advice: string;
+}
+
+/** Renders nothing unless `date` is in the closed period. */
+export function ClosedPeriodNotice({
+  date,
+  closedThroughDate,
+  advice,
+}: ClosedPeriodNoticeProps) {
+  const {t} = useTranslation();
+  const {formatShortDate} = useFormatters();
+  if (
+    closedThroughDate === null ||
+    !isInClosedPeriod(date, closedThroughDate)
+  ) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="lock-outline"
+      title={t('transactionForm.closedPeriod.title', {
+        date: formatShortDate(closedThroughDate),
+      })}
+      detail={advice}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {getFirstName} from '../../domain/people';
+import type {TransactionDetailView} from '../../domain/transactionView';
+import {Notice} from '../feedback/Notice';
+
+/** Says why the server refused `transaction` or an admin rejected it. Otherwise renders nothing. */
+export function CorrectionNotice({
+  transaction,
+}: {
+  transaction: TransactionDetailView;
+}) {
+  const {t} = useTranslation();
+  if (transaction.sync_error) {
+    return (
+      <Notice
+        tone="danger"
+        icon="alert-circle-outline"
+        title={t('transactionDetail.notices.syncFailed')}
+        detail={t(`failures.${transaction.sync_error}`)}
+      />
+    );
+  }
+  if (transaction.status !== 'rejected') {
+    return null;
+  }
+  const lastEvent = transaction.status_events.at(-1);
+  return (
+    <Notice
+      tone="danger"
+      icon="message-alert-outline"
+      title={
+        lastEvent?.to_status === 'rejected'
+          ? t('transactionDetail.notices.rejectedBy', {
+              name: getFirstName(lastEvent.actor_name),
+            })
+          : t('transactionDetail.notices.rejected')
+      }
+      detail={transaction.review_note ?? t('transactionDetail.notices.noNote')}
+    />
+  );
+}

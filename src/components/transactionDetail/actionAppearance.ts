@@ -1,0 +1,26 @@
+import type {DetailAction} from '../../domain/detail/detailActions';
+import type {IconName} from '../common/Icon';
+
+interface ActionAppearance {
+  icon: IconName;
+  variant: 'filled' | 'outlined' | 'dangerOutlined';
+}
+
+export const ACTION_APPEARANCES: Record<DetailAction, ActionAppearance> = {
+  approve: {icon: 'check', variant: 'filled'},
+  reject: {icon: 'close', variant: 'dangerOutlined'},
+  submit: {icon: 'send-outline', variant: 'filled'},
+  save: {icon: 'check', variant: 'filled'},
+  edit: {icon: 'pencil-outline', variant: 'outlined'},
+  fix: {icon: 'pencil-outline', variant: 'filled'},
+  retry: {icon: 'refresh', variant: 'filled'},
+  withdraw: {icon: 'undo-variant', variant: 'outlined'},
+  add_again: {icon: 'repeat', variant: 'outlined'},
+  delete: {icon: 'trash-can-outline', variant: 'dangerOutlined'},
+  discard: {icon: 'trash-can-outline', variant: 'dangerOutlined'},
+  discard_changes: {icon: 'pencil-off-outline', variant: 'dangerOutlined'},
+};
+
+export function isDestructiveAction(action: DetailAction): boolean {
+  return ACTION_APPEARANCES[action].variant === 'dangerOutlined';
+}

@@ -1,0 +1,81 @@
+import {useState, type ComponentType} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {
+  EARLIEST_DATE,
+  getDeviceToday,
+  getLatestTransactionDate,
+  shiftDate,
+} from '../../domain/dates';
+import {useFormatters} from '../../i18n/formatters';
+import type {DatePickerProps} from '../../platform/views';
+import type {Role} from '../../services/apiTypes.generated';
+import {SelectField} from '../forms/SelectField';
+import {ClosedPeriodNotice} from '../transactionDetail/ClosedPeriodNotice';
+import type {FormControl} from './formControl';
+
+export interface DateFieldProps {
+  control: FormControl;
+  role: Role;
+  closedThroughDate: string | null;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export function DateField({
+  control,
+  role,
+  closedThroughDate,
+  DatePicker,
+}: DateFieldProps) {
+  const {t} = useTranslation();
+  const {formatDate, formatRelativeDate, formatShortDate} = useFormatters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const {
+    field: {value: date, onChange},
+  } = useController({control, name: 'fields.date'});
+  const today = getDeviceToday();
+  const hasRelativeName =
+    date >= shiftDate(today, -1) && date <= shiftDate(today, 1);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function selectDate(selectedDate: string) {
+    setIsPickerOpen(false);
+    onChange(selectedDate);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('transactionForm.date')}
+        isLabelHidden
+        icon="calendar-blank-outline"
+        value={
+          hasRelativeName
+            ? `${formatRelativeDate(date)}, ${formatShortDate(date)}`
+            : formatDate(date, 'full')
+        }
+        onPress={openPicker}
+      />
+      <ClosedPeriodNotice
+        date={date}
+        closedThroughDate={closedThroughDate}
+        advice={t(`transactionForm.closedPeriod.${role}`)}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          title={t('transactionForm.date')}
+          date={date}
+          minimumDate={EARLIEST_DATE}
+          maximumDate={getLatestTransactionDate(today)}
+          onSelect={selectDate}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

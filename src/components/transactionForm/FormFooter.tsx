@@ -1,0 +1,63 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {ApiFailure} from '../../domain/failure';
+import {parseAmount} from '../../domain/money';
+import {isInClosedPeriod} from '../../domain/transactionActions';
+import type {Role} from '../../services/apiTypes.generated';
+import {Button} from '../common/Button';
+import {FailureNotice} from '../feedback/Notice';
+import {ButtonRow} from '../layout/ButtonRow';
+import {ScreenFooter} from '../layout/ScreenFooter';
+import type {FormControl} from './formControl';
+
+interface FormFooterProps {
+  control: FormControl;
+  role: Role;
+  currencyExponent: number;
+  closedThroughDate: string | null;
+  failure: ApiFailure | null;
+  isSaving: boolean;
+  onSave: (options: {isDraft: boolean}) => void;
+}
+
+export function FormFooter({
+  control,
+  role,
+  currencyExponent,
+  closedThroughDate,
+  failure,
+  isSaving,
+  onSave,
+}: FormFooterProps) {
+  const {t} = useTranslation();
+  const isAmountValid = useWatch({
+    control,
+    name: 'fields.amountText',
+    compute: amountText => parseAmount(amountText, currencyExponent).isValid,
+  });
+  const date = useWatch({control, name: 'fields.date', exact: true});
+  // An admin's transaction is approved at once, which a closed period forbids.
+  const isDateRefused =
+    role === 'admin' && isInClosedPeriod(date, closedThroughDate);
+
+  return (
+    <ScreenFooter>
+      <FailureNotice failure={failure} />
+      <ButtonRow>
+        <Button
+          label={t('transactionForm.saveDraft')}
+          variant="outlined"
+          isDisabled={!isAmountValid || isSaving}
+          onPress={() => onSave({isDraft: true})}
+        />
+        <Button
+          label={
+            role === 'admin' ? t('common.save') : t('transactionForm.submit')
+          }
+          isDisabled={!isAmountValid || isDateRefused || isSaving}
+          onPress={() => onSave({isDraft: false})}
+        />
+      </ButtonRow>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {PaymentMethod} from '../../services/apiTypes.generated';
+import {Chip, ChipRow} from '../forms/Chip';
+import {ChoiceField, formatChoiceName} from './ChoiceField';
+import type {FormControl} from './formControl';
+
+interface PaymentMethodFieldProps {
+  control: FormControl;
+  paymentMethods: PaymentMethod[];
+}
+
+export function PaymentMethodField({
+  control,
+  paymentMethods,
+}: PaymentMethodFieldProps) {
+  const {t} = useTranslation();
+  const {
+    field: {value, onChange},
+    fieldState: {invalid},
+  } = useController({control, name: 'fields.paymentMethodId'});
+  // The preselected method comes first, so that it is never scrolled out of view.
+  const [preselectedId] = useState(value);
+  const orderedMethods = [
+    ...paymentMethods.filter(({id}) => id === preselectedId),
+    ...paymentMethods.filter(({id}) => id !== preselectedId),
+  ];
+  const label = t('transactionForm.paymentMethod');
+
+  return (
+    <ChoiceField
+      label={label}
+      error={invalid ? t('transactionForm.paymentMethodRequired') : undefined}>
+      <ChipRow role="radiogroup" aria-label={label}>
+        {orderedMethods.map(method => (
+          <Chip
+            key={method.id}
+            role="radio"
+            aria-checked={method.id === value}
+            label={formatChoiceName(method)}
+            isSelected={method.id === value}
+            leadingIcon={method.id === value ? 'check' : undefined}
+            onPress={() => onChange(method.id)}
+          />
+        ))}
+      </ChipRow>
+    </ChoiceField>
+  );
+}

@@ -1,0 +1,12 @@
+import type {Control, UseFormReturn} from 'react-hook-form';
+import type {FormInputs} from '../../domain/form/formInputs';
+import type {TransactionValues} from '../../domain/transactionView';
+
+export type TransactionForm = UseFormReturn<
+  FormInputs,
+  unknown,
+  TransactionValues
+>;
+
+/** Each field subscribes to its own value, so a change re-renders only that field. */
+export type FormControl = Control<FormInputs, unknown, TransactionValues>;

@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import {AttachmentGrid} from '../../components/attachments/AttachmentGrid';
+import {
+  ImagePreview,
+  PdfPreview,
+} from '../../components/attachments/AttachmentPreview';
+import {PDF_MIME, type AttachmentView} from '../../domain/attachments';
+import {useAttachmentUri} from '../../hooks/data/useAttachmentUri';
+import type {AppNavigation} from '../../navigation/routes';
+
+interface AttachmentGridContainerProps {
+  attachments: AttachmentView[];
+  onRemove?: (attachmentId: string) => void;
+}
+
+export function AttachmentGridContainer({
+  attachments,
+  onRemove,
+}: AttachmentGridContainerProps) {
+  const navigation = useNavigation<AppNavigation>();
+  return (
+    <AttachmentGrid
+      attachments={attachments}
+      renderPreview={attachment =>
+        attachment.mime === PDF_MIME ? (
+          <PdfPreview />
+        ) : (
+          <ImagePreviewContainer attachment={attachment} />
+        )
+      }
+      onOpen={initialIndex =>
+        navigation.navigate('AttachmentViewer', {attachments, initialIndex})
+      }
+      onRemove={onRemove}
+    />
+  );
+}
+
+function ImagePreviewContainer({attachment}: {attachment: AttachmentView}) {
+  const query = useAttachmentUri(attachment);
+  return <ImagePreview query={query} />;
+}

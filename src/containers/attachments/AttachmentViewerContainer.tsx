@@ -1,0 +1,42 @@
+import {
+  AttachmentPage,
+  type PageState,
+} from '../../components/attachments/AttachmentPage';
+import {PDF_MIME, type AttachmentView} from '../../domain/attachments';
+import {useAttachmentUri} from '../../hooks/data/useAttachmentUri';
+import {usePlatform} from '../../hooks/usePlatform';
+import type {AppRouteProps} from '../../navigation/routes';
+import {AttachmentViewerScreen} from '../../screens/transactions/AttachmentViewerScreen';
+
+export function AttachmentViewerContainer({
+  navigation,
+  route,
+}: AppRouteProps<'AttachmentViewer'>) {
+  return (
+    <AttachmentViewerScreen
+      {...route.params}
+      renderPage={(attachment, pageState) => (
+        <AttachmentPageContainer attachment={attachment} {...pageState} />
+      )}
+      onClose={() => navigation.goBack()}
+    />
+  );
+}
+
+function AttachmentPageContainer({
+  attachment,
+  ...pageState
+}: PageState & {attachment: AttachmentView}) {
+  const {PdfViewer} = usePlatform();
+  const uriQuery = useAttachmentUri(attachment);
+  return (
+    <AttachmentPage
+      // The file moves when its upload completes, which must clear an error for the old location.
+      key={uriQuery.data}
+      uriQuery={uriQuery}
+      isPdf={attachment.mime === PDF_MIME}
+      PdfViewer={PdfViewer}
+      {...pageState}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {NoteSheet} from '../../components/approvals/NoteSheet';
+import {AppText} from '../../components/common/AppText';
+import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
+import {FailureNotice} from '../../components/feedback/Notice';
+import {
+  showErrorToast,
+  showSuccessToast,
+} from '../../components/feedback/toast';
+import {
+  ACTION_APPEARANCES,
+  isDestructiveAction,
+} from '../../components/transactionDetail/actionAppearance';
+import type {TransactionView} from '../../domain/transactionView';
+import {useTransactionWrites} from '../../hooks/data/useTransactionWrites';
+import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {useSubmission} from '../../hooks/useSubmission';
+import {SheetSummaryContainer} from '../approvals/SheetSummaryContainer';
+
+export type ConfirmedAction =
+  'save' | 'withdraw' | 'delete' | 'discard' | 'discard_changes';
+
+interface ConfirmActionContainerProps {
+  transaction: TransactionView;
+  action: ConfirmedAction;
+  onClose: () => void;
+}
+
+/** Asks for confirmation of `action`, performs it and reports the result. */
+export function ConfirmActionContainer({
+  transaction,
+  action,
+  onClose,
+}: ConfirmActionContainerProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {role} = useCurrentUser();
+  const writes = useTransactionWrites();
+  const {submitRequest, isSubmitting, failure} = useSubmission();
+  const [expectedStatus] = useState(transaction.status);
+
+  async function writeChange(deletionReason: string | undefined) {
+    switch (action) {
+      case 'save':
+        return writes.submitTransaction(transaction);
+      case 'withdraw':
+        return writes.withdrawTransaction(transaction);
+      case 'discard_changes':
+        return writes.discardChanges(transaction);
+      case 'delete':
+      case 'discard':
+        await writes.deleteTransaction(transaction, deletionReason);
+        navigation.goBack();
+    }
+  }
+
+  async function performAction(deletionReason?: string) {
+    // A live update can deliver a review while this sheet is open.
+    if (transaction.status === expectedStatus) {
+      await writeChange(deletionReason);
+      showSuccessToast(t(`transactionDetail.confirmations.${action}.done`));
+    } else {
+      showErrorToast(t('failures.status_conflict'));
+    }
+    onClose();
+  }
+
+  const sheetProps = {
+    title: t(`transactionDetail.confirmations.${action}.title`),
+    confirmLabel: t(`transactionDetail.actions.${action}`),
+    isDestructive: isDestructiveAction(action),
+    onDismiss: onClose,
+  };
+  if (action === 'delete' && role === 'admin') {
+    return (
+      <NoteSheet
+        {...sheetProps}
+        noteLabel={t('transactionDetail.adminDeletion.reasonLabel')}
+        notePlaceholder={t('transactionDetail.adminDeletion.reasonPlaceholder')}
+        failure={failure}
+        isSubmitting={isSubmitting}
+        onConfirm={reason => submitRequest(() => performAction(reason))}>
+        <SheetSummaryContainer transaction={transaction} />
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('transactionDetail.adminDeletion.message')}
+        </AppText>
+      </NoteSheet>
+    );
+  }
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      icon={ACTION_APPEARANCES[action].icon}
+      message={t(`transactionDetail.confirmations.${action}.message`)}
+      isLoading={isSubmitting}
+      onConfirm={() => submitRequest(() => performAction())}>
+      <FailureNotice failure={failure} />
+    </ConfirmSheet>
+  );
+}

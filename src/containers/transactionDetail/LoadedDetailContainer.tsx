@@ -1,0 +1,124 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {showFailureToast} from '../../components/feedback/toast';
+import {
+  arrangeDetailActions,
+  type DetailAction,
+} from '../../domain/detail/detailActions';
+import type {ApiFailure} from '../../domain/failure';
+import {createPrefilledSource} from '../../domain/form/formSource';
+import type {TransactionDetailView} from '../../domain/transactionView';
+import {useSettings} from '../../hooks/data/useSchoolData';
+import {useSyncStatus} from '../../hooks/data/useSyncStatus';
+import {useTransactionWrites} from '../../hooks/data/useTransactionWrites';
+import {useRowContext} from '../../hooks/useRowContext';
+import {useSubmission} from '../../hooks/useSubmission';
+import type {AppNavigation} from '../../navigation/routes';
+import {TransactionDetailScreen} from '../../screens/transactions/TransactionDetailScreen';
+import type {ReviewDecision} from '../../services/apiTypes.generated';
+import {ReviewSheetContainer} from '../approvals/ReviewSheetContainer';
+import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
+import {
+  ConfirmActionContainer,
+  type ConfirmedAction,
+} from './ConfirmActionContainer';
+import {usePermittedActions} from './usePermittedActions';
+
+interface LoadedDetailContainerProps {
+  transaction: TransactionDetailView;
+  failure: ApiFailure | null;
+  onRefresh: () => Promise<void>;
+}
+
+export function LoadedDetailContainer({
+  transaction,
+  ...screenProps
+}: LoadedDetailContainerProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const rowContext = useRowContext();
+  const {data: settings} = useSettings();
+  const {isOnline, isRetrying} = useSyncStatus();
+  const {submitTransaction, retryTransaction} = useTransactionWrites();
+  const {submitRequest} = useSubmission();
+  const [reviewDecision, setReviewDecision] = useState<ReviewDecision | null>(
+    null,
+  );
+  const [actionToConfirm, setActionToConfirm] =
+    useState<ConfirmedAction | null>(null);
+  const closedThroughDate = settings?.closed_through_date ?? null;
+  const permittedActions = usePermittedActions(transaction, closedThroughDate);
+  const isSending = isOnline && !isRetrying;
+
+  function startAction(action: DetailAction) {
+    switch (action) {
+      case 'edit':
+      case 'fix':
+        navigation.navigate('TransactionForm', {
+          kind: 'edit',
+          original: transaction,
+        });
+        break;
+      case 'add_again':
+        navigation.navigate(
+          'TransactionForm',
+          createPrefilledSource(transaction, settings?.currency),
+        );
+        break;
+      case 'submit':
+        submitRequest(() =>
+          submitTransaction(transaction).catch(showFailureToast),
+        );
+        break;
+      case 'retry':
+        submitRequest(() =>
+          retryTransaction(transaction).catch(showFailureToast),
+        );
+        break;
+      case 'approve':
+      case 'reject':
+        setReviewDecision(action);
+        break;
+      default:
+        setActionToConfirm(action);
+    }
+  }
+
+  return (
+    <>
+      <TransactionDetailScreen
+        {...screenProps}
+        transaction={transaction}
+        actions={arrangeDetailActions(transaction, permittedActions, {
+          role: rowContext.viewerRole,
+          isSending,
+        })}
+        rowContext={rowContext}
+        closedThroughDate={closedThroughDate}
+        isOnline={isOnline}
+        isSending={isSending}
+        attachmentGrid={
+          <AttachmentGridContainer attachments={transaction.attachments} />
+        }
+        onAction={startAction}
+        onOpenDuplicate={({id, client_id}) =>
+          navigation.push('TransactionDetail', {id, client_id})
+        }
+        onBack={() => navigation.goBack()}
+      />
+      {reviewDecision && transaction.id !== null && (
+        <ReviewSheetContainer
+          transaction={{...transaction, id: transaction.id}}
+          decision={reviewDecision}
+          onClose={() => setReviewDecision(null)}
+        />
+      )}
+      {actionToConfirm && (
+        <ConfirmActionContainer
+          transaction={transaction}
+          action={actionToConfirm}
+          onClose={() => setActionToConfirm(null)}
+        />
+      )}
+    </>
+  );
+}

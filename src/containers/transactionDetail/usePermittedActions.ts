@@ -1,0 +1,28 @@
+import {
+  getPermittedActions,
+  type PermittedActions,
+} from '../../domain/transactionActions';
+import type {TransactionView} from '../../domain/transactionView';
+import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {useListUsersQuery} from '../../store/api/usersApi';
+
+export function usePermittedActions(
+  transaction: TransactionView,
+  closedThroughDate: string | null,
+): PermittedActions {
+  const user = useCurrentUser();
+  const dependsOnCreator =
+    user.role === 'admin' &&
+    transaction.created_by !== user.id &&
+    ['draft', 'rejected'].includes(transaction.status);
+  const {data: users} = useListUsersQuery(undefined, {skip: !dependsOnCreator});
+  // An anonymised creator is not in `users`.
+  const isCreatorActive =
+    users?.some(({id, active}) => id === transaction.created_by && active) ??
+    true;
+  return getPermittedActions(transaction, {
+    user,
+    closedThroughDate,
+    isCreatorActive,
+  });
+}

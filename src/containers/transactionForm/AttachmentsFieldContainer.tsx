@@ -1,0 +1,92 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {AttachmentsField} from '../../components/attachments/AttachmentsField';
+import {CameraDeniedSheet} from '../../components/attachments/CameraDeniedSheet';
+import {RemoveAttachmentSheet} from '../../components/attachments/RemoveAttachmentSheet';
+import {showFailureToast} from '../../components/feedback/toast';
+import type {FormControl} from '../../components/transactionForm/formControl';
+import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments';
+import {listFormAttachments} from '../../domain/form/formInputs';
+import type {TransactionDetailView} from '../../domain/transactionView';
+import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
+import {useAttachmentPicking} from './useAttachmentPicking';
+
+interface AttachmentsFieldContainerProps {
+  control: FormControl;
+  original: TransactionDetailView | null;
+  storeForm: () => Promise<void>;
+}
+
+export function AttachmentsFieldContainer({
+  control,
+  original,
+  storeForm,
+}: AttachmentsFieldContainerProps) {
+  const {
+    field: {value: addedAttachments, onChange: setAddedAttachments},
+  } = useController({control, name: 'addedAttachments'});
+  const {
+    field: {value: removedAttachmentIds, onChange: setRemovedAttachmentIds},
+  } = useController({control, name: 'removedAttachmentIds'});
+  const [idToRemove, setIdToRemove] = useState<string | null>(null);
+  const attachments = listFormAttachments({
+    original,
+    addedAttachments,
+    removedAttachmentIds,
+  });
+  const unlistedCount = original
+    ? Math.max(0, original.attachment_count - original.attachments.length)
+    : 0;
+  const attachmentCount = attachments.length + unlistedCount;
+  const picking = useAttachmentPicking({
+    maxCount: MAX_ATTACHMENT_COUNT - attachmentCount,
+    storeForm,
+    onPicked: picked => setAddedAttachments([...addedAttachments, ...picked]),
+  });
+
+  function removeAttachment(attachmentId: string) {
+    setIdToRemove(null);
+    if (addedAttachments.some(({id}) => id === attachmentId)) {
+      setAddedAttachments(
+        addedAttachments.filter(({id}) => id !== attachmentId),
+      );
+    } else {
+      setRemovedAttachmentIds([...removedAttachmentIds, attachmentId]);
+    }
+  }
+
+  return (
+    <>
+      <AttachmentsField
+        attachmentCount={attachmentCount}
+        unlistedCount={unlistedCount}
+        activeSource={picking.activeSource}
+        pickErrors={picking.pickErrors}
+        onPick={source => void picking.pickAttachments(source)}>
+        {attachments.length > 0 && (
+          <AttachmentGridContainer
+            attachments={attachments}
+            onRemove={setIdToRemove}
+          />
+        )}
+      </AttachmentsField>
+      {idToRemove !== null && (
+        <RemoveAttachmentSheet
+          onConfirm={() => removeAttachment(idToRemove)}
+          onDismiss={() => setIdToRemove(null)}
+        />
+      )}
+      {picking.isCameraDenied && (
+        <CameraDeniedSheet
+          onOpenSettings={() =>
+            void picking.openSystemSettings().catch(showFailureToast)
+          }
+          onUsePhotoLibrary={() =>
+            void picking.pickAttachments('photo_library')
+          }
+          onDismiss={picking.dismissCameraDenial}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useFormState} from 'react-hook-form';
+import {DiscardGuard} from '../../components/forms/DiscardGuard';
+import type {TransactionForm} from '../../components/transactionForm/formControl';
+import {FormFooter} from '../../components/transactionForm/FormFooter';
+import type {OpenForm} from '../../domain/transactionForm';
+import type {
+  TransactionReference,
+  TransactionValues,
+} from '../../domain/transactionView';
+import {useOpenForm} from '../../hooks/data/useOpenForm';
+import {useTransactionWrites} from '../../hooks/data/useTransactionWrites';
+import {useSubmission} from '../../hooks/useSubmission';
+import type {AppNavigation} from '../../navigation/routes';
+import type {Role} from '../../services/apiTypes.generated';
+
+interface FormFooterContainerProps {
+  form: TransactionForm;
+  initialForm: OpenForm;
+  isRestored: boolean;
+  role: Role;
+  currencyExponent: number;
+  closedThroughDate: string | null;
+  onInvalid: () => void;
+}
+
+/** Handles both ways out of the form: saving it and discarding it. */
+export function FormFooterContainer({
+  form: {control, getValues, handleSubmit},
+  initialForm: {formId, original},
+  isRestored,
+  onInvalid,
+  ...footerProps
+}: FormFooterContainerProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const {saveTransaction} = useTransactionWrites();
+  const {discardOpenForm} = useOpenForm();
+  const {submitRequest, isSubmitting, failure} = useSubmission();
+  const {isDirty} = useFormState({control});
+  const [savedReference, setSavedReference] =
+    useState<TransactionReference | null>(null);
+  const isSaved = savedReference !== null;
+  const hasInput = isDirty || isRestored;
+
+  // An effect, because `DiscardGuard` must see that the form is saved before the screen is removed.
+  useEffect(() => {
+    if (savedReference) {
+      navigation.popTo('TransactionDetail', savedReference);
+    }
+  }, [navigation, savedReference]);
+
+  // A form whose changes were undone closes without a question, but still has a stored copy.
+  useEffect(() => {
+    if (!hasInput) {
+      return navigation.addListener(
+        'beforeRemove',
+        () => void discardOpenForm(),
+      );
+    }
+  }, [navigation, hasInput, discardOpenForm]);
+
+  async function saveForm(values: TransactionValues, isDraft: boolean) {
+    const {addedAttachments, removedAttachmentIds} = getValues();
+    setSavedReference(
+      await saveTransaction({
+        formId,
+        original,
+        values,
+        addedAttachments,
+        removedAttachmentIds,
+        isDraft,
+      }),
+    );
+  }
+
+  return (
+    <>
+      <FormFooter
+        // Revalidates the amount if the school's currency changes while the form is open.
+        key={footerProps.currencyExponent}
+        {...footerProps}
+        control={control}
+        failure={failure}
+        isSaving={isSubmitting || isSaved}
+        onSave={({isDraft}) =>
+          submitRequest(
+            handleSubmit(values => saveForm(values, isDraft), onInvalid),
+          )
+        }
+      />
+      <DiscardGuard
+        hasUnsavedInput={hasInput && !isSaved}
+        onDiscard={() => void discardOpenForm()}
+      />
+    </>
+  );
+}

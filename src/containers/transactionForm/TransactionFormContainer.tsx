@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {v4 as generateUuid} from 'uuid';
+import {getDeviceToday} from '../../domain/dates';
+import {createOpenForm} from '../../domain/form/formSource';
+import {useFormDefaults} from '../../hooks/data/useFormDefaults';
+import {
+  useCategories,
+  usePaymentMethods,
+  useSettings,
+} from '../../hooks/data/useSchoolData';
+import type {AppRouteProps} from '../../navigation/routes';
+import {TransactionFormPlaceholder} from '../../screens/transactions/TransactionFormPlaceholder';
+import {FormEditorContainer} from './FormEditorContainer';
+
+export function TransactionFormContainer({
+  navigation,
+  route: {params: source},
+}: AppRouteProps<'TransactionForm'>) {
+  const settings = useSettings();
+  const categories = useCategories();
+  const paymentMethods = usePaymentMethods();
+  const lastChoices = useFormDefaults();
+  const [initialForm] = useState(() =>
+    createOpenForm(source, {
+      ...lastChoices,
+      formId: generateUuid(),
+      today: getDeviceToday(),
+    }),
+  );
+
+  if (settings.data && categories.data && paymentMethods.data) {
+    return (
+      <FormEditorContainer
+        initialForm={initialForm}
+        isRestored={source?.kind === 'restored'}
+        settings={settings.data}
+        categories={categories.data}
+        paymentMethods={paymentMethods.data}
+      />
+    );
+  }
+  return (
+    <TransactionFormPlaceholder
+      failure={settings.failure ?? categories.failure ?? paymentMethods.failure}
+      onRetry={() =>
+        Promise.all([
+          settings.refetch(),
+          categories.refetch(),
+          paymentMethods.refetch(),
+        ])
+      }
+      onClose={() => navigation.goBack()}
+    />
+  );
+}

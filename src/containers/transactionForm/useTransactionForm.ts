@@ -1,0 +1,55 @@
+import {useCallback, useEffect} from 'react';
+import {useForm, type ResolverResult} from 'react-hook-form';
+import {
+  parseFormFields,
+  type FormChoices,
+  type FormInputs,
+} from '../../domain/form/formInputs';
+import type {OpenForm} from '../../domain/transactionForm';
+import type {TransactionValues} from '../../domain/transactionView';
+import {useOpenForm} from '../../hooks/data/useOpenForm';
+
+function validateInputs(
+  inputs: FormInputs,
+  choices: FormChoices,
+): ResolverResult<FormInputs, TransactionValues> {
+  const result = parseFormFields(inputs.fields, choices);
+  return result.isValid
+    ? {values: result.values, errors: {}}
+    : {
+        values: {},
+        errors: {fields: {[result.invalidField]: {type: 'validate'}}},
+      };
+}
+
+/** Holds the form's inputs and stores them on the device after each change. */
+export function useTransactionForm(
+  initialForm: OpenForm,
+  choices: FormChoices,
+) {
+  const {storeOpenForm} = useOpenForm();
+  const {fields, addedAttachments, removedAttachmentIds} = initialForm;
+  const paymentMethodId =
+    fields.paymentMethodId ?? choices.paymentMethods[0]?.id ?? null;
+  const form = useForm<FormInputs, unknown, TransactionValues>({
+    defaultValues: {
+      fields: {...fields, paymentMethodId},
+      addedAttachments,
+      removedAttachmentIds,
+    },
+    resolver: inputs => validateInputs(inputs, choices),
+  });
+  const {getValues, subscribe} = form;
+
+  const storeForm = useCallback(
+    () => storeOpenForm({...initialForm, ...getValues()}),
+    [storeOpenForm, initialForm, getValues],
+  );
+  useEffect(
+    () =>
+      subscribe({formState: {values: true}, callback: () => void storeForm()}),
+    [subscribe, storeForm],
+  );
+
+  return {form, storeForm};
+}

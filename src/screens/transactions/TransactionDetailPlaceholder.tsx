@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {LoadFailure} from '../../components/feedback/LoadFailure';
+import {ListSkeleton} from '../../components/feedback/Skeleton';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {StackHeader} from '../../components/layout/StackHeader';
+import {DetailHeaderSkeleton} from '../../components/transactionDetail/DetailHeader';
+import type {ApiFailure} from '../../domain/failure';
+
+interface TransactionDetailPlaceholderProps {
+  /** Null while the transaction is loading. */
+  failure: ApiFailure | null;
+  onRetry: () => Promise<void>;
+  onBack: () => void;
+}
+
+/** The detail screen of a transaction that is loading, unreachable or gone. */
+export function TransactionDetailPlaceholder({
+  failure,
+  onRetry,
+  onBack,
+}: TransactionDetailPlaceholderProps) {
+  const {t} = useTranslation();
+  const isGone = failure?.code === 'not_found';
+  return (
+    <Screen>
+      <StackHeader title={t('transactionDetail.title')} onBack={onBack} />
+      <ScrollContent header={!failure && <DetailHeaderSkeleton />}>
+        {!failure && <ListSkeleton rowCount={4} />}
+        {isGone && (
+          <EmptyState
+            icon="file-remove-outline"
+            title={t('transactionDetail.goneTitle')}
+            message={t('transactionDetail.goneMessage')}
+            action={{label: t('transactionDetail.goBack'), onPress: onBack}}
+          />
+        )}
+        {failure && !isGone && (
+          <LoadFailure
+            failure={failure}
+            offlineMessage={t('transactionDetail.offline')}
+            onRetry={onRetry}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/common/IconButton';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {Section} from '../../components/layout/Section';
+import {StackHeader} from '../../components/layout/StackHeader';
+import {ActionMenuSheet} from '../../components/transactionDetail/ActionMenuSheet';
+import {DetailFields} from '../../components/transactionDetail/DetailFields';
+import {DetailFooter} from '../../components/transactionDetail/DetailFooter';
+import {DetailHeader} from '../../components/transactionDetail/DetailHeader';
+import {DetailNotices} from '../../components/transactionDetail/DetailNotices';
+import {History} from '../../components/transactionDetail/History';
+import {MissingHistory} from '../../components/transactionDetail/MissingHistory';
+import type {
+  DetailAction,
+  DetailActions,
+} from '../../domain/detail/detailActions';
+import type {ApiFailure} from '../../domain/failure';
+import type {RowContext} from '../../domain/rowContext';
+import {isInClosedPeriod} from '../../domain/transactionActions';
+import type {
+  TransactionDetailView,
+  TransactionReference,
+} from '../../domain/transactionView';
+
+/** A longer description moves from the header to the fields. */
+const MAX_HEADER_DESCRIPTION_LENGTH = 80;
+
+interface TransactionDetailScreenProps {
+  transaction: TransactionDetailView;
+  /** Of the last attempt to load the transaction. */
+  failure: ApiFailure | null;
+  actions: DetailActions;
+  rowContext: RowContext;
+  closedThroughDate: string | null;
+  isOnline: boolean;
+  isSending: boolean;
+  attachmentGrid: ReactNode;
+  onAction: (action: DetailAction) => void;
+  onOpenDuplicate: (reference: TransactionReference) => void;
+  onRefresh: () => Promise<void>;
+  onBack: () => void;
+}
+
+export function TransactionDetailScreen({
+  transaction,
+  failure,
+  actions,
+  rowContext,
+  closedThroughDate,
+  isOnline,
+  isSending,
+  attachmentGrid,
+  onAction,
+  onOpenDuplicate,
+  onRefresh,
+  onBack,
+}: TransactionDetailScreenProps) {
+  const {t} = useTranslation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const {description, status_events: events} = transaction;
+  const categoryName = rowContext.categoriesById.get(
+    transaction.category_id,
+  )?.name;
+  const isDescriptionLong =
+    (description?.length ?? 0) > MAX_HEADER_DESCRIPTION_LENGTH;
+  const isPeriodClosed = isInClosedPeriod(transaction.date, closedThroughDate);
+
+  function selectMenuAction(action: DetailAction) {
+    setIsMenuOpen(false);
+    onAction(action);
+  }
+
+  return (
+    <Screen>
+      <StackHeader
+        title={t(`types.${transaction.type}`)}
+        onBack={onBack}
+        action={
+          <IconButton
+            icon="dots-horizontal"
+            label={t('transactionDetail.moreActions')}
+            color="onHeader"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      />
+      <ScrollContent
+        gap={12}
+        onRefresh={onRefresh}
+        header={
+          <DetailHeader
+            transaction={transaction}
+            subtitle={
+              description && !isDescriptionLong ? description : categoryName
+            }
+            isPeriodClosed={isPeriodClosed}
+          />
+        }>
+        <DetailNotices
+          transaction={transaction}
+          closedThroughDate={closedThroughDate}
+          isSending={isSending}
+          onOpenDuplicate={onOpenDuplicate}
+        />
+        <DetailFields
+          transaction={transaction}
+          rowContext={rowContext}
+          showsDescription={isDescriptionLong}
+        />
+        {transaction.attachments.length > 0 && (
+          <Section title={t('attachments.title')}>{attachmentGrid}</Section>
+        )}
+        {events.length > 0 && <History events={events} />}
+        {!transaction.is_complete && (
+          <MissingHistory failure={failure} onRetry={() => void onRefresh()} />
+        )}
+      </ScrollContent>
+      <DetailFooter
+        actions={actions.footer}
+        isOnline={isOnline}
+        isPeriodClosed={isPeriodClosed}
+        onAction={onAction}
+      />
+      {isMenuOpen && (
+        <ActionMenuSheet
+          actions={actions.menu}
+          onSelect={selectMenuAction}
+          onDismiss={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
