@@ -1,10 +1,51 @@
-import {showFailureToast} from '../../components/feedback/toast';
-import {useSessionActions} from '../../hooks/session/useSessionActions';
+import {useState} from 'react';
+import {useAppearance} from '../../hooks/session/useAppearance';
+import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {usePlatform} from '../../hooks/usePlatform';
+import type {TabRouteProps} from '../../navigation/routes';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
+import {
+  CancelDeletionSheet,
+  RequestDeletionSheet,
+  SignOutSheet,
+} from './accountSheets';
+import {SchoolSectionContainer} from './SchoolSectionContainer';
+import {SecuritySectionContainer} from './SecuritySectionContainer';
 
-export function SettingsContainer() {
-  const {signOut} = useSessionActions();
+type AccountSheet = 'sign_out' | 'request_deletion' | 'cancel_deletion';
+
+export function SettingsContainer({navigation}: TabRouteProps<'Settings'>) {
+  const user = useCurrentUser();
+  const {appVersion} = usePlatform();
+  const {appearance, setAppearance} = useAppearance();
+  const [openSheet, setOpenSheet] = useState<AccountSheet | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
   return (
-    <SettingsScreen onSignOut={() => void signOut().catch(showFailureToast)} />
+    <>
+      <SettingsScreen
+        user={user}
+        appearance={appearance}
+        appVersion={appVersion}
+        schoolSection={user.role === 'admin' && <SchoolSectionContainer />}
+        securitySection={<SecuritySectionContainer />}
+        onOpenProfile={() => navigation.navigate('Profile')}
+        onChangeAppearance={setAppearance}
+        onOpenLegalDocument={document =>
+          navigation.navigate('Legal', {document})
+        }
+        onContactSupport={() => navigation.navigate('Support')}
+        onRequestDeletion={() => setOpenSheet('request_deletion')}
+        onCancelDeletion={() => setOpenSheet('cancel_deletion')}
+        onSignOut={() => setOpenSheet('sign_out')}
+      />
+      {openSheet === 'sign_out' && <SignOutSheet onDismiss={closeSheet} />}
+      {openSheet === 'request_deletion' && (
+        <RequestDeletionSheet onDismiss={closeSheet} />
+      )}
+      {openSheet === 'cancel_deletion' && (
+        <CancelDeletionSheet onDismiss={closeSheet} />
+      )}
+    </>
   );
 }

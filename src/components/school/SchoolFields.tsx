@@ -1,0 +1,81 @@
+import type {Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
+import {Notice} from '../feedback/Notice';
+import {FormTextField} from '../forms/FormTextField';
+import {SelectField} from '../forms/SelectField';
+import {getRequiredTextRules} from '../settings/fieldProps';
+
+export interface SchoolFormValues {
+  school_name: string;
+}
+
+/** A value that is chosen on a picker screen. */
+export interface PickerField {
+  value: string;
+  displayValue: string;
+  openPicker: () => void;
+}
+
+export interface SchoolPickerFields {
+  currency: PickerField;
+  timeZone: PickerField;
+}
+
+interface SchoolFieldsProps extends SchoolPickerFields {
+  control: Control<SchoolFormValues>;
+  /** The currency of existing transactions. Omitted during set-up. */
+  savedCurrency?: string;
+}
+
+export function SchoolFields({
+  control,
+  currency,
+  timeZone,
+  savedCurrency = currency.value,
+}: SchoolFieldsProps) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="school_name"
+        label={t('school.name')}
+        placeholder={t('school.namePlaceholder')}
+        hint={t('school.nameHint')}
+        icon="school-outline"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        rules={getRequiredTextRules(
+          t('school.nameRequired'),
+          MAX_TEXT_LENGTHS.schoolName,
+        )}
+      />
+      <SelectField
+        label={t('school.currency')}
+        value={currency.displayValue}
+        hint={t('school.currencyHint')}
+        icon="cash-multiple"
+        onPress={currency.openPicker}
+      />
+      {currency.value !== savedCurrency && (
+        <Notice
+          tone="warning"
+          icon="information-outline"
+          title={t('school.currencyChangeTitle')}
+          detail={t('school.currencyChangeDetail', {
+            previous: savedCurrency,
+            next: currency.value,
+          })}
+        />
+      )}
+      <SelectField
+        label={t('school.timeZone')}
+        value={timeZone.displayValue}
+        hint={t('school.timeZoneHint')}
+        icon="earth"
+        onPress={timeZone.openPicker}
+      />
+    </>
+  );
+}

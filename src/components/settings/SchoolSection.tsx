@@ -1,0 +1,78 @@
+import {useTranslation} from 'react-i18next';
+import {useFormatters} from '../../i18n/formatters';
+import type {Settings} from '../../services/apiTypes.generated';
+import {ListGroup} from '../layout/ListGroup';
+import {ListRow} from '../layout/ListRow';
+import {Section} from '../layout/Section';
+
+/** A value is undefined until it has loaded. */
+interface SchoolSectionProps {
+  settings: Settings | undefined;
+  userCount: number | undefined;
+  deletionRequestCount: number;
+  categoryCount: number | undefined;
+  paymentMethodCount: number | undefined;
+  onOpen: (
+    route: 'Users' | 'Categories' | 'PaymentMethods' | 'School' | 'CloseBooks',
+  ) => void;
+}
+
+export function SchoolSection({
+  settings,
+  userCount,
+  deletionRequestCount,
+  categoryCount,
+  paymentMethodCount,
+  onOpen,
+}: SchoolSectionProps) {
+  const {t} = useTranslation();
+  const {formatShortDate} = useFormatters();
+  const closedThroughDate = settings?.closed_through_date;
+  return (
+    <Section title={t('settings.sections.school')}>
+      <ListGroup>
+        <ListRow
+          icon="account-multiple-outline"
+          title={t('users.title')}
+          subtitle={
+            deletionRequestCount > 0
+              ? t('deletionRequests.count', {count: deletionRequestCount})
+              : undefined
+          }
+          value={userCount?.toString()}
+          onPress={() => onOpen('Users')}
+        />
+        <ListRow
+          icon="shape-outline"
+          title={t('categories.title')}
+          value={categoryCount?.toString()}
+          onPress={() => onOpen('Categories')}
+        />
+        <ListRow
+          icon="credit-card-outline"
+          title={t('paymentMethods.title')}
+          value={paymentMethodCount?.toString()}
+          onPress={() => onOpen('PaymentMethods')}
+        />
+        <ListRow
+          icon="school-outline"
+          title={t('school.row')}
+          value={settings?.currency}
+          onPress={() => onOpen('School')}
+        />
+        <ListRow
+          icon="book-lock-outline"
+          title={t('closing.title')}
+          subtitle={
+            closedThroughDate
+              ? t('closing.closedThrough', {
+                  date: formatShortDate(closedThroughDate),
+                })
+              : undefined
+          }
+          onPress={() => onOpen('CloseBooks')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

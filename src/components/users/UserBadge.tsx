@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {getUserStatus, type UserStatus} from '../../domain/settings/users';
+import type {User} from '../../services/apiTypes.generated';
+import type {Tone} from '../../styles/colors';
+import {Badge} from '../common/Badge';
+
+const STATUS_TONES: Record<UserStatus, Tone> = {
+  admin: 'info',
+  staff: 'neutral',
+  invited: 'warning',
+  invitation_expired: 'danger',
+  inactive: 'neutral',
+};
+
+export function UserBadge({user}: {user: User}) {
+  const {t} = useTranslation();
+  const status = getUserStatus(user);
+  return (
+    <Badge label={t(`users.badges.${status}`)} tone={STATUS_TONES[status]} />
+  );
+}

@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+import type {User} from '../../services/apiTypes.generated';
+import {AppText} from '../common/AppText';
+import {UserAvatar} from './UserAvatar';
+import {UserBadge} from './UserBadge';
+
+/** A user's identity, on an indigo header. */
+export function UserHeader({user}: {user: User}) {
+  return (
+    <View style={styles.header}>
+      <UserAvatar name={user.display_name} size={64} variant="header" />
+      <View style={styles.texts}>
+        <AppText variant="title" color="onHeader" role="heading" isCentered>
+          {user.display_name}
+        </AppText>
+        <AppText color="onHeaderMuted" isCentered selectable>
+          {user.email}
+        </AppText>
+      </View>
+      <UserBadge user={user} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {alignItems: 'center', gap: 10, paddingTop: 4},
+  texts: {alignSelf: 'stretch'},
+});

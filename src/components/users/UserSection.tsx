@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import type {User} from '../../services/apiTypes.generated';
+import {ListGroup} from '../layout/ListGroup';
+import {ListRow} from '../layout/ListRow';
+import {Section} from '../layout/Section';
+import {UserAvatar} from './UserAvatar';
+import {UserBadge} from './UserBadge';
+
+interface UserSectionProps {
+  title: string;
+  users: User[];
+  currentUserId: string;
+  onOpenUser: (user: User) => void;
+}
+
+/** Renders nothing if `users` is empty. */
+export function UserSection({
+  title,
+  users,
+  currentUserId,
+  onOpenUser,
+}: UserSectionProps) {
+  const {t} = useTranslation();
+  if (users.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <ListGroup>
+        {users.map(user => (
+          <ListRow
+            key={user.id}
+            leading={
+              <UserAvatar
+                name={user.display_name}
+                variant={user.active ? 'tinted' : 'muted'}
+              />
+            }
+            title={
+              user.id === currentUserId
+                ? t('users.ownName', {name: user.display_name})
+                : user.display_name
+            }
+            subtitle={user.email}
+            trailing={<UserBadge user={user} />}
+            onPress={() => onOpenUser(user)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

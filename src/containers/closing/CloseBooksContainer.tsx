@@ -1,0 +1,88 @@
+import {skipToken} from '@reduxjs/toolkit/query/react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getDeviceToday} from '../../domain/dates';
+import {getClosableRange, getClosingDate} from '../../domain/settings/closing';
+import {useDashboard} from '../../hooks/data/useDashboard';
+import {useSettings} from '../../hooks/data/useSchoolData';
+import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import {usePlatform} from '../../hooks/usePlatform';
+import type {AppRouteProps} from '../../navigation/routes';
+import {CloseBooksScreen} from '../../screens/closing/CloseBooksScreen';
+import {
+  useGetClosingPreviewQuery,
+  useListClosingEventsQuery,
+} from '../../store/api/schoolApi';
+import {CloseBooksSheet, ReopenBooksSheet} from './closingSheets';
+import {PendingSectionContainer} from './PendingSectionContainer';
+
+type Dialog = 'date_picker' | 'close_books' | 'reopen_books';
+
+export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
+  const {t} = useTranslation();
+  const {DatePicker} = usePlatform();
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [dialog, setDialog] = useState<Dialog | null>(null);
+  const dismissDialog = () => setDialog(null);
+
+  // The server accepts only dates that are past in the school's time zone.
+  const today = useDashboard().data?.today ?? getDeviceToday();
+  const settingsQuery = useSettings();
+  const closedThroughDate = settingsQuery.data?.closed_through_date ?? null;
+  const closableRange = getClosableRange(closedThroughDate, today);
+  const closingDate = getClosingDate(chosenDate, closedThroughDate, today);
+  const historyQuery = useOnlineQuery(useListClosingEventsQuery());
+  const previewQuery = useOnlineQuery(
+    useGetClosingPreviewQuery(closingDate ?? skipToken),
+  );
+  const preview = previewQuery.data;
+
+  async function refetchQueries() {
+    const queries = [settingsQuery, historyQuery, previewQuery];
+    await Promise.all(queries.map(query => query.refetch()));
+  }
+
+  return (
+    <>
+      <CloseBooksScreen
+        historyQuery={{...historyQuery, refetch: refetchQueries}}
+        previewQuery={previewQuery}
+        closedThroughDate={closedThroughDate}
+        closingDate={closingDate}
+        hasClosableDates={closableRange !== null}
+        pendingSection={
+          preview &&
+          preview.pending_count > 0 && (
+            <PendingSectionContainer preview={preview} />
+          )
+        }
+        onChooseDate={() => setDialog('date_picker')}
+        onCloseBooks={() => setDialog('close_books')}
+        onReopen={() => setDialog('reopen_books')}
+        onBack={() => navigation.goBack()}
+      />
+      {dialog === 'date_picker' && closableRange && (
+        <DatePicker
+          title={t('closing.dateLabel')}
+          date={closingDate ?? closableRange.to}
+          minimumDate={closableRange.from}
+          maximumDate={closableRange.to}
+          onSelect={date => {
+            setChosenDate(date);
+            dismissDialog();
+          }}
+          onDismiss={dismissDialog}
+        />
+      )}
+      {dialog === 'close_books' && preview && (
+        <CloseBooksSheet preview={preview} onDismiss={dismissDialog} />
+      )}
+      {dialog === 'reopen_books' && closedThroughDate !== null && (
+        <ReopenBooksSheet
+          closedThroughDate={closedThroughDate}
+          onDismiss={dismissDialog}
+        />
+      )}
+    </>
+  );
+}

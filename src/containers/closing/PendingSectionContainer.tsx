@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {PendingSection} from '../../components/closing/PendingSection';
+import type {TransactionFilters} from '../../domain/transactionFilters';
+import {useTransactionList} from '../../hooks/data/useTransactionList';
+import {useRowContext} from '../../hooks/useRowContext';
+import type {AppNavigation} from '../../navigation/routes';
+import type {ClosingPreview} from '../../services/apiTypes.generated';
+import {useOpenTransaction} from '../transactions/useOpenTransaction';
+
+export function PendingSectionContainer({preview}: {preview: ClosingPreview}) {
+  const {from, through, pending_count: pendingCount} = preview;
+  const navigation = useNavigation<AppNavigation>();
+  const filters = useMemo<TransactionFilters>(
+    () => ({status: 'pending', from: from ?? undefined, to: through}),
+    [from, through],
+  );
+  const query = useTransactionList(filters);
+  const {categoriesById} = useRowContext();
+  const openTransaction = useOpenTransaction();
+  return (
+    <PendingSection
+      pendingCount={pendingCount}
+      query={query}
+      categoriesById={categoriesById}
+      onOpenTransaction={openTransaction}
+      onOpenList={() =>
+        navigation.popTo('Tabs', {screen: 'Transactions', params: {filters}})
+      }
+    />
+  );
+}

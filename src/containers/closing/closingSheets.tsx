@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PendingNotice} from '../../components/closing/PendingNotice';
+import {ReopeningExtentPicker} from '../../components/closing/ReopeningExtentPicker';
+import {
+  getDateAfterReopening,
+  type ReopeningExtent,
+} from '../../domain/settings/closing';
+import {useFormatters} from '../../i18n/formatters';
+import type {ClosingPreview} from '../../services/apiTypes.generated';
+import {useUpdateSettingsMutation} from '../../store/api/schoolApi';
+import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
+
+function useSetClosedThroughDate() {
+  const [updateSettings] = useUpdateSettingsMutation();
+  return (date: string | null) =>
+    updateSettings({closed_through_date: date}).unwrap();
+}
+
+interface CloseBooksSheetProps {
+  preview: ClosingPreview;
+  onDismiss: () => void;
+}
+
+export function CloseBooksSheet({preview, onDismiss}: CloseBooksSheetProps) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatters();
+  const setClosedThroughDate = useSetClosedThroughDate();
+  const {through, pending_count: pendingCount} = preview;
+  return (
+    <ConfirmRequestSheet
+      icon="lock-outline"
+      title={t('closing.closeTitle', {
+        date: formatDate(through, 'dayMonthYear'),
+      })}
+      message={t('closing.closeMessage')}
+      confirmLabel={t('closing.title')}
+      sendRequest={() => setClosedThroughDate(through)}
+      successMessage={t('closing.closed')}
+      successDetail={t('closing.closedDetail')}
+      onDismiss={onDismiss}>
+      {pendingCount > 0 && <PendingNotice count={pendingCount} />}
+    </ConfirmRequestSheet>
+  );
+}
+
+interface ReopenBooksSheetProps {
+  closedThroughDate: string;
+  onDismiss: () => void;
+}
+
+export function ReopenBooksSheet({
+  closedThroughDate,
+  onDismiss,
+}: ReopenBooksSheetProps) {
+  const {t} = useTranslation();
+  const setClosedThroughDate = useSetClosedThroughDate();
+  const [extent, setExtent] = useState<ReopeningExtent>('last_month');
+  return (
+    <ConfirmRequestSheet
+      icon="lock-open-variant-outline"
+      title={t('closing.reopenTitle')}
+      message={t('closing.reopenMessage')}
+      confirmLabel={t('closing.reopenConfirm')}
+      sendRequest={() =>
+        setClosedThroughDate(getDateAfterReopening(closedThroughDate, extent))
+      }
+      successMessage={t('closing.reopened')}
+      onDismiss={onDismiss}>
+      <ReopeningExtentPicker
+        closedThroughDate={closedThroughDate}
+        extent={extent}
+        onSelect={setExtent}
+      />
+    </ConfirmRequestSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListGroup} from '../../components/layout/ListGroup';
+import {ListRow} from '../../components/layout/ListRow';
+import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
+
+interface ArchiveRowContainerProps {
+  label: string;
+  /** Of the category or payment method. */
+  name: string;
+  archiveItem: () => Promise<unknown>;
+}
+
+export function ArchiveRowContainer({
+  label,
+  name,
+  archiveItem,
+}: ArchiveRowContainerProps) {
+  const {t} = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="archive-outline"
+          title={label}
+          subtitle={t('archive.hint')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListGroup>
+      {isSheetOpen && (
+        <ConfirmRequestSheet
+          icon="archive-outline"
+          title={t('archive.title', {name})}
+          message={t('archive.message')}
+          confirmLabel={t('archive.confirm')}
+          sendRequest={archiveItem}
+          successMessage={t('archive.archived', {name})}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

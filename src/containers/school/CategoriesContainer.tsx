@@ -1,0 +1,22 @@
+import {useCategories} from '../../hooks/data/useSchoolData';
+import {useOnlineState} from '../../hooks/useOnlineQuery';
+import type {AppRouteProps} from '../../navigation/routes';
+import {CategoriesScreen} from '../../screens/school/CategoriesScreen';
+import {useUpdateCategoryMutation} from '../../store/api/schoolApi';
+
+export function CategoriesContainer({navigation}: AppRouteProps<'Categories'>) {
+  const query = useOnlineState(useCategories());
+  const [updateCategory] = useUpdateCategoryMutation();
+  return (
+    <CategoriesScreen
+      query={query}
+      onAdd={type => navigation.navigate('CategoryForm', {type})}
+      onEdit={({id, type}) =>
+        navigation.navigate('CategoryForm', {type, categoryId: id})
+      }
+      onRestore={({id}) => updateCategory({id, archived: false}).unwrap()}
+      onReorder={type => navigation.navigate('CategoryOrder', {type})}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}

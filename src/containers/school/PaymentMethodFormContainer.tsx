@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {usePaymentMethods} from '../../hooks/data/useSchoolData';
+import type {AppRouteProps} from '../../navigation/routes';
+import {PaymentMethodFormScreen} from '../../screens/school/PaymentMethodFormScreen';
+import type {CreatePaymentMethodRequest} from '../../services/apiTypes.generated';
+import {
+  useCreatePaymentMethodMutation,
+  useUpdatePaymentMethodMutation,
+} from '../../store/api/schoolApi';
+import {useFormRoute} from '../settings/useFormRoute';
+import {ArchiveRowContainer} from './ArchiveRowContainer';
+
+export function PaymentMethodFormContainer({
+  route,
+}: AppRouteProps<'PaymentMethodForm'>) {
+  const {paymentMethodId} = route.params;
+  const {t} = useTranslation();
+  const paymentMethod = usePaymentMethods().data?.find(
+    ({id}) => id === paymentMethodId,
+  );
+  const [createPaymentMethod] = useCreatePaymentMethodMutation();
+  const [updatePaymentMethod] = useUpdatePaymentMethodMutation();
+
+  async function savePaymentMethod(values: CreatePaymentMethodRequest) {
+    const request = paymentMethodId
+      ? updatePaymentMethod({id: paymentMethodId, ...values})
+      : createPaymentMethod(values);
+    await request.unwrap();
+    showSuccessToast(t('paymentMethods.saved'));
+  }
+
+  const {formProps, closeForm} = useFormRoute(savePaymentMethod);
+
+  async function archivePaymentMethod(id: string) {
+    await updatePaymentMethod({id, archived: true}).unwrap();
+    closeForm();
+  }
+
+  return (
+    <PaymentMethodFormScreen
+      {...formProps}
+      paymentMethod={paymentMethod}
+      archiveRow={
+        paymentMethod && (
+          <ArchiveRowContainer
+            label={t('paymentMethods.archive')}
+            name={paymentMethod.name}
+            archiveItem={() => archivePaymentMethod(paymentMethod.id)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {QueryScreen} from '../../components/settings/QueryScreen';
+import type {SchoolFormValues} from '../../components/school/SchoolFields';
+import {useSettings} from '../../hooks/data/useSchoolData';
+import type {AppRouteProps} from '../../navigation/routes';
+import {SchoolScreen} from '../../screens/school/SchoolScreen';
+import type {Settings} from '../../services/apiTypes.generated';
+import {useFormRoute} from '../settings/useFormRoute';
+import {useSchoolForm} from './useSchoolForm';
+
+export function SchoolContainer({navigation}: AppRouteProps<'School'>) {
+  const {t} = useTranslation();
+  const query = useSettings();
+  return query.data ? (
+    <SchoolFormContainer settings={query.data} />
+  ) : (
+    <QueryScreen
+      title={t('school.title')}
+      query={query}
+      offlineMessage={t('school.offline')}
+      skeletonRowCount={3}
+      onBack={() => navigation.goBack()}
+    />
+  );
+}
+
+function SchoolFormContainer({settings}: {settings: Settings}) {
+  const {t} = useTranslation();
+  const {pickerFields, saveSchool} = useSchoolForm({
+    currency: settings.currency,
+    timeZone: settings.time_zone,
+  });
+  const {formProps} = useFormRoute(async (values: SchoolFormValues) => {
+    await saveSchool(values);
+    showSuccessToast(t('school.saved'));
+  });
+  return <SchoolScreen {...formProps} {...pickerFields} settings={settings} />;
+}

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showSuccessToast} from '../../components/feedback/toast';
+import type {SchoolFormValues} from '../../components/school/SchoolFields';
+import {getFirstName} from '../../domain/people';
+import {getPrefillValue} from '../../domain/settings/pickerOptions';
+import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {usePlatform} from '../../hooks/usePlatform';
+import {useSubmission} from '../../hooks/useSubmission';
+import {SchoolSetupScreen} from '../../screens/school/SchoolSetupScreen';
+import type {Settings} from '../../services/apiTypes.generated';
+import {
+  useListCurrenciesQuery,
+  useListTimeZonesQuery,
+} from '../../store/api/schoolApi';
+import {SignOutSheet} from '../settings/accountSheets';
+import {useSchoolForm} from './useSchoolForm';
+
+export function SchoolSetupContainer({settings}: {settings: Settings}) {
+  const {t} = useTranslation();
+  const user = useCurrentUser();
+  const {device} = usePlatform();
+  const currencyCodes = useListCurrenciesQuery().data?.map(({code}) => code);
+  const {data: timeZones} = useListTimeZonesQuery();
+  const {pickerFields, saveSchool} = useSchoolForm({
+    currency:
+      getPrefillValue(device.currency, currencyCodes) ?? settings.currency,
+    timeZone: getPrefillValue(device.timeZone, timeZones) ?? settings.time_zone,
+  });
+  const {submitRequest, ...submission} = useSubmission();
+  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
+
+  async function completeSetup(values: SchoolFormValues) {
+    await saveSchool(values);
+    showSuccessToast(t('schoolSetup.done'), t('schoolSetup.doneDetail'));
+  }
+
+  return (
+    <>
+      <SchoolSetupScreen
+        {...submission}
+        {...pickerFields}
+        firstName={getFirstName(user.display_name)}
+        onSubmit={values => submitRequest(() => completeSetup(values))}
+        onSignOut={() => setIsSignOutSheetOpen(true)}
+      />
+      {isSignOutSheetOpen && (
+        <SignOutSheet onDismiss={() => setIsSignOutSheetOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {ChangePasswordScreen} from '../../screens/settings/ChangePasswordScreen';
+import type {ChangePasswordRequest} from '../../services/apiTypes.generated';
+import {useChangePasswordMutation} from '../../store/api/accountApi';
+import {useFormRoute} from './useFormRoute';
+
+export function ChangePasswordContainer() {
+  const {t} = useTranslation();
+  const [changePassword] = useChangePasswordMutation();
+  const {formProps} = useFormRoute(async (values: ChangePasswordRequest) => {
+    await changePassword(values).unwrap();
+    showSuccessToast(t('changePassword.changed'));
+  });
+  return <ChangePasswordScreen {...formProps} />;
+}

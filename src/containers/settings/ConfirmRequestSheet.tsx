@@ -1,0 +1,51 @@
+import type {ComponentProps} from 'react';
+import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
+import {FailureNotice} from '../../components/feedback/Notice';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {useSubmission} from '../../hooks/useSubmission';
+
+interface ConfirmRequestSheetProps extends Omit<
+  ComponentProps<typeof ConfirmSheet>,
+  'isLoading' | 'onConfirm'
+> {
+  sendRequest: () => Promise<unknown>;
+  successMessage?: string;
+  successDetail?: string;
+}
+
+/** Sends a request on confirmation. It closes on success, and stays open to show a failure. */
+export function ConfirmRequestSheet({
+  sendRequest,
+  successMessage,
+  successDetail,
+  children,
+  onDismiss,
+  ...sheetProps
+}: ConfirmRequestSheetProps) {
+  const {submitRequest, isSubmitting, failure} = useSubmission();
+
+  async function sendAndDismiss() {
+    await sendRequest();
+    if (successMessage !== undefined) {
+      showSuccessToast(successMessage, successDetail);
+    }
+    onDismiss();
+  }
+
+  function dismissUnlessSubmitting() {
+    if (!isSubmitting) {
+      onDismiss();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isLoading={isSubmitting}
+      onConfirm={() => submitRequest(sendAndDismiss)}
+      onDismiss={dismissUnlessSubmitting}>
+      <FailureNotice failure={failure} />
+      {children}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import type {AppRouteProps} from '../../navigation/routes';
+import {
+  DevicesScreen,
+  type NamedSession,
+} from '../../screens/settings/DevicesScreen';
+import {
+  useListDeviceSessionsQuery,
+  useRevokeDeviceSessionMutation,
+} from '../../store/api/accountApi';
+import {ConfirmRequestSheet} from './ConfirmRequestSheet';
+
+export function DevicesContainer({navigation}: AppRouteProps<'Devices'>) {
+  const {t} = useTranslation();
+  const query = useOnlineQuery(useListDeviceSessionsQuery());
+  const [revokeDeviceSession] = useRevokeDeviceSessionMutation();
+  const [sessionToRevoke, setSessionToRevoke] = useState<NamedSession | null>(
+    null,
+  );
+
+  return (
+    <>
+      <DevicesScreen
+        query={query}
+        onRevoke={setSessionToRevoke}
+        onBack={() => navigation.goBack()}
+      />
+      {sessionToRevoke && (
+        <ConfirmRequestSheet
+          icon="cellphone-off"
+          title={t('devices.revokeTitle', {name: sessionToRevoke.name})}
+          message={t('devices.revokeMessage')}
+          confirmLabel={t('signOut.action')}
+          isDestructive
+          sendRequest={() => revokeDeviceSession(sessionToRevoke.id).unwrap()}
+          successMessage={t('devices.revoked', {name: sessionToRevoke.name})}
+          onDismiss={() => setSessionToRevoke(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {SchoolSection} from '../../components/settings/SchoolSection';
+import {countDeletionRequests} from '../../domain/settings/users';
+import {
+  useCategories,
+  usePaymentMethods,
+  useSettings,
+} from '../../hooks/data/useSchoolData';
+import type {AppNavigation} from '../../navigation/routes';
+import {useListUsersQuery} from '../../store/api/usersApi';
+
+function countUnarchived(items: {archived: boolean}[] | undefined) {
+  return items?.filter(item => !item.archived).length;
+}
+
+export function SchoolSectionContainer() {
+  const navigation = useNavigation<AppNavigation>();
+  const {data: settings} = useSettings();
+  const {data: users} = useListUsersQuery();
+  const {data: categories} = useCategories();
+  const {data: paymentMethods} = usePaymentMethods();
+  return (
+    <SchoolSection
+      settings={settings}
+      userCount={users?.filter(user => user.active).length}
+      deletionRequestCount={countDeletionRequests(users ?? [])}
+      categoryCount={countUnarchived(categories)}
+      paymentMethodCount={countUnarchived(paymentMethods)}
+      onOpen={route => navigation.navigate(route)}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {
+  showErrorToast,
+  showFailureToast,
+} from '../../components/feedback/toast';
+import {SecuritySection} from '../../components/settings/SecuritySection';
+import {useSession} from '../../hooks/session/useSession';
+import {useSessionActions} from '../../hooks/session/useSessionActions';
+import {useSubmission} from '../../hooks/useSubmission';
+import type {AppNavigation} from '../../navigation/routes';
+import {useListPasskeysQuery} from '../../store/api/accountApi';
+
+export function SecuritySectionContainer() {
+  const {t} = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const {isRemembered, isBiometricEnabled, biometryType} = useSession();
+  const {setBiometricEnabled} = useSessionActions();
+  const {data: passkeys} = useListPasskeysQuery();
+  const {submitRequest} = useSubmission();
+
+  async function toggleBiometrics() {
+    const isChanged = await setBiometricEnabled(!isBiometricEnabled, {
+      title: t('settings.biometrics.promptTitle'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (!isChanged) {
+      showErrorToast(t('settings.biometrics.denied'));
+    }
+  }
+
+  return (
+    <SecuritySection
+      // Without Remember me there is no stored token to unlock.
+      biometryType={isRemembered ? biometryType : null}
+      isBiometricEnabled={isBiometricEnabled}
+      passkeyCount={passkeys?.length}
+      onToggleBiometrics={() =>
+        submitRequest(() => toggleBiometrics().catch(showFailureToast))
+      }
+      onOpen={route => navigation.navigate(route)}
+    />
+  );
+}

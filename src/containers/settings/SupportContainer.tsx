@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {SupportScreen} from '../../screens/settings/SupportScreen';
+import type {SupportMessageRequest} from '../../services/apiTypes.generated';
+import {useSendSupportMessageMutation} from '../../store/api/accountApi';
+import {useFormRoute} from './useFormRoute';
+
+export function SupportContainer() {
+  const {t} = useTranslation();
+  const {email} = useCurrentUser();
+  const [sendSupportMessage] = useSendSupportMessageMutation();
+  const {formProps} = useFormRoute(async (values: SupportMessageRequest) => {
+    await sendSupportMessage(values).unwrap();
+    showSuccessToast(t('support.sent'), t('support.replyAddress', {email}));
+  });
+  return <SupportScreen {...formProps} replyAddress={email} />;
+}

@@ -1,0 +1,34 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import type {FormRouteProps} from '../../components/settings/GuardedFormScreen';
+import {useIsOnline} from '../../hooks/data/useIsOnline';
+import {OFFLINE_FAILURE} from '../../hooks/useOnlineQuery';
+import {useSubmission} from '../../hooks/useSubmission';
+
+/** Connects a pushed form to `saveValues`, and goes back once that resolves. */
+export function useFormRoute<Values>(
+  saveValues: (values: Values) => Promise<void>,
+) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const {submitRequest, isSubmitting, failure} = useSubmission();
+  const [isClosing, setIsClosing] = useState(false);
+  const closeForm = () => setIsClosing(true);
+
+  // An effect runs after the render that disables the form's discard guard.
+  useEffect(() => {
+    if (isClosing && isFocused) {
+      navigation.goBack();
+    }
+  }, [isClosing, isFocused, navigation]);
+
+  const formProps: FormRouteProps<Values> = {
+    failure: isOnline ? failure : OFFLINE_FAILURE,
+    isSubmitting: isSubmitting || isClosing,
+    isClosing,
+    onSubmit: values => submitRequest(() => saveValues(values).then(closeForm)),
+    onBack: () => navigation.goBack(),
+  };
+  return {formProps, closeForm};
+}

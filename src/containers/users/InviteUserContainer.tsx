@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {InviteUserScreen} from '../../screens/users/InviteUserScreen';
+import type {InviteUserRequest} from '../../services/apiTypes.generated';
+import {useInviteUserMutation} from '../../store/api/usersApi';
+import {useFormRoute} from '../settings/useFormRoute';
+
+export function InviteUserContainer() {
+  const {t} = useTranslation();
+  const [inviteUser] = useInviteUserMutation();
+  const {formProps} = useFormRoute(async (values: InviteUserRequest) => {
+    const user = await inviteUser(values).unwrap();
+    showSuccessToast(t('invitation.sent'), user.email);
+  });
+  return <InviteUserScreen {...formProps} />;
+}

@@ -1,0 +1,9 @@
+/** The server's limits, in characters. */
+export const MAX_TEXT_LENGTHS = {
+  displayName: 80,
+  schoolName: 80,
+  categoryName: 40,
+  paymentMethodName: 40,
+  supportSubject: 200,
+  supportMessage: 5000,
+};

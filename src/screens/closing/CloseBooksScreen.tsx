@@ -1,0 +1,132 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ClosingHistory} from '../../components/closing/ClosingHistory';
+import {ClosingStatusCard} from '../../components/closing/ClosingStatusCard';
+import {ClosingTotals} from '../../components/closing/ClosingTotals';
+import {Button} from '../../components/common/Button';
+import {Notice} from '../../components/feedback/Notice';
+import {SelectField} from '../../components/forms/SelectField';
+import {ListGroup} from '../../components/layout/ListGroup';
+import {ListRow} from '../../components/layout/ListRow';
+import {QueryPlaceholder} from '../../components/settings/QueryPlaceholder';
+import {QueryScreen} from '../../components/settings/QueryScreen';
+import type {QueryState} from '../../hooks/data/queryState';
+import {useFormatters} from '../../i18n/formatters';
+import type {
+  ClosingEvent,
+  ClosingPreview,
+} from '../../services/apiTypes.generated';
+
+interface NextClosingProps {
+  /** The proposed last closed date. Null if every finished month is closed. */
+  closingDate: string | null;
+  previewQuery: QueryState<ClosingPreview>;
+  onChooseDate: () => void;
+}
+
+interface CloseBooksScreenProps extends NextClosingProps {
+  historyQuery: QueryState<ClosingEvent[]>;
+  closedThroughDate: string | null;
+  hasClosableDates: boolean;
+  pendingSection: ReactNode;
+  onCloseBooks: () => void;
+  onReopen: () => void;
+  onBack: () => void;
+}
+
+export function CloseBooksScreen({
+  historyQuery,
+  closedThroughDate,
+  hasClosableDates,
+  pendingSection,
+  onCloseBooks,
+  onReopen,
+  onBack,
+  ...nextClosing
+}: CloseBooksScreenProps) {
+  const {t} = useTranslation();
+  const {formatShortDate} = useFormatters();
+  const {closingDate, previewQuery, onChooseDate} = nextClosing;
+  return (
+    <QueryScreen
+      title={t('closing.title')}
+      query={historyQuery}
+      offlineMessage={t('closing.offline')}
+      header={<ClosingStatusCard closedThroughDate={closedThroughDate} />}
+      footer={
+        closingDate !== null && (
+          <Button
+            label={t('closing.close', {date: formatShortDate(closingDate)})}
+            icon="lock-outline"
+            isDisabled={!previewQuery.data}
+            onPress={onCloseBooks}
+          />
+        )
+      }
+      onBack={onBack}>
+      {events => (
+        <>
+          <NextClosing {...nextClosing} />
+          {pendingSection}
+          {closedThroughDate !== null && (
+            <ListGroup>
+              {closingDate === null && hasClosableDates && (
+                <ListRow
+                  icon="calendar-lock-outline"
+                  title={t('closing.closeMoreDays')}
+                  subtitle={t('closing.closeMoreDaysHint')}
+                  onPress={onChooseDate}
+                />
+              )}
+              <ListRow
+                icon="lock-open-variant-outline"
+                title={t('closing.reopen')}
+                subtitle={t('closing.reopenHint')}
+                onPress={onReopen}
+              />
+            </ListGroup>
+          )}
+          {events.length > 0 && <ClosingHistory events={events} />}
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function NextClosing({
+  closingDate,
+  previewQuery,
+  onChooseDate,
+}: NextClosingProps) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatters();
+  if (closingDate === null) {
+    return (
+      <Notice
+        tone="success"
+        icon="check-circle-outline"
+        title={t('closing.upToDateTitle')}
+        detail={t('closing.upToDateMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <SelectField
+        label={t('closing.dateLabel')}
+        value={formatDate(closingDate, 'full')}
+        icon="calendar-outline"
+        onPress={onChooseDate}
+      />
+      {previewQuery.data ? (
+        <ClosingTotals preview={previewQuery.data} />
+      ) : (
+        <QueryPlaceholder
+          query={previewQuery}
+          offlineMessage={t('closing.offline')}
+          skeletonRowCount={3}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  SchoolFields,
+  type SchoolFormValues,
+  type SchoolPickerFields,
+} from '../../components/school/SchoolFields';
+import {
+  GuardedFormScreen,
+  type FormRouteProps,
+} from '../../components/settings/GuardedFormScreen';
+import type {Settings} from '../../services/apiTypes.generated';
+
+interface SchoolScreenProps
+  extends FormRouteProps<SchoolFormValues>, SchoolPickerFields {
+  settings: Settings;
+}
+
+export function SchoolScreen({
+  settings,
+  currency,
+  timeZone,
+  ...formProps
+}: SchoolScreenProps) {
+  const {t} = useTranslation();
+  const form = useForm({defaultValues: {school_name: settings.school_name}});
+  return (
+    <GuardedFormScreen
+      {...formProps}
+      form={form}
+      title={t('school.title')}
+      submitLabel={t('common.save')}
+      hasExternalChanges={
+        currency.value !== settings.currency ||
+        timeZone.value !== settings.time_zone
+      }>
+      <SchoolFields
+        control={form.control}
+        currency={currency}
+        timeZone={timeZone}
+        savedCurrency={settings.currency}
+      />
+    </GuardedFormScreen>
+  );
+}

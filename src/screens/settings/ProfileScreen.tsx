@@ -1,0 +1,84 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {ListGroup} from '../../components/layout/ListGroup';
+import {ListRow} from '../../components/layout/ListRow';
+import {
+  getRequiredTextRules,
+  getSubmitKeyProps,
+} from '../../components/settings/fieldProps';
+import {
+  GuardedFormScreen,
+  type FormRouteProps,
+} from '../../components/settings/GuardedFormScreen';
+import {ROLE_ICONS} from '../../components/users/RolePicker';
+import {UserAvatar} from '../../components/users/UserAvatar';
+import {formatCalendarDate} from '../../domain/dates';
+import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
+import {useFormatters} from '../../i18n/formatters';
+import type {
+  UpdateProfileRequest,
+  User,
+} from '../../services/apiTypes.generated';
+
+interface ProfileScreenProps extends FormRouteProps<UpdateProfileRequest> {
+  user: User;
+}
+
+export function ProfileScreen({user, ...formProps}: ProfileScreenProps) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatters();
+  const form = useForm({defaultValues: {display_name: user.display_name}});
+  const creationDate = formatCalendarDate(new Date(user.created_at));
+
+  return (
+    <GuardedFormScreen
+      {...formProps}
+      form={form}
+      title={t('profile.title')}
+      submitLabel={t('common.save')}>
+      <View style={styles.avatar}>
+        <UserAvatar name={user.display_name} size={80} />
+      </View>
+      <FormTextField
+        control={form.control}
+        name="display_name"
+        label={t('profile.name')}
+        hint={t('profile.nameHint')}
+        icon="account-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        rules={getRequiredTextRules(
+          t('profile.nameRequired'),
+          MAX_TEXT_LENGTHS.displayName,
+        )}
+        {...getSubmitKeyProps(form, formProps.onSubmit)}
+      />
+      <ListGroup>
+        <ListRow
+          accessible
+          icon="email-outline"
+          title={t('auth.email')}
+          subtitle={user.email}
+        />
+        <ListRow
+          accessible
+          icon={ROLE_ICONS[user.role]}
+          title={t('profile.role')}
+          subtitle={t(`roles.${user.role}`)}
+        />
+        <ListRow
+          accessible
+          icon="calendar-outline"
+          title={t('profile.memberSince')}
+          subtitle={formatDate(creationDate, 'monthYear')}
+        />
+      </ListGroup>
+    </GuardedFormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {alignItems: 'center', paddingTop: 8},
+});
