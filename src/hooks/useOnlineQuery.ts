@@ -24,9 +24,13 @@ export function useOnlineState<Data>(
   };
 }
 
+type QueryResult = Parameters<typeof useQueryState>[0] & {
+  currentData?: unknown;
+};
+
 /** The state of an RTK Query result for content that needs a connection. */
-export function useOnlineQuery<Data>(
-  result: Parameters<typeof useQueryState>[0] & {currentData?: Data},
-): QueryState<Data> {
-  return useOnlineState(useQueryState(result, result.currentData));
+export function useOnlineQuery<Result extends QueryResult>(
+  result: Result,
+): QueryState<NonNullable<Result['currentData']>> {
+  return useOnlineState(useQueryState(result, result.currentData ?? undefined));
 }
