@@ -177,16 +177,16 @@ it(
       maxLength: 30,
       size: 'max',
     });
-    const property = fc
-      .asyncProperty(stepsArbitrary, faultsArbitrary, runSequence)
-      // The mock of AppState would retain every sequence's store.
-      .afterEach(() => void jest.clearAllMocks());
 
-    await fc.assert(property, {
-      numRuns: SEQUENCE_COUNT,
-      seed: SEED,
-      unbiased: true,
-    });
+    await fc.assert(
+      fc.asyncProperty(stepsArbitrary, faultsArbitrary, runSequence),
+      {
+        numRuns: SEQUENCE_COUNT,
+        seed: SEED,
+        // Without clearing, the mock of AppState would retain every sequence's store.
+        plugins: [fc.unbiased(), fc.afterEach(() => void jest.clearAllMocks())],
+      },
+    );
   },
   TIMEOUT_MS,
 );
