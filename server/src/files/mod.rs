@@ -1,7 +1,24 @@
+//! Files that enter and leave the server: receipts and exports.
+
+mod attachments;
+mod download;
+mod exports;
+pub mod storage;
+
+use std::time::Duration;
+
+use axum::middleware::from_fn_with_state;
 use utoipa_axum::router::OpenApiRouter;
 
+use crate::middleware::enforce_timeout;
 use crate::state::AppState;
+
+/// Long enough for the largest receipt on a weak mobile connection.
+const TRANSFER_TIMEOUT: Duration = Duration::from_mins(10);
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(attachments::routes::build_router())
+        .merge(exports::routes::build_router())
+        .layer(from_fn_with_state(TRANSFER_TIMEOUT, enforce_timeout))
 }

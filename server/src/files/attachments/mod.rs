@@ -1,0 +1,4 @@
+pub mod models;
+mod queries;
+pub mod routes;
+mod upload;

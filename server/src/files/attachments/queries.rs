@@ -1,0 +1,97 @@
+use sqlx::{PgConnection, PgPool};
+use uuid::Uuid;
+
+use super::models::MediaRecord;
+use super::upload::ReceivedFile;
+use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::ledger::transactions::models::Attachment;
+
+const COUNT_CONSTRAINT: &str = "transactions_attachment_count_check";
+
+pub async fn insert_attachment(
+    connection: &mut PgConnection,
+    transaction_id: Uuid,
+    file: &ReceivedFile,
+) -> ApiResult<Attachment> {
+    sqlx::query_as!(
+        Attachment,
+        "INSERT INTO attachments (transaction_id, media_public_id, mime, bytes)
+        VALUES ($1, gen_random_uuid(), $2, $3)
+        RETURNING id, media_public_id, mime, bytes",
+        transaction_id,
+        file.mime,
+        file.bytes,
+    )
+    .fetch_one(connection)
+    .await
+    .map_err(|error| match error.as_database_error() {
+        Some(cause) if cause.constraint() == Some(COUNT_CONSTRAINT) => ApiError::validation(
+            ErrorCode::TooManyAttachments,
+            "file",
+            "a transaction can have at most 5 attachments",
+        ),
+        _ => error.into(),
+    })
+}
+
+/// Records which attachment a replay of `key` answers with.
+pub async fn link_idempotency_key(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    key: &str,
+    attachment_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE idempotency_keys SET attachment_id = $3 WHERE user_id = $1 AND key = $2",
+        user_id,
+        key,
+        attachment_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns `None` if the attachment was deleted after the upload.
+pub async fn find_attachment_by_key(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    key: Option<&str>,
+) -> sqlx::Result<Option<Attachment>> {
+    sqlx::query_as!(
+        Attachment,
+        "SELECT id, media_public_id, mime, bytes FROM attachments
+        WHERE id = (SELECT attachment_id FROM idempotency_keys WHERE user_id = $1 AND key = $2)",
+        user_id,
+        key,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
+/// Returns the deleted attachment's `media_public_id`.
+pub async fn delete_attachment(
+    connection: &mut PgConnection,
+    transaction_id: Uuid,
+    attachment_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "DELETE FROM attachments WHERE transaction_id = $1 AND id = $2 RETURNING media_public_id",
+        transaction_id,
+        attachment_id,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
+pub async fn find_media(pool: &PgPool, media_public_id: Uuid) -> sqlx::Result<Option<MediaRecord>> {
+    sqlx::query_as!(
+        MediaRecord,
+        "SELECT mime, created_by
+        FROM attachments JOIN transactions ON transactions.id = transaction_id
+        WHERE media_public_id = $1",
+        media_public_id,
+    )
+    .fetch_optional(pool)
+    .await
+}

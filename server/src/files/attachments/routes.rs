@@ -1,0 +1,146 @@
+use axum::extract::multipart::MultipartRejection;
+use axum::extract::{DefaultBodyLimit, Multipart, State};
+use axum::http::StatusCode;
+use axum::response::Response;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use super::models::{AttachmentUpload, build_file_name};
+use super::queries;
+use super::upload::{MAX_BODY_BYTES, receive_file};
+use crate::accounts::CurrentUser;
+use crate::error::{ApiError, ApiResult};
+use crate::extract::{Json, Path};
+use crate::files::download::build_download_response;
+use crate::files::storage::{MediaStorage, run_blocking};
+use crate::ledger::transactions::detail::load_transaction_detail;
+use crate::ledger::transactions::filter::can_access_transaction;
+use crate::ledger::transactions::idempotency::IdempotencyKey;
+use crate::ledger::transactions::models::{Attachment, TransactionDetail};
+use crate::ledger::transactions::transitions::Action;
+use crate::ledger::transactions::writes::{
+    WriteRequest, WriteStart, apply_transition, begin_write,
+};
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(upload_attachment))
+        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
+        .routes(routes!(delete_attachment))
+        .routes(routes!(download_media))
+}
+
+/// Attach a file to the caller's draft or rejected transaction. A rejected one becomes a draft.
+#[utoipa::path(
+    post,
+    path = "/transactions/{id}/attachments",
+    tag = "attachments",
+    params(IdempotencyKey),
+    request_body(content = AttachmentUpload, content_type = "multipart/form-data"),
+    responses(
+        (status = CREATED, body = Attachment),
+        (status = OK, body = Attachment, description = "`Idempotency-Key` was already used"),
+    ),
+)]
+async fn upload_attachment(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(id): Path<Uuid>,
+    idempotency_key: IdempotencyKey,
+    multipart: Result<Multipart, MultipartRejection>,
+) -> ApiResult<(StatusCode, Json<Attachment>)> {
+    // The file is received first, so that a slow client holds no connection and no row lock.
+    // Its error is reported later, so that access and replay take precedence over validation.
+    let storage = MediaStorage::new(&state.config.media_directory);
+    let received_file = receive_file(storage.clone(), multipart?).await;
+
+    let key = idempotency_key.value.clone();
+    let write = WriteRequest {
+        idempotency_key,
+        ..WriteRequest::new(id, Action::Edit)
+    };
+    let mut connection = state.pool.begin().await?;
+    let WriteStart::Permitted(transition) = begin_write(&mut connection, &user, write).await?
+    else {
+        let attachment = queries::find_attachment_by_key(&mut connection, user.id, key.as_deref())
+            .await?
+            .ok_or(ApiError::NotFound)?;
+        return Ok((StatusCode::OK, Json(attachment)));
+    };
+
+    let file = received_file?;
+    let attachment = queries::insert_attachment(&mut connection, id, &file).await?;
+    if let Some(key) = key {
+        queries::link_idempotency_key(&mut connection, user.id, &key, attachment.id).await?;
+    }
+    apply_transition(&mut connection, transition).await?;
+    // The file is durable before its row is. It stays after a failed commit, whose outcome is unknown.
+    run_blocking(move || storage.persist_receipt(file.path, attachment.media_public_id)).await?;
+    connection.commit().await?;
+    Ok((StatusCode::CREATED, Json(attachment)))
+}
+
+/// Delete an attachment and its file from the caller's draft or rejected transaction.
+#[utoipa::path(
+    delete,
+    path = "/transactions/{id}/attachments/{attachment_id}",
+    tag = "attachments",
+    params(IdempotencyKey),
+    responses((status = OK, body = TransactionDetail)),
+)]
+async fn delete_attachment(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path((id, attachment_id)): Path<(Uuid, Uuid)>,
+    idempotency_key: IdempotencyKey,
+) -> ApiResult<Json<TransactionDetail>> {
+    let write = WriteRequest {
+        idempotency_key,
+        ..WriteRequest::new(id, Action::Edit)
+    };
+    let mut connection = state.pool.begin().await?;
+    let WriteStart::Permitted(transition) = begin_write(&mut connection, &user, write).await?
+    else {
+        return load_transaction_detail(&mut connection, &user, id)
+            .await
+            .map(Json);
+    };
+    let media_public_id = queries::delete_attachment(&mut connection, id, attachment_id)
+        .await?
+        .ok_or(ApiError::NotFound)?;
+    apply_transition(&mut connection, transition).await?;
+    let detail = load_transaction_detail(&mut connection, &user, id).await?;
+    connection.commit().await?;
+
+    // The row is deleted first, so that no attachment is ever without its file.
+    let path = MediaStorage::new(&state.config.media_directory).get_receipt_path(media_public_id);
+    if let Err(error) = tokio::fs::remove_file(path).await {
+        tracing::error!(%error, %media_public_id, "cannot remove a deleted attachment's file");
+    }
+    Ok(Json(detail))
+}
+
+/// Download an attachment's file, as its transaction's creator or an admin.
+#[utoipa::path(
+    get,
+    path = "/media/{media_public_id}",
+    tag = "attachments",
+    responses((status = OK, description = "The file", content(("image/jpeg"), ("image/png"), ("application/pdf")))),
+)]
+async fn download_media(
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(media_public_id): Path<Uuid>,
+) -> ApiResult<Response> {
+    let media = queries::find_media(&state.pool, media_public_id)
+        .await?
+        .filter(|media| can_access_transaction(&user, media.created_by))
+        .ok_or(ApiError::NotFound)?;
+    let path = MediaStorage::new(&state.config.media_directory).get_receipt_path(media_public_id);
+    let file = tokio::fs::File::open(path)
+        .await
+        .map_err(ApiError::StorageUnavailable)?;
+    build_download_response(file, &media.mime, &build_file_name("receipt", &media.mime)).await
+}

@@ -1,0 +1,98 @@
+//! Streams a multipart upload to a temporary file.
+
+use axum::extract::Multipart;
+use axum::extract::multipart::{Field, MultipartError, MultipartRejection};
+use axum::http::StatusCode;
+use tempfile::{NamedTempFile, TempPath};
+use tokio::fs::File;
+use tokio::io::AsyncWriteExt;
+
+use super::models::find_file_extension;
+use crate::error::{ApiError, ApiResult};
+use crate::files::storage::{MediaStorage, run_blocking};
+
+const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
+/// The file plus the multipart boundaries and headers.
+pub const MAX_BODY_BYTES: usize = MAX_FILE_BYTES + 64 * 1024;
+const FIELD_NAME: &str = "file";
+/// How much of a file's start determines its type.
+const SIGNATURE_BYTES: usize = 1024;
+
+/// A validated file on disk. Dropping it removes the file.
+pub struct ReceivedFile {
+    pub path: TempPath,
+    pub mime: &'static str,
+    pub bytes: i32,
+}
+
+pub async fn receive_file(
+    storage: MediaStorage,
+    mut multipart: Multipart,
+) -> ApiResult<ReceivedFile> {
+    while let Some(field) = multipart.next_field().await? {
+        if field.name() == Some(FIELD_NAME) {
+            return write_field(storage, field).await;
+        }
+    }
+    let message = format!("the multipart field `{FIELD_NAME}` is missing");
+    Err(ApiError::invalid_value(FIELD_NAME, message))
+}
+
+async fn write_field(storage: MediaStorage, mut field: Field<'_>) -> ApiResult<ReceivedFile> {
+    let (file, path) =
+        run_blocking(move || NamedTempFile::new_in(storage.ensure_temporary_directory()?))
+            .await?
+            .into_parts();
+    let mut file = File::from_std(file);
+    let mut signature = Vec::with_capacity(SIGNATURE_BYTES);
+    let mut byte_count = 0;
+    while let Some(chunk) = field.chunk().await? {
+        byte_count += chunk.len();
+        if byte_count > MAX_FILE_BYTES {
+            return Err(ApiError::FileTooLarge {
+                max_bytes: MAX_FILE_BYTES,
+            });
+        }
+        signature.extend(chunk.iter().take(SIGNATURE_BYTES - signature.len()));
+        file.write_all(&chunk)
+            .await
+            .map_err(ApiError::StorageUnavailable)?;
+    }
+    // Checked after the whole body is read: a client that is refused while it still sends sees a
+    // network error instead of the status, and would retry.
+    let mime = detect_mime(&signature)?;
+
+    // Only `flush` reports a failure of the last write, which tokio performs in the background.
+    file.flush().await.map_err(ApiError::StorageUnavailable)?;
+    file.sync_all()
+        .await
+        .map_err(ApiError::StorageUnavailable)?;
+    let bytes = i32::try_from(byte_count).map_err(ApiError::internal)?;
+    Ok(ReceivedFile { path, mime, bytes })
+}
+
+fn detect_mime(signature: &[u8]) -> ApiResult<&'static str> {
+    infer::get(signature)
+        .map(|file_type| file_type.mime_type())
+        .filter(|mime| find_file_extension(mime).is_some())
+        .ok_or_else(|| {
+            ApiError::UnsupportedMediaType("the file's content is not JPEG, PNG or PDF".to_owned())
+        })
+}
+
+impl From<MultipartRejection> for ApiError {
+    fn from(rejection: MultipartRejection) -> Self {
+        Self::MalformedRequest(rejection.body_text())
+    }
+}
+
+impl From<MultipartError> for ApiError {
+    fn from(error: MultipartError) -> Self {
+        match error.status() {
+            StatusCode::PAYLOAD_TOO_LARGE => Self::FileTooLarge {
+                max_bytes: MAX_FILE_BYTES,
+            },
+            _ => Self::MalformedRequest(error.body_text()),
+        }
+    }
+}

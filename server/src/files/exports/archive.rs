@@ -1,0 +1,63 @@
+//! A ZIP archive of the workbook and every receipt.
+
+use std::fs::File;
+use std::io::{self, BufWriter, Seek, Write};
+
+use zip::write::SimpleFileOptions;
+use zip::{CompressionMethod, ZipWriter};
+
+use super::models::{ExportBatch, Receipt};
+use super::workbook::WorkbookWriter;
+use crate::error::{ApiError, ApiResult};
+use crate::files::attachments::models::build_file_name;
+use crate::files::storage::MediaStorage;
+
+/// Bounds the archive's directory, which stays in memory until the end.
+const MAX_RECEIPT_COUNT: usize = 50_000;
+
+pub fn write_archive(
+    output: &File,
+    storage: &MediaStorage,
+    mut workbook: WorkbookWriter,
+    batches: impl Iterator<Item = ExportBatch>,
+) -> ApiResult<()> {
+    let mut receipts = Vec::new();
+    for batch in batches {
+        workbook.add_transactions(&batch.transactions)?;
+        receipts.extend(batch.receipts);
+        if receipts.len() > MAX_RECEIPT_COUNT {
+            let message = format!(
+                "an archive holds at most {MAX_RECEIPT_COUNT} receipts; narrow `from` and `to`"
+            );
+            return Err(ApiError::invalid_value("format", message));
+        }
+    }
+
+    let mut archive = ZipWriter::new(BufWriter::new(output));
+    start_entry(&mut archive, "entries.xlsx").map_err(ApiError::StorageUnavailable)?;
+    workbook.write_to(&mut archive)?;
+    add_receipts_and_finish(archive, storage, receipts).map_err(ApiError::StorageUnavailable)
+}
+
+fn add_receipts_and_finish(
+    mut archive: ZipWriter<impl Write + Seek>,
+    storage: &MediaStorage,
+    receipts: Vec<Receipt>,
+) -> io::Result<()> {
+    for receipt in receipts {
+        let stem = format!(
+            "receipts/{}-{}",
+            receipt.transaction_number, receipt.position
+        );
+        start_entry(&mut archive, &build_file_name(&stem, &receipt.mime))?;
+        let mut file = File::open(storage.get_receipt_path(receipt.media_public_id))?;
+        io::copy(&mut file, &mut archive)?;
+    }
+    archive.finish()?.flush()
+}
+
+fn start_entry(archive: &mut ZipWriter<impl Write + Seek>, name: &str) -> io::Result<()> {
+    // Images, PDFs and workbooks are already compressed.
+    let options = SimpleFileOptions::default().compression_method(CompressionMethod::Stored);
+    Ok(archive.start_file(name, options)?)
+}

@@ -1,0 +1,10 @@
+mod archive;
+mod csv_file;
+mod models;
+mod queries;
+mod reader;
+pub mod routes;
+mod summary_sheet;
+mod table;
+mod workbook;
+mod workbook_formats;

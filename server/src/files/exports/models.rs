@@ -1,0 +1,63 @@
+use std::collections::HashMap;
+
+use serde::Deserialize;
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use crate::ledger::categories::models::Category;
+use crate::ledger::transactions::models::Transaction;
+
+#[derive(Clone, Copy, PartialEq, Eq, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ExportFormat {
+    Csv,
+    Xlsx,
+    Zip,
+}
+
+impl ExportFormat {
+    pub fn get_file_extension(self) -> &'static str {
+        match self {
+            Self::Csv => "csv",
+            Self::Xlsx => "xlsx",
+            Self::Zip => "zip",
+        }
+    }
+
+    pub fn get_mime(self) -> &'static str {
+        match self {
+            Self::Csv => "text/csv; charset=utf-8",
+            Self::Xlsx => "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+            Self::Zip => "application/zip",
+        }
+    }
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct ExportParameters {
+    /// `zip` holds the workbook and every receipt.
+    pub format: ExportFormat,
+}
+
+/// The records that an export's rows refer to by id.
+pub struct ReferenceData {
+    pub school_name: String,
+    pub categories: HashMap<Uuid, Category>,
+    pub payment_method_names: HashMap<Uuid, String>,
+    pub user_names: HashMap<Uuid, String>,
+}
+
+pub struct Receipt {
+    pub transaction_number: i32,
+    /// Starts at 1 for each transaction.
+    pub position: i64,
+    pub media_public_id: Uuid,
+    pub mime: String,
+}
+
+pub struct ExportBatch {
+    pub transactions: Vec<Transaction>,
+    /// Empty unless the format is `Zip`.
+    pub receipts: Vec<Receipt>,
+}

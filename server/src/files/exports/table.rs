@@ -1,0 +1,90 @@
+//! The columns that every export format shares.
+
+use chrono::NaiveDate;
+
+use super::models::ReferenceData;
+use crate::ledger::transactions::models::{Transaction, TransactionStatus, TransactionType};
+
+const COLUMN_COUNT: usize = 13;
+
+/// Each column's title and its width in a workbook, in characters.
+pub const COLUMNS: [(&str, u8); COLUMN_COUNT] = [
+    ("Number", 11),
+    ("Date", 12),
+    ("Type", 10),
+    ("Category", 22),
+    ("Payment method", 19),
+    ("Description", 44),
+    ("Amount", 14),
+    ("Currency", 12),
+    ("Status", 11),
+    ("Added by", 20),
+    ("Reviewed by", 20),
+    ("Review note", 32),
+    ("Receipts", 12),
+];
+
+#[derive(Clone, Copy)]
+pub struct Amount {
+    pub minor_units: i64,
+    pub exponent: i16,
+}
+
+impl Amount {
+    /// The nearest `f64`, which prints back exactly for any amount under 15 digits.
+    pub fn to_major_units(self) -> f64 {
+        self.minor_units as f64 / 10_f64.powi(self.exponent.into())
+    }
+}
+
+pub enum Cell<'a> {
+    Text(&'a str),
+    Integer(i32),
+    Date(NaiveDate),
+    Amount(Amount),
+}
+
+/// Returns the cells of `transaction` in the order of [`COLUMNS`].
+pub fn build_row<'a>(
+    transaction: &'a Transaction,
+    references: &'a ReferenceData,
+) -> [Cell<'a>; COLUMN_COUNT] {
+    let reviewer_name = transaction
+        .reviewed_by
+        .map(|id| references.user_names[&id].as_str());
+    [
+        Cell::Integer(transaction.number),
+        Cell::Date(transaction.date),
+        Cell::Text(get_type_label(transaction.r#type)),
+        Cell::Text(&references.categories[&transaction.category_id].name),
+        Cell::Text(&references.payment_method_names[&transaction.payment_method_id]),
+        Cell::Text(transaction.description.as_deref().unwrap_or_default()),
+        Cell::Amount(Amount {
+            minor_units: transaction.amount_minor.into(),
+            exponent: transaction.currency_exponent,
+        }),
+        Cell::Text(&transaction.currency),
+        Cell::Text(get_status_label(transaction.status)),
+        Cell::Text(&transaction.created_by_name),
+        Cell::Text(reviewer_name.unwrap_or_default()),
+        Cell::Text(transaction.review_note.as_deref().unwrap_or_default()),
+        Cell::Integer(transaction.attachment_count.into()),
+    ]
+}
+
+pub fn get_type_label(transaction_type: TransactionType) -> &'static str {
+    match transaction_type {
+        TransactionType::Income => "Income",
+        TransactionType::Expense => "Expense",
+    }
+}
+
+fn get_status_label(status: TransactionStatus) -> &'static str {
+    match status {
+        TransactionStatus::Draft => "Draft",
+        TransactionStatus::Pending => "Pending",
+        TransactionStatus::Approved => "Approved",
+        TransactionStatus::Rejected => "Rejected",
+        TransactionStatus::Deleted => "Deleted",
+    }
+}

@@ -1,0 +1,81 @@
+//! The media directory. `receipts/` holds one file per attachment, named by its
+//! `media_public_id`. `temporary/` holds uploads and exports in progress.
+
+use std::fs::{self, File};
+use std::io;
+use std::path::{Path, PathBuf};
+use std::time::{Duration, SystemTime};
+
+use tempfile::TempPath;
+use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult};
+
+/// Far longer than any transfer, so that no instance is still writing a file this old.
+const MAX_TEMPORARY_FILE_AGE: Duration = Duration::from_hours(24);
+
+/// Its methods block; async code calls them through [`run_blocking`].
+#[derive(Clone)]
+pub struct MediaStorage {
+    receipts_directory: PathBuf,
+    temporary_directory: PathBuf,
+}
+
+impl MediaStorage {
+    pub fn new(media_directory: &Path) -> Self {
+        Self {
+            receipts_directory: media_directory.join("receipts"),
+            temporary_directory: media_directory.join("temporary"),
+        }
+    }
+
+    pub fn get_receipt_path(&self, media_public_id: Uuid) -> PathBuf {
+        self.receipts_directory.join(media_public_id.to_string())
+    }
+
+    pub fn ensure_temporary_directory(&self) -> io::Result<&Path> {
+        fs::create_dir_all(&self.temporary_directory)?;
+        Ok(&self.temporary_directory)
+    }
+
+    /// Moves a synced temporary file to its permanent path, so that the move survives a power loss.
+    pub fn persist_receipt(&self, file: TempPath, media_public_id: Uuid) -> io::Result<()> {
+        fs::create_dir_all(&self.receipts_directory)?;
+        file.persist(self.get_receipt_path(media_public_id))?;
+        // The media directory is synced too, because `receipts/` may be new.
+        self.receipts_directory
+            .ancestors()
+            .take(2)
+            .try_for_each(|directory| File::open(directory)?.sync_all())
+    }
+
+    /// Removes the partial uploads that a killed process left behind.
+    pub fn remove_old_temporary_files(&self) -> io::Result<()> {
+        let cutoff = SystemTime::now() - MAX_TEMPORARY_FILE_AGE;
+        for entry in fs::read_dir(self.ensure_temporary_directory()?)? {
+            match remove_if_older(&entry?.path(), cutoff) {
+                // An upload finished, or another instance removed the file.
+                Err(error) if error.kind() == io::ErrorKind::NotFound => {}
+                result => result?,
+            }
+        }
+        Ok(())
+    }
+}
+
+fn remove_if_older(path: &Path, cutoff: SystemTime) -> io::Result<()> {
+    if fs::metadata(path)?.modified()? < cutoff {
+        fs::remove_file(path)?;
+    }
+    Ok(())
+}
+
+/// Runs `operation` on the blocking thread pool. Its failure is `StorageUnavailable`.
+pub async fn run_blocking<T: Send + 'static>(
+    operation: impl FnOnce() -> io::Result<T> + Send + 'static,
+) -> ApiResult<T> {
+    tokio::task::spawn_blocking(operation)
+        .await
+        .map_err(ApiError::internal)?
+        .map_err(ApiError::StorageUnavailable)
+}
