@@ -5,7 +5,7 @@ import {getDeviceToday} from '../../domain/dates';
 import {getClosableRange, getClosingDate} from '../../domain/settings/closing';
 import {useDashboard} from '../../hooks/data/useDashboard';
 import {useSettings} from '../../hooks/data/useSchoolData';
-import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CloseBooksScreen} from '../../screens/closing/CloseBooksScreen';
@@ -31,9 +31,12 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
   const closedThroughDate = settingsQuery.data?.closed_through_date ?? null;
   const closableRange = getClosableRange(closedThroughDate, today);
   const closingDate = getClosingDate(chosenDate, closedThroughDate, today);
-  const historyQuery = useOnlineQuery(useListClosingEventsQuery());
-  const previewQuery = useOnlineQuery(
-    useGetClosingPreviewQuery(closingDate ?? skipToken),
+  const historyResult = useListClosingEventsQuery();
+  const historyQuery = useOnlineQueryState(historyResult, historyResult.data);
+  const previewResult = useGetClosingPreviewQuery(closingDate ?? skipToken);
+  const previewQuery = useOnlineQueryState(
+    previewResult,
+    previewResult.currentData,
   );
   const preview = previewQuery.data;
 

@@ -1,11 +1,14 @@
 import {useCategories} from '../../hooks/data/useSchoolData';
-import {useOnlineState} from '../../hooks/useOnlineQuery';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CategoriesScreen} from '../../screens/school/CategoriesScreen';
-import {useUpdateCategoryMutation} from '../../store/api/schoolApi';
+import {schoolApi, useUpdateCategoryMutation} from '../../store/api/schoolApi';
 
 export function CategoriesContainer({navigation}: AppRouteProps<'Categories'>) {
-  const query = useOnlineState(useCategories());
+  const query = useOnlineQueryState(
+    schoolApi.useListCategoriesQuery(),
+    useCategories().data,
+  );
   const [updateCategory] = useUpdateCategoryMutation();
   return (
     <CategoriesScreen

@@ -1,13 +1,19 @@
 import {usePaymentMethods} from '../../hooks/data/useSchoolData';
-import {useOnlineState} from '../../hooks/useOnlineQuery';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {PaymentMethodsScreen} from '../../screens/school/PaymentMethodsScreen';
-import {useUpdatePaymentMethodMutation} from '../../store/api/schoolApi';
+import {
+  schoolApi,
+  useUpdatePaymentMethodMutation,
+} from '../../store/api/schoolApi';
 
 export function PaymentMethodsContainer({
   navigation,
 }: AppRouteProps<'PaymentMethods'>) {
-  const query = useOnlineState(usePaymentMethods());
+  const query = useOnlineQueryState(
+    schoolApi.useListPaymentMethodsQuery(),
+    usePaymentMethods().data,
+  );
   const [updatePaymentMethod] = useUpdatePaymentMethodMutation();
   return (
     <PaymentMethodsScreen

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {
   DevicesScreen,
@@ -14,7 +14,8 @@ import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 export function DevicesContainer({navigation}: AppRouteProps<'Devices'>) {
   const {t} = useTranslation();
-  const query = useOnlineQuery(useListDeviceSessionsQuery());
+  const result = useListDeviceSessionsQuery();
+  const query = useOnlineQueryState(result, result.data);
   const [revokeDeviceSession] = useRevokeDeviceSessionMutation();
   const [sessionToRevoke, setSessionToRevoke] = useState<NamedSession | null>(
     null,

@@ -6,7 +6,7 @@ import {
   showSuccessToast,
 } from '../../components/feedback/toast';
 import {toApiFailure} from '../../domain/failure';
-import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppRouteProps} from '../../navigation/routes';
@@ -23,9 +23,10 @@ export function PasskeysContainer({navigation}: AppRouteProps<'Passkeys'>) {
   const {t} = useTranslation();
   const {device, passkeyClient} = usePlatform();
   // No live topic announces a passkey that another device added.
-  const query = useOnlineQuery(
-    useListPasskeysQuery(undefined, {refetchOnMountOrArgChange: true}),
-  );
+  const result = useListPasskeysQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const query = useOnlineQueryState(result, result.data);
   const [addPasskey] = useAddPasskeyMutation();
   const [removePasskey] = useRemovePasskeyMutation();
   const {submitRequest, isSubmitting} = useSubmission();

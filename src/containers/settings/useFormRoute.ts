@@ -1,8 +1,8 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {FormRouteProps} from '../../components/settings/GuardedFormScreen';
+import {createLocalFailure} from '../../domain/failure';
 import {useIsOnline} from '../../hooks/data/useIsOnline';
-import {OFFLINE_FAILURE} from '../../hooks/useOnlineQuery';
 import {useSubmission} from '../../hooks/useSubmission';
 
 /** Connects a pushed form to `saveValues`, and goes back once that resolves. */
@@ -24,7 +24,7 @@ export function useFormRoute<Values>(
   }, [isClosing, isFocused, navigation]);
 
   const formProps: FormRouteProps<Values> = {
-    failure: isOnline ? failure : OFFLINE_FAILURE,
+    failure: isOnline ? failure : createLocalFailure('network_error'),
     isSubmitting: isSubmitting || isClosing,
     isClosing,
     onSubmit: values => submitRequest(() => saveValues(values).then(closeForm)),

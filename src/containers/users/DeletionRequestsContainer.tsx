@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {DeletionRequestsScreen} from '../../screens/users/DeletionRequestsScreen';
 import type {DeletionRequest} from '../../services/apiTypes.generated';
@@ -14,7 +14,8 @@ export function DeletionRequestsContainer({
   navigation,
 }: AppRouteProps<'DeletionRequests'>) {
   const {t} = useTranslation();
-  const query = useOnlineQuery(useListDeletionRequestsQuery());
+  const result = useListDeletionRequestsQuery();
+  const query = useOnlineQueryState(result, result.data);
   const [completeRequest] = useCompleteDeletionRequestMutation();
   const [requestToComplete, setRequestToComplete] =
     useState<DeletionRequest | null>(null);

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {
   UserDetailScreen,
@@ -12,15 +12,19 @@ export function UserDetailContainer({
   navigation,
   route,
 }: AppRouteProps<'UserDetail'>) {
-  const {data: users, ...queryStatus} = useOnlineQuery(useListUsersQuery());
+  const users = useListUsersQuery();
   const [action, setAction] = useState<UserAction | null>(null);
-  const user =
-    users && (users.find(({id}) => id === route.params.userId) ?? null);
+  const query = useOnlineQueryState(
+    users,
+    users.data &&
+      (users.data.find(({id}) => id === route.params.userId) ?? null),
+  );
+  const user = query.data;
 
   return (
     <>
       <UserDetailScreen
-        query={{...queryStatus, data: user}}
+        query={query}
         onSelectAction={setAction}
         onOpenDeletionRequests={() => navigation.navigate('DeletionRequests')}
         onBack={() => navigation.goBack()}

@@ -1,5 +1,5 @@
 import {useCurrentUser} from '../../hooks/session/useCurrentUser';
-import {useOnlineQuery} from '../../hooks/useOnlineQuery';
+import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {UsersScreen} from '../../screens/users/UsersScreen';
 import {useListUsersQuery} from '../../store/api/usersApi';
@@ -7,9 +7,10 @@ import {useListUsersQuery} from '../../store/api/usersApi';
 export function UsersContainer({navigation}: AppRouteProps<'Users'>) {
   const currentUser = useCurrentUser();
   // No live topic announces that an invitation has expired.
-  const query = useOnlineQuery(
-    useListUsersQuery(undefined, {refetchOnMountOrArgChange: true}),
-  );
+  const result = useListUsersQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const query = useOnlineQueryState(result, result.data);
   return (
     <UsersScreen
       query={query}

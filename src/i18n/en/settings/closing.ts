@@ -11,7 +11,6 @@ export const closing = {
   closeMoreDays: 'Close more days',
   closeMoreDaysHint: 'Any day up to yesterday',
   periodUpTo: 'Everything up to {{to}}',
-  period: '{{from}} – {{to}}',
   net: 'Net',
   approvedCount_zero: 'No approved entries in this period',
   approvedCount_one: '{{count}} approved entry',
