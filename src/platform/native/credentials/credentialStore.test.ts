@@ -8,7 +8,13 @@ jest.mock('react-native-keychain', () => {
   const {TurboModuleRegistry} =
     jest.requireActual<typeof ReactNative>('react-native');
   jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValueOnce({});
-  return jest.createMockFromModule<object>('react-native-keychain');
+  return {
+    ...jest.requireActual<object>('react-native-keychain'),
+    getGenericPassword: jest.fn(),
+    getSupportedBiometryType: jest.fn(),
+    resetGenericPassword: jest.fn(),
+    setGenericPassword: jest.fn(),
+  };
 });
 
 const keychain = jest.mocked(Keychain);

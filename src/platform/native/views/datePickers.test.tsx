@@ -2,6 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import '../../../i18n/i18n';
 import {lightTheme} from '../../../styles/theme';
@@ -67,6 +68,7 @@ describe('iOS', () => {
       <PaperProvider theme={lightTheme}>
         <IosDatePicker {...props} />
       </PaperProvider>,
+      {wrapper: GestureHandlerRootView},
     );
     const confirmButton = await screen.findByRole('button', {
       name: 'Use this date',
