@@ -51,6 +51,9 @@ function updateUser({state, request, params}: UserContext): User {
   if (![...otherUsers, {...user, ...changes}].some(isActiveAdmin)) {
     throw new ApiError('last_admin');
   }
+  if (changes.active === false) {
+    revokeSessions(state, user.id);
+  }
   return Object.assign(user, changes);
 }
 
