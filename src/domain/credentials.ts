@@ -3,7 +3,7 @@ export const MAX_PASSWORD_LENGTH = 128;
 
 /** Catches typing mistakes. The server decides what a valid address is. */
 export function isPlausibleEmail(email: string): boolean {
-  return /^[^\s@]+@[^\s@]+$/.test(email.trim());
+  return /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/.test(email.trim());
 }
 
 /** Counts code points, as the server does. */

@@ -12,6 +12,7 @@ export const lightColors = {
   header: '#4F46E5',
   onHeader: '#FFFFFF',
   onHeaderMuted: '#E0E7FF',
+  onHeaderPlaceholder: 'rgba(255, 255, 255, 0.62)',
   headerCard: 'rgba(255, 255, 255, 0.12)',
   headerCardOutline: 'rgba(255, 255, 255, 0.24)',
   headerPositive: '#34D399',

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {
+  Platform,
   RefreshControl,
   StyleSheet,
   type RefreshControlProps,
@@ -40,10 +41,13 @@ export function PullToRefresh({
       tintColor={isOnHeader ? colors.onHeader : colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
-      style={[style, styles.aboveContent]}>
+      style={Platform.OS === 'ios' ? styles.aboveHeader : style}>
       {children}
     </RefreshControl>
   );
 }
 
-const styles = StyleSheet.create({aboveContent: {zIndex: 1}});
+const styles = StyleSheet.create({
+  // iOS draws the spinner behind the content, where `HeaderOverscroll` would hide it.
+  aboveHeader: {zIndex: 1},
+});
