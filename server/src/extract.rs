@@ -70,6 +70,7 @@ fn parse_body<T: DeserializeOwned>(body: &[u8]) -> ApiResult<Json<T>> {
 fn get_field_name(error: &serde_path_to_error::Error<serde_json::Error>) -> String {
     match error.inner().to_string().strip_prefix("missing field ") {
         Some(quoted_name) => quoted_name.trim_matches('`').to_owned(),
+        None if error.path().iter().next().is_none() => "body".to_owned(),
         None => error.path().to_string(),
     }
 }

@@ -9,13 +9,14 @@ use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{self, Content, PathItem, Ref, ResponseBuilder};
 
 use crate::error::ErrorBody;
+use crate::live::{LiveAuthentication, LiveMessage};
 use crate::router::collect_routes;
 
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Ledgerline API"),
     security(("bearer" = [])),
-    components(schemas(ErrorBody))
+    components(schemas(ErrorBody, LiveAuthentication, LiveMessage))
 )]
 struct BaseDocument;
 

@@ -7,7 +7,7 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::error::ApiError;
 use crate::middleware::{add_shared_layers, enforce_timeout};
 use crate::state::AppState;
-use crate::{accounts, files, health, ledger};
+use crate::{accounts, files, health, ledger, legal, live};
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
 
@@ -25,6 +25,8 @@ pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(accounts::build_router())
         .merge(health::build_router())
         .merge(ledger::build_router())
+        .merge(legal::build_router())
+        .merge(live::build_router())
         .layer(from_fn_with_state(REQUEST_TIMEOUT, enforce_timeout))
         // File transfers set their own, longer timeouts.
         .merge(files::build_router())

@@ -3,9 +3,13 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
+use webauthn_rs::Webauthn;
 
-use crate::accounts::{PasswordHasher, SigningKeys};
+use crate::accounts::{PasswordHasher, SigningKeys, build_relying_party};
 use crate::config::Config;
+use crate::live::LiveHub;
+use crate::mail::Mailer;
 
 /// A cheaply cloned handle to the resources that requests and background tasks share.
 #[derive(Clone)]
@@ -16,6 +20,12 @@ pub struct SharedState {
     pub config: Config,
     pub signing_keys: SigningKeys,
     pub password_hasher: PasswordHasher,
+    /// `None` if `PUBLIC_URL` has no domain name, which passkeys require.
+    pub relying_party: Option<Webauthn>,
+    pub mailer: Mailer,
+    pub live_hub: LiveHub,
+    /// The WebSockets and background tasks that a graceful shutdown waits for.
+    pub tasks: TaskTracker,
     /// Cancelling it starts a graceful shutdown.
     pub shutdown: CancellationToken,
 }
@@ -25,6 +35,10 @@ impl AppState {
         Ok(Self(Arc::new(SharedState {
             signing_keys: SigningKeys::new(&config.jwt_secret)?,
             password_hasher: PasswordHasher::default(),
+            relying_party: build_relying_party(&config)?,
+            mailer: Mailer::new(&config)?,
+            live_hub: LiveHub::default(),
+            tasks: TaskTracker::new(),
             shutdown: CancellationToken::new(),
             pool,
             config,

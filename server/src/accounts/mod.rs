@@ -1,16 +1,22 @@
 //! Users, their credentials and their sessions.
 
+mod codes;
 mod current_user;
+mod deletion;
 pub mod operator;
+mod passkeys;
 mod passwords;
 mod rate_limit;
 pub mod sessions;
 mod signing_keys;
+mod support;
 mod users;
 
+use sqlx::PgPool;
 use utoipa_axum::router::OpenApiRouter;
 
 pub use current_user::{AdminUser, CurrentUser};
+pub use passkeys::relying_party::build_relying_party;
 pub use passwords::hasher::PasswordHasher;
 pub use signing_keys::SigningKeys;
 pub use users::models::Role;
@@ -19,6 +25,24 @@ use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(deletion::routes::build_router())
+        .merge(passkeys::association::build_router())
+        .merge(passkeys::routes::build_router())
+        .merge(passwords::routes::build_router())
         .merge(sessions::routes::build_router())
+        .merge(support::build_router())
         .merge(users::routes::build_router())
+}
+
+/// Deletes expired sessions, challenges, rate-limit counters, and codes with their unsent mail.
+pub async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH expired_sessions AS (DELETE FROM sessions WHERE expires_at <= now()),
+              expired_challenges AS (DELETE FROM passkey_challenges WHERE expires_at <= now()),
+              expired_limits AS (DELETE FROM rate_limits WHERE expires_at <= now())
+         DELETE FROM verification_codes WHERE expires_at <= now()"
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
 }

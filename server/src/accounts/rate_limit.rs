@@ -20,6 +20,18 @@ pub const SIGN_IN_LIMIT: RateLimit = RateLimit {
     window: TimeDelta::minutes(15),
 };
 
+pub const PASSWORD_RESET_LIMIT: RateLimit = RateLimit {
+    action: "password_reset",
+    max_attempts: 5,
+    window: TimeDelta::hours(1),
+};
+
+pub const SUPPORT_MESSAGE_LIMIT: RateLimit = RateLimit {
+    action: "support_message",
+    max_attempts: 5,
+    window: TimeDelta::hours(1),
+};
+
 impl RateLimit {
     /// Counts one attempt, or refuses it if the limit has been reached.
     pub async fn record_attempt(

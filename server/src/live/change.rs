@@ -2,6 +2,9 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::messages::LiveTopic;
+use crate::accounts::CurrentUser;
+
 pub const NOTIFICATION_CHANNEL: &str = "ledgerline_changes";
 
 /// What a database transaction changed.
@@ -14,6 +17,31 @@ pub enum Change {
     Settings,
     User { user_id: Uuid },
     Sessions { user_id: Uuid },
+}
+
+impl Change {
+    /// The topics that this change makes stale, among those that `viewer` may read.
+    pub fn get_topics(self, viewer: CurrentUser) -> Vec<LiveTopic> {
+        match self {
+            Self::Transactions { created_by } if viewer.is_admin() || viewer.id == created_by => {
+                vec![LiveTopic::Transactions]
+            }
+            Self::Transactions { .. } | Self::Sessions { .. } => vec![],
+            Self::Categories => vec![LiveTopic::Categories],
+            Self::PaymentMethods => vec![LiveTopic::PaymentMethods],
+            Self::Settings => vec![LiveTopic::Settings],
+            Self::User { user_id } => {
+                let users = viewer.is_admin().then_some(LiveTopic::Users);
+                let profile = (viewer.id == user_id).then_some(LiveTopic::Profile);
+                users.into_iter().chain(profile).collect()
+            }
+        }
+    }
+
+    /// Whether this change may have ended the session of `viewer` or altered their role.
+    pub fn affects_access(self, viewer: CurrentUser) -> bool {
+        matches!(self, Self::User { user_id } | Self::Sessions { user_id } if user_id == viewer.id)
+    }
 }
 
 /// Announces `change` to every server instance when the connection's transaction commits.

@@ -3,4 +3,7 @@
 mod accounts;
 mod files;
 mod ledger;
+mod legal;
+mod live;
+mod mail;
 mod support;

@@ -1,3 +1,4 @@
 pub mod hasher;
 pub mod queries;
+pub mod routes;
 pub mod verification;

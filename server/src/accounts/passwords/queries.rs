@@ -2,8 +2,8 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use crate::accounts::rate_limit::SIGN_IN_LIMIT;
-use crate::accounts::sessions;
 use crate::accounts::users::models::User;
+use crate::accounts::{codes, sessions};
 use crate::live::{self, Change};
 
 /// Returns `None` for an unknown address and for an invitation that is not yet accepted.
@@ -31,6 +31,7 @@ pub async fn replace_password(
     )
     .execute(&mut *connection)
     .await?;
+    codes::queries::delete_user_codes(connection, user.id).await?;
     sessions::queries::revoke_user_sessions(connection, user.id, kept_session_id).await?;
     SIGN_IN_LIMIT
         .clear_attempts(&mut *connection, &user.email)

@@ -1,3 +1,4 @@
+mod login;
 pub mod models;
 pub mod queries;
 pub mod routes;

@@ -1,6 +1,8 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+use uuid::Uuid;
+use webauthn_rs::prelude::PublicKeyCredential;
 
 use crate::accounts::users::models::User;
 use crate::error::ApiResult;
@@ -11,9 +13,31 @@ const DEFAULT_SESSION_LIFETIME: TimeDelta = TimeDelta::hours(24);
 const MAX_DEVICE_NAME_LENGTH: usize = 200;
 
 #[derive(Deserialize, ToSchema)]
+#[serde(
+    untagged,
+    expecting = "expected email and password, or challenge_id and credential"
+)]
+pub enum LoginRequest {
+    Password(PasswordLogin),
+    Passkey(PasskeyLogin),
+}
+
+#[derive(Deserialize, ToSchema)]
 pub struct PasswordLogin {
     pub email: String,
     pub password: String,
+    #[serde(default)]
+    pub remember_me: bool,
+    #[schema(nullable = false)]
+    pub device_name: Option<String>,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct PasskeyLogin {
+    pub challenge_id: Uuid,
+    /// The WebAuthn assertion.
+    #[schema(value_type = Value)]
+    pub credential: Box<PublicKeyCredential>,
     #[serde(default)]
     pub remember_me: bool,
     #[schema(nullable = false)]
@@ -30,6 +54,17 @@ pub struct SessionTokens {
     pub access_token: String,
     pub refresh_token: String,
     pub user: User,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct DeviceSession {
+    pub id: Uuid,
+    #[schema(required)]
+    pub device_name: Option<String>,
+    pub is_current: bool,
+    pub created_at: DateTime<Utc>,
+    /// The time of the latest token refresh.
+    pub last_used_at: DateTime<Utc>,
 }
 
 /// A session to insert, with its newly generated refresh token.

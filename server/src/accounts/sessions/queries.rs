@@ -2,7 +2,8 @@ use sha2::{Digest, Sha256};
 use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
 
-use super::models::NewSession;
+use super::models::{DeviceSession, NewSession};
+use crate::accounts::CurrentUser;
 use crate::live::{self, Change};
 
 pub struct SessionRow {
@@ -37,6 +38,24 @@ pub async fn touch_session(pool: &PgPool, refresh_token: &str) -> sqlx::Result<O
         hash_refresh_token(refresh_token),
     )
     .fetch_optional(pool)
+    .await
+}
+
+/// Returns the caller's valid sessions: the current one, then the most recently used.
+pub async fn select_device_sessions(
+    pool: &PgPool,
+    caller: CurrentUser,
+) -> sqlx::Result<Vec<DeviceSession>> {
+    sqlx::query_as!(
+        DeviceSession,
+        r#"SELECT id, device_name, id = $2 AS "is_current!", created_at, last_used_at
+           FROM sessions
+           WHERE user_id = $1 AND revoked_at IS NULL AND expires_at > now()
+           ORDER BY id = $2 DESC, last_used_at DESC"#,
+        caller.id,
+        caller.session_id,
+    )
+    .fetch_all(pool)
     .await
 }
 

@@ -1,14 +1,13 @@
 use axum::extract::State;
 use axum::response::NoContent;
-use sqlx::PgTransaction;
 use utoipa_axum::{router::OpenApiRouter, routes};
+use uuid::Uuid;
 
-use super::models::{NewSession, PasswordLogin, RefreshTokenRequest, SessionTokens};
-use super::queries;
-use crate::accounts::users::models::User;
-use crate::accounts::{CurrentUser, passwords, users};
+use super::models::{DeviceSession, LoginRequest, RefreshTokenRequest, SessionTokens};
+use super::{login, queries};
+use crate::accounts::{CurrentUser, users};
 use crate::error::{ApiError, ApiResult};
-use crate::extract::Json;
+use crate::extract::{Json, Path};
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -16,43 +15,21 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(log_in))
         .routes(routes!(refresh_session))
         .routes(routes!(log_out))
+        .routes(routes!(list_sessions))
+        .routes(routes!(revoke_session))
 }
 
 /// Starts a session.
 #[utoipa::path(post, path = "/auth/login", security(()), responses((status = OK, body = SessionTokens)))]
 async fn log_in(
     State(state): State<AppState>,
-    Json(request): Json<PasswordLogin>,
+    Json(request): Json<LoginRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
-    Ok(Json(log_in_with_password(&state, request).await?))
-}
-
-async fn log_in_with_password(state: &AppState, login: PasswordLogin) -> ApiResult<SessionTokens> {
-    let email = crate::validation::parse_email(&login.email)?;
-    let session = NewSession::new(login.remember_me, login.device_name.as_deref())?;
-    let (user, transaction) =
-        passwords::verification::verify_and_lock_user(state, &email, login.password)
-            .await?
-            .ok_or(ApiError::InvalidCredentials)?;
-    start_session(state, transaction, user, session).await
-}
-
-async fn start_session(
-    state: &AppState,
-    mut transaction: PgTransaction<'_>,
-    user: User,
-    session: NewSession,
-) -> ApiResult<SessionTokens> {
-    if !user.active {
-        return Err(ApiError::Deactivated);
-    }
-    let session_id = queries::insert_session(&mut *transaction, user.id, &session).await?;
-    transaction.commit().await?;
-    Ok(SessionTokens {
-        access_token: state.signing_keys.sign_access_token(session_id)?,
-        refresh_token: session.refresh_token,
-        user,
-    })
+    let tokens = match request {
+        LoginRequest::Password(request) => login::log_in_with_password(&state, request).await?,
+        LoginRequest::Passkey(request) => login::log_in_with_passkey(&state, request).await?,
+    };
+    Ok(Json(tokens))
 }
 
 /// Issues a new access token. The refresh token and its expiry do not change.
@@ -80,6 +57,30 @@ async fn log_out(
 ) -> ApiResult<NoContent> {
     if let Some(session) = queries::touch_session(&state.pool, &request.refresh_token).await? {
         queries::revoke_session(&state.pool, session.user_id, session.id).await?;
+    }
+    Ok(NoContent)
+}
+
+/// Lists the caller's signed-in devices.
+#[utoipa::path(get, path = "/me/sessions", responses((status = OK, body = Vec<DeviceSession>)))]
+async fn list_sessions(
+    State(state): State<AppState>,
+    caller: CurrentUser,
+) -> ApiResult<Json<Vec<DeviceSession>>> {
+    Ok(Json(
+        queries::select_device_sessions(&state.pool, caller).await?,
+    ))
+}
+
+/// Signs one of the caller's devices out.
+#[utoipa::path(delete, path = "/me/sessions/{id}", responses((status = NO_CONTENT)))]
+async fn revoke_session(
+    State(state): State<AppState>,
+    caller: CurrentUser,
+    Path(id): Path<Uuid>,
+) -> ApiResult<NoContent> {
+    if !queries::revoke_session(&state.pool, caller.id, id).await? {
+        return Err(ApiError::NotFound);
     }
     Ok(NoContent)
 }

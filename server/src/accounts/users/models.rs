@@ -41,6 +41,26 @@ pub struct User {
     pub created_at: DateTime<Utc>,
 }
 
+#[derive(Deserialize, ToSchema)]
+pub struct UpdateProfileRequest {
+    pub display_name: String,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct InviteUserRequest {
+    pub display_name: String,
+    pub email: String,
+    pub role: Role,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct UpdateUserRequest {
+    #[schema(nullable = false)]
+    pub role: Option<Role>,
+    #[schema(nullable = false)]
+    pub active: Option<bool>,
+}
+
 /// The validated fields of a user to insert.
 pub struct NewUser {
     pub display_name: String,

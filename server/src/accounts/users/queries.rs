@@ -44,6 +44,13 @@ pub async fn get_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> ApiResult
     users.pop().ok_or(ApiError::NotFound)
 }
 
+pub async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<User> {
+    sqlx::query!("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", user_id)
+        .execute(&mut *connection)
+        .await?;
+    get_user(connection, user_id).await
+}
+
 pub async fn lock_user_by_email(
     connection: &mut PgConnection,
     email: &str,
@@ -85,4 +92,40 @@ pub async fn insert_user(
     })?;
     live::notify(connection, Change::User { user_id }).await?;
     Ok(user_id)
+}
+
+/// Stores the name, role and active flag of a user whose row the caller has locked.
+pub async fn save_user(connection: &mut PgConnection, user: &User) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users SET display_name = $2, role = $3, active = $4 WHERE id = $1",
+        user.id,
+        user.display_name,
+        user.role as Role,
+        user.active,
+    )
+    .execute(&mut *connection)
+    .await?;
+    live::notify(connection, Change::User { user_id: user.id }).await
+}
+
+/// Fails, naming `field`, if `user_id` is the only admin who can sign in.
+///
+/// Locks every such admin until the transaction ends, so concurrent removals see each other.
+/// Call it before [`lock_user`], which keeps the lock order consistent.
+pub async fn ensure_not_last_admin(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    field: &str,
+) -> ApiResult<()> {
+    let admin_ids = sqlx::query_scalar!(
+        "SELECT id FROM users WHERE role = 'admin' AND active AND password_hash IS NOT NULL
+         ORDER BY id FOR NO KEY UPDATE"
+    )
+    .fetch_all(connection)
+    .await?;
+    if admin_ids == [user_id] {
+        let message = "the last active admin cannot be demoted, deactivated or anonymized";
+        return Err(ApiError::validation(ErrorCode::LastAdmin, field, message));
+    }
+    Ok(())
 }

@@ -2,6 +2,7 @@ use std::net::SocketAddr;
 use std::ops::Deref;
 use std::path::Path;
 
+use argon2::{Argon2, Params, PasswordHasher};
 use ledgerline_server::accounts::Role;
 use ledgerline_server::accounts::sessions::models::NewSession;
 use ledgerline_server::accounts::sessions::queries::insert_session;
@@ -9,13 +10,14 @@ use ledgerline_server::config::{Config, Environment};
 use ledgerline_server::router::build_router;
 use ledgerline_server::server::serve;
 use ledgerline_server::state::AppState;
-use sqlx::PgPool;
+use serde_json::json;
+use sqlx::{AssertSqlSafe, PgPool};
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use tokio::task::JoinHandle;
 use uuid::Uuid;
 
-use super::TestClient;
+use super::{TestClient, TestResponse};
 
 /// The password of every user that [`TestApp`] creates.
 pub const PASSWORD: &str = "correct horse battery";
@@ -91,6 +93,20 @@ impl TestApp {
         }
     }
 
+    pub async fn execute_sql(&self, sql: &'static str) {
+        sqlx::raw_sql(sql).execute(&self.pool).await.unwrap();
+    }
+
+    pub async fn count_rows(&self, table: &str) -> i64 {
+        let sql = AssertSqlSafe(format!("SELECT count(*) FROM {table}"));
+        sqlx::query_scalar(sql).fetch_one(&self.pool).await.unwrap()
+    }
+
+    pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
+        let body = json!({"email": email, "password": password});
+        self.anonymous.post("/auth/login", body).await
+    }
+
     pub async fn create_staff(&self) -> TestUser {
         self.create_user("Sam Staff", Role::Staff).await
     }
@@ -155,7 +171,6 @@ impl Deref for TestUser {
 
 /// A hash records its own parameters, so the server also verifies this one at minimum cost.
 fn hash_password_at_minimum_cost() -> String {
-    use argon2::{Argon2, Params, PasswordHasher};
     let params = Params::new(Params::MIN_M_COST, Params::MIN_T_COST, 1, None).unwrap();
     let hash = Argon2::from(params).hash_password(PASSWORD.as_bytes());
     hash.unwrap().to_string()

@@ -2,8 +2,20 @@
 
 mod app;
 mod client;
+mod live_socket;
 mod response;
+mod smtp_server;
 
-pub use app::{PASSWORD, TestApp, TestUser};
+use std::time::Duration;
+
+pub use app::{PASSWORD, TestApp, TestServer, TestUser, build_environment};
 pub use client::TestClient;
+pub use live_socket::LiveSocket;
 pub use response::TestResponse;
+pub use smtp_server::SmtpServer;
+
+/// Fails the test, instead of hanging it, if `future` never completes.
+pub async fn with_timeout<T>(future: impl Future<Output = T>) -> T {
+    let result = tokio::time::timeout(Duration::from_mins(1), future).await;
+    result.expect("the awaited event did not occur")
+}

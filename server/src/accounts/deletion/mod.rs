@@ -1,0 +1,5 @@
+//! Account deletion: a user requests it, and an admin completes it by anonymizing them.
+
+mod models;
+mod queries;
+pub mod routes;

@@ -1,0 +1,8 @@
+//! Passkeys (WebAuthn discoverable credentials).
+
+pub mod association;
+pub mod ceremonies;
+mod models;
+mod queries;
+pub mod relying_party;
+pub mod routes;

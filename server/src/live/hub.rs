@@ -1,0 +1,128 @@
+//! Receives notifications on one database connection and broadcasts them to the WebSockets.
+
+use std::time::Duration;
+
+use sqlx::postgres::PgListener;
+use sqlx::{Executor, PgPool};
+use tokio::sync::broadcast;
+use tokio::time::timeout;
+
+use super::change::{Change, NOTIFICATION_CHANNEL};
+use super::messages::LiveTopic;
+use crate::accounts::CurrentUser;
+use crate::state::AppState;
+
+const BROADCAST_CAPACITY: usize = 256;
+const RECONNECT_DELAY: Duration = Duration::from_millis(500);
+const KEEPALIVE_INTERVAL: Duration = Duration::from_secs(20);
+const KEEPALIVE_TIMEOUT: Duration = Duration::from_secs(5);
+
+#[derive(Clone, Copy)]
+pub enum LiveEvent {
+    Changed(Change),
+    /// Notifications were missed, so any data may have changed.
+    Gap,
+}
+
+impl LiveEvent {
+    pub fn get_topics(self, viewer: CurrentUser) -> Vec<LiveTopic> {
+        match self {
+            Self::Changed(change) => change.get_topics(viewer),
+            Self::Gap => [
+                Change::Transactions {
+                    created_by: viewer.id,
+                },
+                Change::Categories,
+                Change::PaymentMethods,
+                Change::Settings,
+                Change::User { user_id: viewer.id },
+            ]
+            .map(|change| change.get_topics(viewer))
+            .concat(),
+        }
+    }
+
+    pub fn affects_access(self, viewer: CurrentUser) -> bool {
+        match self {
+            Self::Changed(change) => change.affects_access(viewer),
+            Self::Gap => true,
+        }
+    }
+}
+
+pub struct LiveHub {
+    sender: broadcast::Sender<LiveEvent>,
+}
+
+impl Default for LiveHub {
+    fn default() -> Self {
+        Self {
+            sender: broadcast::Sender::new(BROADCAST_CAPACITY),
+        }
+    }
+}
+
+impl LiveHub {
+    pub fn subscribe(&self) -> broadcast::Receiver<LiveEvent> {
+        self.sender.subscribe()
+    }
+
+    fn publish_event(&self, event: LiveEvent) {
+        // Sending fails only when no WebSocket is connected.
+        self.sender.send(event).ok();
+    }
+}
+
+/// Returns once the listener is subscribed. It then runs, and reconnects, until shutdown.
+pub async fn start_listener(state: &AppState) -> sqlx::Result<()> {
+    let listener = connect_listener(&state.pool).await?;
+    let task = run_listener(state.clone(), listener);
+    state
+        .tasks
+        .spawn(state.shutdown.clone().run_until_cancelled_owned(task));
+    Ok(())
+}
+
+async fn run_listener(state: AppState, mut listener: PgListener) {
+    loop {
+        match receive_change(&mut listener).await {
+            Ok(change) => state.live_hub.publish_event(LiveEvent::Changed(change)),
+            Err(error) => {
+                tracing::warn!(%error, "the notification listener failed");
+                drop(listener);
+                listener = reconnect_listener(&state.pool).await;
+                state.live_hub.publish_event(LiveEvent::Gap);
+            }
+        }
+    }
+}
+
+async fn receive_change(listener: &mut PgListener) -> anyhow::Result<Change> {
+    loop {
+        // `recv` would reconnect silently and hide the gap; `try_recv` reports it.
+        match timeout(KEEPALIVE_INTERVAL, listener.try_recv()).await {
+            Ok(Ok(Some(notification))) => return Ok(serde_json::from_str(notification.payload())?),
+            Ok(Ok(None)) => anyhow::bail!("the connection was closed"),
+            Ok(Err(error)) => return Err(error.into()),
+            // Only traffic reveals a connection that the network dropped without closing it.
+            Err(_) => timeout(KEEPALIVE_TIMEOUT, listener.execute("SELECT 1")).await??,
+        };
+    }
+}
+
+async fn connect_listener(pool: &PgPool) -> sqlx::Result<PgListener> {
+    let mut listener = PgListener::connect_with(pool).await?;
+    listener.eager_reconnect(false);
+    listener.listen(NOTIFICATION_CHANNEL).await?;
+    Ok(listener)
+}
+
+async fn reconnect_listener(pool: &PgPool) -> PgListener {
+    loop {
+        tokio::time::sleep(RECONNECT_DELAY).await;
+        match connect_listener(pool).await {
+            Ok(listener) => return listener,
+            Err(error) => tracing::warn!(%error, "cannot reconnect the notification listener"),
+        }
+    }
+}

@@ -1,0 +1,8 @@
+//! Outgoing mail. A message is queued in the transaction that causes it, so an SMTP outage
+//! loses nothing. Call [`Mailer::wake_worker`] after the commit to send it at once.
+
+mod queue;
+mod worker;
+
+pub use queue::{NewMail, enqueue_mail};
+pub use worker::{Mailer, run_worker, send_due_mail};

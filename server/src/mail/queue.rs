@@ -1,0 +1,76 @@
+use std::time::Duration;
+
+use sqlx::{PgConnection, PgPool};
+use uuid::Uuid;
+
+pub struct NewMail {
+    /// The user whose personal data the message contains.
+    pub user_id: Uuid,
+    pub verification_code_id: Option<Uuid>,
+    pub recipient: String,
+    pub reply_to: Option<String>,
+    pub subject: String,
+    pub body: String,
+}
+
+pub struct QueuedMail {
+    pub id: Uuid,
+    pub recipient: String,
+    pub reply_to: Option<String>,
+    pub subject: String,
+    pub body: String,
+    /// Includes the current attempt.
+    pub attempt_count: i32,
+}
+
+pub async fn enqueue_mail(connection: &mut PgConnection, mail: NewMail) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO queued_mail (user_id, verification_code_id, recipient, reply_to, subject, body)
+         VALUES ($1, $2, $3, $4, $5, $6)",
+        mail.user_id,
+        mail.verification_code_id,
+        mail.recipient,
+        mail.reply_to,
+        mail.subject,
+        mail.body,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Hides the next due message from other instances for `lease`. Unlike a row lock, a lease
+/// holds no connection and blocks no request while the SMTP server is slow.
+pub async fn claim_next_mail(pool: &PgPool, lease: Duration) -> sqlx::Result<Option<QueuedMail>> {
+    sqlx::query_as!(
+        QueuedMail,
+        "UPDATE queued_mail
+         SET attempt_count = attempt_count + 1, next_attempt_at = now() + make_interval(secs => $1)
+         WHERE id = (
+             SELECT id FROM queued_mail WHERE next_attempt_at <= now()
+             ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED
+         )
+         RETURNING id, recipient, reply_to, subject, body, attempt_count",
+        lease.as_secs_f64(),
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+pub async fn reschedule_mail(pool: &PgPool, id: Uuid, delay: Duration) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE queued_mail SET next_attempt_at = now() + make_interval(secs => $2) WHERE id = $1",
+        id,
+        delay.as_secs_f64(),
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_mail(pool: &PgPool, id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM queued_mail WHERE id = $1", id)
+        .execute(pool)
+        .await?;
+    Ok(())
+}

@@ -1,0 +1,87 @@
+{% extends "legal/page.html" %}
+
+{% block content %}
+<section class="summary">
+  <h2>In short</h2>
+  <p>
+    {{ page.school_name }} uses Ledgerline to keep its books, and is responsible for the
+    information in it. That information is stored on the school’s server. The app has no
+    advertising, analytics or tracking.
+  </p>
+</section>
+
+<section>
+  <h2>What the school stores</h2>
+  <ul>
+    <li>
+      <strong>Your account:</strong> your name, email address and role. Your password is stored
+      only as a hash, which cannot be read back.
+    </li>
+    <li>
+      <strong>Your entries:</strong> amounts, dates, categories, payment methods, descriptions and
+      receipts, with who added, reviewed or deleted each one, when, and their notes.
+    </li>
+    <li>
+      <strong>Your sign-ins:</strong> the name of each signed-in device, when it was last used, and
+      the name and public key of any passkey that you add.
+    </li>
+    <li>
+      <strong>Server logs:</strong> the time, kind and result of each request, without passwords,
+      searches or the text of entries. The school’s web host may also log your network address.
+    </li>
+  </ul>
+  <p>It is used to keep the books, to sign you in and to keep the service running.</p>
+</section>
+
+<section>
+  <h2>Who can see it</h2>
+  <ul>
+    <li><strong>Staff</strong> see only their own entries, and who reviewed them.</li>
+    <li>
+      <strong>Admins</strong> see everyone’s name, email address, entries and receipts, and can
+      export entries, for example for the school’s accountant.
+    </li>
+    <li><strong>Whoever runs the server</strong> for the school can access what it stores.</li>
+    <li>
+      <strong>The school’s mail provider</strong> delivers invitations, reset codes and the messages
+      that you send to support, which include your name and email address.
+    </li>
+  </ul>
+</section>
+
+<section>
+  <h2>On your phone</h2>
+  <ul>
+    <li>The app reads only the photos and files that you take or choose as receipts.</li>
+    <li>Your face or fingerprint is checked by your phone. The app never receives it.</li>
+    <li>With Remember me, your phone’s secure storage keeps you signed in for up to 30 days.</li>
+    <li>
+      Recent entries are kept for use offline and erased when you sign out. Entries that are not yet
+      sent stay on the phone until you send or discard them.
+    </li>
+  </ul>
+</section>
+
+<section>
+  <h2>How long it is kept</h2>
+  <p>
+    Entries and receipts, including deleted entries, are part of the school’s financial records and
+    stay for as long as the school keeps its books. The record of a sign-in is removed within 30
+    days. Your account stays until it is deleted.
+  </p>
+</section>
+
+<section>
+  <h2>Your choices</h2>
+  <p>
+    You can export your entries. In Settings you can change your name and password, remove passkeys
+    and sign other devices out.
+  </p>
+  <p>
+    You can request deletion of your account in Settings at any time. When an admin completes the
+    request, your name, email address, password, passkeys and sign-ins are erased. Your entries stay
+    in the books under “Former user”, with their descriptions, notes and receipts unchanged. Backups
+    and exports made earlier are not altered.
+  </p>
+</section>
+{% endblock %}

@@ -1,0 +1,104 @@
+use ledgerline_server::mail::send_due_mail;
+use serde_json::json;
+use sqlx::PgPool;
+
+use crate::accounts::create_app_with_smtp;
+use crate::support::{SmtpServer, TestApp, TestResponse, TestUser};
+
+async fn send_support_message(user: &TestUser, subject: &str) -> TestResponse {
+    let body = json!({"subject": subject, "message": "My receipt won’t upload."});
+    user.post("/support-messages", body).await
+}
+
+/// Returns with one message queued whose first attempt failed, and SMTP available again.
+async fn fail_first_attempt(pool: PgPool) -> (TestApp, SmtpServer) {
+    let (app, smtp) = create_app_with_smtp(pool).await;
+    smtp.set_available(false);
+    let response = send_support_message(&app.create_staff().await, "Help").await;
+    response.assert_success();
+    send_due_mail(&app.state).await.unwrap();
+    smtp.set_available(true);
+    (app, smtp)
+}
+
+#[sqlx::test]
+async fn a_support_message_is_mailed_with_the_user_as_reply_address(pool: PgPool) {
+    let (app, mut smtp) = create_app_with_smtp(pool).await;
+    let staff = app.create_staff().await;
+    app.start_server().await;
+
+    send_support_message(&staff, "Reçu").await.assert_success();
+
+    let mail = smtp.receive_mail().await;
+    assert_eq!(mail.recipients, ["support@school.test"]);
+    assert_eq!(mail.reply_to, [staff.email.as_str()]);
+    assert_eq!(mail.subject, "[Ledgerline] Reçu");
+    assert!(mail.body.contains("My receipt won’t upload."));
+}
+
+#[sqlx::test]
+async fn a_line_break_in_the_subject_adds_no_header(pool: PgPool) {
+    let (app, mut smtp) = create_app_with_smtp(pool).await;
+    let staff = app.create_staff().await;
+
+    send_support_message(&staff, "Help\r\nBcc: other@school.test").await;
+    send_due_mail(&app.state).await.unwrap();
+
+    let mail = smtp.receive_mail().await;
+    assert_eq!(mail.recipients, ["support@school.test"]);
+    assert_eq!(mail.subject, "[Ledgerline] Help Bcc: other@school.test");
+}
+
+#[sqlx::test]
+async fn the_sixth_support_message_in_an_hour_is_refused(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let staff = app.create_staff().await;
+    for _ in 0..5 {
+        send_support_message(&staff, "Help").await.assert_success();
+    }
+
+    let response = send_support_message(&staff, "Help").await;
+
+    response.assert_error(429, "rate_limited");
+    assert_eq!(app.count_rows("queued_mail").await, 5);
+}
+
+#[sqlx::test]
+async fn a_failed_message_stays_queued_until_its_retry_is_due(pool: PgPool) {
+    let (app, smtp) = fail_first_attempt(pool).await;
+
+    send_due_mail(&app.state).await.unwrap();
+
+    assert_eq!(smtp.count_unread_mail(), 0);
+    assert_eq!(app.count_rows("queued_mail").await, 1);
+}
+
+#[sqlx::test]
+async fn the_scheduled_job_delivers_a_message_after_an_smtp_outage(pool: PgPool) {
+    let (app, mut smtp) = fail_first_attempt(pool).await;
+    // Not yet due at start-up, but due at the job's first run.
+    app.execute_sql("UPDATE queued_mail SET next_attempt_at = now() + interval '3 seconds'")
+        .await;
+
+    app.start_server().await;
+
+    assert_eq!(smtp.receive_mail().await.subject, "[Ledgerline] Help");
+}
+
+#[sqlx::test]
+async fn two_instances_send_each_message_once(pool: PgPool) {
+    let (first_app, smtp) = create_app_with_smtp(pool.clone()).await;
+    let second_app = TestApp::with_variables(pool, &[("SMTP_URL", &smtp.url)]);
+    for _ in 0..20 {
+        send_support_message(&first_app.create_staff().await, "Help").await;
+    }
+
+    tokio::try_join!(
+        send_due_mail(&first_app.state),
+        send_due_mail(&second_app.state)
+    )
+    .unwrap();
+
+    assert_eq!(smtp.count_unread_mail(), 20);
+    assert_eq!(first_app.count_rows("queued_mail").await, 0);
+}
