@@ -34,6 +34,7 @@ export function PhoneFrame() {
             not_enrolled: 'Not enrolled',
             passing: 'Enrolled, passes',
             failing: 'Enrolled, fails',
+            waiting: 'Prompt stays open',
           }}
         />
         <p>Reload the page to restart the app.</p>

@@ -2,7 +2,7 @@
 export interface PreviewSettings {
   serverUrl: string;
   camera: 'granted' | 'denied' | 'unavailable';
-  biometrics: 'not_enrolled' | 'passing' | 'failing';
+  biometrics: 'not_enrolled' | 'passing' | 'failing' | 'waiting';
 }
 
 export type PreviewSettingName = keyof PreviewSettings;

@@ -7,13 +7,18 @@ export const KEYCHAIN_STORAGE_KEY = 'preview.keychain';
 /** Logged to the console once for each simulated prompt. */
 export const BIOMETRIC_PROMPT_MESSAGE = 'Simulated biometric prompt';
 
+const POLL_INTERVAL_MS = 100;
+
 interface KeychainItem {
   refreshToken: string;
   requireBiometrics: boolean;
 }
 
-function simulateBiometricPrompt(): boolean {
+async function simulateBiometricPrompt(): Promise<boolean> {
   console.info(BIOMETRIC_PROMPT_MESSAGE);
+  while (readPreviewSetting('biometrics') === 'waiting') {
+    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
   return readPreviewSetting('biometrics') === 'passing';
 }
 
@@ -34,7 +39,7 @@ export const credentialStore: CredentialStore = {
       return {status: 'missing'};
     }
     const item = JSON.parse(json) as KeychainItem;
-    if (item.requireBiometrics && !simulateBiometricPrompt()) {
+    if (item.requireBiometrics && !(await simulateBiometricPrompt())) {
       return {status: 'denied'};
     }
     return {status: 'found', refreshToken: item.refreshToken};
