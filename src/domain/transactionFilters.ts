@@ -3,6 +3,7 @@ import type {
   TransactionType,
 } from '../services/apiTypes.generated';
 import {parseAmount} from './money';
+import {removeCaseAndAccents} from './text';
 import type {LocalTransaction} from './transactionView';
 
 export interface TransactionFilters {
@@ -27,13 +28,6 @@ export function normalizeFilters(
 
 export function isUnfiltered(filters: TransactionFilters): boolean {
   return Object.keys(normalizeFilters(filters)).length === 0;
-}
-
-function removeCaseAndAccents(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 function matchesSearch(transaction: LocalTransaction, query: string): boolean {

@@ -10,9 +10,16 @@ import {isWriteObsolete, planNextWrite, putEntry} from './writePlanning';
 /** An upload answers with the attachment, every other write with the transaction. */
 export type WriteResponse = Attachment | TransactionDetail;
 
-/** A conflict drops the user's changes, so a gateway's own 404 must not count as one. */
+// Gateways also answer 400, 403 and 404, so those statuses count only with the API's own codes.
 const CONFLICT_CODES: FailureCode[] = ['not_found', 'status_conflict'];
-const REFUSAL_STATUSES = [400, 403, 413, 415, 422];
+const REFUSAL_CODES: FailureCode[] = [
+  'malformed_request',
+  'forbidden',
+  'body_too_large',
+  'file_too_large',
+  'unsupported_media_type',
+  'file_missing',
+];
 
 export function isAttachment(response: WriteResponse): response is Attachment {
   return 'media_public_id' in response;
@@ -22,21 +29,14 @@ export function classifyFailure(
   write: Write,
   {code, status}: ApiFailure,
 ): 'retryable' | 'refused' | 'conflict' {
-  if (code === 'file_missing') {
-    return 'refused';
-  }
-  if (
-    status === null ||
-    code === 'unexpected_response' ||
-    code === 'deactivated'
-  ) {
-    return 'retryable';
-  }
   if (CONFLICT_CODES.includes(code)) {
     // Before its creation, the outbox holds the only copy of a transaction.
     return write.kind === 'create' ? 'refused' : 'conflict';
   }
-  return REFUSAL_STATUSES.includes(status) ? 'refused' : 'retryable';
+  const isValidationError = status === 422 && code !== 'unexpected_response';
+  return isValidationError || REFUSAL_CODES.includes(code)
+    ? 'refused'
+    : 'retryable';
 }
 
 /** Fixes the entry's next write, unless an earlier one is still unanswered. */

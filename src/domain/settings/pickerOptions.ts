@@ -1,4 +1,5 @@
 import type {Currency} from '../../services/apiTypes.generated';
+import {removeCaseAndAccents} from '../text';
 
 export interface PickerOption {
   value: string;
@@ -26,21 +27,14 @@ export function formatOption({title, subtitle}: PickerOption): string {
   return subtitle === undefined ? title : `${title} (${subtitle})`;
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** Keeps the options that contain every word of `searchText`, ignoring case and accents. */
 export function searchOptions(
   options: readonly PickerOption[],
   searchText: string,
 ): PickerOption[] {
-  const words = foldText(searchText).split(/[\s,]+/);
+  const words = removeCaseAndAccents(searchText).split(/[\s,]+/);
   return options.filter(option => {
-    const optionText = foldText(`${option.title} ${option.value}`);
+    const optionText = removeCaseAndAccents(`${option.title} ${option.value}`);
     return words.every(word => optionText.includes(word));
   });
 }

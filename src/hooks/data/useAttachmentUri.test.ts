@@ -37,6 +37,18 @@ describe('useAttachmentUri', () => {
     expect(fileStore.readFile(uri.current.data ?? '')).toEqual(CONTENT);
   });
 
+  it('does not delay the outbox with a stalled download', async () => {
+    const {phone, network, fileStore, attachment} = await queuePhoto();
+    await phone.setOnline(true);
+    fileStore.clearCache();
+    network.holdNextResponse('GET /media/{id}');
+    await renderDataHook(phone, () => useAttachmentUri(attachment));
+
+    await act(() => phone.saveForm());
+
+    expect(phone.unsentViews).toEqual([]);
+  });
+
   it('repeats a failed download after a reconnect', async () => {
     const {phone, fileStore, attachment} = await queuePhoto();
     await phone.setOnline(true);

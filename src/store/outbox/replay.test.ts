@@ -112,6 +112,7 @@ describe('retrying', () => {
     [200, '{"success":true}'],
     [204, ''],
     [403, '<h1>Blocked</h1>'],
+    [403, '{"code":"AccessDenied","message":"Blocked"}'],
     [404, '<h1>Not Found</h1>'],
     [404, '{"code":"NoSuchRoute","message":"Unknown host"}'],
   ])(

@@ -13,6 +13,7 @@ import type {LocalTransaction} from '../../domain/transactionView';
 import type {TransactionDetail} from '../../services/apiTypes.generated';
 import {sendWrite} from '../../services/outbox/sendWrite';
 import {baseApi} from '../api/baseApi';
+import {mediaApi} from '../api/mediaApi';
 import {cacheWrittenTransaction} from '../api/transactionsApi';
 import {requireActiveSession} from '../appServices';
 import type {ActiveSession} from '../appServices';
@@ -44,6 +45,22 @@ function applyResponse(
   return {...cached, attachments, attachment_count: attachments.length};
 }
 
+/** A query that started before a write would overwrite the write's response with older data. */
+function waitForRunningQueries(): AppThunk {
+  return async (dispatch, getState) => {
+    const {queries} = getState().api;
+    // A download holds no transaction and has no timeout.
+    const runningQueries = dispatch(
+      baseApi.util.getRunningQueriesThunk(),
+    ).filter(
+      ({queryCacheKey}) =>
+        queries[queryCacheKey]?.endpointName !==
+        mediaApi.endpoints.getAttachmentUri.name,
+    );
+    await Promise.all(runningQueries);
+  };
+}
+
 /** The response reaches the stored cache first, so that the transaction is always in one of the two. */
 function handleSuccess(
   session: ActiveSession,
@@ -51,8 +68,7 @@ function handleSuccess(
   response: WriteResponse,
 ): AppThunk {
   return async (dispatch, getState, {flushCache}) => {
-    // A query that started before the write would overwrite the response with older data.
-    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+    await dispatch(waitForRunningQueries());
     if (session.apiSession.isClosed) {
       return;
     }
