@@ -39,8 +39,11 @@ export async function setOffline(
   isOffline: boolean,
 ): Promise<void> {
   const context = page.context();
-  const previewUrlPattern = `${new URL(page.url()).origin}/**`;
+  const {origin} = new URL(page.url());
+  const previewUrlPattern = `${origin}/**`;
   if (isOffline) {
+    // Chromium treats a fulfilled page as remote, so it needs this permission to call the test's server.
+    await context.grantPermissions(['local-network-access'], {origin});
     await context.route(previewUrlPattern, async route =>
       route.fulfill({response: await route.fetch()}),
     );
