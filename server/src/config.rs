@@ -4,8 +4,10 @@ use std::collections::HashMap;
 use std::ffi::OsString;
 use std::fmt::Display;
 use std::net::SocketAddr;
+use std::num::NonZeroU64;
 use std::path::PathBuf;
 use std::str::FromStr;
+use std::time::Duration;
 
 use anyhow::{Context, anyhow, ensure};
 use hex::FromHex;
@@ -13,6 +15,7 @@ use lettre::message::Mailbox;
 use url::Url;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
+pub const DEFAULT_REQUEST_TIMEOUT: Duration = Duration::from_secs(5);
 
 // Not `Debug`: `jwt_secret` and `smtp_url` must never reach a log.
 pub struct Config {
@@ -23,6 +26,7 @@ pub struct Config {
     pub smtp_url: String,
     pub mail_from: Mailbox,
     pub support_email: Mailbox,
+    pub request_timeout: Duration,
     pub cors_allowed_origins: Vec<HttpUrl>,
     pub passkey_allowed_origins: Vec<HttpUrl>,
     pub apple_app_id: Option<String>,
@@ -40,12 +44,14 @@ impl Config {
             smtp_url: environment.parse_required("SMTP_URL")?,
             mail_from: environment.parse_required("MAIL_FROM")?,
             support_email: environment.parse_required("SUPPORT_EMAIL")?,
+            request_timeout: environment
+                .parse_optional::<NonZeroU64>("REQUEST_TIMEOUT_SECONDS")?
+                .map(NonZeroU64::get)
+                .map_or(DEFAULT_REQUEST_TIMEOUT, Duration::from_secs),
             cors_allowed_origins: environment.parse_list("CORS_ALLOWED_ORIGINS")?,
             passkey_allowed_origins: environment.parse_list("PASSKEY_ALLOWED_ORIGINS")?,
-            apple_app_id: environment.get_value("APPLE_APP_ID").map(str::to_owned),
-            android_package_name: environment
-                .get_value("ANDROID_PACKAGE_NAME")
-                .map(str::to_owned),
+            apple_app_id: environment.parse_optional("APPLE_APP_ID")?,
+            android_package_name: environment.parse_optional("ANDROID_PACKAGE_NAME")?,
             android_certificate_fingerprints: environment
                 .parse_list("ANDROID_CERTIFICATE_FINGERPRINTS")?,
         };
@@ -71,8 +77,13 @@ impl Environment {
     }
 
     pub fn parse_required<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<T> {
+        self.parse_optional(name)?
+            .with_context(|| format!("{name} is not set"))
+    }
+
+    fn parse_optional<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Option<T>> {
         let value = self.get_value(name);
-        parse_variable(name, value.with_context(|| format!("{name} is not set"))?)
+        value.map(|value| parse_variable(name, value)).transpose()
     }
 
     fn parse_list<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Vec<T>> {

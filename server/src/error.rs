@@ -3,6 +3,7 @@
 use axum::http::StatusCode;
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
+use tokio::time::error::Elapsed;
 use utoipa::ToSchema;
 
 use crate::database;
@@ -176,6 +177,13 @@ impl From<sqlx::Error> for ApiError {
         } else {
             Self::internal(error)
         }
+    }
+}
+
+/// A timeout of the server's own work.
+impl From<Elapsed> for ApiError {
+    fn from(error: Elapsed) -> Self {
+        Self::ServiceUnavailable(error.into())
     }
 }
 

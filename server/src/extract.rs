@@ -52,7 +52,7 @@ impl<T: Serialize> IntoResponse for Json<T> {
     }
 }
 
-async fn read_body(mut request: Request) -> ApiResult<Bytes> {
+pub async fn read_body(mut request: Request) -> ApiResult<Bytes> {
     DefaultBodyLimit::max(MAX_JSON_BODY_BYTES).apply(&mut request);
     Ok(Bytes::from_request(request, &()).await?)
 }

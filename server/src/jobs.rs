@@ -5,16 +5,19 @@ use std::time::Duration;
 use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
 use crate::accounts;
+use crate::files::storage::{MediaStorage, run_blocking};
 use crate::state::AppState;
 
 const MAIL_RETRY_INTERVAL: Duration = Duration::from_secs(10);
 const EXPIRY_INTERVAL: Duration = Duration::from_mins(1);
+const TEMPORARY_FILE_INTERVAL: Duration = Duration::from_hours(1);
 
 pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedulerError> {
     let scheduler = JobScheduler::new().await?;
     let jobs = [
         build_job(state, MAIL_RETRY_INTERVAL, retry_mail)?,
         build_job(state, EXPIRY_INTERVAL, delete_expired_rows)?,
+        build_job(state, TEMPORARY_FILE_INTERVAL, remove_temporary_files)?,
     ];
     for job in jobs {
         scheduler.add(job).await?;
@@ -30,6 +33,13 @@ async fn retry_mail(state: AppState) {
 async fn delete_expired_rows(state: AppState) {
     if let Err(error) = accounts::delete_expired_rows(&state.pool).await {
         tracing::error!(%error, "cannot delete expired rows");
+    }
+}
+
+async fn remove_temporary_files(state: AppState) {
+    let storage = MediaStorage::new(&state.config.media_directory);
+    if let Err(error) = run_blocking(move || storage.remove_old_temporary_files()).await {
+        tracing::error!(?error, "cannot remove old temporary files");
     }
 }
 

@@ -17,6 +17,7 @@ use tracing::{Level, Span};
 
 use crate::config::{Config, HttpUrl};
 use crate::error::{ApiError, ApiResult};
+use crate::extract::read_body;
 
 const CORS_PREFLIGHT_MAX_AGE: Duration = Duration::from_hours(1);
 
@@ -54,7 +55,22 @@ pub fn add_shared_layers(router: Router, config: &Config) -> Router {
         .layer(SetRequestIdLayer::x_request_id(MakeRequestUuid))
 }
 
-/// Answers 408 if the handler has not produced a response within `timeout`.
+/// Allows `timeout` for receiving the body and again for the handler, which distinguishes a slow
+/// client (408) from a slow database or a saturated server (503).
+pub async fn limit_request(
+    State(timeout): State<Duration>,
+    request: Request,
+    next: Next,
+) -> ApiResult<Response> {
+    let (parts, body) = request.into_parts();
+    let bytes = tokio::time::timeout(timeout, read_body(Request::new(body)))
+        .await
+        .map_err(|_| ApiError::RequestTimeout)??;
+    let request = Request::from_parts(parts, bytes.into());
+    Ok(tokio::time::timeout(timeout, next.run(request)).await?)
+}
+
+/// For routes that stream their body. Answers 408 if there is no response within `timeout`.
 pub async fn enforce_timeout(
     State(timeout): State<Duration>,
     request: Request,

@@ -8,6 +8,7 @@ use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{self, Content, PathItem, Ref, ResponseBuilder};
 
+use crate::config::DEFAULT_REQUEST_TIMEOUT;
 use crate::error::ErrorBody;
 use crate::live::{LiveAuthentication, LiveMessage};
 use crate::router::collect_routes;
@@ -21,7 +22,10 @@ use crate::router::collect_routes;
 struct BaseDocument;
 
 pub fn build_document() -> openapi::OpenApi {
-    let mut document = BaseDocument::openapi().merge_from(collect_routes().into_openapi());
+    let routes = collect_routes(DEFAULT_REQUEST_TIMEOUT);
+    let mut document = BaseDocument::openapi().merge_from(routes.into_openapi());
+    // utoipa emits an empty license for a package that declares none.
+    document.info.license = None;
     let bearer_scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
     let components = document.components.get_or_insert_default();
     components.add_security_scheme("bearer", bearer_scheme);

@@ -5,14 +5,12 @@ use axum::middleware::from_fn_with_state;
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::error::ApiError;
-use crate::middleware::{add_shared_layers, enforce_timeout};
+use crate::middleware::{add_shared_layers, limit_request};
 use crate::state::AppState;
 use crate::{accounts, files, health, ledger, legal, live};
 
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
-
 pub fn build_router(state: &AppState) -> Router {
-    let router = Router::from(collect_routes())
+    let router = Router::from(collect_routes(state.config.request_timeout))
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .with_state(state.clone());
@@ -20,14 +18,14 @@ pub fn build_router(state: &AppState) -> Router {
 }
 
 /// Every route, with its OpenAPI description.
-pub(crate) fn collect_routes() -> OpenApiRouter<AppState> {
+pub(crate) fn collect_routes(request_timeout: Duration) -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(accounts::build_router())
         .merge(health::build_router())
         .merge(ledger::build_router())
         .merge(legal::build_router())
         .merge(live::build_router())
-        .layer(from_fn_with_state(REQUEST_TIMEOUT, enforce_timeout))
-        // File transfers set their own, longer timeouts.
+        .layer(from_fn_with_state(request_timeout, limit_request))
+        // File transfers set their own, larger limits.
         .merge(files::build_router())
 }

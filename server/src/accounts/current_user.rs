@@ -3,7 +3,7 @@
 use axum::extract::FromRequestParts;
 use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
-use sqlx::PgPool;
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::Role;
@@ -30,20 +30,24 @@ impl CurrentUser {
 
     pub async fn from_access_token(state: &AppState, access_token: &str) -> ApiResult<Self> {
         let session_id = state.signing_keys.verify_access_token(access_token)?;
-        Self::from_session(&state.pool, session_id).await
+        Self::from_session(state, session_id).await
     }
 
-    pub async fn from_session(pool: &PgPool, session_id: Uuid) -> ApiResult<Self> {
-        let session = sqlx::query!(
+    pub async fn from_session(state: &AppState, session_id: Uuid) -> ApiResult<Self> {
+        let query = sqlx::query!(
             r#"SELECT user_id, role AS "role: Role", active,
                       revoked_at IS NOT NULL AS "is_revoked!",
                       expires_at <= now() AS "is_expired!"
                FROM sessions JOIN users ON users.id = sessions.user_id
                WHERE sessions.id = $1"#,
             session_id,
+        );
+        // File transfers and WebSockets are outside the timeout that covers other requests.
+        let session = timeout(
+            state.config.request_timeout,
+            query.fetch_optional(&state.pool),
         )
-        .fetch_optional(pool)
-        .await?
+        .await??
         .ok_or(ApiError::SessionExpired)?;
 
         if !session.active {

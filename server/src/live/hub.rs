@@ -14,7 +14,7 @@ use crate::state::AppState;
 
 const BROADCAST_CAPACITY: usize = 256;
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
-const KEEPALIVE_INTERVAL: Duration = Duration::from_secs(20);
+const KEEPALIVE_INTERVAL: Duration = Duration::from_secs(10);
 const KEEPALIVE_TIMEOUT: Duration = Duration::from_secs(5);
 
 #[derive(Clone, Copy)]

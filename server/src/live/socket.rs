@@ -99,7 +99,7 @@ async fn forward_events(state: &AppState, socket: &mut WebSocket) -> Result<Infa
             }
             _ = heartbeat.tick() => {
                 // The expiry of a session causes no notification.
-                viewer = CurrentUser::from_session(&state.pool, viewer.session_id).await?;
+                viewer = CurrentUser::from_session(state, viewer.session_id).await?;
                 send_frame(socket, Message::Ping(Bytes::new())).await?;
             }
             frame = socket.recv() => {
@@ -118,7 +118,7 @@ async fn forward_event(
     event: LiveEvent,
 ) -> Result<(), CloseCode> {
     if event.affects_access(*viewer) {
-        *viewer = CurrentUser::from_session(&state.pool, viewer.session_id).await?;
+        *viewer = CurrentUser::from_session(state, viewer.session_id).await?;
     }
     let topics = event.get_topics(*viewer);
     if topics.is_empty() {

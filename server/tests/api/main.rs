@@ -6,4 +6,6 @@ mod ledger;
 mod legal;
 mod live;
 mod mail;
+mod openapi;
+mod operation;
 mod support;

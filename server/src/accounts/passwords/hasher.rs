@@ -1,9 +1,7 @@
 //! Argon2id hashing, with bounded concurrency.
 
 use std::sync::Arc;
-use std::time::Duration;
 
-use anyhow::anyhow;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::{Argon2, PasswordHasher as _, PasswordVerifier};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
@@ -15,7 +13,6 @@ const MAX_PASSWORD_LENGTH: usize = 128;
 
 /// Each hash occupies a core and 19 MiB, so a burst of sign-ins queues instead of running at once.
 const MAX_CONCURRENT_HASHES: usize = 2;
-const QUEUE_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub struct PasswordHasher {
     semaphore: Arc<Semaphore>,
@@ -43,11 +40,8 @@ impl PasswordHasher {
     }
 
     pub async fn acquire_permit(&self) -> ApiResult<HashPermit> {
-        tokio::time::timeout(QUEUE_TIMEOUT, self.semaphore.clone().acquire_owned())
-            .await
-            .map_err(|_| ApiError::ServiceUnavailable(anyhow!("the hashing queue timed out")))?
-            .map(HashPermit)
-            .map_err(ApiError::internal)
+        let permit = self.semaphore.clone().acquire_owned().await;
+        permit.map(HashPermit).map_err(ApiError::internal)
     }
 }
 

@@ -41,7 +41,7 @@ async fn refresh_session(
     let session = queries::touch_session(&state.pool, &request.refresh_token)
         .await?
         .ok_or(ApiError::SessionExpired)?;
-    let caller = CurrentUser::from_session(&state.pool, session.id).await?;
+    let caller = CurrentUser::from_session(&state, session.id).await?;
     Ok(Json(SessionTokens {
         access_token: state.signing_keys.sign_access_token(session.id)?,
         refresh_token: request.refresh_token,

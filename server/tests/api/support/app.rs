@@ -46,7 +46,7 @@ pub struct TestServer {
     pub task: JoinHandle<anyhow::Result<()>>,
 }
 
-/// The required variables except `DATABASE_URL`, followed by `overrides`.
+/// Every variable that the server needs except `DATABASE_URL`, with `overrides` applied.
 pub fn build_environment(media_directory: &Path, overrides: &[(&str, &str)]) -> Environment {
     let defaults = [
         ("LISTEN_ADDRESS", "127.0.0.1:0"),
@@ -57,6 +57,8 @@ pub fn build_environment(media_directory: &Path, overrides: &[(&str, &str)]) -> 
         ("SMTP_URL", "smtp://127.0.0.1:0"),
         ("MAIL_FROM", "Ledgerline <ledger@school.test>"),
         ("SUPPORT_EMAIL", "support@school.test"),
+        // A loaded machine must not cause a timeout.
+        ("REQUEST_TIMEOUT_SECONDS", "60"),
     ];
     let variables = defaults.iter().chain(overrides);
     Environment(

@@ -1,0 +1,6 @@
+//! What an operator relies on: configuration, commands, logs, headers and shutdown.
+
+mod command_line;
+mod configuration;
+mod middleware;
+mod shutdown;
