@@ -90,9 +90,9 @@ export function printMessage({recipients, subject, text}: MailMessage): void {
 
 /** Returns the 8-digit code of an invitation or a password reset. */
 export function extractCode({subject, text}: MailMessage): string {
-  const match = /\b\d{4} ?\d{4}\b/.exec(text);
+  const match = /\b\d{8}\b/.exec(text);
   if (match === null) {
     throw new Error(`The message "${subject}" contains no 8-digit code.`);
   }
-  return match[0].replace(' ', '');
+  return match[0];
 }
