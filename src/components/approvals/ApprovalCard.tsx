@@ -85,50 +85,53 @@ export const ApprovalCard = memo(function ApprovalCard({
 
   return (
     <SwipeToReview isEnabled={!isSelecting} onCommit={startReview}>
-      <Card
-        testID="approval-card"
-        style={[styles.card, isSelected && styles.selectedCard]}>
-        {/* A sibling of the content, so that the card's buttons are not nested in another control. */}
-        <Touchable
-          aria-label={accessibilityLabel}
-          style={styles.surface}
-          {...modeProps}>
-          {null}
-        </Touchable>
-        <View aria-hidden style={styles.summaryRow}>
-          {isSelecting && (
-            <Icon
-              name={isSelected ? 'check-circle' : 'circle-outline'}
-              color={isSelected ? colors.primary : colors.outlineStrong}
-              size={24}
-            />
-          )}
-          <View style={styles.summary}>
-            <TransactionSummary
-              transaction={transaction}
-              category={category}
-              detail={`${getFirstName(transaction.created_by_name)} · ${date}`}
-            />
+      {isSwiping => (
+        <Card
+          testID="approval-card"
+          style={[styles.card, isSelected && styles.selectedCard]}>
+          {/* A sibling of the content, so that the card's buttons are not nested in another control. */}
+          <Touchable
+            aria-label={accessibilityLabel}
+            disabled={isSwiping}
+            style={styles.surface}
+            {...modeProps}>
+            {null}
+          </Touchable>
+          <View aria-hidden style={styles.summaryRow}>
+            {isSelecting && (
+              <Icon
+                name={isSelected ? 'check-circle' : 'circle-outline'}
+                color={isSelected ? colors.primary : colors.outlineStrong}
+                size={24}
+              />
+            )}
+            <View style={styles.summary}>
+              <TransactionSummary
+                transaction={transaction}
+                category={category}
+                detail={`${getFirstName(transaction.created_by_name)} · ${date}`}
+              />
+            </View>
           </View>
-        </View>
-        <View style={[styles.footer, isSelecting && styles.selectingFooter]}>
-          <ApprovalMarks
-            transaction={transaction}
-            paymentMethodName={
-              rowContext.paymentMethodsById.get(transaction.payment_method_id)
-                ?.name
-            }
-            isClosed={isInClosedPeriod(transaction.date, closedThroughDate)}
-            onOpenTransaction={onOpenTransaction}
-          />
-          {!isSelecting && (
-            <DecisionButtons
-              subject={transaction.description ?? category?.name}
-              onDecide={startReview}
+          <View style={[styles.footer, isSelecting && styles.selectingFooter]}>
+            <ApprovalMarks
+              transaction={transaction}
+              paymentMethodName={
+                rowContext.paymentMethodsById.get(transaction.payment_method_id)
+                  ?.name
+              }
+              isClosed={isInClosedPeriod(transaction.date, closedThroughDate)}
+              onOpenTransaction={onOpenTransaction}
             />
-          )}
-        </View>
-      </Card>
+            {!isSelecting && (
+              <DecisionButtons
+                subject={transaction.description ?? category?.name}
+                onDecide={startReview}
+              />
+            )}
+          </View>
+        </Card>
+      )}
     </SwipeToReview>
   );
 });

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -55,7 +55,8 @@ function SwipeBackdrop({decision, offset}: SwipeBackdropProps) {
 
 interface SwipeToReviewProps {
   isEnabled: boolean;
-  children: ReactNode;
+  /** The card must ignore presses while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
   onCommit: (decision: ReviewDecision) => void;
 }
 
@@ -65,21 +66,34 @@ export function SwipeToReview({
   children,
   onCommit,
 }: SwipeToReviewProps) {
+  const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const cardPosition = useAnimatedStyle(() => ({
     transform: [{translateX: offset.get()}],
   }));
+
+  function finishSwipe(distance: number) {
+    // Deferred, so that the release that ends the swipe is not also a press.
+    setTimeout(() => {
+      setIsSwiping(false);
+      if (Math.abs(distance) > COMMIT_DISTANCE) {
+        onCommit(distance > 0 ? 'approve' : 'reject');
+      }
+    });
+  }
+
   const gesture = usePanGesture({
     enabled: isEnabled,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      scheduleOnRN(setIsSwiping, true);
+    },
     onUpdate: event => {
       offset.set(event.translationX);
     },
     onDeactivate: ({canceled, translationX}) => {
-      if (!canceled && Math.abs(translationX) > COMMIT_DISTANCE) {
-        scheduleOnRN(onCommit, translationX > 0 ? 'approve' : 'reject');
-      }
+      scheduleOnRN(finishSwipe, canceled ? 0 : translationX);
       offset.set(withTiming(0));
     },
   });
@@ -89,7 +103,9 @@ export function SwipeToReview({
       <SwipeBackdrop decision="approve" offset={offset} />
       <SwipeBackdrop decision="reject" offset={offset} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={cardPosition}>{children}</Animated.View>
+        <Animated.View style={cardPosition}>
+          {children(isSwiping)}
+        </Animated.View>
       </GestureDetector>
     </View>
   );

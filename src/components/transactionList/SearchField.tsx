@@ -4,7 +4,6 @@ import {TextInput, View} from 'react-native';
 import {radii, sizes} from '../../styles/metrics';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {textVariants} from '../../styles/typography';
-import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
 
@@ -12,6 +11,8 @@ const DEBOUNCE_DELAY_MS = 300;
 const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps {
+  label: string;
+  placeholder?: string;
   /** The applied query. It initialises the text; remount the field to replace the text. */
   query: string;
   /** Keep its identity stable: a new function restarts the debounce timer. */
@@ -19,11 +20,15 @@ interface SearchFieldProps {
 }
 
 /** Holds the typed text itself, so that a keystroke re-renders nothing else. */
-export function SearchField({query, onSearch}: SearchFieldProps) {
+export function SearchField({
+  label,
+  placeholder = label,
+  query,
+  onSearch,
+}: SearchFieldProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors, dark} = useAppTheme();
-  const isCompact = useIsCompactLayout();
   const [text, setText] = useState(query);
 
   useEffect(() => {
@@ -44,12 +49,8 @@ export function SearchField({query, onSearch}: SearchFieldProps) {
       <Icon name="magnify" color={colors.onHeader} size={22} />
       <TextInput
         role="searchbox"
-        aria-label={t('transactionList.search')}
-        placeholder={
-          isCompact
-            ? t('transactionList.searchShort')
-            : t('transactionList.search')
-        }
+        aria-label={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.onHeader}
         cursorColor={colors.onHeader}
         selectionColor={colors.outlineStrong}

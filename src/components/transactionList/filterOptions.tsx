@@ -14,6 +14,7 @@ import type {SheetOption} from '../feedback/OptionSheet';
 import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
 import {CategoryAvatar} from '../transactions/CategoryAvatar';
 import {STATUS_TONES} from '../transactions/StatusBadge';
+import {UserAvatar} from '../users/UserAvatar';
 
 export type FilterOptions = Record<OptionFilterName, SheetOption<string>[]>;
 
@@ -80,7 +81,7 @@ export function buildFilterOptions(
       subtitle: user.active
         ? t(`roles.${user.role}`)
         : t('filters.deactivated'),
-      icon: 'account-outline',
+      leading: <UserAvatar name={user.display_name} />,
     })),
   };
 }

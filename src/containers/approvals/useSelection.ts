@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform} from 'react-native';
+import {interceptBackButton} from '../../components/feedback/interceptBackButton';
 import {showErrorToast} from '../../components/feedback/toast';
 import {
   addToSelection,
@@ -45,19 +45,10 @@ export function useSelection() {
 
   const isSelecting = selection !== null;
   useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') {
-        return;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          endSelection();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [isSelecting, endSelection]),
+    useCallback(
+      () => (isSelecting ? interceptBackButton(endSelection) : undefined),
+      [isSelecting, endSelection],
+    ),
   );
 
   return {

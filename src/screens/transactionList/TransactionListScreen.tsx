@@ -14,6 +14,7 @@ import {TransactionDayList} from '../../components/transactionList/TransactionDa
 import type {RowContext} from '../../domain/rowContext';
 import {isUnfiltered, normalizeFilters} from '../../domain/transactionFilters';
 import type {TransactionView} from '../../domain/transactionView';
+import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 
 interface TransactionListScreenProps extends FilterBarProps {
   query: PagedQueryState<TransactionView>;
@@ -38,6 +39,7 @@ export function TransactionListScreen({
 }: TransactionListScreenProps) {
   const {t} = useTranslation();
   const {filters, onChangeFilters} = filterBarProps;
+  const isCompact = useIsCompactLayout();
   const isFiltered = !isUnfiltered(filters);
   const applySearch = useCallback(
     (q: string) => onChangeFilters({q}),
@@ -69,6 +71,8 @@ export function TransactionListScreen({
         action={<ExportButton onPress={onExport} />}>
         <SearchField
           key={searchFieldKey}
+          label={t('transactionList.search')}
+          placeholder={isCompact ? t('transactionList.searchShort') : undefined}
           query={filters.q ?? ''}
           onSearch={applySearch}
         />
