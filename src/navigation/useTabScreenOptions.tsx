@@ -59,7 +59,7 @@ export function useTabScreenOptions() {
 }
 
 const styles = StyleSheet.create({
-  badge: {fontFamily: fontFamilies.semiBold, fontSize: 11},
+  badge: {end: -8, fontFamily: fontFamilies.semiBold, fontSize: 11},
   label: {minWidth: 72},
   compactLabel: {minWidth: 64, fontSize: 10},
 });

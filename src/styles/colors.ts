@@ -100,17 +100,22 @@ export const lightTints: Record<CategoryColor, ColorPair> = {
   gray: createTint('#6B7280'),
 };
 
+/** Pairs a pale `foreground` with the light theme's colour at 30% opacity. */
+function createDarkTint(name: CategoryColor, foreground: string): ColorPair {
+  return {foreground, background: `${lightTints[name].foreground}4D`};
+}
+
 export const darkTints: Record<CategoryColor, ColorPair> = {
-  green: createTint('#6EE7B7'),
-  blue: createTint('#93C5FD'),
-  teal: createTint('#5EEAD4'),
-  amber: createTint('#FCD34D'),
-  violet: createTint('#C4B5FD'),
-  pink: createTint('#F9A8D4'),
-  sky: createTint('#7DD3FC'),
-  orange: createTint('#FDBA74'),
-  indigo: createTint('#A5B4FC'),
-  gray: createTint('#D1D5DB'),
+  green: createDarkTint('green', '#6EE7B7'),
+  blue: createDarkTint('blue', '#93C5FD'),
+  teal: createDarkTint('teal', '#5EEAD4'),
+  amber: createDarkTint('amber', '#FCD34D'),
+  violet: createDarkTint('violet', '#C4B5FD'),
+  pink: createDarkTint('pink', '#F9A8D4'),
+  sky: createDarkTint('sky', '#7DD3FC'),
+  orange: createDarkTint('orange', '#FDBA74'),
+  indigo: createDarkTint('indigo', '#A5B4FC'),
+  gray: createDarkTint('gray', '#D1D5DB'),
 };
 
 /** Darker than `lightTints`, because initials are text and need 4.5:1 contrast. */
