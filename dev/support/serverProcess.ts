@@ -43,6 +43,8 @@ export async function startServer(config: ServerConfig): Promise<ChildProcess> {
       SUPPORT_EMAIL,
       CORS_ALLOWED_ORIGINS: config.previewUrl,
       PASSKEY_ALLOWED_ORIGINS: config.previewUrl,
+      // A debug build on a loaded machine can exceed the default.
+      REQUEST_TIMEOUT_SECONDS: '60',
       RUST_LOG: readVariable('RUST_LOG') ?? 'warn',
       ...config.environment,
     },

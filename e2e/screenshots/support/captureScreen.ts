@@ -8,7 +8,7 @@ import {writeOverviewImage, type Screenshot} from './overviewImage';
 
 const OUTPUT_DIRECTORY = resolveProjectPath('build/screenshots');
 
-/** The safe-area library detects new insets at the end of a CSS transition, and emits no event for us. */
+/** The safe-area library detects new insets at the end of a CSS transition. */
 const LAYOUT_DELAY_MS = 300;
 
 const LARGE_PHONE = {
@@ -39,6 +39,13 @@ async function applyVariant(page: Page, session: CDPSession, variant: Variant) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
+/** A phone has no hover state. A pressed mouse button is a gesture in progress, and stays. */
+async function clearHoverState(page: Page) {
+  if ((await page.locator('html:active').count()) === 0) {
+    await page.mouse.move(0, 0);
+  }
+}
+
 /**
  * Writes the current screen to build/screenshots: each variant to `name/`, and
  * all of them to `name.png`. An accessibility violation fails the scene at its end.
@@ -51,6 +58,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const screenshots: Screenshot[] = [];
 
+  await clearHoverState(page);
   for (const variant of variants) {
     await applyVariant(page, session, variant);
     const png = await page.screenshot({
