@@ -30,8 +30,12 @@ export function getChoice(page: Page, name: string): Locator {
   return page.getByRole('radio', {name, exact: true});
 }
 
-export function openQuickAddSheet(page: Page): Promise<void> {
-  return getAddButton(page).click({delay: 1000});
+export async function openQuickAddSheet(page: Page): Promise<void> {
+  await getAddButton(page).hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+  await page.mouse.move(0, 0);
 }
 
 export async function fillForm(
@@ -77,4 +81,13 @@ export async function pickFormDate(page: Page, date: string): Promise<void> {
     ).click();
   }
   await getButton(page, format(day, 'd MMMM yyyy')).click();
+}
+
+/** `attachmentNumber` starts at 1. */
+export async function removeAttachment(
+  page: Page,
+  attachmentNumber: number,
+): Promise<void> {
+  await getButton(page, `Remove receipt ${attachmentNumber}`).click();
+  await getButton(page, 'Remove').click();
 }

@@ -2,12 +2,15 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AttachmentView} from '../../domain/attachments';
+import {spacing} from '../../styles/metrics';
 import {FieldMessage} from '../forms/FieldText';
 import {AttachmentThumbnail} from './AttachmentThumbnail';
 
 interface AttachmentGridProps {
   attachments: AttachmentView[];
   renderPreview: (attachment: AttachmentView) => ReactNode;
+  /** Follows the thumbnails, on their last line if it fits. */
+  children?: ReactNode;
   onOpen: (index: number) => void;
   onRemove?: (attachmentId: string) => void;
 }
@@ -16,6 +19,7 @@ interface AttachmentGridProps {
 export function AttachmentGrid({
   attachments,
   renderPreview,
+  children,
   onOpen,
   onRemove,
 }: AttachmentGridProps) {
@@ -33,6 +37,7 @@ export function AttachmentGrid({
             {renderPreview(attachment)}
           </AttachmentThumbnail>
         ))}
+        {children}
       </View>
       {attachments.map(
         ({id, upload_error}, index) =>
@@ -51,5 +56,5 @@ export function AttachmentGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: -8},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.cardGap},
 });

@@ -9,8 +9,9 @@ import {RatioBar} from '../common/RatioBar';
 import {Touchable} from '../common/Touchable';
 
 const THUMBNAIL_SIZE = 72;
+export const FORM_THUMBNAIL_SIZE = 58;
 /** How far the remove button's touch target extends beyond the thumbnail. */
-const REMOVE_BUTTON_OVERHANG = 14;
+const REMOVE_BUTTON_OVERHANG = 16;
 
 interface AttachmentThumbnailProps {
   attachment: AttachmentView;
@@ -32,13 +33,14 @@ export function AttachmentThumbnail({
   const styles = useStyles();
   const {colors, tones} = useAppTheme();
   const {upload_progress: progress, upload_error: error} = attachment;
+  const size = onRemove ? FORM_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   return (
-    <View style={onRemove ? styles.removableCell : styles.cell}>
+    <View style={onRemove && styles.removableCell}>
       <View>
         <Touchable
           aria-label={t('attachments.name', {number})}
           onPress={onOpen}
-          style={styles.thumbnail}>
+          style={[styles.thumbnail, {width: size, height: size}]}>
           {children}
         </Touchable>
         {progress !== null && (
@@ -75,7 +77,7 @@ export function AttachmentThumbnail({
           style={styles.removeButton}>
           <IconCircle
             icon="close-thick"
-            size={24}
+            size={22}
             tint={{background: colors.onSurface, foreground: colors.surface}}
           />
         </Touchable>
@@ -85,16 +87,14 @@ export function AttachmentThumbnail({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  cell: {paddingEnd: 8, paddingBottom: 8},
+  // Android ignores touches outside a view's parent, so the cell includes the overhang.
   removableCell: {
     paddingTop: REMOVE_BUTTON_OVERHANG,
     paddingEnd: REMOVE_BUTTON_OVERHANG,
-    paddingBottom: 10,
-    marginTop: -10,
+    marginTop: -REMOVE_BUTTON_OVERHANG,
+    marginEnd: 4 - REMOVE_BUTTON_OVERHANG,
   },
   thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -63,6 +63,7 @@ const useStyles = createThemedStyles(({tones}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    marginTop: 4,
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: radii.card,

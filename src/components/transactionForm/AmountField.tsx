@@ -65,7 +65,7 @@ export function AmountField({
               value={value}
               onChangeText={onChange}
               placeholder={placeholder}
-              placeholderTextColor={colors.onHeaderMuted}
+              placeholderTextColor={colors.onHeaderPlaceholder}
               autoFocus={autoFocus}
               autoComplete="off"
               autoCorrect={false}

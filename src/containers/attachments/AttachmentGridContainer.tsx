@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
 import {AttachmentGrid} from '../../components/attachments/AttachmentGrid';
 import {
   ImagePreview,
@@ -10,16 +11,18 @@ import type {AppNavigation} from '../../navigation/routes';
 
 interface AttachmentGridContainerProps {
   attachments: AttachmentView[];
+  children?: ReactNode;
   onRemove?: (attachmentId: string) => void;
 }
 
 export function AttachmentGridContainer({
   attachments,
-  onRemove,
+  ...gridProps
 }: AttachmentGridContainerProps) {
   const navigation = useNavigation<AppNavigation>();
   return (
     <AttachmentGrid
+      {...gridProps}
       attachments={attachments}
       renderPreview={attachment =>
         attachment.mime === PDF_MIME ? (
@@ -31,7 +34,6 @@ export function AttachmentGridContainer({
       onOpen={initialIndex =>
         navigation.navigate('AttachmentViewer', {attachments, initialIndex})
       }
-      onRemove={onRemove}
     />
   );
 }

@@ -11,6 +11,7 @@ import type {TransactionDetailView} from '../../domain/transactionView';
 import {useSettings} from '../../hooks/data/useSchoolData';
 import {useSyncStatus} from '../../hooks/data/useSyncStatus';
 import {useTransactionWrites} from '../../hooks/data/useTransactionWrites';
+import {useCurrentUser} from '../../hooks/session/useCurrentUser';
 import {useRowContext} from '../../hooks/useRowContext';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppNavigation} from '../../navigation/routes';
@@ -35,6 +36,7 @@ export function LoadedDetailContainer({
   ...screenProps
 }: LoadedDetailContainerProps) {
   const navigation = useNavigation<AppNavigation>();
+  const user = useCurrentUser();
   const rowContext = useRowContext();
   const {data: settings} = useSettings();
   const {isOnline, isRetrying} = useSyncStatus();
@@ -89,11 +91,12 @@ export function LoadedDetailContainer({
         {...screenProps}
         transaction={transaction}
         actions={arrangeDetailActions(transaction, permittedActions, {
-          role: rowContext.viewerRole,
+          role: user.role,
           isSending,
         })}
         rowContext={rowContext}
         closedThroughDate={closedThroughDate}
+        isOwn={transaction.created_by === user.id}
         isOnline={isOnline}
         isSending={isSending}
         attachmentGrid={

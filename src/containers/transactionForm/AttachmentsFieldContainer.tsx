@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 import {AttachmentsField} from '../../components/attachments/AttachmentsField';
 import {CameraDeniedSheet} from '../../components/attachments/CameraDeniedSheet';
 import {RemoveAttachmentSheet} from '../../components/attachments/RemoveAttachmentSheet';
+import {SourceButtons} from '../../components/attachments/SourceButtons';
 import {showFailureToast} from '../../components/feedback/toast';
 import type {FormControl} from '../../components/transactionForm/formControl';
 import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments';
@@ -60,15 +61,17 @@ export function AttachmentsFieldContainer({
       <AttachmentsField
         attachmentCount={attachmentCount}
         unlistedCount={unlistedCount}
-        activeSource={picking.activeSource}
-        pickErrors={picking.pickErrors}
-        onPick={source => void picking.pickAttachments(source)}>
-        {attachments.length > 0 && (
-          <AttachmentGridContainer
-            attachments={attachments}
-            onRemove={setIdToRemove}
-          />
-        )}
+        pickErrors={picking.pickErrors}>
+        <AttachmentGridContainer
+          attachments={attachments}
+          onRemove={setIdToRemove}>
+          {attachmentCount < MAX_ATTACHMENT_COUNT && (
+            <SourceButtons
+              activeSource={picking.activeSource}
+              onPick={source => void picking.pickAttachments(source)}
+            />
+          )}
+        </AttachmentGridContainer>
       </AttachmentsField>
       {idToRemove !== null && (
         <RemoveAttachmentSheet

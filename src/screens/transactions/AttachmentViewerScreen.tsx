@@ -29,6 +29,7 @@ export function AttachmentViewerScreen({
   const {width} = useWindowDimensions();
   const pagerRef = useRef<FlatList<AttachmentView>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
+  const [pageHeight, setPageHeight] = useState<number>();
   const [isZoomed, setIsZoomed] = useState(false);
   const pageCount = attachments.length;
 
@@ -73,11 +74,15 @@ export function AttachmentViewerScreen({
             length: width,
             offset: width * index,
           })}
+          onLayout={event => setPageHeight(event.nativeEvent.layout.height)}
+          style={styles.pager}
           onScroll={event =>
             setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))
           }
           renderItem={({item, index}) => (
-            <View style={{width}}>
+            <View
+              aria-hidden={index !== pageIndex}
+              style={{width, height: pageHeight}}>
               {renderPage(item, {
                 label: t('attachments.name', {number: index + 1}),
                 isZoomed: isZoomed && index === pageIndex,
@@ -126,6 +131,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     paddingHorizontal: 10,
   },
+  pager: {flex: 1},
   title: {flex: 1, marginEnd: sizes.touchTarget},
   hint: {flex: 1},
 }));

@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/common/Button';
 import {IconButton} from '../../components/common/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
@@ -34,6 +35,7 @@ interface TransactionDetailScreenProps {
   actions: DetailActions;
   rowContext: RowContext;
   closedThroughDate: string | null;
+  isOwn: boolean;
   isOnline: boolean;
   isSending: boolean;
   attachmentGrid: ReactNode;
@@ -49,6 +51,7 @@ export function TransactionDetailScreen({
   actions,
   rowContext,
   closedThroughDate,
+  isOwn,
   isOnline,
   isSending,
   attachmentGrid,
@@ -66,6 +69,9 @@ export function TransactionDetailScreen({
   const isDescriptionLong =
     (description?.length ?? 0) > MAX_HEADER_DESCRIPTION_LENGTH;
   const isPeriodClosed = isInClosedPeriod(transaction.date, closedThroughDate);
+  const isSubmitted =
+    ['pending', 'approved'].includes(transaction.status) &&
+    !transaction.sync_error;
 
   function selectMenuAction(action: DetailAction) {
     setIsMenuOpen(false);
@@ -115,6 +121,16 @@ export function TransactionDetailScreen({
         {events.length > 0 && <History events={events} />}
         {!transaction.is_complete && (
           <MissingHistory failure={failure} onRetry={() => void onRefresh()} />
+        )}
+        {/* Not in the footer, where the second tap of a double tap on the form's Submit would land. */}
+        {isOwn && isSubmitted && (
+          <Button
+            label={t('transactionDetail.actions.add_again')}
+            icon="repeat"
+            variant="tonal"
+            isSmall
+            onPress={() => onAction('add_again')}
+          />
         )}
       </ScrollContent>
       <DetailFooter

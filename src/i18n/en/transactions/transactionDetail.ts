@@ -11,7 +11,7 @@ export const transactionDetail = {
   noNumber: 'Not sent yet',
   incompleteOffline: 'Receipts and history appear once you’re back online.',
   incompleteFailed: 'Couldn’t load the receipts and history',
-  reviewOffline: 'You can review this entry once you’re back online.',
+  reviewOffline: 'Go online to approve or reject.',
   notices: {
     rejected: 'This entry was rejected',
     rejectedBy: '{{name}} rejected this entry',
@@ -21,7 +21,7 @@ export const transactionDetail = {
     queuedDetail: 'It will be sent as soon as the connection is back.',
     queuedDeletion: 'It will be deleted as soon as the connection is back.',
     duplicate: 'Possible duplicate',
-    duplicateDetail: 'Matches entry #{{number}} by {{name}} ({{status}})',
+    duplicateDetail: '#{{number}} · {{name}} · {{status}}',
     closedPeriod:
       'An admin has to reopen them, or the entry needs a later date.',
   },

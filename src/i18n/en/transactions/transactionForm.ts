@@ -21,7 +21,7 @@ export const transactionForm = {
   archivedName: '{{name}} (archived)',
   date: 'Date',
   closedPeriod: {
-    title: 'The books are closed through {{date}}',
+    title: 'Books closed through {{date}}',
     staff:
       'You can still submit this entry. An admin may ask for a later date.',
     admin:

@@ -1,0 +1,102 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {
+  createTestServer,
+  type TestServer,
+} from '../../../dev/testing/createTestServer';
+import {renderSignedInApp} from '../../../dev/testing/renderApp';
+import type {Role} from '../../services/apiTypes.generated';
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+/** The Dashboard lists a transaction under both Today and Recent. */
+async function pressFirstRow() {
+  const [row] = await screen.findAllByTestId('transaction-row');
+  if (row) {
+    fireEvent.press(row);
+  }
+}
+
+async function openOnlyTransaction(role: Role, server: TestServer) {
+  const app = await renderSignedInApp(role, server);
+  await pressFirstRow();
+  await screen.findByText('History');
+  return app;
+}
+
+async function typeReviewNote(note: string) {
+  const server = createTestServer();
+  server.addTransaction(server.staff);
+  const app = await openOnlyTransaction('admin', server);
+  await pressButton('Reject');
+  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), note);
+  return app;
+}
+
+test('the form of a rejected transaction shows the reviewer’s note', async () => {
+  const server = createTestServer();
+  const {id} = server.addTransaction(server.staff);
+  server.requestAs(server.admin, 'POST', `/transactions/${id}/reject`, {
+    note: 'Add the receipt',
+  });
+  await openOnlyTransaction('staff', server);
+  await pressButton('Edit entry');
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('45.50');
+  expect(screen.getByText('Add the receipt')).toBeOnTheScreen();
+});
+
+test('staff submit a draft from its detail screen', async () => {
+  const server = createTestServer();
+  server.addTransaction(server.staff, {is_draft: true});
+  await openOnlyTransaction('staff', server);
+  await pressButton('Submit');
+
+  expect(await screen.findByText('Submitted by Sam')).toBeOnTheScreen();
+});
+
+test('an admin can delete the draft of a deactivated user', async () => {
+  const server = createTestServer();
+  server.addTransaction(server.staff, {is_draft: true});
+  server.requestAs(server.admin, 'PATCH', `/users/${server.staff.id}`, {
+    active: false,
+  });
+  await openOnlyTransaction('admin', server);
+  await pressButton('More actions');
+
+  expect(await screen.findByText('Delete')).toBeOnTheScreen();
+});
+
+test('a transaction that the server no longer returns is reported as gone', async () => {
+  const server = createTestServer();
+  server.addTransaction(server.staff);
+  const {platform} = await renderSignedInApp('staff', server);
+  platform.network.failNextRequest(
+    {errorCode: 'not_found'},
+    'GET /transactions/{id}',
+  );
+  await pressFirstRow();
+
+  expect(await screen.findByText('This entry is gone')).toBeOnTheScreen();
+});
+
+test('a failed review is reported and keeps the note', async () => {
+  const {platform} = await typeReviewNote('Wrong amount');
+  platform.network.failNextRequest(
+    {errorCode: 'internal_error'},
+    'POST /transactions/{id}/reject',
+  );
+  await pressButton('Reject');
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Wrong amount')).toBeOnTheScreen();
+});
+
+test('cancelling a review asks before discarding its note', async () => {
+  await typeReviewNote('Wrong amount');
+  await pressButton('Cancel');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByDisplayValue('Wrong amount')).toBeOnTheScreen();
+});
