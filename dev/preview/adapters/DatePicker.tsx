@@ -7,7 +7,8 @@ import {parseISO} from 'date-fns/parseISO';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {useState} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
-import {Button, IconButton, Text, useTheme} from 'react-native-paper';
+import {Button, Text, useTheme} from 'react-native-paper';
+import {IconButton} from '../../../src/components/common/IconButton';
 import type {DatePickerProps} from '../../../src/platform/views';
 
 const WEEKDAY_LABELS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
@@ -28,8 +29,8 @@ export function DatePicker(props: DatePickerProps) {
           <View style={styles.header}>
             <IconButton
               icon="chevron-left"
-              accessibilityLabel="Previous month"
-              disabled={monthStart <= parseISO(minimumDate)}
+              label="Previous month"
+              isDisabled={monthStart <= parseISO(minimumDate)}
               onPress={() => setMonthStart(addMonths(monthStart, -1))}
             />
             <Text role="heading" variant="titleMedium">
@@ -37,8 +38,8 @@ export function DatePicker(props: DatePickerProps) {
             </Text>
             <IconButton
               icon="chevron-right"
-              accessibilityLabel="Next month"
-              disabled={monthEnd >= parseISO(maximumDate)}
+              label="Next month"
+              isDisabled={monthEnd >= parseISO(maximumDate)}
               onPress={() => setMonthStart(addMonths(monthStart, 1))}
             />
           </View>
