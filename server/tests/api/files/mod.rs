@@ -1,1 +1,6 @@
-
+mod attachment_removal;
+mod csv_export;
+pub mod fixtures;
+mod media;
+mod uploads;
+mod workbook_export;

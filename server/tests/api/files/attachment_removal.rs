@@ -1,0 +1,70 @@
+use axum::http::Method;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+
+use super::fixtures::{JPEG, count_stored_files, upload_file};
+use crate::ledger::fixtures::{TestSchool, get_action_path, post_action};
+use crate::support::{TestResponse, TestUser};
+
+async fn delete_attachment(
+    user: &TestUser,
+    transaction: &Value,
+    attachment: &Value,
+) -> TestResponse {
+    let attachment_id = attachment["id"].as_str().unwrap();
+    let path = get_action_path(transaction, &format!("attachments/{attachment_id}"));
+    user.request(Method::DELETE, &path)
+        .header("idempotency-key", attachment_id)
+        .send()
+        .await
+}
+
+#[sqlx::test]
+async fn the_file_is_deleted_with_its_attachment(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let draft = school.create_draft().await;
+    let attachment = upload_file(&school.staff, &draft, JPEG).await.json();
+
+    let response = delete_attachment(&school.staff, &draft, &attachment).await;
+
+    assert_eq!(response.json()["attachments"], json!([]));
+    assert_eq!(count_stored_files(&school), 0);
+}
+
+#[sqlx::test]
+async fn a_replay_succeeds_and_changes_nothing(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let draft = school.create_draft().await;
+    let attachment = upload_file(&school.staff, &draft, JPEG).await.json();
+    let original = delete_attachment(&school.staff, &draft, &attachment).await;
+
+    let replay = delete_attachment(&school.staff, &draft, &attachment).await;
+
+    assert_eq!(replay.json(), original.json());
+}
+
+#[sqlx::test]
+async fn a_pending_transaction_keeps_its_attachment(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let draft = school.create_draft().await;
+    let attachment = upload_file(&school.staff, &draft, JPEG).await.json();
+    post_action(&school.staff, &draft, "submit")
+        .await
+        .assert_success();
+
+    let response = delete_attachment(&school.staff, &draft, &attachment).await;
+
+    response.assert_error(409, "status_conflict");
+    assert_eq!(count_stored_files(&school), 1);
+}
+
+#[sqlx::test]
+async fn an_attachment_is_not_reachable_through_another_transaction(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let (draft, other_draft) = (school.create_draft().await, school.create_draft().await);
+    let attachment = upload_file(&school.staff, &draft, JPEG).await.json();
+
+    let response = delete_attachment(&school.staff, &other_draft, &attachment).await;
+
+    response.assert_error(404, "not_found");
+}

@@ -1,0 +1,54 @@
+use std::fs;
+
+use axum::http::Method;
+use serde_json::Value;
+
+use crate::ledger::fixtures::{TestSchool, get_action_path};
+use crate::support::{TestResponse, TestUser};
+
+pub const JPEG: &[u8] = b"\xff\xd8\xff\xe0 image data";
+pub const PNG: &[u8] = b"\x89PNG\r\n\x1a\n image data";
+pub const PDF: &[u8] = b"%PDF-1.7 document data";
+
+/// Returns a JPEG signature padded to `byte_count` bytes.
+pub fn build_jpeg(byte_count: usize) -> Vec<u8> {
+    let mut content = JPEG.to_vec();
+    content.resize(byte_count, b'x');
+    content
+}
+
+pub async fn upload_file(user: &TestUser, transaction: &Value, content: &[u8]) -> TestResponse {
+    let key = uuid::Uuid::new_v4().to_string();
+    upload_file_with_key(user, transaction, content, &key).await
+}
+
+/// The part claims to be a JPEG with a path for a name, whatever `content` is.
+pub async fn upload_file_with_key(
+    user: &TestUser,
+    transaction: &Value,
+    content: &[u8],
+    key: &str,
+) -> TestResponse {
+    let part_header = "--boundary\r\n\
+        Content-Disposition: form-data; name=\"file\"; filename=\"../receipt.jpg\"\r\n\
+        Content-Type: image/jpeg\r\n\r\n";
+    user.request(Method::POST, &get_action_path(transaction, "attachments"))
+        .header("content-type", "multipart/form-data; boundary=boundary")
+        .header("idempotency-key", key)
+        .body([part_header.as_bytes(), content, b"\r\n--boundary--\r\n"].concat())
+        .send()
+        .await
+}
+
+pub fn get_media_path(attachment: &Value) -> String {
+    format!("/media/{}", attachment["media_public_id"].as_str().unwrap())
+}
+
+/// Counts receipts and temporary files alike.
+pub fn count_stored_files(school: &TestSchool) -> usize {
+    fs::read_dir(&school.app.state.config.media_directory)
+        .unwrap()
+        .filter_map(|entry| fs::read_dir(entry.unwrap().path()).ok())
+        .map(Iterator::count)
+        .sum()
+}
