@@ -6,46 +6,40 @@ use sqlx::PgPool;
 
 use super::database_proxy::{DatabaseProxy, LinkState};
 use crate::ledger::fixtures::TestSchool;
-use crate::support::{LiveSocket, with_timeout};
+use crate::support::{LiveSocket, TestApp, with_timeout};
 
-async fn start_school_behind_proxy(pool: &PgPool) -> (TestSchool, DatabaseProxy) {
-    let proxy = DatabaseProxy::start(pool).await;
-    let school = TestSchool::new(build_pool(proxy.connect_options.clone())).await;
-    (school, proxy)
+fn build_app_behind_proxy(proxy: &DatabaseProxy) -> TestApp {
+    let pool = build_pool(proxy.connect_options.clone());
+    TestApp::with_variables(pool, &[("REQUEST_TIMEOUT_SECONDS", "5")])
 }
 
-/// Retries as the app's outbox does: a pooled connection fails once before it is replaced.
-async fn create_with_retries(school: &TestSchool) {
+async fn assert_requests_recover(pool: PgPool, outage: LinkState) {
+    let proxy = DatabaseProxy::start(&pool).await;
+    let school = TestSchool::new(pool).await;
+    let app = build_app_behind_proxy(&proxy);
+    let client = app.anonymous.with_access_token(&school.staff.access_token);
     let request = school.build_request(json!({}));
+    let send_creation = || client.post("/transactions", request.clone());
+    client.get("/health").await.assert_success();
+
+    proxy.set_state(outage);
+    let (write, read, health) = tokio::join!(
+        send_creation(),
+        client.get("/dashboard"),
+        client.get("/health")
+    );
+    for response in [write, read, health] {
+        response.assert_error(503, "service_unavailable");
+    }
+
+    proxy.set_state(LinkState::Connected);
+    // Retries as the app's outbox does: a broken connection fails once before the pool replaces it.
     with_timeout(async {
-        while !school
-            .staff
-            .post("/transactions", request.clone())
-            .await
-            .status
-            .is_success()
-        {
+        while !send_creation().await.status.is_success() {
             tokio::time::sleep(Duration::from_millis(100)).await;
         }
     })
     .await;
-}
-
-async fn assert_requests_recover(pool: PgPool, outage: LinkState) {
-    let (school, proxy) = start_school_behind_proxy(&pool).await;
-
-    proxy.set_state(outage);
-    let (read, write, health) = tokio::join!(
-        school.staff.get("/dashboard"),
-        school.post_transaction(&school.staff, json!({})),
-        school.app.anonymous.get("/health"),
-    );
-    proxy.set_state(LinkState::Connected);
-    create_with_retries(&school).await;
-
-    for response in [read, write, health] {
-        response.assert_error(503, "service_unavailable");
-    }
     assert_eq!(
         school.staff.get("/dashboard").await.json()["pending_count"],
         1
@@ -53,14 +47,14 @@ async fn assert_requests_recover(pool: PgPool, outage: LinkState) {
 }
 
 async fn assert_live_updates_recover(pool: PgPool, outage: LinkState) {
-    let (school, proxy) = start_school_behind_proxy(&pool).await;
-    let server = school.app.start_server().await;
+    let proxy = DatabaseProxy::start(&pool).await;
+    let school = TestSchool::new(pool).await;
+    let app = build_app_behind_proxy(&proxy);
+    let server = app.start_server().await;
     let mut socket = LiveSocket::connect(&server, &school.admin).await;
 
     proxy.set_state(outage);
-    school
-        .app
-        .anonymous
+    app.anonymous
         .get("/health")
         .await
         .assert_error(503, "service_unavailable");
@@ -68,7 +62,7 @@ async fn assert_live_updates_recover(pool: PgPool, outage: LinkState) {
 
     let topics_after_gap = socket.receive_topics().await;
     assert!(topics_after_gap.contains(&"settings".to_owned()));
-    create_with_retries(&school).await;
+    school.create_pending(json!({})).await;
     assert_eq!(socket.receive_topics().await, ["transactions"]);
 }
 
