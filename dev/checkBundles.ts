@@ -57,6 +57,7 @@ async function buildBundle(platform: Platform, bundlePath: string) {
       '--dev=false',
       // Xcode and Gradle also leave minification to Hermes.
       '--minify=false',
+      `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
