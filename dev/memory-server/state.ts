@@ -19,7 +19,7 @@ export interface Session {
   isRevoked: boolean;
 }
 
-export interface MediaFile {
+interface MediaFile {
   transactionId: string;
   attachment: Attachment;
   content: Uint8Array<ArrayBuffer>;
@@ -47,9 +47,15 @@ export interface ServerState {
 type CategorySeed = [name: string, icon: CategoryIcon, color: CategoryColor];
 
 function createCategories(type: TransactionType, seeds: CategorySeed[]) {
-  return seeds.map(([name, icon, color], sort): Category => {
-    return {id: generateUuid(), name, type, icon, color, archived: false, sort};
-  });
+  return seeds.map(([name, icon, color], index): Category => ({
+    id: generateUuid(),
+    name,
+    type,
+    icon,
+    color,
+    archived: false,
+    sort: index + 1,
+  }));
 }
 
 export function createInitialState(): ServerState {

@@ -55,7 +55,7 @@ function createCategory({state, request}: UserContext): Category {
     icon: 'dots',
     color: 'gray',
     archived: false,
-    sort: siblings.length,
+    sort: siblings.length + 1,
     ...fields,
   };
   state.categories.push(category);

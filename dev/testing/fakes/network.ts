@@ -12,7 +12,7 @@ import {compilePattern} from '../../memory-server/route';
 export type NetworkFault =
   'lose_request' | 'lose_response' | 'captive_portal' | {errorCode: ErrorCode};
 
-export interface HeldResponse {
+interface HeldResponse {
   /** Resolves once the server has handled the request. */
   handled: Promise<void>;
   release: () => void;
