@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ApiFailure} from '../../domain/failure';
 import {useAppTheme} from '../../styles/theme';
 import {Button} from '../common/Button';
 import type {IconName} from '../common/Icon';
 import {Introduction} from '../common/Introduction';
 import {BottomSheet} from './BottomSheet';
+import {FailureNotice} from './Notice';
 
 interface ConfirmSheetProps {
   icon: IconName;
@@ -14,6 +16,7 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  failure?: ApiFailure | null;
   /** Replaces the Cancel button. */
   secondaryAction?: {label: string; onPress: () => void};
   children?: ReactNode;
@@ -28,6 +31,7 @@ export function ConfirmSheet({
   confirmLabel,
   isDestructive,
   isLoading,
+  failure = null,
   secondaryAction,
   children,
   onConfirm,
@@ -43,6 +47,7 @@ export function ConfirmSheet({
       onDismiss={onDismiss}
       footer={
         <>
+          <FailureNotice failure={failure} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'filled'}

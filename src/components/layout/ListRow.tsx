@@ -12,6 +12,8 @@ export const LIST_ROW_ICON_SIZE = 36;
 interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle, which otherwise wrap. */
+  numberOfLines?: number;
   icon?: IconName;
   /** Shown instead of `icon`. */
   leading?: ReactNode;
@@ -26,6 +28,7 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   subtitle,
+  numberOfLines,
   icon,
   leading,
   value,
@@ -48,11 +51,15 @@ export function ListRow({
       <View style={styles.texts}>
         <AppText
           variant="bodyStrong"
+          numberOfLines={numberOfLines}
           color={isDestructive ? 'error' : 'onSurface'}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText
+            variant="caption"
+            numberOfLines={numberOfLines}
+            color="onSurfaceVariant">
             {subtitle}
           </AppText>
         )}
