@@ -1,10 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-} from 'react-native-paper';
+import {configureFonts, useTheme} from 'react-native-paper';
 import {
   darkAvatarTints,
   darkColors,
@@ -22,11 +17,11 @@ const fonts = {
   ...textVariants,
 };
 
+// Paper's base themes are not imported, because that would bundle all of its components.
 export const lightTheme = {
-  ...MD3LightTheme,
+  dark: false,
   fonts,
   colors: {
-    ...MD3LightTheme.colors,
     ...lightColors,
     outlineVariant: lightColors.outline,
   },
@@ -38,10 +33,9 @@ export const lightTheme = {
 export type AppTheme = typeof lightTheme;
 
 export const darkTheme: AppTheme = {
-  ...MD3DarkTheme,
+  dark: true,
   fonts,
   colors: {
-    ...MD3DarkTheme.colors,
     ...darkColors,
     outlineVariant: darkColors.outline,
   },
