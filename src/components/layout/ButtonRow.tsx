@@ -15,5 +15,5 @@ export function ButtonRow({children}: {children: ReactNode}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
-  cell: {flexGrow: 1, minWidth: '44%', maxWidth: '100%'},
+  cell: {flexGrow: 1, minWidth: '47%', maxWidth: '100%'},
 });

@@ -21,6 +21,8 @@ interface TransactionSummaryProps {
   /** Shown after the category's name, for example the creator and the date. */
   detail: string | undefined;
   hasAttachments?: boolean;
+  /** Replaces the category's icon. */
+  leading?: ReactNode;
   /** Shown under the amount. */
   badge?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function TransactionSummary({
   category,
   detail,
   hasAttachments,
+  leading,
   badge,
 }: TransactionSummaryProps) {
   const {t} = useTranslation();
@@ -44,7 +47,7 @@ export function TransactionSummary({
 
   return (
     <View style={styles.summary}>
-      <CategoryAvatar category={category} />
+      {leading ?? <CategoryAvatar category={category} />}
       <View style={styles.columns}>
         <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <AppText variant="bodyStrong" numberOfLines={1}>
