@@ -16,11 +16,11 @@ test.each([
   [`${PAGE_URL}/other`, false],
   ['mailto:support@school.test', false],
 ])('navigation to %s is allowed: %s', (url, isAllowed) => {
-  const {webView} = renderPage();
+  const props = renderPage().webView.props as {
+    onShouldStartLoadWithRequest: (request: {url: string}) => boolean;
+  };
 
-  expect(fireEvent(webView, 'shouldStartLoadWithRequest', {url})).toBe(
-    isAllowed,
-  );
+  expect(props.onShouldStartLoadWithRequest({url})).toBe(isAllowed);
 });
 
 test('the body of an HTTP error is not reported as loaded', () => {
