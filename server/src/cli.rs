@@ -7,13 +7,14 @@ use clap::Parser;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
-use tracing::level_filters::LevelFilter;
 use tracing_subscriber::EnvFilter;
 
 use crate::accounts::{Role, operator};
 use crate::config::{Config, Environment};
 use crate::state::AppState;
 use crate::{database, openapi, server};
+
+const DEFAULT_LOG_FILTER: &str = "warn,ledgerline_server=info,tower_http=info";
 
 /// The Ledgerline server. It is configured through environment variables.
 #[derive(Parser)]
@@ -77,9 +78,7 @@ async fn run_server(environment: &Environment) -> anyhow::Result<()> {
 }
 
 fn initialize_logging() {
-    let filter = EnvFilter::builder()
-        .with_default_directive(LevelFilter::INFO.into())
-        .from_env_lossy();
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into());
     tracing_subscriber::fmt()
         .json()
         .flatten_event(true)

@@ -57,12 +57,27 @@ impl RateLimit {
         .await?;
 
         if result.rows_affected() == 0 {
-            return Err(ApiError::RateLimited(format!(
-                "{} is limited to {} attempts per email in {} minutes",
-                self.action,
-                self.max_attempts,
-                self.window.num_minutes(),
-            )));
+            return Err(self.build_error());
+        }
+        Ok(())
+    }
+
+    pub async fn ensure_not_reached(
+        &self,
+        executor: impl PgExecutor<'_>,
+        email: &str,
+    ) -> ApiResult<()> {
+        let attempt_count = sqlx::query_scalar!(
+            "SELECT attempt_count FROM rate_limits
+             WHERE action = $1 AND email_hash = $2 AND expires_at > now()",
+            self.action,
+            hash_email(email),
+        )
+        .fetch_optional(executor)
+        .await?;
+
+        if attempt_count.unwrap_or(0) >= self.max_attempts {
+            return Err(self.build_error());
         }
         Ok(())
     }
@@ -80,6 +95,15 @@ impl RateLimit {
         .execute(executor)
         .await?;
         Ok(())
+    }
+
+    fn build_error(&self) -> ApiError {
+        ApiError::RateLimited(format!(
+            "{} is limited to {} attempts per email in {} minutes",
+            self.action,
+            self.max_attempts,
+            self.window.num_minutes(),
+        ))
     }
 }
 

@@ -1,11 +1,10 @@
-//! Argon2id hashing, with bounded concurrency.
+//! Password hashing with bounded concurrency and memory.
 
-use std::sync::Arc;
+use std::sync::{Arc, Mutex};
 
-use argon2::password_hash::phc::PasswordHash;
-use argon2::{Argon2, PasswordHasher as _, PasswordVerifier};
-use tokio::sync::{OwnedSemaphorePermit, Semaphore};
+use tokio::sync::Semaphore;
 
+use super::argon2id::{WorkingMemory, compute_hash, matches_hash};
 use crate::error::{ApiError, ApiResult};
 
 const MIN_PASSWORD_LENGTH: usize = 10;
@@ -16,12 +15,15 @@ const MAX_CONCURRENT_HASHES: usize = 2;
 
 pub struct PasswordHasher {
     semaphore: Arc<Semaphore>,
+    /// One for each of the semaphore's permits, allocated on first use.
+    buffers: Arc<[Mutex<WorkingMemory>; MAX_CONCURRENT_HASHES]>,
 }
 
 impl Default for PasswordHasher {
     fn default() -> Self {
         Self {
             semaphore: Arc::new(Semaphore::new(MAX_CONCURRENT_HASHES)),
+            buffers: Arc::default(),
         }
     }
 }
@@ -35,53 +37,40 @@ impl PasswordHasher {
             );
             return Err(ApiError::invalid_value(field, message));
         }
-        let permit = self.acquire_permit().await?;
-        permit.run_blocking(move || compute_hash(&password)).await
+        self.run_blocking(move |memory| compute_hash(memory, &password))
+            .await
     }
 
-    pub async fn acquire_permit(&self) -> ApiResult<HashPermit> {
-        let permit = self.semaphore.clone().acquire_owned().await;
-        permit.map(HashPermit).map_err(ApiError::internal)
-    }
-}
-
-/// Permission to compute one hash.
-pub struct HashPermit(OwnedSemaphorePermit);
-
-impl HashPermit {
     /// Takes equally long without a `stored_hash`, so that timing does not reveal an account.
     pub async fn verify_password(
-        self,
+        &self,
         password: String,
         stored_hash: Option<String>,
     ) -> ApiResult<bool> {
-        self.run_blocking(move || match stored_hash {
-            Some(stored_hash) => matches_hash(&password, &stored_hash),
-            None => compute_hash(&password).map(|_| false),
+        self.run_blocking(move |memory| match stored_hash {
+            Some(stored_hash) => matches_hash(memory, &password, &stored_hash),
+            None => compute_hash(memory, &password).map(|_| false),
         })
         .await
     }
 
     async fn run_blocking<T: Send + 'static>(
-        self,
-        operation: impl FnOnce() -> anyhow::Result<T> + Send + 'static,
+        &self,
+        operation: impl FnOnce(&mut WorkingMemory) -> anyhow::Result<T> + Send + 'static,
     ) -> ApiResult<T> {
+        let semaphore = self.semaphore.clone();
+        let permit = semaphore
+            .acquire_owned()
+            .await
+            .map_err(ApiError::internal)?;
+        let buffers = self.buffers.clone();
         let task = tokio::task::spawn_blocking(move || {
             // The task owns the permit because it outlives a cancelled request.
-            let _permit = self.0;
-            operation()
+            let _permit = permit;
+            let free_buffer = buffers.iter().find_map(|buffer| buffer.try_lock().ok());
+            let mut memory = free_buffer.expect("a permit guarantees a free buffer");
+            operation(&mut memory)
         });
         Ok(task.await.map_err(ApiError::internal)??)
     }
-}
-
-fn compute_hash(password: &str) -> anyhow::Result<String> {
-    let hash = Argon2::default().hash_password(password.as_bytes())?;
-    Ok(hash.to_string())
-}
-
-fn matches_hash(password: &str, stored_hash: &str) -> anyhow::Result<bool> {
-    let hash = PasswordHash::new(stored_hash)?;
-    let result = Argon2::default().verify_password(password.as_bytes(), &hash);
-    Ok(result.is_ok())
 }

@@ -1,3 +1,4 @@
+mod argon2id;
 pub mod hasher;
 pub mod queries;
 pub mod routes;

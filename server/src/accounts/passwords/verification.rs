@@ -16,24 +16,29 @@ pub async fn verify_and_lock_user(
     email: &str,
     password: String,
 ) -> ApiResult<Option<(User, PgTransaction<'static>)>> {
-    // The attempt is counted before the check, so concurrent guesses cannot exceed the limit,
-    // but after the queue, so a burst of correct passwords does not reach it.
-    let permit = state.password_hasher.acquire_permit().await?;
-    SIGN_IN_LIMIT.record_attempt(&state.pool, email).await?;
+    SIGN_IN_LIMIT.ensure_not_reached(&state.pool, email).await?;
     let stored_hash = find_password_hash(&state.pool, email).await?;
-    if !permit
+    let hasher = &state.password_hasher;
+    if !hasher
         .verify_password(password, stored_hash.clone())
         .await?
     {
+        SIGN_IN_LIMIT.record_attempt(&state.pool, email).await?;
         return Ok(None);
     }
-    SIGN_IN_LIMIT.clear_attempts(&state.pool, email).await?;
 
+    // While the hash was being computed, concurrent guesses may have reached the limit,
+    // or a reset may have replaced the password.
     let mut transaction = state.pool.begin().await?;
     let user = lock_user_by_email(&mut transaction, email).await?;
-    // A reset may have replaced the password while the hash was being computed.
+    SIGN_IN_LIMIT
+        .ensure_not_reached(&mut *transaction, email)
+        .await?;
     if find_password_hash(&mut *transaction, email).await? != stored_hash {
         return Ok(None);
     }
+    SIGN_IN_LIMIT
+        .clear_attempts(&mut *transaction, email)
+        .await?;
     Ok(user.map(|user| (user, transaction)))
 }

@@ -3,6 +3,7 @@ use sqlx::PgPool;
 
 use super::authenticator::Authenticator;
 use super::{get_id, invite_user, request_reset};
+use crate::ledger::fixtures::TestSchool;
 use crate::support::{PASSWORD, TestApp, TestResponse, TestUser};
 
 /// Returns the id of the request.
@@ -185,4 +186,16 @@ async fn of_a_concurrent_anonymization_and_demotion_only_one_succeeds(pool: PgPo
     let mut statuses = [anonymization.status, demotion.status];
     statuses.sort();
     assert_eq!(statuses, [200, 422]);
+}
+
+#[sqlx::test]
+async fn an_anonymized_users_transaction_stays_under_former_user(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let transaction = school.create_pending(json!({})).await;
+
+    delete_account(&school.admin, &school.staff).await;
+
+    let detail = school.reload_transaction(&transaction).await;
+    assert_eq!(detail["created_by_name"], "Former user");
+    assert_eq!(detail["status_events"][0]["actor_name"], "Former user");
 }

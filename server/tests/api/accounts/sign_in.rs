@@ -134,3 +134,15 @@ async fn concurrent_correct_passwords_do_not_reach_the_limit(pool: PgPool) {
 
     assert_eq!(count_status(&responses, 200), 25);
 }
+
+#[sqlx::test]
+async fn a_sign_in_that_times_out_is_not_counted_as_a_failure(pool: PgPool) {
+    let app = TestApp::with_variables(pool, &[("REQUEST_TIMEOUT_SECONDS", "1")]);
+    let staff = app.create_staff().await;
+    let _lock = app.pool.begin_with("BEGIN; LOCK users").await.unwrap();
+
+    let response = app.log_in(&staff.email, PASSWORD).await;
+
+    response.assert_error(503, "service_unavailable");
+    assert_eq!(app.count_rows("rate_limits").await, 0);
+}
