@@ -2,7 +2,7 @@ import type {CredentialStore} from '../../../src/platform/credentials';
 import {readPreviewSetting} from '../previewSettings';
 import {keyValueStore} from './keyValueStore';
 
-export const KEYCHAIN_STORAGE_KEY = 'preview.keychain';
+const KEYCHAIN_STORAGE_KEY = 'preview.keychain';
 
 /** Logged to the console once for each simulated prompt. */
 export const BIOMETRIC_PROMPT_MESSAGE = 'Simulated biometric prompt';
