@@ -1,6 +1,6 @@
 import type {ErrorCode} from '../services/apiTypes.generated';
 
-export type LocalFailureCode =
+type LocalFailureCode =
   /** No response arrived: the server is unreachable or the request timed out. */
   | 'network_error'
   /** The response is not this API's, for example a Wi-Fi login page. */

@@ -21,14 +21,14 @@ import type {TestServer} from '../createTestServer';
 import type {TestPhone} from './TestPhone';
 
 /** What the app has confirmed to the user. A file is identified by its size, which is unique. */
-export interface ExpectedTransaction {
+interface ExpectedTransaction {
   createdBy: string;
   amountMinor: number;
   status: TransactionStatus;
   fileSizes: number[];
 }
 
-export interface FormInput {
+interface FormInput {
   amountMinor: number;
   isDraft: boolean;
   addedFileCount: number;

@@ -34,7 +34,7 @@ import type {AppProcess} from './createAppProcess';
 
 const MAX_BACKOFF_MS = 60_000;
 
-export interface FormOverrides extends Partial<Omit<CompletedForm, 'values'>> {
+interface FormOverrides extends Partial<Omit<CompletedForm, 'values'>> {
   values?: Partial<TransactionValues>;
 }
 

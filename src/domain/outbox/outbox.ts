@@ -27,7 +27,7 @@ export interface Attempt {
   idempotencyKey: string;
 }
 
-export interface SyncError {
+interface SyncError {
   code: FailureCode;
   /** The local attachment whose upload was refused. */
   attachmentId: string | null;

@@ -9,11 +9,8 @@ export function useSyncStatus() {
   return {
     ...useAppSelector(state => state.outbox.replayStatus),
     isOnline: useIsOnline(),
-    /** Includes `failedCount`. */
+    /** Includes the transactions that need attention. */
     unsentCount: useAppSelector(state => selectUnsentViews(state).length),
-    failedCount: useAppSelector(
-      state => selectUnsentViews(state).filter(view => view.sync_error).length,
-    ),
     syncNow: useCallback(() => dispatch(syncNow()), [dispatch]),
   };
 }

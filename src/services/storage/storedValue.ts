@@ -3,7 +3,7 @@ import type {KeyValueStore} from '../../platform/storage';
 /** The migration at index `n` converts version `n + 1` to version `n + 2`. */
 export type Migration = (value: unknown) => unknown;
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   /** Resolves with null if the value is missing or unreadable. */
   read(): Promise<Value | null>;
   write(value: Value): Promise<void>;

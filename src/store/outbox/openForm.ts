@@ -9,7 +9,7 @@ import {formDefaultsChanged} from '../session/sessionSlice';
 
 // The stored form is a backup of what is on the screen, so its storage failures are not reported.
 
-export type AttachmentPickResult =
+type AttachmentPickResult =
   ({status: 'picked'} & ImportResult) | Exclude<PickResult, {status: 'picked'}>;
 
 export function getOpenForm(): AppThunk<OpenForm | null> {

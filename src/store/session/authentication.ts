@@ -2,6 +2,7 @@ import {
   createLocalFailure,
   FailureError,
   getDataOrThrow,
+  toApiFailure,
 } from '../../domain/failure';
 import type {ApiResult} from '../../domain/failure';
 import type {
@@ -19,6 +20,8 @@ import {
   openSession,
 } from './activeSession';
 import {forgetSession, rememberSession} from './rememberedSession';
+
+const INVALID_PASSKEY = createLocalFailure('invalid_passkey');
 
 export interface PasskeySignIn {
   rememberMe: boolean;
@@ -99,12 +102,19 @@ export function signInWithPasskey({rememberMe}: PasskeySignIn): AppThunk {
     );
     const result = await platform.passkeyClient.getCredential(options);
     if (result.status === 'failed') {
-      throw new FailureError(createLocalFailure('invalid_passkey'));
+      throw new FailureError(INVALID_PASSKEY);
     }
-    if (result.status === 'completed') {
+    if (result.status === 'cancelled') {
+      return;
+    }
+    try {
       await dispatch(
         signIn({challenge_id, credential: result.credential}, rememberMe),
       );
+    } catch (error) {
+      // The server uses one code for both methods, and its text in the app names the password.
+      const isRefused = toApiFailure(error).code === 'invalid_credentials';
+      throw isRefused ? new FailureError(INVALID_PASSKEY) : error;
     }
   };
 }
