@@ -15,7 +15,6 @@ export async function openUser(
   user: {email: string},
 ): Promise<void> {
   await openSettingsRow(page, 'Users');
-  await getButton(page, 'Invite someone').waitFor();
   await getUserRow(page, user).click();
 }
 

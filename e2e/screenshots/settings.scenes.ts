@@ -5,7 +5,6 @@ import {
   getBiometricSwitch,
   getField,
   getRow,
-  goBack,
   openProfile,
   openSettingsRow,
   submitPasswordChange,

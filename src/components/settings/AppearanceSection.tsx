@@ -20,7 +20,7 @@ export function AppearanceSection({
   const options: SheetOption<Appearance>[] = [
     {
       value: 'system',
-      icon: 'theme-light-dark',
+      icon: 'cellphone',
       title: t('appearance.system'),
       subtitle: t('appearance.systemHint'),
     },
@@ -32,7 +32,7 @@ export function AppearanceSection({
     <Section title={t('settings.sections.display')}>
       <ListGroup>
         <ListRow
-          icon="theme-light-dark"
+          icon="circle-half-full"
           title={t('appearance.title')}
           value={t(`appearance.${appearance}`)}
           onPress={() => setIsSheetOpen(true)}

@@ -36,7 +36,7 @@ export function SchoolSection({
           title={t('users.title')}
           subtitle={
             deletionRequestCount > 0
-              ? t('deletionRequests.count', {count: deletionRequestCount})
+              ? t('deletionRequests.shortCount', {count: deletionRequestCount})
               : undefined
           }
           value={userCount?.toString()}

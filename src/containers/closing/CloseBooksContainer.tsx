@@ -45,6 +45,12 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
     await Promise.all(queries.map(query => query.refetch()));
   }
 
+  /** Pins the date, so that another admin's closing cannot change what the sheet confirms. */
+  function openClosingSheet() {
+    setChosenDate(closingDate);
+    setDialog('close_books');
+  }
+
   return (
     <>
       <CloseBooksScreen
@@ -60,7 +66,7 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
           )
         }
         onChooseDate={() => setDialog('date_picker')}
-        onCloseBooks={() => setDialog('close_books')}
+        onCloseBooks={openClosingSheet}
         onReopen={() => setDialog('reopen_books')}
         onBack={() => navigation.goBack()}
       />
@@ -77,7 +83,7 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
           onDismiss={dismissDialog}
         />
       )}
-      {dialog === 'close_books' && preview && (
+      {dialog === 'close_books' && preview?.through === chosenDate && (
         <CloseBooksSheet preview={preview} onDismiss={dismissDialog} />
       )}
       {dialog === 'reopen_books' && closedThroughDate !== null && (

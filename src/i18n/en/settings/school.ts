@@ -15,7 +15,7 @@ export const school = {
   currencyHint: 'New entries are recorded in this currency.',
   currencyChangeTitle: 'Existing entries keep their currency',
   currencyChangeDetail:
-    'Nothing in {{previous}} is converted. New entries use {{next}}, and reports show each currency on its own.',
+    'Nothing in {{previous}} is converted. New entries use {{next}}, and reports keep the two apart.',
   timeZone: 'Time zone',
   timeZoneHint: 'Decides when the school’s day and month end.',
   saved: 'School settings saved',

@@ -38,7 +38,7 @@ export const accountDeletion = {
     'You’ll be signed out everywhere. An admin then erases your name, email and password. Your entries stay in the school’s books, without your name.',
   requestConfirm: 'Request deletion',
   requested: 'You asked to delete your account',
-  requestedDetail: 'You can cancel until an admin completes it.',
+  requestedDetail: 'There’s still time to cancel.',
   cancel: 'Cancel deletion request',
   cancelTitle: 'Keep your account?',
   cancelMessage:
@@ -103,7 +103,7 @@ export const devices = {
   revokeLabel: 'Sign out {{name}}',
   revokeTitle: 'Sign out {{name}}?',
   revokeMessage:
-    'It loses access to your account right away. Its unsent entries wait there until you sign in on it again.',
+    'It loses access to your account right away. Any unsent entries stay on that device.',
   revoked: '{{name}} is signed out',
 };
 

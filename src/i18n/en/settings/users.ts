@@ -45,7 +45,7 @@ export const roleChange = {
 export const userAccess = {
   title: 'Access',
   deactivate: 'Deactivate',
-  deactivateHint: 'Blocks sign-in. Entries stay in the books.',
+  deactivateHint: 'Blocks sign-in, keeps their entries',
   deactivateTitle: 'Deactivate {{name}}?',
   deactivateTitle_self: 'Deactivate yourself?',
   deactivateMessage:
@@ -66,7 +66,7 @@ export const userAccess = {
 export const invitation = {
   open: 'Invite someone',
   heading: 'Add a colleague',
-  message: 'They get an email with a code that works for 7 days.',
+  message: 'They get an email with a code for choosing their password. It works for 7 days.',
   namePlaceholder: 'First and last name',
   nameRequired: 'Enter their name.',
   emailPlaceholder: 'name@school.example',
@@ -99,6 +99,8 @@ export const deletionRequests = {
   title: 'Deletion requests',
   count_one: '{{count}} account deletion request',
   count_other: '{{count}} account deletion requests',
+  shortCount_one: '{{count}} deletion request',
+  shortCount_other: '{{count}} deletion requests',
   userNotice: 'Asked to delete this account',
   emptyTitle: 'No open requests',
   emptyMessage: 'When someone asks to delete their account, it appears here.',

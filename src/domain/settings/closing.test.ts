@@ -1,0 +1,70 @@
+import {
+  classifyClosingEvent,
+  getClosableRange,
+  getClosingDate,
+  getDateAfterReopening,
+} from './closing';
+
+describe('getClosingDate', () => {
+  test.each([
+    ['2028-03-31', '2028-02-29'],
+    ['2027-01-01', '2026-12-31'],
+  ])('on %s the default is %s', (today, expectedDate) => {
+    expect(getClosingDate(null, null, today)).toBe(expectedDate);
+  });
+
+  test('a chosen date overrides the default', () => {
+    expect(getClosingDate('2026-06-30', null, '2027-01-08')).toBe('2026-06-30');
+  });
+
+  test('the default replaces a chosen date that is closed', () => {
+    expect(getClosingDate('2026-06-30', '2026-06-30', '2027-01-08')).toBe(
+      '2026-12-31',
+    );
+  });
+
+  test('there is no default once last month is closed', () => {
+    expect(getClosingDate(null, '2026-12-31', '2027-01-08')).toBeNull();
+  });
+});
+
+describe('getClosableRange', () => {
+  test('spans the first open date to yesterday', () => {
+    expect(getClosableRange('2026-12-31', '2027-01-08')).toEqual({
+      from: '2027-01-01',
+      to: '2027-01-07',
+    });
+  });
+
+  test('is null when yesterday is closed', () => {
+    expect(getClosableRange('2027-01-07', '2027-01-08')).toBeNull();
+  });
+});
+
+describe('getDateAfterReopening', () => {
+  test.each([
+    ['2026-12-31', '2026-11-30'],
+    ['2027-01-07', '2026-12-31'],
+    ['2000-01-31', null],
+  ])('reopening the month of %s leaves %s', (closedThroughDate, expected) => {
+    expect(getDateAfterReopening(closedThroughDate, 'last_month')).toBe(
+      expected,
+    );
+  });
+
+  test('reopening all dates leaves nothing closed', () => {
+    expect(getDateAfterReopening('2026-12-31', 'all')).toBeNull();
+  });
+});
+
+describe('classifyClosingEvent', () => {
+  test.each([
+    [null, '2026-11-30', {kind: 'closed', through: '2026-11-30'}],
+    ['2026-10-31', '2026-11-30', {kind: 'closed', through: '2026-11-30'}],
+    ['2026-12-31', '2026-11-30', {kind: 'reopened', from: '2026-12-01'}],
+    ['2026-12-31', null, {kind: 'reopened_all'}],
+  ])('a change from %s to %s is %j', (previousDate, date, expected) => {
+    const event = {previous_date: previousDate, closed_through_date: date};
+    expect(classifyClosingEvent(event)).toEqual(expected);
+  });
+});
