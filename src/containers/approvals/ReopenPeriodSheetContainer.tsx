@@ -39,7 +39,7 @@ export function ReopenPeriodSheetContainer({
   return (
     <ConfirmSheet
       icon="lock-outline"
-      title={t('review.closedPeriod.title', textValues)}
+      title={t('review.closedPeriod.title')}
       message={t('review.closedPeriod.message')}
       confirmLabel={t('review.closedPeriod.reopen', textValues)}
       isLoading={isSubmitting}

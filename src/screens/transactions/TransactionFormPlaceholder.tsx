@@ -1,20 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {LoadFailure} from '../../components/feedback/LoadFailure';
-import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackHeader} from '../../components/layout/StackHeader';
+import {
+  FormFieldsSkeleton,
+  FormHeaderSkeleton,
+} from '../../components/transactionForm/FormSkeleton';
 import type {ApiFailure} from '../../domain/failure';
-import {radii, sizes} from '../../styles/metrics';
-
-const SKELETON_HEIGHTS = [
-  sizes.touchTarget,
-  72,
-  152,
-  sizes.control,
-  sizes.control,
-];
 
 interface TransactionFormPlaceholderProps {
   failure: ApiFailure | null;
@@ -36,7 +29,7 @@ export function TransactionFormPlaceholder({
         isModal
         onBack={onClose}
       />
-      <ScrollContent>
+      <ScrollContent header={!failure && <FormHeaderSkeleton />}>
         {failure ? (
           <LoadFailure
             failure={failure}
@@ -44,15 +37,9 @@ export function TransactionFormPlaceholder({
             onRetry={onRetry}
           />
         ) : (
-          <Skeleton style={styles.skeleton}>
-            {SKELETON_HEIGHTS.map((height, index) => (
-              <SkeletonBlock key={index} height={height} radius={radii.card} />
-            ))}
-          </Skeleton>
+          <FormFieldsSkeleton />
         )}
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({skeleton: {gap: 12}});

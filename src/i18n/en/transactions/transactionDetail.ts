@@ -108,7 +108,7 @@ export const review = {
     conflict: 'Your rejection wasn’t saved',
   },
   closedPeriod: {
-    title: 'The books are closed for {{date}}',
+    title: 'This period is closed',
     message:
       'Approving this entry would change closed totals. Reopen the books from that day on, or send the entry back for a new date.',
     reopen: 'Reopen from {{date}}',
