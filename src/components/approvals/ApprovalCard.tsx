@@ -10,7 +10,7 @@ import type {
   PendingTransaction,
   ReviewDecision,
 } from '../../services/apiTypes.generated';
-import {radii, spacing} from '../../styles/metrics';
+import {radii, sizes, spacing} from '../../styles/metrics';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
@@ -97,23 +97,14 @@ export const ApprovalCard = memo(function ApprovalCard({
             {...modeProps}>
             {null}
           </Touchable>
-          <View aria-hidden style={styles.summaryRow}>
-            {isSelecting && (
-              <Icon
-                name={isSelected ? 'check-circle' : 'circle-outline'}
-                color={isSelected ? colors.primary : colors.outlineStrong}
-                size={24}
-              />
-            )}
-            <View style={styles.summary}>
-              <TransactionSummary
-                transaction={transaction}
-                category={category}
-                detail={`${getFirstName(transaction.created_by_name)} · ${date}`}
-              />
-            </View>
+          <View aria-hidden style={styles.passive}>
+            <TransactionSummary
+              transaction={transaction}
+              category={category}
+              detail={`${getFirstName(transaction.created_by_name)} · ${date}`}
+            />
           </View>
-          <View style={[styles.footer, isSelecting && styles.selectingFooter]}>
+          <View style={styles.footer}>
             <ApprovalMarks
               transaction={transaction}
               paymentMethodName={
@@ -123,7 +114,15 @@ export const ApprovalCard = memo(function ApprovalCard({
               isClosed={isInClosedPeriod(transaction.date, closedThroughDate)}
               onOpenTransaction={onOpenTransaction}
             />
-            {!isSelecting && (
+            {isSelecting ? (
+              <View style={styles.passive}>
+                <Icon
+                  name={isSelected ? 'check-circle' : 'circle-outline'}
+                  color={isSelected ? colors.primary : colors.outlineStrong}
+                  size={28}
+                />
+              </View>
+            ) : (
               <DecisionButtons
                 subject={transaction.description ?? category?.name}
                 onDecide={startReview}
@@ -138,7 +137,7 @@ export const ApprovalCard = memo(function ApprovalCard({
 
 const useStyles = createThemedStyles(({colors}) => ({
   card: {
-    gap: 2,
+    gap: 4,
     padding: PADDING,
     paddingBottom: 6,
     borderWidth: BORDER_WIDTH,
@@ -150,19 +149,15 @@ const useStyles = createThemedStyles(({colors}) => ({
     inset: 0,
     borderRadius: radii.card - BORDER_WIDTH,
   },
-  summaryRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    pointerEvents: 'none',
-  },
-  summary: {flex: 1},
+  passive: {pointerEvents: 'none'},
   footer: {
+    minHeight: sizes.touchTarget,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 4,
     pointerEvents: 'box-none',
   },
-  selectingFooter: {minHeight: 30, paddingStart: 34},
 }));

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {TransactionReference} from '../../domain/transactionView';
 import type {PendingTransaction} from '../../services/apiTypes.generated';
 import {radii, sizes} from '../../styles/metrics';
@@ -7,6 +7,9 @@ import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+
+/** With less room than this for each mark, at normal text size, the buttons move below the marks. */
+const MIN_MARK_WIDTH = 72;
 
 interface MarkProps {
   text: string;
@@ -46,58 +49,60 @@ export function ApprovalMarks({
 }: ApprovalMarksProps) {
   const {t} = useTranslation();
   const {possible_duplicate: duplicate, attachment_count: count} = transaction;
+  const {fontScale} = useWindowDimensions();
+  const markCount = duplicate && isClosed ? 2 : 1;
+  const evidence: MarkProps =
+    count > 0
+      ? {icon: 'paperclip', text: t('common.receiptCount', {count})}
+      : {
+          text:
+            transaction.type === 'expense'
+              ? t('approvals.noReceipt')
+              : paymentMethodName,
+        };
 
-  if (duplicate || isClosed) {
-    return (
-      <View style={styles.warnings}>
-        {duplicate && (
-          <Touchable
-            role="link"
-            aria-label={t('approvals.openDuplicate', {
-              number: duplicate.number,
-              name: duplicate.created_by_name,
-            })}
-            onPress={() => onOpenTransaction(duplicate)}
-            style={styles.link}>
-            <Mark
-              icon="content-copy"
-              text={t('approvals.possibleDuplicate')}
-              isWarning
-              isLink
-            />
-          </Touchable>
-        )}
-        {isClosed && (
-          <Mark
-            icon="lock-outline"
-            text={t('approvals.closedPeriod')}
-            isWarning
-          />
-        )}
-      </View>
-    );
-  }
-  if (count > 0) {
-    return <Mark icon="paperclip" text={t('common.receiptCount', {count})} />;
-  }
   return (
-    <Mark
-      text={
-        transaction.type === 'expense'
-          ? t('approvals.noReceipt')
-          : paymentMethodName
-      }
-    />
+    <View
+      style={[
+        styles.marks,
+        {flexBasis: markCount * MIN_MARK_WIDTH * fontScale},
+      ]}>
+      {duplicate && (
+        <Touchable
+          role="link"
+          aria-label={t('approvals.openDuplicate', {
+            number: duplicate.number,
+            name: duplicate.created_by_name,
+          })}
+          onPress={() => onOpenTransaction(duplicate)}
+          style={styles.link}>
+          <Mark
+            icon="content-copy"
+            text={t('approvals.possibleDuplicate')}
+            isWarning
+            isLink
+          />
+        </Touchable>
+      )}
+      {isClosed && (
+        <Mark
+          icon="lock-outline"
+          text={t('approvals.closedPeriod')}
+          isWarning
+        />
+      )}
+      {!duplicate && !isClosed && <Mark {...evidence} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  warnings: {
+  marks: {
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 12,
+    gap: 4,
     pointerEvents: 'box-none',
   },
   link: {

@@ -38,7 +38,6 @@ export function DecisionButtons({subject, onDecide}: DecisionButtonsProps) {
 
 const styles = StyleSheet.create({
   buttons: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../i18n/formatters';
 import {spacing} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
+import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {RatioBar} from '../common/RatioBar';
@@ -29,6 +30,7 @@ export function BreakdownRow({
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {locale} = useFormatters();
+  const isCompact = useIsCompactLayout();
   const percentageText = t('reports.percentage', {
     value: percentage.toLocaleString(locale, {
       minimumFractionDigits: 1,
@@ -67,7 +69,11 @@ export function BreakdownRow({
           </AppText>
         </View>
       </View>
-      <Icon name="chevron-right" color={colors.outlineStrong} />
+      {!isCompact && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color={colors.outlineStrong} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -76,11 +82,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: spacing.cardPadding,
-    paddingEnd: 6,
+    gap: 12,
+    paddingHorizontal: spacing.cardPadding,
     paddingVertical: 12,
   },
-  lines: {flex: 1, gap: 2, marginStart: 12, marginEnd: 4},
+  lines: {flex: 1, gap: 2},
+  chevron: {marginHorizontal: -8},
   line: {flexDirection: 'row', alignItems: 'center', columnGap: 8},
   wrappingLine: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   name: {flexGrow: 1, flexShrink: 1},

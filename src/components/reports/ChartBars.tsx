@@ -8,7 +8,7 @@ export const GRIDLINE_RATIOS = [1, 0.5, 0];
 
 const TOP_PADDING = 8;
 const BASELINE_Y = PLOT_HEIGHT - 1;
-const BAR_WIDTH_RATIO = 0.34;
+const BAR_WIDTH_RATIO = 0.36;
 const MAX_BAR_WIDTH = 56;
 /** Keeps a small amount visible beside a large one. */
 const MIN_BAR_HEIGHT = 2;

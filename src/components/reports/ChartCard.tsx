@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../i18n/formatters';
 import type {Report} from '../../services/apiTypes.generated';
 import {useAppTheme} from '../../styles/theme';
+import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {BarChart} from './BarChart';
@@ -19,6 +20,7 @@ export function ChartCard({report}: {report: Report}) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const formatters = useFormatters();
+  const isCompact = useIsCompactLayout();
   const [tappedIndex, setTappedIndex] = useState<number | null>(null);
   const {buckets, currency, currency_exponent} = report;
   const selectedIndex =
@@ -31,7 +33,10 @@ export function ChartCard({report}: {report: Report}) {
   return (
     <Card testID="report-chart" style={styles.card}>
       {selectedBucket && (
-        <View accessible testID="chart-figures" style={styles.row}>
+        <View
+          accessible
+          testID="chart-figures"
+          style={!isCompact && styles.row}>
           <AppText variant="bodyStrong" style={styles.title}>
             {formatBucketTitle(selectedBucket.date, report.period, formatters)}
           </AppText>
@@ -44,12 +49,14 @@ export function ChartCard({report}: {report: Report}) {
                   variant="label"
                   color={amount_minor > 0 ? type : 'onSurfaceVariant'}
                   isTabular>
-                  {formatters.formatTransactionAmount({
-                    type,
-                    amount_minor,
-                    currency,
-                    currency_exponent,
-                  })}
+                  {amount_minor === 0
+                    ? formatters.formatMoney(0, report)
+                    : formatters.formatTransactionAmount({
+                        type,
+                        amount_minor,
+                        currency,
+                        currency_exponent,
+                      })}
                 </AppText>
               );
             })}

@@ -59,7 +59,7 @@ export function ReportTotal({name, report, isRow}: ReportTotalProps) {
         <View style={styles.change}>
           {hasChanged && (
             <Icon
-              name={hasIncreased ? 'arrow-up' : 'arrow-down'}
+              name={hasIncreased ? 'arrow-up-bold' : 'arrow-down-bold'}
               color={
                 isFavorable ? colors.headerPositive : colors.headerNegative
               }

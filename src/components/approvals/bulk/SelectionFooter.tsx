@@ -83,7 +83,6 @@ export function SelectionFooter({
             label={t(`approvals.${decision}`)}
             accessibilityLabel={t(`bulkReview.actions.${decision}`)}
             variant={decision === 'approve' ? 'filled' : 'dangerOutlined'}
-            icon={decision === 'approve' ? 'check' : undefined}
             isSmall
             isDisabled={selection.size === 0 || isSelectingAll}
             onPress={() => onReviewSelection(decision)}
