@@ -8,7 +8,7 @@ export function getPickerField(page: Page, label: PickerLabel): Locator {
 }
 
 export function getPickerSearchField(page: Page): Locator {
-  return page.getByRole('textbox', {name: /^Search /});
+  return page.getByRole('searchbox');
 }
 
 /** Opens a picker, searches for `optionTitle` and selects it. */

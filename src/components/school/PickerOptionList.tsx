@@ -1,5 +1,4 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
@@ -44,14 +43,10 @@ export function PickerOptionList({
   const {colors} = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const matches = useMemo(
-    () =>
-      sortOptions(searchOptions(options, searchText), [
-        selectedValue,
-        deviceValue,
-      ]),
-    [options, searchText, selectedValue, deviceValue],
-  );
+  const matches = sortOptions(searchOptions(options, searchText), [
+    selectedValue,
+    deviceValue,
+  ]);
 
   function renderOption({value, title, subtitle}: PickerOption) {
     return (

@@ -42,6 +42,7 @@ export function UserSection({
                 : user.display_name
             }
             subtitle={user.email}
+            numberOfLines={1}
             trailing={<UserBadge user={user} />}
             onPress={() => onOpenUser(user)}
           />

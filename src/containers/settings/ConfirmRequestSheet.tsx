@@ -1,12 +1,11 @@
 import type {ComponentProps} from 'react';
 import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
-import {FailureNotice} from '../../components/feedback/Notice';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {useSubmission} from '../../hooks/useSubmission';
 
 interface ConfirmRequestSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
-  'isLoading' | 'onConfirm'
+  'isLoading' | 'failure' | 'onConfirm'
 > {
   sendRequest: () => Promise<unknown>;
   successMessage?: string;
@@ -18,7 +17,6 @@ export function ConfirmRequestSheet({
   sendRequest,
   successMessage,
   successDetail,
-  children,
   onDismiss,
   ...sheetProps
 }: ConfirmRequestSheetProps) {
@@ -42,10 +40,9 @@ export function ConfirmRequestSheet({
     <ConfirmSheet
       {...sheetProps}
       isLoading={isSubmitting}
+      failure={failure}
       onConfirm={() => submitRequest(sendAndDismiss)}
-      onDismiss={dismissUnlessSubmitting}>
-      <FailureNotice failure={failure} />
-      {children}
-    </ConfirmSheet>
+      onDismiss={dismissUnlessSubmitting}
+    />
   );
 }

@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Introduction} from '../../components/common/Introduction';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {getPaymentMethodIcon} from '../../components/school/paymentMethodIcon';
 import {
   getRequiredTextRules,
   getSubmitKeyProps,
@@ -42,7 +43,7 @@ export function PaymentMethodFormScreen({
       submitLabel={t('common.save')}
       fieldsByFailureCode={{name_taken: 'name'}}>
       <Introduction
-        icon="wallet-outline"
+        icon={getPaymentMethodIcon(paymentMethod?.name ?? '')}
         title={paymentMethod?.name ?? t('paymentMethods.heading')}
         message={t('paymentMethods.message')}
       />

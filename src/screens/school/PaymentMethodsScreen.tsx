@@ -6,6 +6,7 @@ import {
   ArchivableList,
   type ArchivableListActions,
 } from '../../components/school/ArchivableList';
+import {getPaymentMethodIcon} from '../../components/school/paymentMethodIcon';
 import {QueryScreen} from '../../components/settings/QueryScreen';
 import type {QueryState} from '../../hooks/data/queryState';
 import type {PaymentMethod} from '../../services/apiTypes.generated';
@@ -37,9 +38,9 @@ export function PaymentMethodsScreen({
       {paymentMethods => (
         <ArchivableList
           items={paymentMethods}
-          renderIcon={({archived}) => (
+          renderIcon={({name, archived}) => (
             <IconCircle
-              icon="wallet-outline"
+              icon={getPaymentMethodIcon(name)}
               size={LIST_ROW_ICON_SIZE}
               tint={archived ? tints.gray : tints.indigo}
             />

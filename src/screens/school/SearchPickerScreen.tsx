@@ -1,7 +1,6 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {TextField} from '../../components/forms/TextField';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackHeader} from '../../components/layout/StackHeader';
@@ -10,6 +9,7 @@ import {
   type PickerSelectionProps,
 } from '../../components/school/PickerOptionList';
 import {QueryPlaceholder} from '../../components/settings/QueryPlaceholder';
+import {SearchField} from '../../components/transactionList/SearchField';
 import type {PickerOption} from '../../domain/settings/pickerOptions';
 import type {QueryState} from '../../hooks/data/queryState';
 import {spacing} from '../../styles/metrics';
@@ -33,27 +33,21 @@ export function SearchPickerScreen({
   const {t} = useTranslation();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   return (
     <Screen>
       <StackHeader title={title} onBack={onBack} />
       <View style={styles.searchBar}>
-        <TextField
+        <SearchField
           label={searchLabel}
-          isLabelHidden
-          placeholder={searchLabel}
-          icon="magnify"
-          autoCorrect={false}
-          enterKeyHint="search"
-          value={searchText}
-          onChangeText={setSearchText}
+          query={searchText}
+          onSearch={setSearchText}
         />
       </View>
       {query.data ? (
         <PickerOptionList
           label={title}
           options={query.data}
-          searchText={deferredSearchText}
+          searchText={searchText}
           {...selectionProps}
         />
       ) : (
