@@ -3,6 +3,8 @@ use std::time::Duration;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
+use crate::live::{self, Change};
+
 pub struct NewMail {
     /// The user whose personal data the message contains.
     pub user_id: Uuid,
@@ -68,9 +70,17 @@ pub async fn reschedule_mail(pool: &PgPool, id: Uuid, delay: Duration) -> sqlx::
     Ok(())
 }
 
-pub async fn delete_mail(pool: &PgPool, id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM queued_mail WHERE id = $1", id)
-        .execute(pool)
-        .await?;
-    Ok(())
+pub async fn delete_sent_mail(pool: &PgPool, id: Uuid) -> sqlx::Result<()> {
+    let mut transaction = pool.begin().await?;
+    let user_id = sqlx::query_scalar!(
+        "DELETE FROM queued_mail WHERE id = $1 RETURNING user_id",
+        id
+    )
+    .fetch_optional(&mut *transaction)
+    .await?;
+    // The user's invitation state may have changed from queued to sent.
+    if let Some(user_id) = user_id {
+        live::notify(&mut transaction, Change::User { user_id }).await?;
+    }
+    transaction.commit().await
 }

@@ -79,7 +79,7 @@ pub async fn send_due_mail(state: &AppState) -> sqlx::Result<()> {
         && let Some(mail) = queue::claim_next_mail(&state.pool, CLAIM_LEASE).await?
     {
         match state.mailer.send_mail(&mail).await {
-            Ok(()) => queue::delete_mail(&state.pool, mail.id).await?,
+            Ok(()) => queue::delete_sent_mail(&state.pool, mail.id).await?,
             Err(error) => {
                 tracing::warn!(%mail.id, mail.attempt_count, %error, "cannot send mail");
                 let delay = RETRY_DELAY_PER_ATTEMPT * mail.attempt_count.unsigned_abs();

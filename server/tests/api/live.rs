@@ -2,6 +2,7 @@ use ledgerline_server::live::{Change, notify};
 use serde_json::json;
 use sqlx::PgPool;
 
+use crate::accounts::create_app_with_smtp;
 use crate::support::{LiveSocket, TestApp, TestUser};
 
 async fn announce_change(app: &TestApp, change: Change) {
@@ -67,6 +68,21 @@ async fn a_profile_change_reaches_only_that_user_and_admins(pool: PgPool) {
     assert_eq!(staff_socket.receive_topics().await, ["profile"]);
     assert_eq!(admin_socket.receive_topics().await, ["users"]);
     assert_no_pending_message(&app, &mut other_socket).await;
+}
+
+#[sqlx::test]
+async fn an_admin_is_told_when_an_invitation_is_queued_and_when_it_is_sent(pool: PgPool) {
+    let (app, _smtp) = create_app_with_smtp(pool).await;
+    let admin = app.create_admin().await;
+    let mut socket = LiveSocket::connect(&app.start_server().await, &admin).await;
+
+    let body = json!({"display_name": "Zoe", "email": "zoe@school.test", "role": "staff"});
+    admin.post("/users", body).await;
+
+    assert_eq!(socket.receive_topics().await, ["users"]);
+    assert_eq!(socket.receive_topics().await, ["users"]);
+    let users = admin.get("/users").await.json();
+    assert_eq!(users[1]["invitation_state"], "sent");
 }
 
 #[sqlx::test]
