@@ -5,7 +5,6 @@ import {
   waitUntilIdle,
 } from '../../../dev/testing/store/TestPhone';
 import {mediaApi} from '../api/mediaApi';
-import {selectDashboardView} from '../transactionSelectors';
 import {requestAccountDeletion, signOut} from './authentication';
 
 const PRIVATE_TEXT = 'Salary of the director';
