@@ -11,15 +11,17 @@ import type {
   ReviewDecision,
 } from '../../services/apiTypes.generated';
 import {radii, sizes, spacing} from '../../styles/metrics';
-import {createThemedStyles, useAppTheme} from '../../styles/theme';
+import {createThemedStyles} from '../../styles/theme';
 import {Card} from '../common/Card';
-import {Icon} from '../common/Icon';
 import {Touchable, type TouchableProps} from '../common/Touchable';
 import {TransactionSummary} from '../transactions/TransactionSummary';
 import {ApprovalMarks} from './ApprovalMarks';
+import {SelectionMark} from './bulk/SelectionMark';
 import {DecisionButtons, DECISIONS} from './DecisionButtons';
 import {SwipeToReview} from './SwipeToReview';
 
+/** Where the text of a `TransactionSummary` starts. */
+const TEXT_OFFSET = 52;
 const BORDER_WIDTH = 1.5;
 const PADDING = spacing.cardPadding - BORDER_WIDTH;
 
@@ -49,7 +51,6 @@ export const ApprovalCard = memo(function ApprovalCard({
 }: ApprovalCardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {colors} = useAppTheme();
   const {formatMoney, formatRelativeDate} = useFormatters();
   const isSelecting = isSelected !== undefined;
   const category = rowContext.categoriesById.get(transaction.category_id);
@@ -101,10 +102,15 @@ export const ApprovalCard = memo(function ApprovalCard({
             <TransactionSummary
               transaction={transaction}
               category={category}
+              leading={
+                isSelecting ? (
+                  <SelectionMark isSelected={isSelected} />
+                ) : undefined
+              }
               detail={`${getFirstName(transaction.created_by_name)} · ${date}`}
             />
           </View>
-          <View style={styles.footer}>
+          <View style={[styles.footer, isSelecting && styles.shortFooter]}>
             <ApprovalMarks
               transaction={transaction}
               paymentMethodName={
@@ -114,15 +120,7 @@ export const ApprovalCard = memo(function ApprovalCard({
               isClosed={isInClosedPeriod(transaction.date, closedThroughDate)}
               onOpenTransaction={onOpenTransaction}
             />
-            {isSelecting ? (
-              <View style={styles.passive}>
-                <Icon
-                  name={isSelected ? 'check-circle' : 'circle-outline'}
-                  color={isSelected ? colors.primary : colors.outlineStrong}
-                  size={28}
-                />
-              </View>
-            ) : (
+            {!isSelecting && (
               <DecisionButtons
                 subject={transaction.description ?? category?.name}
                 onDecide={startReview}
@@ -160,4 +158,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     columnGap: 4,
     pointerEvents: 'box-none',
   },
+  shortFooter: {marginTop: -12, marginBottom: -6, marginStart: TEXT_OFFSET},
 }));

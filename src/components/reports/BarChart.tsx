@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {I18nManager, StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -68,9 +68,9 @@ export function BarChart({report, selectedIndex, onSelect}: BarChartProps) {
 }
 
 const styles = StyleSheet.create({
-  // SVG coordinates are not mirrored in a right-to-left layout, so neither are the columns.
-  chart: {direction: 'ltr', flexDirection: 'row', gap: 8},
+  chart: {flexDirection: 'row', gap: 8},
   plot: {flex: 1},
-  columns: {flexDirection: 'row'},
+  // SVG coordinates are not mirrored in a right-to-left layout, so neither are the columns.
+  columns: {flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row'},
   bars: {position: 'absolute', pointerEvents: 'none'},
 });

@@ -25,9 +25,12 @@ export function useApprovalQueue(creatorId: string | undefined) {
       ? pagesQuery.data?.pages[0]
       : undefined;
 
+  const loadOldest = (count: number) => dispatch(loadApprovals(filter, count));
+
   function fetchNextPage() {
     if (hasNextPage) {
-      void pagesQuery.fetchNextPage();
+      // The list's footer reports a failure, from the query's state.
+      loadOldest((transactions?.length ?? 0) + 1).catch(() => undefined);
     }
   }
 
@@ -35,6 +38,6 @@ export function useApprovalQueue(creatorId: string | undefined) {
     query: {...queryState, hasNextPage, fetchNextPage},
     totalCount: firstPage?.total_count,
     creators: firstPage?.creators ?? [],
-    loadOldest: (count: number) => dispatch(loadApprovals(filter, count)),
+    loadOldest,
   };
 }

@@ -7,11 +7,11 @@ export const transactionList = {
   addFirst: 'Add the first entry',
   noMatchesTitle: 'No matches',
   noMatchesMessage:
-    'Try fewer filters, or search for a word, an amount or an entry’s number, like #12.',
+    'Search for a word, an amount or an entry number, like #12.',
   clearFilters: 'Clear filters',
   offline: 'Entries load when you’re back online. You can still add them.',
   offlineFiltered:
-    'Search and filters work when you’re back online. Clear them to see the latest entries.',
+    'Clear the search and filters to see the entries saved on this phone.',
 };
 
 export const paging = {
