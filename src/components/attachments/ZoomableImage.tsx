@@ -45,6 +45,15 @@ export function ZoomableImage({
   const zoom = useSharedValue(NO_ZOOM);
 
   useEffect(() => {
+    // The `Image` below reports an unreadable file.
+    Image.getSize(
+      uri,
+      (width, height) => setImage({width, height}),
+      () => undefined,
+    );
+  }, [uri]);
+
+  useEffect(() => {
     if (!isZoomed) {
       zoom.set(withTiming(NO_ZOOM));
     }
@@ -109,13 +118,6 @@ export function ZoomableImage({
             resizeMode="contain"
             // Android would otherwise downsample the file to the unzoomed size.
             resizeMethod="none"
-            onLoad={() =>
-              Image.getSize(
-                uri,
-                (width, height) => setImage({width, height}),
-                onError,
-              )
-            }
             onError={onError}
             style={styles.image}
           />

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
-import {FailureNotice} from '../../components/feedback/Notice';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {EARLIEST_DATE, shiftDate} from '../../domain/dates';
 import {useSettings} from '../../hooks/data/useSchoolData';
@@ -43,13 +42,13 @@ export function ReopenPeriodSheetContainer({
       message={t('review.closedPeriod.message')}
       confirmLabel={t('review.closedPeriod.reopen', textValues)}
       isLoading={isSubmitting}
+      failure={failure}
       secondaryAction={{
         label: t('review.closedPeriod.reject'),
         onPress: onRejectInstead,
       }}
       onConfirm={() => submitRequest(reopenPeriod)}
-      onDismiss={onClose}>
-      <FailureNotice failure={failure} />
-    </ConfirmSheet>
+      onDismiss={onClose}
+    />
   );
 }

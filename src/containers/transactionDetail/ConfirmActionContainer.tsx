@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {NoteSheet} from '../../components/approvals/NoteSheet';
 import {AppText} from '../../components/common/AppText';
 import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
-import {FailureNotice} from '../../components/feedback/Notice';
 import {
   showErrorToast,
   showSuccessToast,
@@ -52,7 +51,10 @@ export function ConfirmActionContainer({
       case 'delete':
       case 'discard':
         await writes.deleteTransaction(transaction, deletionReason);
-        navigation.goBack();
+        // The user can leave the screen while the request runs.
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
     }
   }
 
@@ -95,8 +97,8 @@ export function ConfirmActionContainer({
       icon={ACTION_APPEARANCES[action].icon}
       message={t(`transactionDetail.confirmations.${action}.message`)}
       isLoading={isSubmitting}
-      onConfirm={() => submitRequest(() => performAction())}>
-      <FailureNotice failure={failure} />
-    </ConfirmSheet>
+      failure={failure}
+      onConfirm={() => submitRequest(() => performAction())}
+    />
   );
 }
