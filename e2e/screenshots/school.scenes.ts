@@ -44,6 +44,7 @@ test('school details and pickers', async ({page}) => {
   await captureScreen(page, 'school/time-zone-picker');
 
   await getPickerSearchField(page).fill('Salzburg');
+  await expect(getScreenText(page, 'No matches')).toBeVisible();
   await captureScreen(page, 'school/picker-empty');
 
   await goBack(page);

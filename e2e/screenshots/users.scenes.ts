@@ -5,6 +5,7 @@ import {
   getRow,
   goBack,
   openSettingsRow,
+  pressSheetButton,
 } from '../pages/settings';
 import {signIn} from '../pages/signIn';
 import {
@@ -13,6 +14,7 @@ import {
   openUser,
   submitInvitation,
 } from '../pages/users';
+import {failRequests} from '../support/network';
 import {captureScreen} from './support/captureScreen';
 import {expect, test} from './support/fixtures';
 
@@ -41,6 +43,11 @@ test('user detail', async ({page}) => {
   await completeSheet(page, 'Cancel');
   await getRow(page, 'Deactivate').click();
   await captureScreen(page, 'users/deactivate');
+
+  await failRequests(page, '/users/');
+  await pressSheetButton(page, 'Deactivate');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'users/deactivate-error');
 });
 
 test('user with the longest name', async ({page}) => {
