@@ -40,6 +40,8 @@ export interface TransactionView extends LocalTransaction {
   display_status: DisplayStatus;
   /** Set when `display_status` is `sync_failed`. */
   sync_error: FailureCode | null;
+  /** The creation was sent, so the currency is fixed even while `id` is null. */
+  may_be_created?: boolean;
   /** An admin's save was sent without a response, so the server may have locked the record. */
   may_be_locked?: boolean;
 }

@@ -35,7 +35,7 @@ type AnyOperationRequest = {
 }[keyof paths];
 
 export type ApiRequest = AnyOperationRequest &
-  Pick<AxiosRequestConfig, 'timeout' | 'onUploadProgress'> & {
+  Pick<AxiosRequestConfig, 'onUploadProgress'> & {
     headers?: Record<string, string>;
   };
 

@@ -38,6 +38,7 @@ export class ApiSession {
   readonly refreshToken: string;
   private readonly options: ApiSessionOptions;
   private accessToken: string | null;
+  private expectsRevocation = false;
   private runningRefresh: Promise<ApiResult<string>> | null = null;
 
   constructor(options: ApiSessionOptions) {
@@ -57,6 +58,16 @@ export class ApiSession {
         headers: {...request.headers, ...headers},
       }),
     );
+  }
+
+  /** For a request that revokes this session: a concurrent request's 401 must not end it first. */
+  async sendRevokingRequest<Data>(
+    request: ApiRequest,
+  ): Promise<ApiResult<Data>> {
+    this.expectsRevocation = true;
+    const result = await this.sendRequest<Data>(request);
+    this.expectsRevocation = false;
+    return result;
   }
 
   /** Runs `call`, and once more with a new access token if the server refuses the first. */
@@ -113,7 +124,7 @@ export class ApiSession {
       return SESSION_ENDED_RESULT;
     }
     const endReason = result.error && END_REASONS[result.error.code];
-    if (endReason) {
+    if (endReason && !this.expectsRevocation) {
       this.options.onRefused(endReason);
     }
     return result;

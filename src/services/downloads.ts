@@ -14,7 +14,8 @@ import {EXPORT_DIRECTORY, joinPath} from './storage/fileLocations';
 /** A download reports only its HTTP status, not the error body. */
 const FAILURE_CODES: Partial<Record<number, FailureCode>> = {
   401: 'unauthorized',
-  403: 'forbidden',
+  // Probably a deactivation. The refresh that follows `unauthorized` receives the exact code.
+  403: 'unauthorized',
   404: 'not_found',
   422: 'invalid_value',
   429: 'rate_limited',

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import type {AxiosResponse} from 'axios';
+import type {AxiosInstance, AxiosRequestConfig, AxiosResponse} from 'axios';
 import {createLocalFailure} from '../domain/failure';
 import type {ApiResult} from '../domain/failure';
 import type {AppPlatform} from '../platform/platform';
@@ -7,7 +7,8 @@ import {expandPath} from './apiRequest';
 import type {ApiRequest} from './apiRequest';
 import type {ErrorBody} from './apiTypes.generated';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_IDLE_TIMEOUT_MS = 30_000;
 
 /** Never rejects. */
 export type SendRequest = <Data>(
@@ -46,6 +47,31 @@ function toApiResult<Data>({
   };
 }
 
+/** An upload may take any time, and is aborted only when it stops making progress. */
+async function sendUpload<Data>(
+  client: AxiosInstance,
+  config: AxiosRequestConfig,
+) {
+  const controller = new AbortController();
+  const startIdleTimer = () =>
+    setTimeout(() => controller.abort(), UPLOAD_IDLE_TIMEOUT_MS);
+  let idleTimer = startIdleTimer();
+  try {
+    return await client.request<Data>({
+      ...config,
+      timeout: 0,
+      signal: controller.signal,
+      onUploadProgress(event) {
+        clearTimeout(idleTimer);
+        idleTimer = startIdleTimer();
+        config.onUploadProgress?.(event);
+      },
+    });
+  } finally {
+    clearTimeout(idleTimer);
+  }
+}
+
 export function createHttpClient(platform: AppPlatform): SendRequest {
   const client = axios.create({
     baseURL: platform.serverUrl,
@@ -54,9 +80,12 @@ export function createHttpClient(platform: AppPlatform): SendRequest {
     validateStatus: () => true,
   });
   return async <Data>(request: ApiRequest) => {
+    const config = {...request, url: expandPath(request)};
     try {
       return toApiResult(
-        await client.request<Data>({...request, url: expandPath(request)}),
+        await (request.data instanceof FormData
+          ? sendUpload<Data>(client, config)
+          : client.request<Data>(config)),
       );
     } catch {
       return {error: createLocalFailure('network_error')};

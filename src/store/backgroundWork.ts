@@ -10,6 +10,7 @@ import type {AppStore} from './createAppStore';
 import {detectBiometryType, deviceChanged} from './deviceSlice';
 import {cacheOwnerChanged} from './offlineCacheSlice';
 import type {AppDispatch} from './rootReducer';
+import {endSessionIfExpired} from './session/launch';
 import {updateRememberedUser} from './session/rememberedSession';
 import {relockTimeoutElapsed} from './session/sessionSlice';
 
@@ -69,7 +70,7 @@ export function startBackgroundWork(
   const {platform} = services;
   let stopLiveUpdates: Stop | null = null;
 
-  /** The previous socket may have died without a close event, so it is always replaced. */
+  /** The previous socket may have disconnected without a close event, so it is always replaced. */
   function resumeSync() {
     const session = services.activeSession;
     stopLiveUpdates?.();
@@ -124,6 +125,7 @@ export function startBackgroundWork(
     if (elapsedMs >= RELOCK_TIMEOUT_MS || elapsedMs < 0) {
       dispatch(relockTimeoutElapsed());
     }
+    void dispatch(endSessionIfExpired());
     void dispatch(detectBiometryType());
     void platform.connectivityMonitor.checkConnection();
     resumeSync();

@@ -94,3 +94,8 @@ export function mayBeLocked({syncedStatus, attempt}: OutboxEntry): boolean {
     attempt.write.status === 'approved';
   return isApproving || syncedStatus === 'approved';
 }
+
+/** Whether the server has the transaction, or may have. Its currency is then fixed. */
+export function mayBeCreated({syncedStatus, attempt}: OutboxEntry): boolean {
+  return syncedStatus !== null || attempt !== null;
+}

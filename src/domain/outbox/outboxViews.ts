@@ -7,7 +7,7 @@ import {toAttachmentView} from '../attachments';
 import type {AttachmentView} from '../attachments';
 import {toTransactionView} from '../transactionView';
 import type {TransactionDetailView, TransactionView} from '../transactionView';
-import {mayBeLocked} from './outbox';
+import {mayBeCreated, mayBeLocked} from './outbox';
 import type {OutboxEntry} from './outbox';
 
 export interface UploadProgress {
@@ -28,6 +28,7 @@ export function toUnsentView(entry: OutboxEntry): TransactionView {
     ...entry.transaction,
     display_status: entry.error ? 'sync_failed' : 'queued',
     sync_error: entry.error?.code ?? null,
+    may_be_created: mayBeCreated(entry),
     may_be_locked: mayBeLocked(entry),
   };
 }
@@ -37,7 +38,7 @@ function mergeAttachments(
   entry: OutboxEntry,
   upload: UploadProgress | null,
 ): AttachmentView[] {
-  // The server lists a committed upload, last, before the outbox learns its id. The limit hides that copy.
+  // The server lists a committed upload, last, before the outbox receives its id. The limit hides that copy.
   const storedCount =
     entry.transaction.attachment_count - entry.addedAttachments.length;
   const stored = storedAttachments

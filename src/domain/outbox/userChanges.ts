@@ -7,7 +7,7 @@ import {createLocalFailure, FailureError} from '../failure';
 import type {CompletedForm} from '../transactionForm';
 import {getTransactionValues} from '../transactionView';
 import type {LocalTransaction} from '../transactionView';
-import {mayBeLocked} from './outbox';
+import {mayBeCreated, mayBeLocked} from './outbox';
 import type {Outbox, OutboxEntry} from './outbox';
 import {putEntry, removeEntry} from './writePlanning';
 
@@ -109,7 +109,7 @@ function mergeAttachmentChanges(
   };
 }
 
-/** Throws `status_conflict` if the transaction was locked while `form` was open. */
+/** Throws `status_conflict` if the transaction was locked, or its currency fixed, while `form` was open. */
 export function saveForm(
   outbox: Outbox,
   form: CompletedForm,
@@ -122,7 +122,8 @@ export function saveForm(
   const entry = form.original
     ? getOrCreateEntry(outbox, form.original)
     : createNewEntry(form, user, now);
-  if (mayBeLocked(entry)) {
+  const changesCurrency = form.values.currency !== entry.transaction.currency;
+  if (mayBeLocked(entry) || (changesCurrency && mayBeCreated(entry))) {
     throw new FailureError(createLocalFailure('status_conflict'));
   }
   const addedCount =

@@ -33,10 +33,11 @@ export function useTransactionDetail(
 
   const wasDiscarded = id === null && !entry;
   const error = wasDiscarded ? NOT_FOUND : query.error;
-  const isGone = !entry && toApiFailure(error).code === 'not_found';
+  const isNotFound = !entry && toApiFailure(error).code === 'not_found';
   const view = useMemo(
-    () => (isGone ? undefined : buildDetailView({entry, detail, row, upload})),
-    [isGone, entry, detail, row, upload],
+    () =>
+      isNotFound ? undefined : buildDetailView({entry, detail, row, upload}),
+    [isNotFound, entry, detail, row, upload],
   );
   return useQueryState({...query, error}, view);
 }

@@ -7,6 +7,8 @@ import {
   waitUntilIdle,
 } from '../../../dev/testing/store/TestPhone';
 import type {TransactionFilters} from '../../domain/transactionFilters';
+import {requestNextPage} from '../../store/api/pagination';
+import {transactionsApi} from '../../store/api/transactionsApi';
 import {useTransactionList} from './useTransactionList';
 
 const NO_FILTERS = {};
@@ -15,6 +17,16 @@ function startPhoneWithTransactions(dates: string[]) {
   const server = createTestServer();
   dates.forEach(date => server.addTransaction(server.admin, {date}));
   return startSignedInPhone('admin', server);
+}
+
+async function startPhoneWithTwoPages() {
+  const context = await startPhoneWithTransactions(
+    Array<string>(60).fill('2020-01-01'),
+  );
+  await context.phone.dispatch(
+    requestNextPage(transactionsApi.endpoints.listTransactions, NO_FILTERS),
+  );
+  return context;
 }
 
 describe('useTransactionList', () => {
@@ -69,6 +81,28 @@ describe('useTransactionList', () => {
 
     expect(list.current.data).toHaveLength(2);
     expect(list.current.data?.[1]).toBe(row);
+  });
+
+  it('refetches only the first page while it is hidden', async () => {
+    const {phone, network} = await startPhoneWithTwoPages();
+    await renderDataHook(phone, () =>
+      useTransactionList(NO_FILTERS, {isHidden: true}),
+    );
+    network.requests.length = 0;
+
+    await act(() => phone.leaveAppFor(1000));
+
+    expect(network.listRequests('GET /transactions')).toHaveLength(1);
+  });
+
+  it('does not delay the outbox with the refetch of several pages', async () => {
+    const {phone, network} = await startPhoneWithTwoPages();
+    network.holdNextResponse('GET /transactions');
+    await phone.leaveAppFor(1000);
+
+    await phone.saveForm();
+
+    expect(phone.unsentViews).toEqual([]);
   });
 
   it('loads a page that is requested during a refetch', async () => {

@@ -1,10 +1,11 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {isUnfiltered, normalizeFilters} from '../../domain/transactionFilters';
 import type {TransactionFilters} from '../../domain/transactionFilters';
 import {mergeUnsentIntoList} from '../../domain/transactionLists';
+import {requestNextPage} from '../../store/api/pagination';
 import {
-  fetchNextTransactionPage,
   transactionsApi,
+  trimToFirstPage,
 } from '../../store/api/transactionsApi';
 import {
   createViewConverter,
@@ -13,8 +14,13 @@ import {
 import {useAppDispatch, useAppSelector} from '../useAppStore';
 import {useQueryState} from './queryState';
 
-/** Pass memoised `filters` to keep the identity of `data`. */
-export function useTransactionList(filters: TransactionFilters) {
+/**
+ * Pass memoised `filters` to keep the identity of `data`. While `isHidden`, only the first page is kept.
+ */
+export function useTransactionList(
+  filters: TransactionFilters,
+  {isHidden = false} = {},
+) {
   const queryFilters = useMemo(() => normalizeFilters(filters), [filters]);
   const query = transactionsApi.useListTransactionsInfiniteQuery(queryFilters);
   const {currentData, hasNextPage, isFetchingNextPage} = query;
@@ -39,9 +45,21 @@ export function useTransactionList(filters: TransactionFilters) {
   );
 
   const dispatch = useAppDispatch();
+  const pageCount = currentData?.pages.length ?? 0;
+  useEffect(() => {
+    if (isHidden && pageCount > 1) {
+      dispatch(trimToFirstPage(queryFilters));
+    }
+  }, [dispatch, isHidden, pageCount, queryFilters]);
+
   const fetchNextPage = useCallback(() => {
     if (hasNextPage && !isFetchingNextPage) {
-      void dispatch(fetchNextTransactionPage(queryFilters));
+      void dispatch(
+        requestNextPage(
+          transactionsApi.endpoints.listTransactions,
+          queryFilters,
+        ),
+      );
     }
   }, [dispatch, hasNextPage, isFetchingNextPage, queryFilters]);
 

@@ -22,7 +22,10 @@ export interface ReplayScheduler {
   stop(): void;
 }
 
-/** Sends one write at a time. Each entry has its own backoff, so that it cannot block the others. */
+/**
+ * Sends one write at a time. Each entry has its own backoff, and the one with the fewest failures
+ * goes first, so that a failing entry cannot block the others.
+ */
 export function createReplayScheduler({
   listSendableIds,
   sendNextWrite,
@@ -33,11 +36,15 @@ export function createReplayScheduler({
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   let isStopped = false;
 
+  function getFailureCount(clientId: string) {
+    return failureCounts.get(clientId) ?? 0;
+  }
+
   function scheduleRetry(clientId: string) {
     if (isStopped) {
       return;
     }
-    const failureCount = (failureCounts.get(clientId) ?? 0) + 1;
+    const failureCount = getFailureCount(clientId) + 1;
     const timer = setTimeout(() => {
       retryTimers.delete(clientId);
       void replayDueEntries();
@@ -54,7 +61,9 @@ export function createReplayScheduler({
   async function sendDueWrites() {
     while (!isStopped) {
       const sendableIds = listSendableIds();
-      const clientId = sendableIds.find(id => !retryTimers.has(id));
+      const [clientId] = sendableIds
+        .filter(id => !retryTimers.has(id))
+        .sort((left, right) => getFailureCount(left) - getFailureCount(right));
       onStatusChanged({
         isSyncing: clientId !== undefined,
         isRetrying: sendableIds.some(id => failureCounts.has(id)),

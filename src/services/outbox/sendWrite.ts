@@ -11,11 +11,7 @@ import type {
 import type {FileStore} from '../../platform/storage';
 import type {ApiRequest} from '../apiRequest';
 import type {ApiSession} from '../apiSession';
-import {REQUEST_TIMEOUT_MS} from '../httpClient';
 import {getOutboxFileLocation} from '../storage/fileLocations';
-
-/** An upload's timeout allows a connection as slow as 20 kB/s. */
-const MIN_UPLOAD_BYTES_PER_MS = 20;
 
 interface WriteContext {
   apiSession: ApiSession;
@@ -59,9 +55,6 @@ async function buildUploadRequest(
     pathParams: {id},
     data: await fileStore.createUploadBody(location, attachment.mime),
     headers: {'Content-Type': 'multipart/form-data'},
-    timeout:
-      REQUEST_TIMEOUT_MS +
-      Math.ceil(attachment.bytes / MIN_UPLOAD_BYTES_PER_MS),
     onUploadProgress: ({progress = 0}) =>
       onUploadProgress({attachmentId: attachment.id, fraction: progress}),
   };

@@ -13,6 +13,8 @@ export function createDeviceStorage(store: KeyValueStore) {
     appearance: createStoredValue<Appearance>(store, 'appearance'),
     /** The owner of the keychain's token. Without it the token is ignored, as after a reinstall. */
     rememberedUser: createStoredValue<User>(store, 'remembered-user'),
+    /** Of the remembered session, in milliseconds since the epoch. */
+    sessionExpiryTime: createStoredValue<number>(store, 'session-expiry-time'),
     /** These values outlive the user's sessions. */
     getUserStorage: (userId: string) => ({
       isBiometricEnabled: createStoredValue<boolean>(

@@ -1,9 +1,11 @@
+import {FailureError, toApiFailure} from '../../domain/failure';
 import type {
   ApprovalPage,
   PendingTransaction,
 } from '../../services/apiTypes.generated';
 import {approvalsApi} from './approvalsApi';
 import type {ApiThunk} from './baseApi';
+import {requestNextPage} from './pagination';
 
 interface ApprovalFilter {
   created_by?: string;
@@ -26,21 +28,19 @@ export function loadApprovals(
   minimumCount: number,
 ): ApiThunk<Promise<PendingTransaction[]>> {
   return async (dispatch, getState) => {
-    const {util, endpoints} = approvalsApi;
-    // RTK Query ignores a page request during a refetch.
-    await dispatch(util.getRunningQueryThunk('listApprovals', filter));
+    const {endpoints} = approvalsApi;
     const {data, hasNextPage} =
       endpoints.listApprovals.select(filter)(getState());
     const transactions = listUniqueApprovals(data?.pages ?? []);
     if (!hasNextPage || transactions.length >= minimumCount) {
       return transactions;
     }
-    await dispatch(
-      endpoints.listApprovals.initiate(filter, {
-        direction: 'forward',
-        subscribe: false,
-      }),
-    ).unwrap();
+    const {error} = await dispatch(
+      requestNextPage(endpoints.listApprovals, filter),
+    );
+    if (error) {
+      throw new FailureError(toApiFailure(error));
+    }
     return dispatch(loadApprovals(filter, minimumCount));
   };
 }

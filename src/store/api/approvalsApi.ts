@@ -41,20 +41,12 @@ export const approvalsApi = baseApi.injectEndpoints({
       providesTags: ['transactions'],
     }),
     reviewTransaction: build.mutation<TransactionDetail, Review>({
-      query: ({id, decision, ...data}) =>
-        decision === 'approve'
-          ? {
-              method: 'post',
-              url: '/transactions/{id}/approve',
-              pathParams: {id},
-              data,
-            }
-          : {
-              method: 'post',
-              url: '/transactions/{id}/reject',
-              pathParams: {id},
-              data,
-            },
+      query: ({id, decision, ...data}) => ({
+        method: 'post',
+        url: `/transactions/{id}/${decision}`,
+        pathParams: {id},
+        data,
+      }),
       async onQueryStarted({id}, {dispatch, queryFulfilled}) {
         const result = await queryFulfilled.catch(() => null);
         if (result) {

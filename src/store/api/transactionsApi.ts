@@ -76,18 +76,14 @@ export function cacheWrittenTransaction(
   };
 }
 
-/** Waits for a running refetch, during which RTK Query would ignore the request. */
-export function fetchNextTransactionPage(
-  filters: TransactionFilters,
-): ApiThunk<Promise<void>> {
-  return async dispatch => {
-    const {util, endpoints} = transactionsApi;
-    await dispatch(util.getRunningQueryThunk('listTransactions', filters));
-    await dispatch(
-      endpoints.listTransactions.initiate(filters, {
-        direction: 'forward',
-        subscribe: false,
-      }),
-    );
-  };
+/** A refetch requests every cached page in sequence, which a hidden list does not justify. */
+export function trimToFirstPage(filters: TransactionFilters) {
+  return transactionsApi.util.updateQueryData(
+    'listTransactions',
+    filters,
+    list => {
+      list.pages.splice(1);
+      list.pageParams.splice(1);
+    },
+  );
 }

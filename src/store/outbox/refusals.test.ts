@@ -74,7 +74,7 @@ describe('a validation error', () => {
     ]);
   });
 
-  it('is fixed by a retry once its cause is gone', async () => {
+  it('is fixed by a retry once its cause is removed', async () => {
     const {server, phone, reference} = await saveRefusedTransaction();
     setCategoryArchived(server, 'Rent', false);
 
@@ -146,7 +146,7 @@ describe('a refused receipt', () => {
     },
   );
 
-  it('carries file_missing if its file is gone', async () => {
+  it('carries file_missing if its file is missing', async () => {
     const {phone, fileStore} = await startSignedInPhone();
     const photo = await phone.takePhoto();
     await fileStore.removePath({area: 'documents', path: 'outbox'});

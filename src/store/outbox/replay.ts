@@ -45,19 +45,25 @@ function applyResponse(
   return {...cached, attachments, attachment_count: attachments.length};
 }
 
+/** A download or the refetch of several pages would delay the outbox for too long. */
+function isLongQuery(state: RootState, queryCacheKey: string): boolean {
+  const query = state.api.queries[queryCacheKey];
+  const {pages = []} = (query?.data ?? {}) as {pages?: unknown[]};
+  return (
+    query?.endpointName === mediaApi.endpoints.getAttachmentUri.name ||
+    pages.length > 1
+  );
+}
+
 /** A query that started before a write would overwrite the write's response with older data. */
 function waitForRunningQueries(): AppThunk {
   return async (dispatch, getState) => {
-    const {queries} = getState().api;
-    // A download holds no transaction and has no timeout.
-    const runningQueries = dispatch(
-      baseApi.util.getRunningQueriesThunk(),
-    ).filter(
-      ({queryCacheKey}) =>
-        queries[queryCacheKey]?.endpointName !==
-        mediaApi.endpoints.getAttachmentUri.name,
+    const runningQueries = dispatch(baseApi.util.getRunningQueriesThunk());
+    await Promise.all(
+      runningQueries.filter(
+        query => !isLongQuery(getState(), query.queryCacheKey),
+      ),
     );
-    await Promise.all(runningQueries);
   };
 }
 

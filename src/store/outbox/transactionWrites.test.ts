@@ -123,6 +123,28 @@ describe('editing', () => {
     });
   });
 
+  it('refuses another currency once the creation may have committed', async () => {
+    const {phone, network} = await startSignedInPhone();
+    network.failNextRequest('lose_response', CREATE);
+    const original = phone.getView(await phone.saveForm());
+    const values = {amount_minor: 7000, currency: 'JPY', currency_exponent: 0};
+
+    await expect(phone.saveForm({original, values})).rejects.toMatchObject({
+      code: 'status_conflict',
+    });
+  });
+
+  it("accepts the school's new currency after a refused creation", async () => {
+    const {server, phone} = await startSignedInPhone();
+    const values = {amount_minor: 7000, currency: 'JPY', currency_exponent: 0};
+    server.requestAs(server.admin, 'PATCH', '/settings', {currency: 'JPY'});
+    const original = phone.getView(await phone.saveForm());
+
+    await phone.saveForm({original, values});
+
+    expect(server.listTransactions()).toMatchObject([values]);
+  });
+
   it('applies a form that was opened before its transaction was sent', async () => {
     const {server, phone} = await startSignedInPhone();
     await phone.setOnline(false);

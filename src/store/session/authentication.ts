@@ -4,7 +4,6 @@ import {
   getDataOrThrow,
   toApiFailure,
 } from '../../domain/failure';
-import type {ApiResult} from '../../domain/failure';
 import type {
   LoginRequest,
   PasskeyChallenge,
@@ -129,18 +128,12 @@ export function signOut(): AppThunk {
 export function requestAccountDeletion(): AppThunk {
   return async (dispatch, _getState, services) => {
     const {apiSession} = requireActiveSession(services);
-    // The request revokes the session. If a concurrent request notices that first, `apiSession`
-    // drops this response, so it is captured before.
-    let response: ApiResult<unknown> | undefined;
-    const result = await apiSession.callWithAuthorization(async headers => {
-      response = await services.sendPublicRequest({
+    getDataOrThrow(
+      await apiSession.sendRevokingRequest({
         method: 'post',
         url: '/deletion-requests',
-        headers,
-      });
-      return response;
-    });
-    getDataOrThrow(response?.data ? response : result);
+      }),
+    );
     await dispatch(endSession('deletion_requested'));
   };
 }

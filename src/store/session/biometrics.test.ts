@@ -68,6 +68,49 @@ describe('the biometric setting', () => {
   });
 });
 
+describe('a password sign-in while biometrics are unavailable', () => {
+  async function signInWithoutBiometry() {
+    const context = await startPhoneWithBiometrics();
+    context.credentialStore.biometryType = null;
+    await context.phone.restartApp();
+    await context.phone.signIn(context.server.admin);
+    return context;
+  }
+
+  it('stores no unprotected token', async () => {
+    const {credentialStore} = await signInWithoutBiometry();
+
+    expect(credentialStore.stored).toBeNull();
+  });
+
+  it('does not relock', async () => {
+    const {phone} = await signInWithoutBiometry();
+
+    await phone.leaveAppFor(RELOCK_TIMEOUT_MS);
+
+    expect(phone.state.session.status).toBe('signed_in');
+  });
+
+  it('keeps the setting for a sign-in after the lockout', async () => {
+    const {server, phone, credentialStore} = await signInWithoutBiometry();
+    credentialStore.biometryType = 'face_id';
+
+    await phone.restartApp();
+    await phone.signIn(server.admin);
+
+    expect(credentialStore.stored?.requireBiometrics).toBe(true);
+  });
+
+  it('remembers the next session once the user turns the setting off', async () => {
+    const {server, phone} = await signInWithoutBiometry();
+
+    await phone.dispatch(setBiometricEnabled(false, PROMPT));
+    await phone.switchUser(server.admin);
+
+    expect(phone.state.session.isRemembered).toBe(true);
+  });
+});
+
 describe('a locked launch', () => {
   it('sends no request', async () => {
     const {phone, network} = await startPhoneWithBiometrics();
@@ -119,6 +162,17 @@ describe('a locked launch', () => {
       status: 'signed_out',
       endReason: 'expired',
     });
+  });
+
+  it("removes a token that is 30 days old by the device's clock, without a prompt", async () => {
+    const {phone, credentialStore} = await startPhoneWithBiometrics();
+    await phone.setOnline(false);
+    jest.setSystemTime(Date.now() + 30 * millisecondsInDay);
+
+    await phone.restartApp();
+
+    expect(credentialStore).toMatchObject({promptCount: 0, stored: null});
+    expect(phone.state.session.endReason).toBe('expired');
   });
 
   it('signs out if the system has removed the token', async () => {

@@ -74,8 +74,14 @@ export function setBiometricEnabled(
         session: {isRemembered},
         device: {biometryType},
       } = getState();
-      if (!isRemembered || (isEnabled && biometryType === null)) {
+      if (isEnabled && (!isRemembered || biometryType === null)) {
         return false;
+      }
+      if (!isRemembered) {
+        // There is no token to check against. This restores Remember me after biometrics are removed.
+        await session.userStorage.isBiometricEnabled.write(false);
+        dispatch(biometricSettingChanged(false));
+        return true;
       }
       try {
         if (isEnabled) {

@@ -4,6 +4,7 @@ import type {AppServices} from '../appServices';
 import {detectBiometryType, deviceChanged} from '../deviceSlice';
 import type {AppThunk} from '../rootReducer';
 import {endSessionInTask, openSession} from './activeSession';
+import {isRememberedSessionExpired} from './rememberedSession';
 import {lockedSessionFound} from './sessionSlice';
 import type {SessionProperties} from './sessionSlice';
 
@@ -34,6 +35,10 @@ export function launchApp(): AppThunk {
       await dispatch(endSessionInTask(null));
       return;
     }
+    if (await isRememberedSessionExpired(services)) {
+      await dispatch(endSessionInTask('expired'));
+      return;
+    }
 
     const isBiometricEnabled =
       (await deviceStorage
@@ -60,4 +65,17 @@ export function launchApp(): AppThunk {
       dispatch(lockedSessionFound(properties));
     }
   };
+}
+
+/** For an app that returns from the background, where it can outlast its session. */
+export function endSessionIfExpired(): AppThunk {
+  return (dispatch, getState, services) =>
+    services.enqueueSessionTask(async () => {
+      if (
+        getState().session.isRemembered &&
+        (await isRememberedSessionExpired(services))
+      ) {
+        await dispatch(endSessionInTask('expired'));
+      }
+    });
 }

@@ -22,6 +22,40 @@ describe('the end of a session', () => {
     });
   });
 
+  it.each([
+    [29, 'signed_in'],
+    [30, 'signed_out'],
+  ])(
+    'after %i days offline in the background leaves the status %s',
+    async (dayCount, status) => {
+      const {phone} = await startSignedInPhone();
+      await phone.setOnline(false);
+
+      await phone.leaveAppFor(dayCount * millisecondsInDay);
+
+      expect(phone.state.session.status).toBe(status);
+    },
+  );
+
+  it('follows a download by a deactivated user', async () => {
+    const {server, phone} = await startSignedInPhone();
+    server.requestAs(server.admin, 'PATCH', `/users/${server.staff.id}`, {
+      active: false,
+    });
+    const attachment = {
+      id: 'a',
+      media_public_id: 'b',
+      mime: 'image/png',
+      bytes: 1,
+    };
+
+    await phone.dispatch(
+      mediaApi.endpoints.getAttachmentUri.initiate(attachment),
+    );
+
+    expect(phone.state.session.endReason).toBe('deactivated');
+  });
+
   it('is reported as revoked after a sign-out from elsewhere', async () => {
     const {server, phone, credentialStore} = await startSignedInPhone();
     server.requestAs(server.staff, 'POST', '/auth/logout', {

@@ -65,7 +65,11 @@ const sessionSlice = createSlice({
       endReason: payload,
     }),
     relockTimeoutElapsed(state) {
-      if (state.status === 'signed_in' && state.isBiometricEnabled) {
+      if (
+        state.status === 'signed_in' &&
+        state.isRemembered &&
+        state.isBiometricEnabled
+      ) {
         state.status = 'relocked';
       }
     },
