@@ -57,7 +57,7 @@ pub fn add_shared_layers(router: Router, config: &Config) -> Router {
 
 /// Allows `timeout` for receiving the body and again for the handler, which distinguishes a slow
 /// client (408) from a slow database or a saturated server (503).
-pub async fn limit_request(
+pub async fn enforce_request_timeout(
     State(timeout): State<Duration>,
     request: Request,
     next: Next,
@@ -71,7 +71,7 @@ pub async fn limit_request(
 }
 
 /// For routes that stream their body. Answers 408 if there is no response within `timeout`.
-pub async fn enforce_timeout(
+pub async fn enforce_transfer_timeout(
     State(timeout): State<Duration>,
     request: Request,
     next: Next,

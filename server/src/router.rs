@@ -5,7 +5,7 @@ use axum::middleware::from_fn_with_state;
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::error::ApiError;
-use crate::middleware::{add_shared_layers, limit_request};
+use crate::middleware::{add_shared_layers, enforce_request_timeout};
 use crate::state::AppState;
 use crate::{accounts, files, health, ledger, legal, live};
 
@@ -25,7 +25,7 @@ pub(crate) fn collect_routes(request_timeout: Duration) -> OpenApiRouter<AppStat
         .merge(ledger::build_router())
         .merge(legal::build_router())
         .merge(live::build_router())
-        .layer(from_fn_with_state(request_timeout, limit_request))
+        .layer(from_fn_with_state(request_timeout, enforce_request_timeout))
         // File transfers set their own, larger limits.
         .merge(files::build_router())
 }

@@ -10,7 +10,7 @@ use std::time::Duration;
 use axum::middleware::from_fn_with_state;
 use utoipa_axum::router::OpenApiRouter;
 
-use crate::middleware::enforce_timeout;
+use crate::middleware::enforce_transfer_timeout;
 use crate::state::AppState;
 
 /// Long enough for the largest receipt on a weak mobile connection.
@@ -20,5 +20,8 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(attachments::routes::build_router())
         .merge(exports::routes::build_router())
-        .layer(from_fn_with_state(TRANSFER_TIMEOUT, enforce_timeout))
+        .layer(from_fn_with_state(
+            TRANSFER_TIMEOUT,
+            enforce_transfer_timeout,
+        ))
 }

@@ -1,4 +1,4 @@
-//! The look that both sheets of a workbook share.
+//! The formats that both sheets of a workbook share.
 
 use rust_xlsxwriter::{Color, Format, FormatAlign, Worksheet};
 
