@@ -28,12 +28,12 @@ export function App({platform}: {platform: AppPlatform}) {
           <StoreProvider store={store}>
             <FormattersContext value={formatters}>
               <ThemeContainer>
-                <ErrorBoundary>
-                  <KeyboardAvoidingRoot>
+                <KeyboardAvoidingRoot>
+                  <ErrorBoundary>
                     <RootNavigator />
-                  </KeyboardAvoidingRoot>
-                </ErrorBoundary>
-                <ToastHost />
+                  </ErrorBoundary>
+                  <ToastHost />
+                </KeyboardAvoidingRoot>
               </ThemeContainer>
             </FormattersContext>
           </StoreProvider>

@@ -1,14 +1,13 @@
-import {useContext, useEffect, useLayoutEffect, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {Portal} from 'react-native-paper';
 import Animated, {
@@ -25,7 +24,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {radii, spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {AppText} from '../common/AppText';
-import {RegisterSheetContext} from './SheetHost';
+import {interceptBackButton} from './interceptBackButton';
+import {RegisterSheetContext, TopSheetIdContext} from './SheetHost';
 
 const DISMISS_DRAG_DISTANCE = 80;
 const TRANSITION_DURATION_MS = 220;
@@ -43,32 +43,22 @@ interface BottomSheetProps {
 
 /** Open while mounted. Its content renders in `SheetHost`, outside the screen's React contexts. */
 export function BottomSheet(props: BottomSheetProps) {
-  const {onDismiss} = props;
+  const sheetId = useId();
+  const isCovered = useContext(TopSheetIdContext) !== sheetId;
   const registerSheet = useContext(RegisterSheetContext);
 
   // A layout effect runs before the portal mounts, so a field in the sheet keeps its autofocus.
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    return registerSheet?.();
-  }, [registerSheet]);
+    return registerSheet?.(sheetId);
+  }, [registerSheet, sheetId]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onDismiss();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onDismiss]);
+  const dismissSheet = useEffectEvent(props.onDismiss);
+  useEffect(() => interceptBackButton(() => dismissSheet()), []);
 
   return (
     <Portal>
-      <SheetLayout {...props} />
+      <SheetLayout {...props} isCovered={isCovered} />
     </Portal>
   );
 }
@@ -78,8 +68,9 @@ function SheetLayout({
   isTitleHidden,
   children,
   footer,
+  isCovered,
   onDismiss,
-}: BottomSheetProps) {
+}: BottomSheetProps & {isCovered: boolean}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -101,7 +92,7 @@ function SheetLayout({
 
   return (
     <View
-      aria-modal
+      aria-hidden={isCovered}
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={onDismiss}

@@ -40,11 +40,19 @@ export function ConfirmSheet({
   const {t} = useTranslation();
   const {tones} = useAppTheme();
   const cancelAction = {label: t('common.cancel'), onPress: onDismiss};
+
+  // The sheet stays open during its request, so that a failure is seen.
+  function dismissWhenIdle() {
+    if (!isLoading) {
+      onDismiss();
+    }
+  }
+
   return (
     <BottomSheet
       title={title}
       isTitleHidden
-      onDismiss={onDismiss}
+      onDismiss={dismissWhenIdle}
       footer={
         <>
           <FailureNotice failure={failure} />
@@ -54,7 +62,11 @@ export function ConfirmSheet({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button variant="outlined" {...(secondaryAction ?? cancelAction)} />
+          <Button
+            variant="outlined"
+            isDisabled={isLoading}
+            {...(secondaryAction ?? cancelAction)}
+          />
         </>
       }>
       <Introduction

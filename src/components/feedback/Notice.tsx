@@ -7,6 +7,7 @@ import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 interface NoticeProps {
   tone: Tone;
@@ -19,6 +20,7 @@ interface NoticeProps {
 /** A tinted message inside a screen or a sheet. */
 export function Notice({tone, icon, title, detail, onPress}: NoticeProps) {
   const {background, foreground} = useAppTheme().tones[tone];
+  useAnnouncement(tone === 'danger' ? title : undefined);
   const style = [styles.notice, {backgroundColor: background}];
   const content = (
     <>
@@ -44,7 +46,6 @@ export function Notice({tone, icon, title, detail, onPress}: NoticeProps) {
     <View
       accessible
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       style={style}>
       {content}
     </View>

@@ -3,28 +3,31 @@ import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
 /** Registers an open sheet and returns the function that unregisters it. */
-export const RegisterSheetContext = createContext<(() => () => void) | null>(
-  null,
-);
+type RegisterSheet = (sheetId: string) => () => void;
+
+export const RegisterSheetContext = createContext<RegisterSheet | null>(null);
+export const TopSheetIdContext = createContext<string | undefined>(undefined);
 
 /** Draws sheets above `children`, and hides `children` from screen readers meanwhile. */
 export function SheetHost({children}: {children: ReactNode}) {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const registerSheet = useCallback(() => {
-    setOpenSheetCount(count => count + 1);
-    return () => setOpenSheetCount(count => count - 1);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  const registerSheet = useCallback<RegisterSheet>(sheetId => {
+    setOpenSheetIds(ids => [...ids, sheetId]);
+    return () => setOpenSheetIds(ids => ids.filter(id => id !== sheetId));
   }, []);
 
   return (
     <RegisterSheetContext value={registerSheet}>
-      <Portal.Host>
-        <View
-          style={styles.content}
-          collapsable={false}
-          aria-hidden={openSheetCount > 0}>
-          {children}
-        </View>
-      </Portal.Host>
+      <TopSheetIdContext value={openSheetIds.at(-1)}>
+        <Portal.Host>
+          <View
+            style={styles.content}
+            collapsable={false}
+            aria-hidden={openSheetIds.length > 0}>
+            {children}
+          </View>
+        </Portal.Host>
+      </TopSheetIdContext>
     </RegisterSheetContext>
   );
 }

@@ -6,6 +6,7 @@ import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 interface SyncBannerProps {
   isOnline: boolean;
@@ -25,6 +26,11 @@ export function SyncBanner({
   const styles = useStyles();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const message = t(isOnline ? 'sync.retrying' : 'sync.offline', {
+    count: unsentCount,
+  });
+  useAnnouncement(message);
+
   return (
     <View style={[styles.banner, {paddingTop: insets.top}]}>
       <Icon
@@ -36,10 +42,9 @@ export function SyncBanner({
         variant="label"
         color="onHeader"
         role="status"
-        aria-live="polite"
         maxFontSizeMultiplier={1.4}
         style={styles.message}>
-        {t(isOnline ? 'sync.retrying' : 'sync.offline', {count: unsentCount})}
+        {message}
       </AppText>
       <Touchable
         aria-label={t('sync.tryNow')}

@@ -95,6 +95,7 @@ export function ToastHost() {
       <Toast
         config={toastConfig}
         position="bottom"
+        avoidKeyboard={false}
         bottomOffset={insets.bottom + BOTTOM_OFFSET}
       />
     </View>

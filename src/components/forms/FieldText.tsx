@@ -1,4 +1,5 @@
 import {AppText} from '../common/AppText';
+import {useAnnouncement} from '../feedback/useAnnouncement';
 
 export function FieldLabel({text}: {text: string}) {
   return (
@@ -10,9 +11,10 @@ export function FieldLabel({text}: {text: string}) {
 
 /** Shows `error` if there is one, and otherwise `hint`. */
 export function FieldMessage({error, hint}: {error?: string; hint?: string}) {
+  useAnnouncement(error);
   if (error) {
     return (
-      <AppText variant="caption" color="error" role="alert" aria-live="polite">
+      <AppText variant="caption" color="error" role="alert">
         {error}
       </AppText>
     );

@@ -1,5 +1,7 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
-import {Keyboard} from 'react-native';
+import {BackHandler, Keyboard} from 'react-native';
+import {interceptBackButton} from '../../components/feedback/interceptBackButton';
 import {getFirstName} from '../../domain/people';
 import {useSettings} from '../../hooks/data/useSchoolData';
 import {useSession} from '../../hooks/session/useSession';
@@ -7,10 +9,16 @@ import type {AuthRouteProps} from '../../navigation/routes';
 import {UnlockScreen} from '../../screens/auth/UnlockScreen';
 import {useBiometricUnlock} from './useBiometricUnlock';
 
+/** Otherwise Android's back button would operate the app behind the lock. */
+function exitOnBackButton() {
+  return interceptBackButton(() => BackHandler.exitApp());
+}
+
 export function UnlockContainer({navigation}: AuthRouteProps<'Unlock'>) {
   const {user, biometryType} = useSession();
   const settings = useSettings();
   const unlockWithBiometrics = useBiometricUnlock();
+  useFocusEffect(exitOnBackButton);
 
   const promptForUnlock = useCallback(async () => {
     const isUnlocked = await unlockWithBiometrics();
