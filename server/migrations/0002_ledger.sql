@@ -19,17 +19,24 @@ CREATE FUNCTION remove_combining_marks(value text) RETURNS text
     );
 
 -- unaccent() covers the characters that have no decomposition, such as ł, ø and curly quotes.
+-- PL/pgSQL keeps its plan between calls, whereas a SQL function would be planned for each search.
 CREATE FUNCTION normalize_search_text(value text) RETURNS text
-    LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-    RETURN fold_case(
-        regexp_replace(unaccent('unaccent', remove_combining_marks(value)), '\s+', ' ', 'g')
-    );
+    LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE
+    -- pg_restore runs with an empty search path.
+    SET search_path FROM CURRENT AS $$
+BEGIN
+    RETURN fold_case(regexp_replace(unaccent(remove_combining_marks(value)), '\s+', ' ', 'g'));
+END
+$$;
 
 -- Returns a LIKE pattern that matches `term` literally, or NULL if nothing of `term` is left.
 -- Escaping comes last because normalization can produce a wildcard, as in ％ to %.
 CREATE FUNCTION build_search_pattern(term text) RETURNS text
-    LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+BEGIN
     RETURN '%' || regexp_replace(nullif(normalize_search_text(term), ''), '[\\%_]', '\\\&', 'g') || '%';
+END
+$$;
 
 -- School
 
@@ -137,6 +144,10 @@ CREATE TABLE transactions (
     -- Stored so that a later revision of ISO 4217 cannot change the value of amount_minor.
     currency_exponent smallint NOT NULL CHECK (currency_exponent IN (0, 2)),
     currency text COLLATE "C" NOT NULL CHECK (currency ~ '^[A-Z]{3}$'),
+    -- The two forms that a search compares. 45.00 USD and 45 JPY are both 4500 hundredths.
+    amount_hundredths bigint NOT NULL GENERATED ALWAYS AS (
+        amount_minor::bigint * CASE currency_exponent WHEN 0 THEN 100 ELSE 1 END
+    ) STORED,
     search_text text COLLATE "C" GENERATED ALWAYS AS (normalize_search_text(description)) STORED,
     description text CHECK (char_length(description) BETWEEN 1 AND 500),
     submitted_at timestamptz,
@@ -156,7 +167,7 @@ CREATE INDEX transactions_by_date ON transactions (date, created_at, id);
 CREATE INDEX transactions_by_creator ON transactions (created_by, date, created_at, id);
 CREATE INDEX transactions_by_category ON transactions (category_id, date, created_at, id);
 CREATE INDEX transactions_by_payment_method ON transactions (payment_method_id, date, created_at, id);
-CREATE INDEX transactions_by_amount ON transactions (amount_minor, date, created_at, id);
+CREATE INDEX transactions_by_amount ON transactions (amount_hundredths, date, created_at, id);
 CREATE INDEX transactions_unapproved_by_status ON transactions (status, date, created_at, id)
     WHERE status <> 'approved';
 CREATE INDEX transactions_unapproved_by_category

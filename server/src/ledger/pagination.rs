@@ -23,7 +23,7 @@ pub struct PageParameters {
     limit: Option<u16>,
 }
 
-#[derive(Clone, Copy, Debug)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
 pub struct Cursor {
     pub date: NaiveDate,
     pub timestamp: DateTime<Utc>,

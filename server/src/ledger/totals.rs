@@ -24,62 +24,65 @@ impl Totals {
     }
 }
 
-pub struct CurrencySum {
-    pub currency: String,
-    pub totals: Totals,
-    pub transaction_count: i64,
+/// The transactions that a total covers.
+#[derive(Clone, Copy)]
+pub struct TotalsScope<'a> {
+    pub range: DateRange,
+    pub currency: &'a str,
+    /// `None` covers every user.
+    pub created_by: Option<Uuid>,
 }
 
-/// Returns one sum for each currency present, ordered by code. `created_by: None` covers everyone.
-pub async fn sum_by_currency(
+pub async fn sum_totals(
     executor: impl PgExecutor<'_>,
-    range: DateRange,
-    created_by: Option<Uuid>,
-) -> sqlx::Result<Vec<CurrencySum>> {
-    sqlx::query!(
-        r#"SELECT currency,
-            coalesce(sum(amount_minor) FILTER (WHERE type = 'income'), 0) AS "income_minor!",
-            coalesce(sum(amount_minor) FILTER (WHERE type = 'expense'), 0) AS "expense_minor!",
-            count(*) AS "transaction_count!"
+    scope: TotalsScope<'_>,
+) -> sqlx::Result<Totals> {
+    let row = sqlx::query!(
+        r#"SELECT coalesce(sum(amount_minor) FILTER (WHERE type = 'income'), 0) AS "income_minor!",
+            coalesce(sum(amount_minor) FILTER (WHERE type = 'expense'), 0) AS "expense_minor!"
         FROM transactions
-        WHERE status = 'approved' AND date BETWEEN $1 AND $2
-            AND ($3::uuid IS NULL OR created_by = $3)
-        GROUP BY currency
-        ORDER BY currency"#,
-        range.from,
-        range.to,
-        created_by,
+        WHERE status = 'approved' AND date BETWEEN $1 AND $2 AND currency = $3
+            AND ($4::uuid IS NULL OR created_by = $4)"#,
+        scope.range.from,
+        scope.range.to,
+        scope.currency,
+        scope.created_by,
     )
-    .map(|row| CurrencySum {
-        currency: row.currency,
-        totals: Totals::new(row.income_minor, row.expense_minor),
-        transaction_count: row.transaction_count,
-    })
-    .fetch_all(executor)
-    .await
+    .fetch_one(executor)
+    .await?;
+    Ok(Totals::new(row.income_minor, row.expense_minor))
 }
 
-pub fn get_currency_totals(sums: &[CurrencySum], currency: &str) -> Totals {
-    sums.iter()
-        .find(|sum| sum.currency == currency)
-        .map(|sum| sum.totals)
-        .unwrap_or_default()
+/// What the totals of a scope leave out.
+pub struct Exclusions {
+    /// Ordered by code.
+    pub other_currencies: Vec<String>,
+    /// In every currency.
+    pub pending_count: i64,
 }
 
-/// Counts the pending transactions that the totals of `range` leave out, in every currency.
-pub async fn count_pending(
+pub async fn find_exclusions(
     executor: impl PgExecutor<'_>,
-    range: DateRange,
-    created_by: Option<Uuid>,
-) -> sqlx::Result<i64> {
-    sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!"
-        FROM transactions
-        WHERE status = 'pending' AND date BETWEEN $1 AND $2
-            AND ($3::uuid IS NULL OR created_by = $3)"#,
-        range.from,
-        range.to,
-        created_by,
+    scope: TotalsScope<'_>,
+) -> sqlx::Result<Exclusions> {
+    sqlx::query_as!(
+        Exclusions,
+        r#"WITH in_range AS NOT MATERIALIZED (
+            SELECT status, currency
+            FROM transactions
+            WHERE date BETWEEN $1 AND $2 AND ($4::uuid IS NULL OR created_by = $4)
+        )
+        SELECT (SELECT count(*) FROM in_range WHERE status = 'pending') AS "pending_count!",
+            ARRAY(
+                SELECT DISTINCT currency
+                FROM in_range
+                WHERE status = 'approved' AND currency <> $3
+                ORDER BY currency
+            ) AS "other_currencies!""#,
+        scope.range.from,
+        scope.range.to,
+        scope.currency,
+        scope.created_by,
     )
     .fetch_one(executor)
     .await

@@ -3,6 +3,37 @@ use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::models::ClosingEvent;
+use crate::ledger::periods::DateRange;
+
+pub struct CurrencySum {
+    pub currency: String,
+    pub income_minor: i64,
+    pub expense_minor: i64,
+    pub transaction_count: i64,
+}
+
+/// Sums every user's approved transactions for each currency, with `first_currency` first.
+pub async fn sum_by_currency(
+    connection: &mut PgConnection,
+    range: DateRange,
+    first_currency: &str,
+) -> sqlx::Result<Vec<CurrencySum>> {
+    sqlx::query_as!(
+        CurrencySum,
+        r#"SELECT currency, count(*) AS "transaction_count!",
+            coalesce(sum(amount_minor) FILTER (WHERE type = 'income'), 0) AS "income_minor!",
+            coalesce(sum(amount_minor) FILTER (WHERE type = 'expense'), 0) AS "expense_minor!"
+        FROM transactions
+        WHERE status = 'approved' AND date BETWEEN $1 AND $2
+        GROUP BY currency
+        ORDER BY currency <> $3, currency"#,
+        range.from,
+        range.to,
+        first_currency,
+    )
+    .fetch_all(connection)
+    .await
+}
 
 pub async fn list_closing_events(pool: &PgPool) -> sqlx::Result<Vec<ClosingEvent>> {
     sqlx::query_as!(

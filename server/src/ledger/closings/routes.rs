@@ -5,7 +5,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::models::{ClosingEvent, ClosingPreview, ClosingPreviewParameters, CurrencyTotals};
-use super::queries;
+use super::queries::{self, CurrencySum};
 use crate::accounts::AdminUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
@@ -13,7 +13,7 @@ use crate::ledger::currencies::parse_currency;
 use crate::ledger::dates::{EARLIEST_DATE, check_query_date};
 use crate::ledger::periods::DateRange;
 use crate::ledger::settings::queries::load_settings;
-use crate::ledger::totals::{CurrencySum, count_pending, sum_by_currency};
+use crate::ledger::totals::{Totals, TotalsScope, find_exclusions};
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -53,7 +53,8 @@ async fn preview_closing(
 ) -> ApiResult<Json<ClosingPreview>> {
     let through = parameters.through;
     check_query_date("through", through)?;
-    let settings = load_settings(&state.pool).await?;
+    let mut connection = state.pool.acquire().await?;
+    let settings = load_settings(&mut *connection).await?;
     let from = settings
         .closed_through_date
         .and_then(|date| date.succ_opt());
@@ -61,9 +62,14 @@ async fn preview_closing(
         from: from.unwrap_or(EARLIEST_DATE),
         to: through,
     };
+    let scope = TotalsScope {
+        range,
+        currency: &settings.currency,
+        created_by: None,
+    };
 
-    let mut sums = sum_by_currency(&state.pool, range, None).await?;
-    sums.sort_by_key(|sum| sum.currency != settings.currency);
+    let sums = queries::sum_by_currency(&mut connection, range, &settings.currency).await?;
+    let exclusions = find_exclusions(&mut *connection, scope).await?;
     Ok(Json(ClosingPreview {
         from,
         through,
@@ -72,13 +78,13 @@ async fn preview_closing(
             .into_iter()
             .map(build_currency_totals)
             .collect::<ApiResult<_>>()?,
-        pending_count: count_pending(&state.pool, range, None).await?,
+        pending_count: exclusions.pending_count,
     }))
 }
 
 fn build_currency_totals(sum: CurrencySum) -> ApiResult<CurrencyTotals> {
     Ok(CurrencyTotals {
-        totals: sum.totals,
+        totals: Totals::new(sum.income_minor, sum.expense_minor),
         currency_exponent: parse_currency(&sum.currency)?.exponent,
         currency: sum.currency,
     })

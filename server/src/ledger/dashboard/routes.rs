@@ -9,7 +9,7 @@ use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::ledger::periods::ReportPeriod;
 use crate::ledger::settings::queries::load_settings;
-use crate::ledger::totals::{get_currency_totals, sum_by_currency};
+use crate::ledger::totals::{TotalsScope, find_exclusions, sum_totals};
 use crate::ledger::transactions::filter::get_creator_restriction;
 use crate::state::AppState;
 
@@ -31,10 +31,15 @@ async fn get_dashboard(
     let mut connection = state.pool.acquire().await?;
     let settings = load_settings(&mut *connection).await?;
     let today = settings.get_today();
-    let month = ReportPeriod::Month.get_range(today);
     let created_by = get_creator_restriction(&user);
+    let month = TotalsScope {
+        range: ReportPeriod::Month.get_range(today),
+        currency: &settings.currency,
+        created_by,
+    };
 
-    let sums = sum_by_currency(&mut *connection, month, created_by).await?;
+    let totals = sum_totals(&mut *connection, month).await?;
+    let exclusions = find_exclusions(&mut *connection, month).await?;
     let counts = queries::count_transactions(&mut connection, &user, today).await?;
     let today_transactions =
         queries::list_transactions_on_date(&mut connection, today, created_by).await?;
@@ -42,13 +47,9 @@ async fn get_dashboard(
         queries::list_recent_transactions(&mut connection, created_by).await?;
 
     Ok(Json(Dashboard {
-        totals: get_currency_totals(&sums, &settings.currency),
+        totals,
         today,
-        other_currencies: sums
-            .into_iter()
-            .map(|sum| sum.currency)
-            .filter(|currency| *currency != settings.currency)
-            .collect(),
+        other_currencies: exclusions.other_currencies,
         currency: settings.currency,
         currency_exponent: settings.currency_exponent,
         pending_count: counts.pending_count,

@@ -22,26 +22,20 @@ pub fn build_buckets(
         .take_while(|date| *date <= range.to)
         .filter(|date| bucket_period.get_first_day(*date) == *date);
     first_days
-        .map(|date| {
-            let bucket_range = bucket_period.get_range(date);
-            ReportBucket {
-                date,
-                income_minor: sum_dates(sums, bucket_range, TransactionType::Income),
-                expense_minor: sum_dates(sums, bucket_range, TransactionType::Expense),
-            }
-        })
+        .map(|date| build_bucket(sums, bucket_period.get_range(date)))
         .collect()
 }
 
-fn sum_dates(sums: &[GroupSum], range: DateRange, transaction_type: TransactionType) -> i64 {
-    sums.iter()
-        .filter(|sum| sum.r#type == transaction_type)
-        .filter(|sum| {
-            sum.date
-                .is_some_and(|date| (range.from..=range.to).contains(&date))
-        })
-        .map(|sum| sum.amount_minor)
-        .sum()
+fn build_bucket(sums: &[GroupSum], range: DateRange) -> ReportBucket {
+    let dates = range.from..=range.to;
+    let daily_sums = sums
+        .iter()
+        .filter(|sum| sum.date.is_some_and(|date| dates.contains(&date)));
+    ReportBucket {
+        date: range.from,
+        income_minor: daily_sums.clone().map(|sum| sum.income_minor).sum(),
+        expense_minor: daily_sums.map(|sum| sum.expense_minor).sum(),
+    }
 }
 
 pub fn sum_buckets(buckets: &[ReportBucket]) -> Totals {
@@ -88,8 +82,8 @@ fn calculate_shares(sums: &[GroupSum], get_id: fn(&GroupSum) -> Option<Uuid>) ->
     for transaction_type in [TransactionType::Income, TransactionType::Expense] {
         let (ids, amounts): (Vec<Uuid>, Vec<i64>) = sums
             .iter()
-            .filter(|sum| sum.r#type == transaction_type)
-            .filter_map(|sum| Some((get_id(sum)?, sum.amount_minor)))
+            .filter_map(|sum| Some((get_id(sum)?, sum.get_amount(transaction_type))))
+            .filter(|(_, amount)| *amount > 0)
             .unzip();
         for (index, percentage) in calculate_percentages(&amounts).into_iter().enumerate() {
             shares.push(Share {

@@ -1,5 +1,3 @@
-use std::collections::BTreeSet;
-
 use axum::extract::State;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -15,7 +13,7 @@ use crate::extract::{Json, Query};
 use crate::ledger::currencies::parse_currency;
 use crate::ledger::dates::check_query_date;
 use crate::ledger::settings::queries::load_settings;
-use crate::ledger::totals::{count_pending, get_currency_totals, sum_by_currency};
+use crate::ledger::totals::{TotalsScope, find_exclusions, sum_totals};
 use crate::ledger::transactions::filter::get_creator_restriction;
 use crate::state::AppState;
 
@@ -42,18 +40,21 @@ async fn get_report(
     check_query_date("start", start)?;
     let period = parameters.period;
     let range = period.get_range(start);
-    let created_by = get_creator_restriction(&user);
+    let scope = TotalsScope {
+        range,
+        currency: &currency.code,
+        created_by: get_creator_restriction(&user),
+    };
+    let previous_scope = TotalsScope {
+        range: period.get_previous_range(start),
+        ..scope
+    };
 
-    let (all_sums, previous_sums, pending_count) = tokio::try_join!(
-        queries::sum_by_group(&state.pool, range, created_by),
-        sum_by_currency(&state.pool, period.get_previous_range(start), created_by),
-        count_pending(&state.pool, range, created_by),
+    let (sums, previous, exclusions) = tokio::try_join!(
+        queries::sum_by_group(&state.pool, scope),
+        sum_totals(&state.pool, previous_scope),
+        find_exclusions(&state.pool, scope),
     )?;
-    let (sums, other_sums): (Vec<_>, Vec<_>) = all_sums
-        .into_iter()
-        .partition(|sum| sum.currency == currency.code);
-    let other_currencies: BTreeSet<String> =
-        other_sums.into_iter().map(|sum| sum.currency).collect();
     let buckets = build_buckets(&sums, range, period.get_bucket_period());
 
     Ok(Json(Report {
@@ -61,13 +62,13 @@ async fn get_report(
         period,
         from: range.from,
         to: range.to,
-        previous: get_currency_totals(&previous_sums, &currency.code),
+        previous,
         currency: currency.code,
         currency_exponent: currency.exponent,
-        other_currencies: other_currencies.into_iter().collect(),
+        other_currencies: exclusions.other_currencies,
         buckets,
         categories: build_category_totals(&sums),
         payment_methods: build_payment_method_totals(&sums),
-        pending_count,
+        pending_count: exclusions.pending_count,
     }))
 }

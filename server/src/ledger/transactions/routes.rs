@@ -44,8 +44,9 @@ async fn list_transactions(
     Query(page_parameters): Query<PageParameters>,
 ) -> ApiResult<Json<TransactionPage>> {
     let filter = TransactionFilter::new(&user, filter_parameters)?;
-    let page =
-        queries::list_transactions(&state.pool, &filter, page_parameters.validate()?).await?;
+    let page_request = page_parameters.validate()?;
+    let mut connection = state.pool.acquire().await?;
+    let page = queries::list_transactions(&mut connection, &filter, page_request).await?;
     Ok(Json(TransactionPage {
         items: page.items,
         next_cursor: page.next_cursor.map(Cursor::encode),

@@ -11,22 +11,16 @@ const AMOUNT_AFFIXES: &str = "+-−$€£¥￥₹₩₪₫₦₱₴₺₽฿";
 pub struct SearchTerm {
     pub text: Option<String>,
     pub number: Option<i32>,
-    /// The amount in minor units of a currency whose exponent is 2.
+    /// In hundredths of the major unit, whatever the currency's exponent.
     pub amount_hundredths: Option<i64>,
-    /// The amount in minor units of a currency whose exponent is 0.
-    pub amount_units: Option<i64>,
 }
 
 pub fn parse_search_term(query: &str) -> SearchTerm {
     let ascii_query: String = query.chars().map(convert_digit_to_ascii).collect();
-    let amount_hundredths = parse_amount_hundredths(&ascii_query);
     SearchTerm {
         text: Some(query.to_owned()),
         number: parse_transaction_number(&ascii_query),
-        amount_hundredths,
-        amount_units: amount_hundredths
-            .filter(|hundredths| hundredths % 100 == 0)
-            .map(|hundredths| hundredths / 100),
+        amount_hundredths: parse_amount_hundredths(&ascii_query),
     }
 }
 
@@ -124,12 +118,6 @@ mod tests {
             "99999999999999999999",
         ];
         assert_hundredths(&queries, None);
-    }
-
-    #[test]
-    fn only_a_whole_amount_can_match_a_currency_without_decimals() {
-        assert_eq!(parse_search_term("8,000").amount_units, Some(8000));
-        assert_eq!(parse_search_term("8000.5").amount_units, None);
     }
 
     #[test]

@@ -70,6 +70,8 @@ pub async fn find_possible_duplicates(
     ids: &[Uuid],
 ) -> sqlx::Result<HashMap<Uuid, PossibleDuplicate>> {
     // The category determines the type, and a missing description equals no other.
+    // The subquery around $1 hides its length, so that PostgreSQL reuses one plan: planning this
+    // statement takes ten times as long as running it.
     let rows = sqlx::query!(
         r#"SELECT original.id AS original_id, duplicate.id, duplicate.client_id, duplicate.number,
             duplicate.status AS "status: TransactionStatus",
@@ -79,13 +81,14 @@ pub async fn find_possible_duplicates(
             SELECT id, client_id, number, status, created_by
             FROM transactions
             WHERE id <> original.id AND status IN ('pending', 'approved')
-                AND amount_minor = original.amount_minor AND currency = original.currency
+                AND amount_hundredths = original.amount_hundredths AND currency = original.currency
                 AND date = original.date AND category_id = original.category_id
                 AND fold_case(description) = fold_case(original.description)
             ORDER BY created_at
             LIMIT 1
         ) AS duplicate
-        WHERE original.id = ANY($1) AND original.status IN ('pending', 'approved')"#,
+        WHERE original.id = ANY((SELECT $1::uuid[])::uuid[])
+            AND original.status IN ('pending', 'approved')"#,
         ids,
     )
     .fetch_all(connection)

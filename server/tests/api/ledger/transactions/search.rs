@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::ledger::fixtures::{TestSchool, list_numbers};
+use crate::ledger::fixtures::{TestSchool, list_numbers, list_page_numbers};
 
 async fn search_numbers(school: &TestSchool, query: &str) -> Vec<Value> {
     let encoded_query: String = url::form_urlencoded::byte_serialize(query.as_bytes()).collect();
@@ -107,6 +107,26 @@ async fn digits_match_both_amounts_and_descriptions(pool: PgPool) {
     create_descriptions(&school, &["100 picks", "Strings"]).await;
 
     assert_eq!(search_numbers(&school, "100").await, [2, 1]);
+}
+
+#[sqlx::test]
+async fn amount_and_description_matches_are_paged_together_once_each(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    for (date, amount_minor, description) in [
+        ("2026-03-01", 1, "Room 7"),
+        ("2026-03-02", 700, "Reeds"),
+        ("2026-03-03", 700, "Room 7"),
+        ("2026-03-04", 1, "Room 7"),
+        ("2026-03-05", 700, "Reeds"),
+    ] {
+        let fields =
+            json!({"date": date, "amount_minor": amount_minor, "description": description});
+        school.create_pending(fields).await;
+    }
+
+    let pages = list_page_numbers(&school.staff, "/transactions?q=7&limit=2").await;
+
+    assert_eq!(pages, [vec![5, 4], vec![3, 2], vec![1]]);
 }
 
 #[sqlx::test]
