@@ -1,5 +1,6 @@
 import {getButton, getScreenText, getTab, openTab} from '../pages/app';
 import {signIn} from '../pages/signIn';
+import {startTransaction} from '../pages/transactionForm';
 import {
   expectListRows,
   getListRow,
@@ -121,4 +122,21 @@ test('the first page is available after an offline restart', async ({
   await openTab(page, 'Transactions');
 
   await expect(getListRow(page, 'Hall')).toBeVisible();
+});
+
+test('a transaction submitted offline is listed as Queued until it is sent', async ({
+  page,
+  staff,
+}) => {
+  await signIn(page, staff);
+  await startTransaction(page, {description: 'Hall'});
+  await setOffline(page, true);
+  await getButton(page, 'Submit').click();
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Transactions');
+  await expect(getListRow(page, 'Hall')).toContainText('Queued');
+
+  await setOffline(page, false);
+  await expect(getListRow(page, 'Hall')).toContainText('Pending');
 });

@@ -99,3 +99,23 @@ test('scrolling 2,000 rows keeps fewer than 60 mounted', async ({
 
   expect(Math.max(...mountedCounts)).toBeLessThan(60);
 });
+
+test('a hidden list requests no later page and returns to its top', async ({
+  page,
+  staff,
+}) => {
+  await createFeeSeries(staff, 70);
+  await signIn(page, staff);
+  await openTab(page, 'Transactions');
+  await scrollUntilVisible(getTransactionList(page), getListRow(page, 'Fee 1'));
+  const requestedUrls: string[] = [];
+  page.on('request', request => requestedUrls.push(request.url()));
+
+  await openTab(page, 'Dashboard');
+  await staff.createTransaction();
+  await expect(getButton(page, /71 waiting/)).toBeVisible();
+
+  expect(requestedUrls.filter(url => url.includes('cursor='))).toEqual([]);
+  await openTab(page, 'Transactions');
+  await expect(getListRow(page, 'Fee 70')).toBeInViewport();
+});

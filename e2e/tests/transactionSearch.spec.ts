@@ -1,8 +1,12 @@
 import type {Page, Route} from '@playwright/test';
 import {getButton, openTab} from '../pages/app';
 import {signIn} from '../pages/signIn';
-import {expectListRows, getSearchField} from '../pages/transactionList';
-import {test} from '../support/fixtures';
+import {
+  expectListRows,
+  getSearchField,
+  selectFilter,
+} from '../pages/transactionList';
+import {expect, test} from '../support/fixtures';
 
 function isSearchUrl(url: string, query: string): boolean {
   return new URL(url).searchParams.get('q') === query;
@@ -73,4 +77,16 @@ test('a late search response never replaces a newer one', async ({page}) => {
   );
 
   await expectListRows(page, ['100 picks']);
+});
+
+test('"Clear filters" removes both the search and the chips', async ({
+  page,
+}) => {
+  await selectFilter(page, 'Type', 'Income');
+  await submitSearch(page, 'books');
+
+  await getButton(page, 'Clear filters').click();
+
+  await expectListRows(page, ['Étude books', '10% off', '100 picks']);
+  await expect(getSearchField(page)).toHaveValue('');
 });

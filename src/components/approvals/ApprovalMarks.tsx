@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: 12,
     pointerEvents: 'box-none',
   },
   link: {

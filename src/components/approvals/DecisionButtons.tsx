@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ReviewDecision} from '../../services/apiTypes.generated';
+import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {Chip} from '../forms/Chip';
 
 export const DECISIONS = ['reject', 'approve'] as const;
@@ -13,6 +14,7 @@ interface DecisionButtonsProps {
 
 export function DecisionButtons({subject, onDecide}: DecisionButtonsProps) {
   const {t} = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.buttons}>
       {DECISIONS.map(decision => {
@@ -27,7 +29,7 @@ export function DecisionButtons({subject, onDecide}: DecisionButtonsProps) {
               entry: subject,
             })}
             isSelected={isApproval}
-            leadingIcon={isApproval ? 'check' : undefined}
+            leadingIcon={isApproval && !isCompact ? 'check' : undefined}
             onPress={() => onDecide(decision)}
           />
         );

@@ -14,6 +14,13 @@ import {BottomSheet} from '../feedback/BottomSheet';
 import {OptionSheet} from '../feedback/OptionSheet';
 import {DateRangeFields} from './DateRangeFields';
 
+const PERIOD_ICONS = {
+  day: 'calendar-today-outline',
+  week: 'calendar-week-outline',
+  month: 'calendar-month-outline',
+  year: 'calendar-blank-outline',
+} as const;
+
 interface DateFilterSheetProps {
   range: DateRange | undefined;
   DatePicker: ComponentType<DatePickerProps>;
@@ -67,14 +74,20 @@ export function DateFilterSheet({
     <OptionSheet
       title={t('filters.names.dates')}
       options={[
-        {value: undefined, title: t('filters.any.dates')},
+        {
+          value: undefined,
+          title: t('filters.any.dates'),
+          icon: 'view-grid-outline',
+        },
         ...presets.map(preset => ({
           value: preset.name,
+          icon: PERIOD_ICONS[preset.period],
           title: t(`dateRanges.presets.${preset.name}`),
           subtitle: formatDateRange(preset.range, formatters),
         })),
         {
           value: 'custom',
+          icon: 'calendar-edit-outline',
           title: t('dateRanges.custom'),
           subtitle:
             range && selectedValue === 'custom'

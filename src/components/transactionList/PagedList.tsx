@@ -4,7 +4,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../styles/metrics';
 import {LoadFailure} from '../feedback/LoadFailure';
@@ -28,6 +28,8 @@ interface PagedListProps<Item> extends Pick<
   query: PagedQueryState<unknown>;
   /** Undefined until the first page has loaded. */
   items: Item[] | undefined;
+  /** A hidden list loads no pages, and returns to its top if its later pages are dropped. */
+  isHidden?: boolean;
   emptyState: ReactNode;
   offlineMessage: string;
 }
@@ -36,12 +38,22 @@ interface PagedListProps<Item> extends Pick<
 export function PagedList<Item>({
   query,
   items,
+  isHidden = false,
   emptyState,
   offlineMessage,
   ...listProps
 }: PagedListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+
+  const itemCount = items?.length ?? 0;
+  const previousCountRef = useRef(itemCount);
+  useEffect(() => {
+    if (isHidden && itemCount < previousCountRef.current) {
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
+    }
+    previousCountRef.current = itemCount;
+  }, [isHidden, itemCount]);
 
   if (!items?.length) {
     return (
@@ -68,7 +80,7 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      onEndReached={query.fetchNextPage}
+      onEndReached={isHidden ? undefined : query.fetchNextPage}
       onEndReachedThreshold={1.5}
       ListFooterComponent={<PagingFooter query={query} />}
     />

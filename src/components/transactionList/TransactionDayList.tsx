@@ -14,6 +14,7 @@ import type {PagedQueryState} from './PagingFooter';
 
 interface TransactionDayListProps {
   query: PagedQueryState<TransactionView>;
+  isHidden: boolean;
   rowContext: RowContext;
   emptyState: ReactNode;
   offlineMessage: string;

@@ -1,3 +1,4 @@
+import {useNavigationState} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTransactionList} from '../../hooks/data/useTransactionList';
 import {usePlatform} from '../../hooks/usePlatform';
@@ -16,7 +17,11 @@ export function TransactionListContainer({
   const {DatePicker} = usePlatform();
   const {filters, replacementCount, changeFilters, replaceFilters} =
     useTransactionFilters(route.params?.filters);
-  const query = useTransactionList(filters);
+  // Unlike `useIsFocused`, this ignores a pushed screen, so the list keeps its pages under one.
+  const isHidden = useNavigationState(
+    state => state.routes[state.index]?.key !== route.key,
+  );
+  const query = useTransactionList(filters, {isHidden});
   const rowContext = useRowContext();
   const filterOptions = useFilterOptions();
   const openTransaction = useOpenTransaction();
@@ -26,6 +31,7 @@ export function TransactionListContainer({
     <>
       <TransactionListScreen
         query={query}
+        isHidden={isHidden}
         rowContext={rowContext}
         filters={filters}
         filterOptions={filterOptions}

@@ -12,6 +12,7 @@ const PRESET_PERIODS = [
 export function listDatePresets(today: string) {
   return PRESET_PERIODS.map(({name, period, offset}) => ({
     name,
+    period,
     range: getPeriodRange(period, shiftPeriod(period, today, offset)),
   }));
 }

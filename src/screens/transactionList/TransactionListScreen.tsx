@@ -18,6 +18,7 @@ import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 
 interface TransactionListScreenProps extends FilterBarProps {
   query: PagedQueryState<TransactionView>;
+  isHidden: boolean;
   rowContext: RowContext;
   /** A new value discards the text in the search field. */
   searchFieldKey: number;
@@ -29,6 +30,7 @@ interface TransactionListScreenProps extends FilterBarProps {
 
 export function TransactionListScreen({
   query,
+  isHidden,
   rowContext,
   searchFieldKey,
   onClearFilters,
@@ -82,6 +84,7 @@ export function TransactionListScreen({
         // Each set of filters starts at the top of its list.
         key={JSON.stringify(normalizeFilters(filters))}
         query={query}
+        isHidden={isHidden}
         rowContext={rowContext}
         emptyState={emptyState}
         offlineMessage={
