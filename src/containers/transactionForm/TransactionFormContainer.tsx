@@ -10,7 +10,7 @@ import {
 } from '../../hooks/data/useSchoolData';
 import type {AppRouteProps} from '../../navigation/routes';
 import {TransactionFormPlaceholder} from '../../screens/transactions/TransactionFormPlaceholder';
-import {FormEditorContainer} from './FormEditorContainer';
+import {LoadedFormContainer} from './LoadedFormContainer';
 
 export function TransactionFormContainer({
   navigation,
@@ -30,7 +30,7 @@ export function TransactionFormContainer({
 
   if (settings.data && categories.data && paymentMethods.data) {
     return (
-      <FormEditorContainer
+      <LoadedFormContainer
         initialForm={initialForm}
         isRestored={source?.kind === 'restored'}
         settings={settings.data}

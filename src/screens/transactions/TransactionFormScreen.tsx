@@ -1,4 +1,4 @@
-import type {ReactNode, Ref} from 'react';
+import {useDeferredValue, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
@@ -41,6 +41,8 @@ export function TransactionFormScreen({
   ...dateFieldProps
 }: TransactionFormScreenProps) {
   const {t} = useTranslation();
+  // The fields below the amount mount in a second render, so that the keyboard opens sooner.
+  const isBodyMounted = useDeferredValue(true, false);
   return (
     <Screen>
       <StackHeader
@@ -65,17 +67,21 @@ export function TransactionFormScreen({
             />
           </StackHeaderExtension>
         }>
-        {original && <CorrectionNotice transaction={original} />}
-        <CategoryField control={control} categories={choices.categories} />
-        <PaymentMethodField
-          control={control}
-          paymentMethods={choices.paymentMethods}
-        />
-        <View style={styles.inputGroup}>
-          <DateField control={control} {...dateFieldProps} />
-          <DescriptionField control={control} />
-        </View>
-        {attachmentsField}
+        {isBodyMounted && (
+          <>
+            {original && <CorrectionNotice transaction={original} />}
+            <CategoryField control={control} categories={choices.categories} />
+            <PaymentMethodField
+              control={control}
+              paymentMethods={choices.paymentMethods}
+            />
+            <View style={styles.inputGroup}>
+              <DateField control={control} {...dateFieldProps} />
+              <DescriptionField control={control} />
+            </View>
+            {attachmentsField}
+          </>
+        )}
       </ScrollContent>
       {footer}
     </Screen>

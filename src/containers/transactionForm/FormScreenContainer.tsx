@@ -1,45 +1,37 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useRef} from 'react';
 import type {ScrollView} from 'react-native';
-import {getFormChoices} from '../../domain/form/formInputs';
+import type {TransactionForm} from '../../components/transactionForm/formControl';
+import type {FormChoices} from '../../domain/form/formInputs';
 import type {OpenForm} from '../../domain/transactionForm';
 import {useCurrentUser} from '../../hooks/session/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
 import {TransactionFormScreen} from '../../screens/transactions/TransactionFormScreen';
-import type {
-  Category,
-  PaymentMethod,
-  Settings,
-} from '../../services/apiTypes.generated';
 import {AttachmentsFieldContainer} from './AttachmentsFieldContainer';
 import {FormFooterContainer} from './FormFooterContainer';
-import {useTransactionForm} from './useTransactionForm';
 
-interface FormEditorContainerProps {
+interface FormScreenContainerProps {
+  form: TransactionForm;
   initialForm: OpenForm;
   isRestored: boolean;
-  settings: Settings;
-  categories: Category[];
-  paymentMethods: PaymentMethod[];
+  choices: FormChoices;
+  closedThroughDate: string | null;
+  storeForm: () => Promise<void>;
 }
 
-/** Memoised, so that background refetches do not re-render the fields. */
-export const FormEditorContainer = memo(function FormEditorContainer({
+/** Memoised, so that neither a refetch nor the state of `useForm` re-renders the fields. */
+export const FormScreenContainer = memo(function FormScreenContainer({
+  form,
   initialForm,
   isRestored,
-  settings,
-  categories,
-  paymentMethods,
-}: FormEditorContainerProps) {
+  choices,
+  closedThroughDate,
+  storeForm,
+}: FormScreenContainerProps) {
   const navigation = useNavigation();
   const {role} = useCurrentUser();
   const {DatePicker} = usePlatform();
   const scrollRef = useRef<ScrollView>(null);
-  const choices = getFormChoices(
-    {currencyUnit: settings, categories, paymentMethods},
-    initialForm.original,
-  );
-  const {form, storeForm} = useTransactionForm(initialForm, choices);
 
   return (
     <TransactionFormScreen
@@ -47,7 +39,7 @@ export const FormEditorContainer = memo(function FormEditorContainer({
       initialForm={initialForm}
       choices={choices}
       role={role}
-      closedThroughDate={settings.closed_through_date}
+      closedThroughDate={closedThroughDate}
       DatePicker={DatePicker}
       scrollRef={scrollRef}
       attachmentsField={
@@ -64,7 +56,7 @@ export const FormEditorContainer = memo(function FormEditorContainer({
           isRestored={isRestored}
           role={role}
           currencyExponent={choices.currencyUnit.currency_exponent}
-          closedThroughDate={settings.closed_through_date}
+          closedThroughDate={closedThroughDate}
           onInvalid={() => scrollRef.current?.scrollTo({y: 0})}
         />
       }
