@@ -27,6 +27,18 @@ async function openLoadedTransaction(page: Page, text: string) {
   await expect(getScreenText(page, 'History')).toBeVisible();
 }
 
+/** Makes the upload of a photo take about 20 seconds. */
+async function throttleUploads(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: createPhotoFile().buffer.length / 20,
+  });
+}
+
 test('transaction detail for staff', async ({page}) => {
   await signIn(page, DEMO_USERS.priya);
   await openLoadedTransaction(page, 'Grade 3 books');
@@ -113,7 +125,7 @@ test('transaction detail of an unsent transaction', async ({page}) => {
   await getButton(page, 'Edit entry').click();
   await getButton(page, 'Remove receipt 1').click();
   await getSheetButton(page, 'Remove').click();
-  await stallRequests(page, '/transactions/');
+  await throttleUploads(page);
   await getButton(page, 'Submit').click();
   await expect(
     page.getByRole('progressbar', {name: 'Sending receipt 1'}),

@@ -47,8 +47,11 @@ export function NoteSheet({
   const getNote = () => getValues('note').trim() || undefined;
 
   function requestDismissal() {
+    if (isSubmitting) {
+      return;
+    }
     const note = getNote();
-    if (note === undefined || note === initialNote || isSubmitting) {
+    if (note === undefined || note === initialNote) {
       onDismiss();
     } else {
       setIsConfirmingDiscard(true);

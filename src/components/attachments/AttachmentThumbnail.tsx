@@ -51,7 +51,7 @@ export function AttachmentThumbnail({
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={Math.round(progress * 100)}
-            style={styles.overlay}>
+            style={[styles.overlay, styles.progressOverlay]}>
             <RatioBar
               ratio={progress}
               color={colors.onFill}
@@ -65,7 +65,7 @@ export function AttachmentThumbnail({
             <IconCircle
               icon="exclamation-thick"
               tint={tones.danger}
-              size={28}
+              size={20}
             />
           </View>
         )}
@@ -106,10 +106,16 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
-    backgroundColor: colors.backdrop,
     pointerEvents: 'none',
   },
-  errorOverlay: {borderWidth: 2, borderColor: colors.error},
+  progressOverlay: {backgroundColor: colors.backdrop},
+  errorOverlay: {
+    alignItems: 'flex-start',
+    justifyContent: 'flex-start',
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colors.error,
+  },
   progressBar: {width: '70%'},
   removeButton: {
     position: 'absolute',

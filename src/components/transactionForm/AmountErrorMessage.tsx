@@ -11,6 +11,7 @@ import {radii} from '../../styles/metrics';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
+import {useAnnouncement} from '../feedback/useAnnouncement';
 
 const EXAMPLE_AMOUNT_MINOR = 4550;
 
@@ -30,7 +31,17 @@ export function AmountErrorMessage({
   const {formatMoney} = useFormatters();
   const {currency, currency_exponent: exponent} = currencyUnit;
   const amount = parseAmount(amountText, exponent);
-  if (amount.isValid || amount.error === 'empty') {
+  const message =
+    amount.isValid || amount.error === 'empty'
+      ? undefined
+      : t(`transactionForm.amountErrors.${amount.error}`, {
+          context: exponent === 0 ? 'integer' : undefined,
+          currency,
+          example: formatAmountInput(EXAMPLE_AMOUNT_MINOR, exponent),
+          maximum: formatMoney(MAX_AMOUNT_MINOR, currencyUnit),
+        });
+  useAnnouncement(message);
+  if (message === undefined) {
     return null;
   }
   return (
@@ -40,17 +51,8 @@ export function AmountErrorMessage({
         color={tones.danger.foreground}
         size={16}
       />
-      <AppText
-        variant="label"
-        role="alert"
-        aria-live="polite"
-        style={styles.text}>
-        {t(`transactionForm.amountErrors.${amount.error}`, {
-          context: exponent === 0 ? 'integer' : undefined,
-          currency,
-          example: formatAmountInput(EXAMPLE_AMOUNT_MINOR, exponent),
-          maximum: formatMoney(MAX_AMOUNT_MINOR, currencyUnit),
-        })}
+      <AppText variant="label" role="alert" style={styles.text}>
+        {message}
       </AppText>
     </View>
   );

@@ -16,7 +16,7 @@ interface FormFooterProps {
   currencyExponent: number;
   closedThroughDate: string | null;
   failure: ApiFailure | null;
-  isSaving: boolean;
+  isBusy: boolean;
   onSave: (options: {isDraft: boolean}) => void;
 }
 
@@ -26,7 +26,7 @@ export function FormFooter({
   currencyExponent,
   closedThroughDate,
   failure,
-  isSaving,
+  isBusy,
   onSave,
 }: FormFooterProps) {
   const {t} = useTranslation();
@@ -47,14 +47,14 @@ export function FormFooter({
         <Button
           label={t('transactionForm.saveDraft')}
           variant="outlined"
-          isDisabled={!isAmountValid || isSaving}
+          isDisabled={!isAmountValid || isBusy}
           onPress={() => onSave({isDraft: true})}
         />
         <Button
           label={
             role === 'admin' ? t('common.save') : t('transactionForm.submit')
           }
-          isDisabled={!isAmountValid || isDateRefused || isSaving}
+          isDisabled={!isAmountValid || isDateRefused || isBusy}
           onPress={() => onSave({isDraft: false})}
         />
       </ButtonRow>

@@ -51,10 +51,7 @@ export function ConfirmActionContainer({
       case 'delete':
       case 'discard':
         await writes.deleteTransaction(transaction, deletionReason);
-        // The user can leave the screen while the request runs.
-        if (navigation.isFocused()) {
-          navigation.goBack();
-        }
+        navigation.goBack();
     }
   }
 

@@ -93,6 +93,19 @@ test('a failed review is reported and keeps the note', async () => {
   expect(screen.getByDisplayValue('Wrong amount')).toBeOnTheScreen();
 });
 
+test('the review sheet ignores a dismissal while its request runs', async () => {
+  const {platform} = await typeReviewNote('Wrong amount');
+  const response = platform.network.holdNextResponse(
+    'POST /transactions/{id}/reject',
+  );
+  await pressButton('Reject');
+  await pressButton('Dismiss');
+
+  expect(screen.getByDisplayValue('Wrong amount')).toBeOnTheScreen();
+  response.release();
+  await screen.findByText('Rejected by Ada');
+});
+
 test('cancelling a review asks before discarding its note', async () => {
   await typeReviewNote('Wrong amount');
   await pressButton('Cancel');

@@ -5,7 +5,7 @@ import {CameraDeniedSheet} from '../../components/attachments/CameraDeniedSheet'
 import {RemoveAttachmentSheet} from '../../components/attachments/RemoveAttachmentSheet';
 import {SourceButtons} from '../../components/attachments/SourceButtons';
 import {showFailureToast} from '../../components/feedback/toast';
-import type {FormControl} from '../../components/transactionForm/formControl';
+import type {TransactionForm} from '../../components/transactionForm/formControl';
 import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments';
 import {listFormAttachments} from '../../domain/form/formInputs';
 import type {TransactionDetailView} from '../../domain/transactionView';
@@ -13,15 +13,16 @@ import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
 import {useAttachmentPicking} from './useAttachmentPicking';
 
 interface AttachmentsFieldContainerProps {
-  control: FormControl;
+  form: TransactionForm;
   original: TransactionDetailView | null;
   storeForm: () => Promise<void>;
+  onPickingChange: (isPicking: boolean) => void;
 }
 
 export function AttachmentsFieldContainer({
-  control,
+  form: {control, getValues},
   original,
-  storeForm,
+  ...pickingOptions
 }: AttachmentsFieldContainerProps) {
   const {
     field: {value: addedAttachments, onChange: setAddedAttachments},
@@ -41,8 +42,9 @@ export function AttachmentsFieldContainer({
   const attachmentCount = attachments.length + unlistedCount;
   const picking = useAttachmentPicking({
     maxCount: MAX_ATTACHMENT_COUNT - attachmentCount,
-    storeForm,
-    onPicked: picked => setAddedAttachments([...addedAttachments, ...picked]),
+    ...pickingOptions,
+    onPicked: picked =>
+      setAddedAttachments([...getValues('addedAttachments'), ...picked]),
   });
 
   function removeAttachment(attachmentId: string) {

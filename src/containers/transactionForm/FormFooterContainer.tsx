@@ -19,6 +19,8 @@ interface FormFooterContainerProps {
   form: TransactionForm;
   initialForm: OpenForm;
   isRestored: boolean;
+  /** The system's picker closes before its files are ready, and a save would omit them. */
+  isPicking: boolean;
   role: Role;
   currencyExponent: number;
   closedThroughDate: string | null;
@@ -30,6 +32,7 @@ export function FormFooterContainer({
   form: {control, getValues, handleSubmit},
   initialForm: {formId, original},
   isRestored,
+  isPicking,
   onInvalid,
   ...footerProps
 }: FormFooterContainerProps) {
@@ -82,7 +85,7 @@ export function FormFooterContainer({
         {...footerProps}
         control={control}
         failure={failure}
-        isSaving={isSubmitting || isSaved}
+        isBusy={isPicking || isSubmitting || isSaved}
         onSave={({isDraft}) =>
           submitRequest(
             handleSubmit(values => saveForm(values, isDraft), onInvalid),

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useRef} from 'react';
+import {memo, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
 import type {FormChoices} from '../../domain/form/formInputs';
@@ -32,6 +32,7 @@ export const FormScreenContainer = memo(function FormScreenContainer({
   const {role} = useCurrentUser();
   const {DatePicker} = usePlatform();
   const scrollRef = useRef<ScrollView>(null);
+  const [isPicking, setIsPicking] = useState(false);
 
   return (
     <TransactionFormScreen
@@ -44,9 +45,10 @@ export const FormScreenContainer = memo(function FormScreenContainer({
       scrollRef={scrollRef}
       attachmentsField={
         <AttachmentsFieldContainer
-          control={form.control}
+          form={form}
           original={initialForm.original}
           storeForm={storeForm}
+          onPickingChange={setIsPicking}
         />
       }
       footer={
@@ -54,6 +56,7 @@ export const FormScreenContainer = memo(function FormScreenContainer({
           form={form}
           initialForm={initialForm}
           isRestored={isRestored}
+          isPicking={isPicking}
           role={role}
           currencyExponent={choices.currencyUnit.currency_exponent}
           closedThroughDate={closedThroughDate}

@@ -116,6 +116,15 @@ test('an oversized file is named as the cause, and the other picked file is adde
   expect(screen.getByText('Receipts · 1 of 5')).toBeOnTheScreen();
 });
 
+test('saving is disabled until the picker has delivered its files', async () => {
+  const {platform} = await openForm();
+  platform.attachmentPicker.pickFiles = () => new Promise(() => undefined);
+  fireEvent.press(getButton('Photos'));
+
+  expect(await screen.findByRole('button', {name: 'Submit'})).toBeDisabled();
+  expect(getButton('Save draft')).toBeDisabled();
+});
+
 test('the fifth attachment removes the picker buttons', async () => {
   const {
     platform: {attachmentPicker},

@@ -9,6 +9,7 @@ interface PickingOptions {
   maxCount: number;
   /** Awaited before a picker or the system settings open, because both can terminate the app. */
   storeForm: () => Promise<void>;
+  onPickingChange: (isPicking: boolean) => void;
   onPicked: (attachments: LocalAttachment[]) => void;
 }
 
@@ -16,6 +17,7 @@ interface PickingOptions {
 export function useAttachmentPicking({
   maxCount,
   storeForm,
+  onPickingChange,
   onPicked,
 }: PickingOptions) {
   const picker = useAttachmentPicker();
@@ -31,9 +33,11 @@ export function useAttachmentPicking({
     dismissCameraDenial();
     setPickErrors([]);
     setActiveSource(source);
+    onPickingChange(true);
     await storeForm();
     const result = await picker.pickAttachments(source, maxCount);
     setActiveSource(null);
+    onPickingChange(false);
     if (result.status === 'picked') {
       onPicked(result.attachments);
       setPickErrors(result.errors);

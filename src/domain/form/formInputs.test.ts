@@ -46,6 +46,11 @@ describe('getFormChoices', () => {
   test('a stored transaction keeps its currency', () => {
     expect(getFormChoices(school, stored).currencyUnit.currency).toBe('USD');
   });
+
+  test('a transaction whose creation is unanswered keeps its currency', () => {
+    const original = {...stored, id: null, may_be_created: true};
+    expect(getFormChoices(school, original).currencyUnit.currency).toBe('USD');
+  });
 });
 
 describe('parseFormFields', () => {

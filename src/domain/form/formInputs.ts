@@ -35,7 +35,8 @@ export function getFormChoices(
     stored?.sync_error === 'payment_method_archived'
       ? null
       : stored?.payment_method_id;
-  const {currency, currency_exponent} = stored ?? school.currencyUnit;
+  const {currency, currency_exponent} =
+    original?.id || original?.may_be_created ? original : school.currencyUnit;
   return {
     currencyUnit: {currency, currency_exponent},
     categories: school.categories.filter(

@@ -18,8 +18,8 @@ export const transactionDetail = {
     noNote: 'No note was left.',
     syncFailed: 'This entry couldn’t be sent',
     queued: 'Saved on this phone',
-    queuedDetail: 'It will be sent as soon as the connection is back.',
-    queuedDeletion: 'It will be deleted as soon as the connection is back.',
+    queuedDetail: 'It will be sent when you’re connected.',
+    queuedDeletion: 'It will be deleted when you’re connected.',
     duplicate: 'Possible duplicate',
     duplicateDetail: '#{{number}} · {{name}} · {{status}}',
     closedPeriod:
