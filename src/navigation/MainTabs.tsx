@@ -8,8 +8,8 @@ import {DashboardContainer} from '../containers/dashboard/DashboardContainer';
 import {ReportsContainer} from '../containers/reports/ReportsContainer';
 import {SettingsContainer} from '../containers/settings/SettingsContainer';
 import {TransactionListContainer} from '../containers/transactionList/TransactionListContainer';
-import {useDashboard} from '../hooks/data/useDashboard';
 import {useCurrentUser} from '../hooks/session/useCurrentUser';
+import {useAppSelector} from '../hooks/useAppStore';
 import {usePlatform} from '../hooks/usePlatform';
 import type {TabParams} from './routes';
 import {useTabScreenOptions} from './useTabScreenOptions';
@@ -20,7 +20,10 @@ const MAX_BADGE_COUNT = 99;
 
 function useApprovalsTabOptions(): BottomTabNavigationOptions {
   const {t} = useTranslation();
-  const count = useDashboard().data?.pending_count ?? 0;
+  // Selecting only the number keeps the tabs from re-rendering with every Dashboard change.
+  const count = useAppSelector(
+    state => state.offlineCache.dashboard?.pending_count ?? 0,
+  );
   if (count === 0) {
     return {};
   }

@@ -5,6 +5,7 @@ import type {TransactionValues} from '../../domain/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import type {Category} from '../../services/apiTypes.generated';
 import {useAppTheme} from '../../styles/theme';
+import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {CategoryAvatar} from './CategoryAvatar';
@@ -39,6 +40,7 @@ export function TransactionSummary({
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {fontScale} = useWindowDimensions();
+  const lineCount = useIsCompactLayout() ? 2 : 1;
   const {formatTransactionAmount} = useFormatters();
   const {description, type} = transaction;
   const subtitle = [description ? category?.name : t(`types.${type}`), detail]
@@ -50,14 +52,14 @@ export function TransactionSummary({
       {leading ?? <CategoryAvatar category={category} />}
       <View style={styles.columns}>
         <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={lineCount}>
             {description ?? category?.name}
           </AppText>
           <View style={styles.subtitleRow}>
             <AppText
               variant="caption"
               color="onSurfaceVariant"
-              numberOfLines={1}
+              numberOfLines={lineCount}
               style={styles.subtitle}>
               {subtitle}
             </AppText>
