@@ -5,12 +5,15 @@ import {
   getBiometricSwitch,
   getField,
   getRow,
+  goBack,
   openProfile,
   openSettingsRow,
   submitPasswordChange,
 } from '../pages/settings';
 import {signIn} from '../pages/signIn';
+import {startTransaction} from '../pages/transactionForm';
 import {addVirtualAuthenticator, setDeviceSetting} from '../support/device';
+import {setOffline} from '../support/network';
 import {captureScreen} from './support/captureScreen';
 import {expect, test} from './support/fixtures';
 
@@ -41,6 +44,17 @@ test('settings of a staff member', async ({page}) => {
   await completeSheet(page, 'Cancel');
   await getRow(page, 'Sign out').click();
   await captureScreen(page, 'settings/sign-out');
+});
+
+test('sign-out with an unsent transaction', async ({page}) => {
+  await signIn(page, DEMO_USERS.priya);
+  await startTransaction(page);
+  await setOffline(page, true);
+  await getButton(page, 'Submit').click();
+  await goBack(page);
+  await openSettingsRow(page, 'Sign out');
+  await expect(getScreenText(page, '1 entry hasn’t been sent')).toBeVisible();
+  await captureScreen(page, 'settings/sign-out-unsent');
 });
 
 test('settings with an open deletion request', async ({page}) => {
