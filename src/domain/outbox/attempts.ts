@@ -63,12 +63,16 @@ export function beginAttempt(
 function getSyncedChanges(
   entry: OutboxEntry,
   write: Write,
-  responseId: string,
+  response: {id: string; number?: number},
 ): Partial<OutboxEntry> {
   switch (write.kind) {
     case 'create':
       return {
-        transaction: {...entry.transaction, id: responseId},
+        transaction: {
+          ...entry.transaction,
+          id: response.id,
+          number: response.number ?? null,
+        },
         syncedStatus: write.status,
         syncedValues: write.values,
       };
@@ -81,7 +85,7 @@ function getSyncedChanges(
       const wasRemovedDuringUpload =
         others.length === entry.addedAttachments.length;
       return wasRemovedDuringUpload
-        ? {removedAttachmentIds: [...entry.removedAttachmentIds, responseId]}
+        ? {removedAttachmentIds: [...entry.removedAttachmentIds, response.id]}
         : {addedAttachments: others};
     }
     case 'remove_attachment':
@@ -137,7 +141,7 @@ export function completeAttempt(
   const {write} = entry.attempt;
   return putEntry(recordServerId(outbox, write, response), {
     ...entry,
-    ...getSyncedChanges(entry, write, response.id),
+    ...getSyncedChanges(entry, write, response),
     attempt: null,
   });
 }

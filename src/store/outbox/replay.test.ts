@@ -37,6 +37,20 @@ describe('sending', () => {
     expect(server.listTransactions()).toMatchObject([{status: 'draft'}]);
   });
 
+  it('shows the number of a created transaction whose receipt is unsent', async () => {
+    const {phone, network} = await startSignedInPhone();
+    network.failNextRequest('lose_request', UPLOAD);
+
+    const reference = await phone.saveForm({
+      addedAttachments: [await phone.takePhoto()],
+    });
+
+    expect(phone.getView(reference)).toMatchObject({
+      number: 1,
+      display_status: 'queued',
+    });
+  });
+
   it('ends with one of everything when each first response is lost', async () => {
     const {server, phone, network} = await startSignedInPhone();
     [CREATE, UPLOAD, SUBMIT].forEach(signature =>
