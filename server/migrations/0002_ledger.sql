@@ -40,14 +40,25 @@ $$;
 
 -- School
 
+-- Each currency that the school has used. Its exponent is fixed at first use, so that a later
+-- revision of ISO 4217 cannot change the value of a stored amount.
+CREATE TABLE currencies (
+    code text COLLATE "C" PRIMARY KEY CHECK (code ~ '^[A-Z]{3}$'),
+    exponent smallint NOT NULL CHECK (exponent IN (0, 2)),
+    UNIQUE (code, exponent)
+);
+
+INSERT INTO currencies (code, exponent) VALUES ('USD', 2);
+
 CREATE TABLE settings (
     is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
     school_name text NOT NULL CHECK (char_length(school_name) BETWEEN 1 AND 80),
-    currency text NOT NULL CHECK (currency ~ '^[A-Z]{3}$'),
-    currency_exponent smallint NOT NULL CHECK (currency_exponent IN (0, 2)),
+    currency text COLLATE "C" NOT NULL,
+    currency_exponent smallint NOT NULL,
     time_zone text NOT NULL,
     closed_through_date date,
-    setup_completed boolean NOT NULL DEFAULT false
+    setup_completed boolean NOT NULL DEFAULT false,
+    FOREIGN KEY (currency, currency_exponent) REFERENCES currencies (code, exponent)
 );
 
 INSERT INTO settings (school_name, currency, currency_exponent, time_zone)
@@ -141,9 +152,8 @@ CREATE TABLE transactions (
     amount_minor integer NOT NULL CHECK (amount_minor BETWEEN 1 AND 100000000),
     -- Maintained by the attachments_update_count trigger.
     attachment_count smallint NOT NULL DEFAULT 0 CHECK (attachment_count BETWEEN 0 AND 5),
-    -- Stored so that a later revision of ISO 4217 cannot change the value of amount_minor.
-    currency_exponent smallint NOT NULL CHECK (currency_exponent IN (0, 2)),
-    currency text COLLATE "C" NOT NULL CHECK (currency ~ '^[A-Z]{3}$'),
+    currency_exponent smallint NOT NULL,
+    currency text COLLATE "C" NOT NULL,
     -- The two forms that a search compares. 45.00 USD and 45 JPY are both 4500 hundredths.
     amount_hundredths bigint NOT NULL GENERATED ALWAYS AS (
         amount_minor::bigint * CASE currency_exponent WHEN 0 THEN 100 ELSE 1 END
@@ -156,6 +166,7 @@ CREATE TABLE transactions (
     review_note text CHECK (char_length(review_note) BETWEEN 1 AND 500),
     UNIQUE (created_by, client_id),
     FOREIGN KEY (category_id, type) REFERENCES categories (id, type),
+    FOREIGN KEY (currency, currency_exponent) REFERENCES currencies (code, exponent),
     CONSTRAINT reviewer_is_not_creator CHECK (reviewed_by <> created_by),
     CONSTRAINT review_is_complete CHECK ((reviewed_by IS NULL) = (reviewed_at IS NULL)),
     CONSTRAINT pending_is_submitted CHECK (status <> 'pending' OR submitted_at IS NOT NULL),
@@ -234,11 +245,8 @@ CREATE TABLE idempotency_keys (
     user_id uuid NOT NULL REFERENCES users,
     key text COLLATE "C" NOT NULL CHECK (char_length(key) BETWEEN 1 AND 128),
     transaction_id uuid NOT NULL REFERENCES transactions,
-    -- Set by an upload, whose replay answers with the attachment that it created.
-    attachment_id uuid REFERENCES attachments ON DELETE SET NULL,
+    -- Answers the replay of an upload, even after its attachment has been removed.
+    upload_response jsonb,
     created_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (user_id, key)
 );
-
-CREATE INDEX idempotency_keys_by_attachment ON idempotency_keys (attachment_id)
-    WHERE attachment_id IS NOT NULL;

@@ -1,5 +1,6 @@
 use iso_currency::IntoEnumIterator;
 use serde::Serialize;
+use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult};
@@ -32,6 +33,29 @@ pub fn parse_currency(code: &str) -> ApiResult<Currency> {
                 "currency must be the ISO 4217 code of a currency with 0 or 2 decimal places",
             )
         })
+}
+
+/// Returns the exponent that the school's amounts in `code` have, or would have if it is unused.
+pub async fn load_exponent(executor: impl PgExecutor<'_>, code: &str) -> ApiResult<i16> {
+    let currency = parse_currency(code)?;
+    let stored_exponent =
+        sqlx::query_scalar!("SELECT exponent FROM currencies WHERE code = $1", code)
+            .fetch_optional(executor)
+            .await?;
+    Ok(stored_exponent.unwrap_or(currency.exponent))
+}
+
+/// Fixes the exponent of `code` at its first use, and returns it.
+pub async fn register_currency(connection: &mut PgConnection, code: &str) -> ApiResult<i16> {
+    let exponent = load_exponent(&mut *connection, code).await?;
+    sqlx::query!(
+        "INSERT INTO currencies (code, exponent) VALUES ($1, $2) ON CONFLICT DO NOTHING",
+        code,
+        exponent
+    )
+    .execute(connection)
+    .await?;
+    Ok(exponent)
 }
 
 fn describe_supported_currency(currency: iso_currency::Currency) -> Option<Currency> {

@@ -1,12 +1,12 @@
 //! The rules that category names and payment method names share.
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
-use crate::validation;
+use crate::validation::parse_name;
 
 const MAX_NAME_LENGTH: usize = 40;
 
-pub fn parse_name(name: &str) -> ApiResult<String> {
-    validation::parse_name("name", name, MAX_NAME_LENGTH)
+pub fn parse_record_name(name: &str) -> ApiResult<String> {
+    parse_name("name", name, MAX_NAME_LENGTH)
 }
 
 /// Reports a violation of a table's unique name index as `name_taken`.

@@ -10,7 +10,7 @@ use uuid::Uuid;
 use super::dates::check_query_date;
 use crate::error::{ApiError, ApiResult};
 
-const DEFAULT_LIMIT: u16 = 50;
+const DEFAULT_LIMIT: i64 = 50;
 const MAX_LIMIT: u16 = 100;
 
 #[derive(Deserialize, IntoParams)]
@@ -20,7 +20,7 @@ pub struct PageParameters {
     cursor: Option<String>,
     /// The page size, 50 by default.
     #[param(minimum = 1, maximum = 100)]
-    limit: Option<u16>,
+    limit: Option<i64>,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
@@ -43,13 +43,19 @@ pub struct Page<T> {
 
 impl PageParameters {
     pub fn validate(self) -> ApiResult<PageRequest> {
-        let limit = self.limit.unwrap_or(DEFAULT_LIMIT);
-        if !(1..=MAX_LIMIT).contains(&limit) {
-            let message = format!("limit must be from 1 to {MAX_LIMIT}, got {limit}");
-            return Err(ApiError::invalid_value("limit", message));
-        }
+        let limit = parse_limit(self.limit.unwrap_or(DEFAULT_LIMIT))?;
         let cursor = self.cursor.as_deref().map(Cursor::decode).transpose()?;
         Ok(PageRequest { cursor, limit })
+    }
+}
+
+fn parse_limit(limit: i64) -> ApiResult<u16> {
+    match u16::try_from(limit) {
+        Ok(valid_limit @ 1..=MAX_LIMIT) => Ok(valid_limit),
+        _ => {
+            let message = format!("limit must be from 1 to {MAX_LIMIT}, got {limit}");
+            Err(ApiError::invalid_value("limit", message))
+        }
     }
 }
 

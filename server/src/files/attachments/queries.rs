@@ -1,9 +1,11 @@
+use sqlx::types::Json;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::models::MediaRecord;
 use super::upload::ReceivedFile;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::ledger::transactions::idempotency::build_key_reuse_error;
 use crate::ledger::transactions::models::Attachment;
 
 const COUNT_CONSTRAINT: &str = "transactions_attachment_count_check";
@@ -34,39 +36,40 @@ pub async fn insert_attachment(
     })
 }
 
-/// Records which attachment a replay of `key` answers with.
-pub async fn link_idempotency_key(
+pub async fn save_upload_response(
     connection: &mut PgConnection,
     user_id: Uuid,
     key: &str,
-    attachment_id: Uuid,
+    attachment: &Attachment,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE idempotency_keys SET attachment_id = $3 WHERE user_id = $1 AND key = $2",
+        "UPDATE idempotency_keys SET upload_response = $3 WHERE user_id = $1 AND key = $2",
         user_id,
         key,
-        attachment_id,
+        Json(attachment) as _,
     )
     .execute(connection)
     .await?;
     Ok(())
 }
 
-/// Returns `None` if the attachment was deleted after the upload.
-pub async fn find_attachment_by_key(
+pub async fn load_upload_response(
     connection: &mut PgConnection,
     user_id: Uuid,
     key: Option<&str>,
-) -> sqlx::Result<Option<Attachment>> {
-    sqlx::query_as!(
-        Attachment,
-        "SELECT id, media_public_id, mime, bytes FROM attachments
-        WHERE id = (SELECT attachment_id FROM idempotency_keys WHERE user_id = $1 AND key = $2)",
+) -> ApiResult<Attachment> {
+    let response = sqlx::query_scalar!(
+        r#"SELECT upload_response AS "upload_response: Json<Attachment>"
+        FROM idempotency_keys
+        WHERE user_id = $1 AND key = $2"#,
         user_id,
         key,
     )
-    .fetch_optional(connection)
-    .await
+    .fetch_one(connection)
+    .await?;
+    response
+        .map(|Json(attachment)| attachment)
+        .ok_or_else(build_key_reuse_error)
 }
 
 /// Returns the deleted attachment's `media_public_id`.

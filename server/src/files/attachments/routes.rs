@@ -64,16 +64,15 @@ async fn upload_attachment(
     let mut connection = state.pool.begin().await?;
     let WriteStart::Permitted(transition) = begin_write(&mut connection, &user, write).await?
     else {
-        let attachment = queries::find_attachment_by_key(&mut connection, user.id, key.as_deref())
-            .await?
-            .ok_or(ApiError::NotFound)?;
+        let attachment =
+            queries::load_upload_response(&mut connection, user.id, key.as_deref()).await?;
         return Ok((StatusCode::OK, Json(attachment)));
     };
 
     let file = received_file?;
     let attachment = queries::insert_attachment(&mut connection, id, &file).await?;
     if let Some(key) = key {
-        queries::link_idempotency_key(&mut connection, user.id, &key, attachment.id).await?;
+        queries::save_upload_response(&mut connection, user.id, &key, &attachment).await?;
     }
     apply_transition(&mut connection, transition).await?;
     // The file is durable before its row is. It stays after a failed commit, whose outcome is unknown.

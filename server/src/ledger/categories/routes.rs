@@ -11,7 +11,7 @@ use super::queries;
 use crate::accounts::{AdminUser, CurrentUser};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Json, Path};
-use crate::ledger::names::{map_name_conflict, parse_name};
+use crate::ledger::names::{map_name_conflict, parse_record_name};
 use crate::live::{self, Change};
 use crate::state::AppState;
 
@@ -49,7 +49,7 @@ async fn create_category(
     _admin: AdminUser,
     Json(mut request): Json<CreateCategoryRequest>,
 ) -> ApiResult<(StatusCode, Json<Category>)> {
-    request.name = parse_name(&request.name)?;
+    request.name = parse_record_name(&request.name)?;
 
     let mut connection = state.pool.begin().await?;
     queries::lock_categories(&mut connection).await?;
@@ -75,7 +75,7 @@ async fn update_category(
     Path(id): Path<Uuid>,
     Json(mut request): Json<UpdateCategoryRequest>,
 ) -> ApiResult<Json<Category>> {
-    request.name = request.name.as_deref().map(parse_name).transpose()?;
+    request.name = request.name.as_deref().map(parse_record_name).transpose()?;
 
     let mut connection = state.pool.begin().await?;
     queries::lock_categories(&mut connection).await?;

@@ -7,6 +7,7 @@ use crate::ledger::periods::DateRange;
 
 pub struct CurrencySum {
     pub currency: String,
+    pub currency_exponent: i16,
     pub income_minor: i64,
     pub expense_minor: i64,
     pub transaction_count: i64,
@@ -21,6 +22,7 @@ pub async fn sum_by_currency(
     sqlx::query_as!(
         CurrencySum,
         r#"SELECT currency, count(*) AS "transaction_count!",
+            (SELECT exponent FROM currencies WHERE code = currency) AS "currency_exponent!",
             coalesce(sum(amount_minor) FILTER (WHERE type = 'income'), 0) AS "income_minor!",
             coalesce(sum(amount_minor) FILTER (WHERE type = 'expense'), 0) AS "expense_minor!"
         FROM transactions

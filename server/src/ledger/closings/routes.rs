@@ -9,7 +9,6 @@ use super::queries::{self, CurrencySum};
 use crate::accounts::AdminUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
-use crate::ledger::currencies::parse_currency;
 use crate::ledger::dates::{EARLIEST_DATE, check_query_date};
 use crate::ledger::periods::DateRange;
 use crate::ledger::settings::queries::load_settings;
@@ -74,18 +73,15 @@ async fn preview_closing(
         from,
         through,
         approved_count: sums.iter().map(|sum| sum.transaction_count).sum(),
-        totals: sums
-            .into_iter()
-            .map(build_currency_totals)
-            .collect::<ApiResult<_>>()?,
+        totals: sums.into_iter().map(build_currency_totals).collect(),
         pending_count: exclusions.pending_count,
     }))
 }
 
-fn build_currency_totals(sum: CurrencySum) -> ApiResult<CurrencyTotals> {
-    Ok(CurrencyTotals {
+fn build_currency_totals(sum: CurrencySum) -> CurrencyTotals {
+    CurrencyTotals {
         totals: Totals::new(sum.income_minor, sum.expense_minor),
-        currency_exponent: parse_currency(&sum.currency)?.exponent,
         currency: sum.currency,
-    })
+        currency_exponent: sum.currency_exponent,
+    }
 }

@@ -9,7 +9,7 @@ use super::queries;
 use crate::accounts::{AdminUser, CurrentUser};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Json, Path};
-use crate::ledger::names::{map_name_conflict, parse_name};
+use crate::ledger::names::{map_name_conflict, parse_record_name};
 use crate::live::{self, Change};
 use crate::state::AppState;
 
@@ -46,7 +46,7 @@ async fn create_payment_method(
     _admin: AdminUser,
     Json(request): Json<CreatePaymentMethodRequest>,
 ) -> ApiResult<(StatusCode, Json<PaymentMethod>)> {
-    let name = parse_name(&request.name)?;
+    let name = parse_record_name(&request.name)?;
 
     let mut connection = state.pool.begin().await?;
     let payment_method = queries::insert_payment_method(&mut connection, &name)
@@ -71,7 +71,7 @@ async fn update_payment_method(
     Path(id): Path<Uuid>,
     Json(mut request): Json<UpdatePaymentMethodRequest>,
 ) -> ApiResult<Json<PaymentMethod>> {
-    request.name = request.name.as_deref().map(parse_name).transpose()?;
+    request.name = request.name.as_deref().map(parse_record_name).transpose()?;
 
     let mut connection = state.pool.begin().await?;
     queries::lock_payment_methods(&mut connection).await?;

@@ -10,7 +10,7 @@ use super::queries;
 use crate::accounts::CurrentUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
-use crate::ledger::currencies::parse_currency;
+use crate::ledger::currencies::load_exponent;
 use crate::ledger::dates::check_query_date;
 use crate::ledger::settings::queries::load_settings;
 use crate::ledger::totals::{TotalsScope, find_exclusions, sum_totals};
@@ -35,14 +35,17 @@ async fn get_report(
     Query(parameters): Query<ReportParameters>,
 ) -> ApiResult<Json<Report>> {
     let settings = load_settings(&state.pool).await?;
-    let currency = parse_currency(parameters.currency.as_ref().unwrap_or(&settings.currency))?;
     let start = parameters.start.unwrap_or_else(|| settings.get_today());
     check_query_date("start", start)?;
+    let (currency, currency_exponent) = match &parameters.currency {
+        Some(code) => (code, load_exponent(&state.pool, code).await?),
+        None => (&settings.currency, settings.currency_exponent),
+    };
     let period = parameters.period;
     let range = period.get_range(start);
     let scope = TotalsScope {
         range,
-        currency: &currency.code,
+        currency,
         created_by: get_creator_restriction(&user),
     };
     let previous_scope = TotalsScope {
@@ -63,8 +66,8 @@ async fn get_report(
         from: range.from,
         to: range.to,
         previous,
-        currency: currency.code,
-        currency_exponent: currency.exponent,
+        currency: currency.clone(),
+        currency_exponent,
         other_currencies: exclusions.other_currencies,
         buckets,
         categories: build_category_totals(&sums),

@@ -1,6 +1,7 @@
 use axum::extract::State;
 use chrono::Days;
 use chrono_tz::TZ_VARIANTS;
+use sqlx::PgConnection;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
@@ -10,7 +11,7 @@ use crate::accounts::{AdminUser, CurrentUser};
 use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::ledger::closings::queries::insert_closing_event;
-use crate::ledger::currencies::{Currency, list_current_currencies, parse_currency};
+use crate::ledger::currencies::{Currency, list_current_currencies, register_currency};
 use crate::ledger::dates::check_ledger_date;
 use crate::live::{self, Change};
 use crate::state::AppState;
@@ -70,7 +71,7 @@ async fn update_settings(
     let mut connection = state.pool.begin().await?;
     let current_settings = queries::lock_settings_for_update(&mut connection).await?;
     let previous_date = current_settings.closed_through_date;
-    let settings = apply_update(current_settings, request)?;
+    let settings = apply_update(&mut connection, current_settings, request).await?;
 
     queries::save_settings(&mut connection, &settings).await?;
     if settings.closed_through_date != previous_date {
@@ -87,15 +88,18 @@ async fn update_settings(
     Ok(Json(settings))
 }
 
-fn apply_update(mut settings: Settings, request: UpdateSettingsRequest) -> ApiResult<Settings> {
+async fn apply_update(
+    connection: &mut PgConnection,
+    mut settings: Settings,
+    request: UpdateSettingsRequest,
+) -> ApiResult<Settings> {
     if let Some(school_name) = request.school_name {
         settings.school_name = parse_name("school_name", &school_name, MAX_SCHOOL_NAME_LENGTH)?;
         settings.setup_completed = true;
     }
     if let Some(code) = request.currency {
-        let currency = parse_currency(&code)?;
-        settings.currency = currency.code;
-        settings.currency_exponent = currency.exponent;
+        settings.currency_exponent = register_currency(connection, &code).await?;
+        settings.currency = code;
     }
     if let Some(time_zone) = request.time_zone {
         settings.time_zone = time_zone;

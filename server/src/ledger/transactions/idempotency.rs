@@ -71,8 +71,12 @@ pub(super) async fn claim_key(
     .fetch_one(connection)
     .await?;
     if original_transaction_id != transaction_id {
-        let message = format!("{HEADER_NAME} was already used for another transaction");
-        return Err(ApiError::invalid_value(HEADER_NAME, message));
+        return Err(build_key_reuse_error());
     }
     Ok(false)
+}
+
+pub fn build_key_reuse_error() -> ApiError {
+    let message = format!("{HEADER_NAME} was already used for a different write");
+    ApiError::invalid_value(HEADER_NAME, message)
 }

@@ -59,7 +59,8 @@ pub struct Transaction {
     pub attachment_count: i16,
 }
 
-#[derive(Serialize, ToSchema)]
+// Also stored as JSON in `idempotency_keys`, so a new field needs `#[serde(default)]`.
+#[derive(Serialize, Deserialize, ToSchema)]
 pub struct Attachment {
     pub id: Uuid,
     pub media_public_id: Uuid,

@@ -2,7 +2,7 @@ use axum::http::Method;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::fixtures::{JPEG, count_stored_files, upload_file};
+use super::fixtures::{JPEG, count_stored_files, upload_file, upload_file_with_key};
 use crate::ledger::fixtures::{TestSchool, get_action_path, post_action};
 use crate::support::{TestResponse, TestUser};
 
@@ -67,4 +67,20 @@ async fn an_attachment_is_not_reachable_through_another_transaction(pool: PgPool
     let response = delete_attachment(&school.staff, &other_draft, &attachment).await;
 
     response.assert_error(404, "not_found");
+}
+
+#[sqlx::test]
+async fn a_replayed_upload_succeeds_without_restoring_a_removed_attachment(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let draft = school.create_draft().await;
+    let send_upload = || upload_file_with_key(&school.staff, &draft, JPEG, "key");
+    let attachment = send_upload().await.json();
+    delete_attachment(&school.staff, &draft, &attachment)
+        .await
+        .assert_success();
+
+    let replay = send_upload().await;
+
+    assert_eq!(replay.json(), attachment);
+    assert_eq!(count_stored_files(&school), 0);
 }

@@ -89,3 +89,28 @@ async fn time_zones_are_offered_by_region(pool: PgPool) {
         );
     }
 }
+
+#[sqlx::test]
+async fn a_currency_keeps_the_exponent_of_its_first_use(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    // ISO 4217 now gives ISK no decimal places.
+    let earlier_use = sqlx::query("INSERT INTO currencies (code, exponent) VALUES ('ISK', 2)");
+    earlier_use.execute(&school.app.pool).await.unwrap();
+
+    let settings = school.update_settings(json!({"currency": "ISK"})).await;
+    let transaction = school.create_approved(json!({"currency": "ISK"})).await;
+    let report = school.admin.get("/reports?period=day&currency=ISK").await;
+    let preview = school
+        .admin
+        .get("/period-closings/preview?through=2026-03-31")
+        .await;
+
+    for record in [
+        &settings,
+        &transaction,
+        &report.json(),
+        &preview.json()["totals"][0],
+    ] {
+        assert_fields(record, json!({"currency_exponent": 2}));
+    }
+}

@@ -116,10 +116,14 @@ pub async fn update_status(
         )
         UPDATE transactions
         SET status = $2, version = version + 1, updated_at = now(),
-            submitted_at = CASE WHEN $2 = 'draft' THEN NULL WHEN status = 'draft' THEN now() ELSE submitted_at END,
-            reviewed_at = CASE WHEN $2 = 'draft' THEN NULL WHEN status = 'pending' THEN now() ELSE reviewed_at END,
-            reviewed_by = CASE WHEN $2 = 'draft' THEN NULL WHEN status = 'pending' THEN $3 ELSE reviewed_by END,
-            review_note = CASE WHEN $2 = 'draft' THEN NULL WHEN status = 'pending' THEN $4 ELSE review_note END
+            submitted_at = CASE $2 WHEN 'draft' THEN NULL WHEN 'deleted' THEN submitted_at
+                ELSE coalesce(submitted_at, now()) END,
+            reviewed_at = CASE WHEN $2 = 'draft' THEN NULL WHEN status = 'pending' THEN now()
+                ELSE reviewed_at END,
+            reviewed_by = CASE WHEN $2 = 'draft' THEN NULL WHEN status = 'pending' THEN $3
+                ELSE reviewed_by END,
+            review_note = CASE WHEN $2 = 'draft' THEN NULL WHEN status = 'pending' THEN $4
+                ELSE review_note END
         WHERE id = ANY($1)",
         ids,
         status as _,

@@ -182,3 +182,13 @@ async fn a_deletion_records_its_reason(pool: PgPool) {
         json!({"from_status": "approved", "to_status": "deleted", "note": "Entered twice"}),
     );
 }
+
+#[sqlx::test]
+async fn a_deleted_draft_has_no_submission_time(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let draft = school.create_draft().await;
+
+    let deleted = school.staff.delete(&get_path(&draft)).await.json();
+
+    assert_fields(&deleted, json!({"submitted_at": null}));
+}

@@ -112,6 +112,8 @@ async fn an_invalid_parameter_is_refused_by_name(pool: PgPool) {
     for (parameter, value) in [
         ("limit", "0"),
         ("limit", "101"),
+        ("limit", "70000"),
+        ("limit", "-1"),
         ("q", &"a".repeat(201)),
         ("q", "%00"),
         ("cursor", "corrupt"),
