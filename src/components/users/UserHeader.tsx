@@ -10,7 +10,12 @@ export function UserHeader({user}: {user: User}) {
     <View style={styles.header}>
       <UserAvatar name={user.display_name} size={64} variant="header" />
       <View style={styles.texts}>
-        <AppText variant="title" color="onHeader" role="heading" isCentered maxFontSizeMultiplier={1.5}>
+        <AppText
+          variant="title"
+          color="onHeader"
+          role="heading"
+          isCentered
+          maxFontSizeMultiplier={1.5}>
           {user.display_name}
         </AppText>
         <AppText color="onHeaderMuted" isCentered selectable>

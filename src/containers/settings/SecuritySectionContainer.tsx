@@ -19,6 +19,10 @@ export function SecuritySectionContainer() {
   const {data: passkeys} = useListPasskeysQuery();
   const {submitRequest} = useSubmission();
 
+  // Enabling needs a stored token and enrolled biometrics. Disabling needs neither.
+  const isSwitchShown =
+    isBiometricEnabled || (isRemembered && biometryType !== null);
+
   async function toggleBiometrics() {
     const isChanged = await setBiometricEnabled(!isBiometricEnabled, {
       title: t('settings.biometrics.promptTitle'),
@@ -31,8 +35,7 @@ export function SecuritySectionContainer() {
 
   return (
     <SecuritySection
-      // Without Remember me there is no stored token to unlock.
-      biometryType={isRemembered ? biometryType : null}
+      biometryType={isSwitchShown ? (biometryType ?? 'other') : null}
       isBiometricEnabled={isBiometricEnabled}
       passkeyCount={passkeys?.length}
       onToggleBiometrics={() =>

@@ -1,5 +1,15 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {renderSignedInApp, restartApp} from '../../../dev/testing/renderApp';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
+import {
+  renderSignedInApp,
+  restartApp,
+  signIn,
+} from '../../../dev/testing/renderApp';
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', {name}));
@@ -44,6 +54,24 @@ test('a failed biometric check leaves biometric unlock off', async () => {
 
   await screen.findByText(/so nothing changed/);
   expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test('biometric unlock can be turned off after the biometrics are removed', async () => {
+  const {server, platform} = await renderSignedInApp('staff');
+  await openSettings();
+  fireEvent.press(screen.getByRole('switch'));
+  await screen.findByRole('switch', {checked: true});
+  platform.credentialStore.biometryType = null;
+  platform.credentialStore.passesBiometricCheck = false;
+  restartApp(platform);
+  await signIn(server.staff);
+  await openSettings();
+
+  fireEvent.press(screen.getByText('Unlock with biometrics'));
+
+  await waitForElementToBeRemoved(() =>
+    screen.getByText('Unlock with biometrics'),
+  );
 });
 
 test('signing out says how many transactions are unsent', async () => {

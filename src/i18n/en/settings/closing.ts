@@ -20,8 +20,7 @@ export const closing = {
   pendingCount_one: '{{count}} entry isn’t in these totals',
   pendingCount_other: '{{count}} entries aren’t in these totals',
   pendingDetail_one: 'It can’t be approved after closing.',
-  pendingDetail_other:
-    'They can’t be approved after closing.',
+  pendingDetail_other: 'They can’t be approved after closing.',
   close: 'Close through {{date}}',
   closeTitle: 'Close through {{date}}?',
   closeMessage:

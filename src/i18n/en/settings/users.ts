@@ -66,7 +66,8 @@ export const userAccess = {
 export const invitation = {
   open: 'Invite someone',
   heading: 'Add a colleague',
-  message: 'They get an email with a code for choosing their password. It works for 7 days.',
+  message:
+    'They get an email with a code for choosing their password. It works for 7 days.',
   namePlaceholder: 'First and last name',
   nameRequired: 'Enter their name.',
   emailPlaceholder: 'name@school.example',
