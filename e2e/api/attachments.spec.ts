@@ -3,7 +3,7 @@ import type {UserClient} from '../../dev/support/userClient';
 import {
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_COUNT,
-} from '../../src/domain/attachments';
+} from '../../src/domain/transactions/attachments';
 import type {
   Attachment,
   Transaction,

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useMemo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SheetHost} from '../components/feedback/SheetHost';
+import {SheetHost} from '../components/sheets/SheetHost';
 import {useAppTheme} from '../styles/theme';
 
 interface NavigationLayerProps {

@@ -5,9 +5,9 @@ import {
 import {AttachmentViewerContainer} from '../containers/attachments/AttachmentViewerContainer';
 import {TransactionDetailContainer} from '../containers/transactionDetail/TransactionDetailContainer';
 import {TransactionFormContainer} from '../containers/transactionForm/TransactionFormContainer';
-import type {AttachmentView} from '../domain/attachments';
-import type {FormSource} from '../domain/form/formSource';
-import type {TransactionReference} from '../domain/transactionView';
+import type {AttachmentView} from '../domain/transactions/attachments';
+import type {FormSource} from '../domain/transactionForm/formSource';
+import type {TransactionReference} from '../domain/transactions/transactionView';
 import {AppStack} from './stacks';
 
 export type TransactionRouteParams = {

@@ -1,8 +1,8 @@
 import axios from 'axios';
 import {createLocalFailure, getDataOrThrow} from '../domain/failure';
 import type {ApiResult, FailureCode} from '../domain/failure';
-import {normalizeFilters} from '../domain/transactionFilters';
-import type {TransactionFilters} from '../domain/transactionFilters';
+import {normalizeFilters} from '../domain/transactions/transactionFilters';
+import type {TransactionFilters} from '../domain/transactions/transactionFilters';
 import type {AppPlatform} from '../platform/platform';
 import type {FileDownload} from '../platform/storage';
 import {expandPath} from './apiRequest';

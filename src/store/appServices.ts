@@ -1,5 +1,5 @@
 import {createLocalFailure, FailureError} from '../domain/failure';
-import type {OpenForm} from '../domain/transactionForm';
+import type {OpenForm} from '../domain/transactions/transactionForm';
 import type {AppPlatform} from '../platform/platform';
 import type {ApiSession} from '../services/apiSession';
 import {createHttpClient} from '../services/httpClient';

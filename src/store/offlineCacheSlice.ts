@@ -2,8 +2,11 @@ import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
 import {toApiFailure} from '../domain/failure';
-import {isUnfiltered} from '../domain/transactionFilters';
-import {applyToDashboard, applyToPages} from '../domain/transactionLists';
+import {isUnfiltered} from '../domain/transactions/transactionFilters';
+import {
+  applyToDashboard,
+  applyToPages,
+} from '../domain/transactions/transactionLists';
 import type {
   Category,
   Dashboard,

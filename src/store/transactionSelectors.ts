@@ -2,12 +2,12 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
 import type {OutboxEntry} from '../domain/outbox/outbox';
 import {toUnsentView} from '../domain/outbox/outboxViews';
-import {mergeUnsentIntoDashboard} from '../domain/transactionLists';
-import {toTransactionView} from '../domain/transactionView';
+import {mergeUnsentIntoDashboard} from '../domain/transactions/transactionLists';
+import {toTransactionView} from '../domain/transactions/transactionView';
 import type {
   TransactionReference,
   TransactionView,
-} from '../domain/transactionView';
+} from '../domain/transactions/transactionView';
 import type {Transaction} from '../services/apiTypes.generated';
 import {approvalsApi} from './api/approvalsApi';
 import {transactionsApi} from './api/transactionsApi';

@@ -2,7 +2,7 @@ import {v4 as generateUuid} from 'uuid';
 import {
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_COUNT,
-} from '../../../src/domain/attachments';
+} from '../../../src/domain/transactions/attachments';
 import type {
   Attachment,
   Transaction,

@@ -1,9 +1,9 @@
-import {MAX_ATTACHMENT_COUNT} from '../../../src/domain/attachments';
+import {MAX_ATTACHMENT_COUNT} from '../../../src/domain/transactions/attachments';
 import {toApiFailure} from '../../../src/domain/failure';
 import type {
   TransactionDetailView,
   TransactionReference,
-} from '../../../src/domain/transactionView';
+} from '../../../src/domain/transactions/transactionView';
 import type {
   TransactionDetail,
   TransactionStatus,

@@ -1,15 +1,15 @@
 import {AppState} from 'react-native';
 import type {AppStateStatus} from 'react-native';
 import {v4 as generateUuid} from 'uuid';
-import type {LocalAttachment} from '../../../src/domain/attachments';
+import type {LocalAttachment} from '../../../src/domain/transactions/attachments';
 import {buildDetailView} from '../../../src/domain/outbox/outboxViews';
-import type {CompletedForm} from '../../../src/domain/transactionForm';
-import {getTransactionValues} from '../../../src/domain/transactionView';
+import type {CompletedForm} from '../../../src/domain/transactions/transactionForm';
+import {getTransactionValues} from '../../../src/domain/transactions/transactionView';
 import type {
   TransactionDetailView,
   TransactionReference,
   TransactionValues,
-} from '../../../src/domain/transactionView';
+} from '../../../src/domain/transactions/transactionView';
 import type {User} from '../../../src/services/apiTypes.generated';
 import {pickAttachments} from '../../../src/store/outbox/openForm';
 import {saveTransaction} from '../../../src/store/outbox/transactionWrites';

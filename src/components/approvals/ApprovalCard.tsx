@@ -2,9 +2,9 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getFirstName} from '../../domain/people';
-import type {RowContext} from '../../domain/rowContext';
-import {isInClosedPeriod} from '../../domain/transactionActions';
-import type {TransactionReference} from '../../domain/transactionView';
+import type {RowContext} from '../../domain/transactions/rowContext';
+import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
+import type {TransactionReference} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import type {
   PendingTransaction,

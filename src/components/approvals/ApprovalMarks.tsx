@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import type {TransactionReference} from '../../domain/transactionView';
+import type {TransactionReference} from '../../domain/transactions/transactionView';
 import type {PendingTransaction} from '../../services/apiTypes.generated';
 import {radii, sizes} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';

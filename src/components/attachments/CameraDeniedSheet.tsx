@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../feedback/ConfirmSheet';
+import {ConfirmSheet} from '../sheets/ConfirmSheet';
 
 interface CameraDeniedSheetProps {
   onOpenSettings: () => void;

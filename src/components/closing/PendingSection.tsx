@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import type {RowContext} from '../../domain/rowContext';
+import type {RowContext} from '../../domain/transactions/rowContext';
 import {
   getTransactionKey,
   type TransactionView,
-} from '../../domain/transactionView';
+} from '../../domain/transactions/transactionView';
 import type {QueryState} from '../../hooks/data/queryState';
 import {useFormatters} from '../../i18n/formatters';
 import {Section} from '../layout/Section';
-import {QueryPlaceholder} from '../settings/QueryPlaceholder';
+import {QueryPlaceholder} from '../feedback/QueryPlaceholder';
 import {TransactionRow} from '../transactions/TransactionRow';
 import {PendingNotice} from './PendingNotice';
 

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shiftPeriod} from '../../domain/periods';
 import type {ReopeningExtent} from '../../domain/settings/closing';
-import {SheetRows} from '../feedback/OptionSheet';
-import {RadioRow} from '../settings/RadioRow';
+import {SheetRows} from '../sheets/OptionSheet';
+import {RadioRow} from '../forms/RadioRow';
 import {usePeriodFormatter} from './usePeriodFormatter';
 
 interface ReopeningExtentPickerProps {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getDeviceToday} from '../../domain/dates';
-import type {DashboardView} from '../../domain/transactionLists';
+import type {DashboardView} from '../../domain/transactions/transactionLists';
 import {useFormatters} from '../../i18n/formatters';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';

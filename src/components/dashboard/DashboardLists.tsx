@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {getRowDetail, type RowContext} from '../../domain/rowContext';
-import type {TransactionFilters} from '../../domain/transactionFilters';
-import type {DashboardView} from '../../domain/transactionLists';
+import {
+  getRowDetail,
+  type RowContext,
+} from '../../domain/transactions/rowContext';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
+import type {DashboardView} from '../../domain/transactions/transactionLists';
 import {
   getTransactionKey,
   type TransactionView,
-} from '../../domain/transactionView';
+} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {
   normalizeFilters,
   type TransactionFilters,
-} from '../../domain/transactionFilters';
+} from '../../domain/transactions/transactionFilters';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import type {Role} from '../../services/apiTypes.generated';

@@ -5,7 +5,7 @@ import type {ApiFailure} from '../../domain/failure';
 import type {ExportProgress} from '../../hooks/data/useExport';
 import type {ExportFormat} from '../../services/apiTypes.generated';
 import {Button} from '../common/Button';
-import {BottomSheet} from '../feedback/BottomSheet';
+import {BottomSheet} from '../sheets/BottomSheet';
 import {FailureNotice, Notice} from '../feedback/Notice';
 import {ExportProgressBar} from './ExportProgressBar';
 import {ExportScope, type ExportScopeProps} from './ExportScope';

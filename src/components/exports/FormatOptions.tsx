@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ExportFormat} from '../../services/apiTypes.generated';
 import type {IconName} from '../common/Icon';
-import {SheetRows} from '../feedback/OptionSheet';
-import {RadioRow} from '../settings/RadioRow';
+import {SheetRows} from '../sheets/OptionSheet';
+import {RadioRow} from '../forms/RadioRow';
 
 const FORMATS: {format: ExportFormat; icon: IconName}[] = [
   {format: 'xlsx', icon: 'file-table-outline'},

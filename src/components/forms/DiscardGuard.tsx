@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState} from 'react';
-import {DiscardSheet} from './DiscardSheet';
+import {DiscardSheet} from '../sheets/DiscardSheet';
 
 interface DiscardGuardProps {
   hasUnsavedInput: boolean;

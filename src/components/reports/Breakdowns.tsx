@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {RowContext} from '../../domain/rowContext';
-import type {TransactionFilters} from '../../domain/transactionFilters';
+import type {RowContext} from '../../domain/transactions/rowContext';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
 import {useFormatters} from '../../i18n/formatters';
 import type {
   CategoryTotal,

@@ -7,7 +7,7 @@ import {
   getAdjacentPeriod,
   type PeriodSelection,
 } from '../../domain/reports/periodSelection';
-import {isInClosedPeriod} from '../../domain/transactionActions';
+import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import {useAppTheme} from '../../styles/theme';

@@ -4,7 +4,7 @@ import {radii, sizes} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {Card} from '../common/Card';
 import {Touchable} from '../common/Touchable';
-import {LabeledField} from '../settings/LabeledField';
+import {LabeledField} from '../forms/LabeledField';
 
 /** Leaves a gap between a choice and the ring that marks the selection. */
 export const CHOICE_SIZE = sizes.touchTarget - 8;

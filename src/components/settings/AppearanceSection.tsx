@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Appearance} from '../../domain/preferences';
-import {OptionSheet, type SheetOption} from '../feedback/OptionSheet';
+import {OptionSheet, type SheetOption} from '../sheets/OptionSheet';
 import {ListGroup} from '../layout/ListGroup';
 import {ListRow} from '../layout/ListRow';
 import {Section} from '../layout/Section';

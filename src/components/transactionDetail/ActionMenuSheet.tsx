@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import type {DetailAction} from '../../domain/detail/detailActions';
-import {BottomSheet} from '../feedback/BottomSheet';
-import {SheetRows} from '../feedback/OptionSheet';
+import type {DetailAction} from '../../domain/transactionDetail/detailActions';
+import {BottomSheet} from '../sheets/BottomSheet';
+import {SheetRows} from '../sheets/OptionSheet';
 import {ListRow} from '../layout/ListRow';
 import {ACTION_APPEARANCES, isDestructiveAction} from './actionAppearance';
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {isInClosedPeriod} from '../../domain/transactionActions';
+import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import {useFormatters} from '../../i18n/formatters';
 import {Notice} from '../feedback/Notice';
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {getFirstName} from '../../domain/people';
-import type {TransactionDetailView} from '../../domain/transactionView';
+import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {Notice} from '../feedback/Notice';
 
 /** Says why the server refused `transaction` or an admin rejected it. Otherwise renders nothing. */

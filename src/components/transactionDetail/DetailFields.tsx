@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {RowContext} from '../../domain/rowContext';
-import type {TransactionView} from '../../domain/transactionView';
+import type {RowContext} from '../../domain/transactions/rowContext';
+import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../common/AppText';

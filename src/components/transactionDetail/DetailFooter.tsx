@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {DetailAction} from '../../domain/detail/detailActions';
+import type {DetailAction} from '../../domain/transactionDetail/detailActions';
 import {Button} from '../common/Button';
 import {Notice} from '../feedback/Notice';
 import {ButtonRow} from '../layout/ButtonRow';

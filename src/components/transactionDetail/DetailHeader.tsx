@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {TransactionView} from '../../domain/transactionView';
+import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import {radii} from '../../styles/metrics';
 import {AppText} from '../common/AppText';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {
   TransactionDetailView,
   TransactionReference,
-} from '../../domain/transactionView';
+} from '../../domain/transactions/transactionView';
 import {Notice} from '../feedback/Notice';
 import {ClosedPeriodNotice} from './ClosedPeriodNotice';
 import {CorrectionNotice} from './CorrectionNotice';

@@ -4,7 +4,7 @@ import {
   buildHistory,
   type HistoryAction,
   type HistoryItem,
-} from '../../domain/detail/history';
+} from '../../domain/transactionDetail/history';
 import {getFirstName} from '../../domain/people';
 import {useFormatters} from '../../i18n/formatters';
 import type {StatusEvent} from '../../services/apiTypes.generated';

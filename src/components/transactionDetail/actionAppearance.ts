@@ -1,4 +1,4 @@
-import type {DetailAction} from '../../domain/detail/detailActions';
+import type {DetailAction} from '../../domain/transactionDetail/detailActions';
 import type {IconName} from '../common/Icon';
 
 interface ActionAppearance {

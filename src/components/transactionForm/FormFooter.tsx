@@ -2,7 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ApiFailure} from '../../domain/failure';
 import {parseAmount} from '../../domain/money';
-import {isInClosedPeriod} from '../../domain/transactionActions';
+import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import type {Role} from '../../services/apiTypes.generated';
 import {Button} from '../common/Button';
 import {FailureNotice} from '../feedback/Notice';

@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {CurrencyUnit} from '../../domain/money';
-import type {RowContext} from '../../domain/rowContext';
+import type {RowContext} from '../../domain/transactions/rowContext';
 import type {QueryState} from '../../hooks/data/queryState';
 import type {TransactionTemplate} from '../../services/apiTypes.generated';
 import {radii, spacing} from '../../styles/metrics';
 import {Button} from '../common/Button';
 import {Touchable} from '../common/Touchable';
-import {BottomSheet} from '../feedback/BottomSheet';
+import {BottomSheet} from '../sheets/BottomSheet';
 import {EmptyState} from '../feedback/EmptyState';
 import {LoadFailure} from '../feedback/LoadFailure';
-import {SheetRows} from '../feedback/OptionSheet';
+import {SheetRows} from '../sheets/OptionSheet';
 import {ListSkeleton} from '../feedback/Skeleton';
 import {TransactionSummary} from '../transactions/TransactionSummary';
 

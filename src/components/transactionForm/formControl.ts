@@ -1,6 +1,6 @@
 import type {Control, UseFormReturn} from 'react-hook-form';
-import type {FormInputs} from '../../domain/form/formInputs';
-import type {TransactionValues} from '../../domain/transactionView';
+import type {FormInputs} from '../../domain/transactionForm/formInputs';
+import type {TransactionValues} from '../../domain/transactions/transactionView';
 
 export type TransactionForm = UseFormReturn<
   FormInputs,

@@ -10,8 +10,8 @@ import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import type {DatePickerProps} from '../../platform/views';
 import {Button} from '../common/Button';
-import {BottomSheet} from '../feedback/BottomSheet';
-import {OptionSheet} from '../feedback/OptionSheet';
+import {BottomSheet} from '../sheets/BottomSheet';
+import {OptionSheet} from '../sheets/OptionSheet';
 import {DateRangeFields} from './DateRangeFields';
 
 const PERIOD_ICONS = {

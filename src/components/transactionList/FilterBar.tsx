@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getDeviceToday} from '../../domain/dates';
 import type {DateRange} from '../../domain/periods';
-import type {TransactionFilters} from '../../domain/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
 import {findPresetName} from '../../domain/transactionList/dateRanges';
 import {
   getFilterRange,
@@ -14,7 +14,7 @@ import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import type {DatePickerProps} from '../../platform/views';
 import {spacing} from '../../styles/metrics';
-import {OptionSheet} from '../feedback/OptionSheet';
+import {OptionSheet} from '../sheets/OptionSheet';
 import {ChipRow} from '../forms/Chip';
 import {DateFilterSheet} from './DateFilterSheet';
 import {describeFilters} from './describeFilters';

@@ -1,11 +1,14 @@
 import {useCallback, useMemo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getRowDetail, type RowContext} from '../../domain/rowContext';
+import {
+  getRowDetail,
+  type RowContext,
+} from '../../domain/transactions/rowContext';
 import {
   insertDayHeadings,
   type DayListItem,
 } from '../../domain/transactionList/dayHeadings';
-import type {TransactionView} from '../../domain/transactionView';
+import type {TransactionView} from '../../domain/transactions/transactionView';
 import {spacing} from '../../styles/metrics';
 import {TransactionRow} from '../transactions/TransactionRow';
 import {DayHeading} from './DayHeading';

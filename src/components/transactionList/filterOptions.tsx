@@ -1,5 +1,5 @@
 import {t} from 'i18next';
-import type {RowContext} from '../../domain/rowContext';
+import type {RowContext} from '../../domain/transactions/rowContext';
 import type {OptionFilterName} from '../../domain/transactionList/filterNames';
 import type {
   Category,
@@ -10,7 +10,7 @@ import type {Tone} from '../../styles/colors';
 import {useAppTheme} from '../../styles/theme';
 import type {IconName} from '../common/Icon';
 import {IconCircle} from '../common/IconCircle';
-import type {SheetOption} from '../feedback/OptionSheet';
+import type {SheetOption} from '../sheets/OptionSheet';
 import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
 import {CategoryAvatar} from '../transactions/CategoryAvatar';
 import {STATUS_TONES} from '../transactions/StatusBadge';

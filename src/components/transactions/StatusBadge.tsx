@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {DisplayStatus} from '../../domain/transactionView';
+import type {DisplayStatus} from '../../domain/transactions/transactionView';
 import type {Tone} from '../../styles/colors';
 import {Badge} from '../common/Badge';
 

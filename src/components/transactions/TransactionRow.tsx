@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TransactionView} from '../../domain/transactionView';
+import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import type {Category} from '../../services/apiTypes.generated';
 import {TouchableCard} from '../common/Card';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import type {TransactionValues} from '../../domain/transactionView';
+import type {TransactionValues} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import type {Category} from '../../services/apiTypes.generated';
 import {useAppTheme} from '../../styles/theme';

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {Role} from '../../services/apiTypes.generated';
 import type {IconName} from '../common/Icon';
 import {ListGroup} from '../layout/ListGroup';
-import {RadioRow} from '../settings/RadioRow';
+import {RadioRow} from '../forms/RadioRow';
 
 const ROLES: Role[] = ['staff', 'admin'];
 

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SyncBanner} from '../../components/feedback/SyncBanner';
 import {showErrorToast} from '../../components/feedback/toast';
-import {BannerLayout} from '../../components/layout/BannerLayout';
+import {BannerLayout} from '../../components/feedback/BannerLayout';
 import {useSyncNotices} from '../../hooks/data/useSyncNotices';
 import {useSyncStatus} from '../../hooks/data/useSyncStatus';
 import {useFormatters} from '../../i18n/formatters';

@@ -2,7 +2,7 @@ import {useCallback, useState, useTransition} from 'react';
 import {showFailureToast} from '../../components/feedback/toast';
 import {MAX_SELECTION_SIZE} from '../../domain/approvals/selection';
 import {useSettings} from '../../hooks/data/useSchoolData';
-import {useRowContext} from '../../hooks/useRowContext';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {ApprovalsScreen} from '../../screens/approvals/ApprovalsScreen';
 import type {
   PendingTransaction,

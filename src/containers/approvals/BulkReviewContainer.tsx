@@ -9,7 +9,7 @@ import {
   listSkippedTransactions,
   type Selection,
 } from '../../domain/approvals/selection';
-import {useRowContext} from '../../hooks/useRowContext';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {
   BulkReviewResult,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {EARLIEST_DATE, shiftDate} from '../../domain/dates';
 import {useSettings} from '../../hooks/data/useSchoolData';

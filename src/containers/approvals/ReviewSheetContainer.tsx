@@ -6,8 +6,8 @@ import {
   showSuccessToast,
 } from '../../components/feedback/toast';
 import {toApiFailure, type FailureCode} from '../../domain/failure';
-import {isInClosedPeriod} from '../../domain/transactionActions';
-import type {LocalTransaction} from '../../domain/transactionView';
+import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
+import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import {useSettings} from '../../hooks/data/useSchoolData';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {ReviewDecision} from '../../services/apiTypes.generated';

@@ -1,8 +1,8 @@
 import {SheetSummary} from '../../components/approvals/SheetSummary';
 import {TransactionSummary} from '../../components/transactions/TransactionSummary';
 import {getFirstName} from '../../domain/people';
-import type {LocalTransaction} from '../../domain/transactionView';
-import {useRowContext} from '../../hooks/useRowContext';
+import type {LocalTransaction} from '../../domain/transactions/transactionView';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useFormatters} from '../../i18n/formatters';
 
 /** Identifies the transaction that an admin is about to review or delete. */

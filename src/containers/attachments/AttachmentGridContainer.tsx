@@ -5,8 +5,11 @@ import {
   ImagePreview,
   PdfPreview,
 } from '../../components/attachments/AttachmentPreview';
-import {PDF_MIME, type AttachmentView} from '../../domain/attachments';
-import {useAttachmentUri} from '../../hooks/data/useAttachmentUri';
+import {
+  PDF_MIME,
+  type AttachmentView,
+} from '../../domain/transactions/attachments';
+import {useAttachmentUri} from '../../hooks/transactions/useAttachmentUri';
 import type {AppNavigation} from '../../navigation/routes';
 
 interface AttachmentGridContainerProps {

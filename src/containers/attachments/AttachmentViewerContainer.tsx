@@ -2,8 +2,11 @@ import {
   AttachmentPage,
   type PageState,
 } from '../../components/attachments/AttachmentPage';
-import {PDF_MIME, type AttachmentView} from '../../domain/attachments';
-import {useAttachmentUri} from '../../hooks/data/useAttachmentUri';
+import {
+  PDF_MIME,
+  type AttachmentView,
+} from '../../domain/transactions/attachments';
+import {useAttachmentUri} from '../../hooks/transactions/useAttachmentUri';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {AppRouteProps} from '../../navigation/routes';
 import {AttachmentViewerScreen} from '../../screens/transactions/AttachmentViewerScreen';

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {PendingSection} from '../../components/closing/PendingSection';
-import type {TransactionFilters} from '../../domain/transactionFilters';
-import {useTransactionList} from '../../hooks/data/useTransactionList';
-import {useRowContext} from '../../hooks/useRowContext';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
+import {useTransactionList} from '../../hooks/transactions/useTransactionList';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {AppNavigation} from '../../navigation/routes';
 import type {ClosingPreview} from '../../services/apiTypes.generated';
 import {useOpenTransaction} from '../transactions/useOpenTransaction';

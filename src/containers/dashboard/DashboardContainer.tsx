@@ -1,7 +1,7 @@
-import type {TransactionFilters} from '../../domain/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
 import {useDashboard} from '../../hooks/data/useDashboard';
 import {useSettings} from '../../hooks/data/useSchoolData';
-import {useRowContext} from '../../hooks/useRowContext';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
 import {AddButtonContainer} from '../transactions/AddButtonContainer';

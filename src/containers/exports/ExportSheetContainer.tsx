@@ -6,7 +6,7 @@ import {DateRangeFields} from '../../components/transactionList/DateRangeFields'
 import {getDeviceToday} from '../../domain/dates';
 import {getExportBaseName} from '../../domain/exports/exportFileName';
 import type {DateRange} from '../../domain/periods';
-import type {TransactionFilters} from '../../domain/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
 import {useExport} from '../../hooks/data/useExport';
 import {useSyncStatus} from '../../hooks/data/useSyncStatus';
 import {useCurrentUser} from '../../hooks/session/useCurrentUser';

@@ -4,7 +4,7 @@ import {getPeriodRange} from '../../domain/periods';
 import type {PeriodSelection} from '../../domain/reports/periodSelection';
 import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
 import {useSettings} from '../../hooks/data/useSchoolData';
-import {useRowContext} from '../../hooks/useRowContext';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';
 import {ReportsScreen} from '../../screens/reports/ReportsScreen';
 import {useGetReportQuery} from '../../store/api/reportsApi';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {QueryScreen} from '../../components/settings/QueryScreen';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
 import type {SchoolFormValues} from '../../components/school/SchoolFields';
 import {useSettings} from '../../hooks/data/useSchoolData';
 import type {AppRouteProps} from '../../navigation/routes';

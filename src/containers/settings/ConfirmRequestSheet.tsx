@@ -1,5 +1,5 @@
 import type {ComponentProps} from 'react';
-import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {useSubmission} from '../../hooks/useSubmission';
 

@@ -1,6 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import type {FormRouteProps} from '../../components/settings/GuardedFormScreen';
+import type {FormRouteProps} from '../../components/forms/GuardedFormScreen';
 import {createLocalFailure} from '../../domain/failure';
 import {useIsOnline} from '../../hooks/data/useIsOnline';
 import {useSubmission} from '../../hooks/useSubmission';

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NoteSheet} from '../../components/approvals/NoteSheet';
 import {AppText} from '../../components/common/AppText';
-import {ConfirmSheet} from '../../components/feedback/ConfirmSheet';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {
   showErrorToast,
   showSuccessToast,
@@ -12,8 +12,8 @@ import {
   ACTION_APPEARANCES,
   isDestructiveAction,
 } from '../../components/transactionDetail/actionAppearance';
-import type {TransactionView} from '../../domain/transactionView';
-import {useTransactionWrites} from '../../hooks/data/useTransactionWrites';
+import type {TransactionView} from '../../domain/transactions/transactionView';
+import {useTransactionWrites} from '../../hooks/transactions/useTransactionWrites';
 import {useCurrentUser} from '../../hooks/session/useCurrentUser';
 import {useSubmission} from '../../hooks/useSubmission';
 import {SheetSummaryContainer} from '../approvals/SheetSummaryContainer';

@@ -4,15 +4,15 @@ import {showFailureToast} from '../../components/feedback/toast';
 import {
   arrangeDetailActions,
   type DetailAction,
-} from '../../domain/detail/detailActions';
+} from '../../domain/transactionDetail/detailActions';
 import type {ApiFailure} from '../../domain/failure';
-import {createPrefilledSource} from '../../domain/form/formSource';
-import type {TransactionDetailView} from '../../domain/transactionView';
+import {createPrefilledSource} from '../../domain/transactionForm/formSource';
+import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {useSettings} from '../../hooks/data/useSchoolData';
 import {useSyncStatus} from '../../hooks/data/useSyncStatus';
-import {useTransactionWrites} from '../../hooks/data/useTransactionWrites';
+import {useTransactionWrites} from '../../hooks/transactions/useTransactionWrites';
 import {useCurrentUser} from '../../hooks/session/useCurrentUser';
-import {useRowContext} from '../../hooks/useRowContext';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppNavigation} from '../../navigation/routes';
 import {TransactionDetailScreen} from '../../screens/transactions/TransactionDetailScreen';

@@ -1,4 +1,4 @@
-import {useTransactionDetail} from '../../hooks/data/useTransactionDetail';
+import {useTransactionDetail} from '../../hooks/transactions/useTransactionDetail';
 import type {AppRouteProps} from '../../navigation/routes';
 import {TransactionDetailPlaceholder} from '../../screens/transactions/TransactionDetailPlaceholder';
 import {LoadedDetailContainer} from './LoadedDetailContainer';

@@ -1,8 +1,8 @@
 import {
   getPermittedActions,
   type PermittedActions,
-} from '../../domain/transactionActions';
-import type {TransactionView} from '../../domain/transactionView';
+} from '../../domain/transactions/transactionActions';
+import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useCurrentUser} from '../../hooks/session/useCurrentUser';
 import {useListUsersQuery} from '../../store/api/usersApi';
 

@@ -6,9 +6,9 @@ import {RemoveAttachmentSheet} from '../../components/attachments/RemoveAttachme
 import {SourceButtons} from '../../components/attachments/SourceButtons';
 import {showFailureToast} from '../../components/feedback/toast';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
-import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments';
-import {listFormAttachments} from '../../domain/form/formInputs';
-import type {TransactionDetailView} from '../../domain/transactionView';
+import {MAX_ATTACHMENT_COUNT} from '../../domain/transactions/attachments';
+import {listFormAttachments} from '../../domain/transactionForm/formInputs';
+import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
 import {useAttachmentPicking} from './useAttachmentPicking';
 

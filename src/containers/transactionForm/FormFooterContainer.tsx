@@ -4,13 +4,13 @@ import {useFormState} from 'react-hook-form';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
 import {FormFooter} from '../../components/transactionForm/FormFooter';
-import type {OpenForm} from '../../domain/transactionForm';
+import type {OpenForm} from '../../domain/transactions/transactionForm';
 import type {
   TransactionReference,
   TransactionValues,
-} from '../../domain/transactionView';
-import {useOpenForm} from '../../hooks/data/useOpenForm';
-import {useTransactionWrites} from '../../hooks/data/useTransactionWrites';
+} from '../../domain/transactions/transactionView';
+import {useOpenForm} from '../../hooks/transactions/useOpenForm';
+import {useTransactionWrites} from '../../hooks/transactions/useTransactionWrites';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppNavigation} from '../../navigation/routes';
 import type {Role} from '../../services/apiTypes.generated';

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {getFormChoices} from '../../domain/form/formInputs';
-import type {OpenForm} from '../../domain/transactionForm';
+import {getFormChoices} from '../../domain/transactionForm/formInputs';
+import type {OpenForm} from '../../domain/transactions/transactionForm';
 import type {
   Category,
   PaymentMethod,

@@ -2,12 +2,12 @@ import {QuickAddSheet} from '../../components/transactionForm/QuickAddSheet';
 import {
   createPrefilledSource,
   type FormSource,
-} from '../../domain/form/formSource';
+} from '../../domain/transactionForm/formSource';
 import {
   useSettings,
   useTransactionTemplates,
 } from '../../hooks/data/useSchoolData';
-import {useRowContext} from '../../hooks/useRowContext';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 
 interface QuickAddSheetContainerProps {
   onOpenForm: (source?: FormSource) => void;

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {getDeviceToday} from '../../domain/dates';
-import {createOpenForm} from '../../domain/form/formSource';
-import {useFormDefaults} from '../../hooks/data/useFormDefaults';
+import {createOpenForm} from '../../domain/transactionForm/formSource';
+import {useFormDefaults} from '../../hooks/transactions/useFormDefaults';
 import {
   useCategories,
   usePaymentMethods,

@@ -4,10 +4,10 @@ import {
   parseFormFields,
   type FormChoices,
   type FormInputs,
-} from '../../domain/form/formInputs';
-import type {OpenForm} from '../../domain/transactionForm';
-import type {TransactionValues} from '../../domain/transactionView';
-import {useOpenForm} from '../../hooks/data/useOpenForm';
+} from '../../domain/transactionForm/formInputs';
+import type {OpenForm} from '../../domain/transactions/transactionForm';
+import type {TransactionValues} from '../../domain/transactions/transactionView';
+import {useOpenForm} from '../../hooks/transactions/useOpenForm';
 
 function validateInputs(
   inputs: FormInputs,

@@ -1,8 +1,8 @@
 import {useNavigationState} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTransactionList} from '../../hooks/data/useTransactionList';
+import {useTransactionList} from '../../hooks/transactions/useTransactionList';
 import {usePlatform} from '../../hooks/usePlatform';
-import {useRowContext} from '../../hooks/useRowContext';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';
 import {TransactionListScreen} from '../../screens/transactionList/TransactionListScreen';
 import {ExportSheetContainer} from '../exports/ExportSheetContainer';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {AddButton} from '../../components/transactions/AddButton';
-import type {FormSource} from '../../domain/form/formSource';
+import type {FormSource} from '../../domain/transactionForm/formSource';
 import type {AppNavigation} from '../../navigation/routes';
 import {QuickAddSheetContainer} from '../transactionForm/QuickAddSheetContainer';
 import {useFormRestoration} from '../transactionForm/useFormRestoration';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import type {TransactionReference} from '../../domain/transactionView';
+import type {TransactionReference} from '../../domain/transactions/transactionView';
 import type {AppNavigation} from '../../navigation/routes';
 
 /** Returns a stable function that opens a transaction's detail screen. */

@@ -3,9 +3,12 @@ import type {
   Attachment,
   TransactionStatus,
 } from '../../services/apiTypes.generated';
-import type {LocalAttachment} from '../attachments';
+import type {LocalAttachment} from '../transactions/attachments';
 import type {FailureCode} from '../failure';
-import type {LocalTransaction, TransactionValues} from '../transactionView';
+import type {
+  LocalTransaction,
+  TransactionValues,
+} from '../transactions/transactionView';
 
 /** One API request. `status` is the status that the request produces. */
 export type Write =

@@ -3,10 +3,13 @@ import type {
   Transaction,
   TransactionDetail,
 } from '../../services/apiTypes.generated';
-import {toAttachmentView} from '../attachments';
-import type {AttachmentView} from '../attachments';
-import {toTransactionView} from '../transactionView';
-import type {TransactionDetailView, TransactionView} from '../transactionView';
+import {toAttachmentView} from '../transactions/attachments';
+import type {AttachmentView} from '../transactions/attachments';
+import {toTransactionView} from '../transactions/transactionView';
+import type {
+  TransactionDetailView,
+  TransactionView,
+} from '../transactions/transactionView';
 import {mayBeCreated, mayBeLocked} from './outbox';
 import type {OutboxEntry} from './outbox';
 

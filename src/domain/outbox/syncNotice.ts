@@ -1,5 +1,5 @@
 import type {FailureCode} from '../failure';
-import type {LocalTransaction} from '../transactionView';
+import type {LocalTransaction} from '../transactions/transactionView';
 
 export type SyncNotice =
   /** `conflict`: the changes were dropped. `refused`: they wait for the user to fix them. */

@@ -4,9 +4,9 @@ import type {
   User,
 } from '../../services/apiTypes.generated';
 import {createLocalFailure, FailureError} from '../failure';
-import type {CompletedForm} from '../transactionForm';
-import {getTransactionValues} from '../transactionView';
-import type {LocalTransaction} from '../transactionView';
+import type {CompletedForm} from '../transactions/transactionForm';
+import {getTransactionValues} from '../transactions/transactionView';
+import type {LocalTransaction} from '../transactions/transactionView';
 import {mayBeCreated, mayBeLocked} from './outbox';
 import type {Outbox, OutboxEntry} from './outbox';
 import {putEntry, removeEntry} from './writePlanning';

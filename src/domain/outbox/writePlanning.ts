@@ -1,4 +1,4 @@
-import {getTransactionValues} from '../transactionView';
+import {getTransactionValues} from '../transactions/transactionView';
 import type {Outbox, OutboxEntry, Write} from './outbox';
 
 /** Compares JSON values whose keys are in the same order. */

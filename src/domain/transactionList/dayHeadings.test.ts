@@ -1,5 +1,5 @@
 import {createTestServer} from '../../../dev/testing/createTestServer';
-import {toTransactionView} from '../transactionView';
+import {toTransactionView} from '../transactions/transactionView';
 import {insertDayHeadings} from './dayHeadings';
 
 test('each date gets one heading, also when a redated row is out of order', () => {

@@ -1,4 +1,7 @@
-import {getTransactionKey, type TransactionView} from '../transactionView';
+import {
+  getTransactionKey,
+  type TransactionView,
+} from '../transactions/transactionView';
 
 export type DayListItem =
   | {kind: 'heading'; key: string; date: string}

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import type {TransactionFilters} from '../../domain/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
 import type {ExportFormat} from '../../services/apiTypes.generated';
 import {exportTransactions} from '../../store/exportTransactions';
 import {useAppDispatch} from '../useAppStore';

@@ -8,8 +8,8 @@ import {Notice} from '../../components/feedback/Notice';
 import {SelectField} from '../../components/forms/SelectField';
 import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
-import {QueryPlaceholder} from '../../components/settings/QueryPlaceholder';
-import {QueryScreen} from '../../components/settings/QueryScreen';
+import {QueryPlaceholder} from '../../components/feedback/QueryPlaceholder';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
 import type {QueryState} from '../../hooks/data/queryState';
 import {useFormatters} from '../../i18n/formatters';
 import type {

@@ -10,7 +10,7 @@ import {LoadFailure} from '../../components/feedback/LoadFailure';
 import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
-import type {DashboardView} from '../../domain/transactionLists';
+import type {DashboardView} from '../../domain/transactions/transactionLists';
 import type {QueryState} from '../../hooks/data/queryState';
 
 interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {

@@ -20,8 +20,8 @@ import {
   ReportTotals,
   ReportTotalsSkeleton,
 } from '../../components/reports/ReportTotals';
-import type {RowContext} from '../../domain/rowContext';
-import type {TransactionFilters} from '../../domain/transactionFilters';
+import type {RowContext} from '../../domain/transactions/rowContext';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
 import type {QueryState} from '../../hooks/data/queryState';
 import type {Report} from '../../services/apiTypes.generated';
 

@@ -7,7 +7,7 @@ import {
   ArchivableList,
   type ArchivableListActions,
 } from '../../components/school/ArchivableList';
-import {QueryScreen} from '../../components/settings/QueryScreen';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {CategoryAvatar} from '../../components/transactions/CategoryAvatar';
 import type {QueryState} from '../../hooks/data/queryState';
 import type {

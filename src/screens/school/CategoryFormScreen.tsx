@@ -11,7 +11,7 @@ import {getRequiredTextRules} from '../../components/settings/fieldProps';
 import {
   GuardedFormScreen,
   type FormRouteProps,
-} from '../../components/settings/GuardedFormScreen';
+} from '../../components/forms/GuardedFormScreen';
 import {CategoryAvatar} from '../../components/transactions/CategoryAvatar';
 import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
 import type {

@@ -5,7 +5,7 @@ import {Footnote} from '../../components/settings/Footnote';
 import {
   GuardedFormScreen,
   type FormRouteProps,
-} from '../../components/settings/GuardedFormScreen';
+} from '../../components/forms/GuardedFormScreen';
 import type {Category} from '../../services/apiTypes.generated';
 
 export interface CategoryOrder {

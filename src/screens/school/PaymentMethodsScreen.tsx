@@ -7,7 +7,7 @@ import {
   type ArchivableListActions,
 } from '../../components/school/ArchivableList';
 import {getPaymentMethodIcon} from '../../components/school/paymentMethodIcon';
-import {QueryScreen} from '../../components/settings/QueryScreen';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
 import type {QueryState} from '../../hooks/data/queryState';
 import type {PaymentMethod} from '../../services/apiTypes.generated';
 import {useAppTheme} from '../../styles/theme';

@@ -8,7 +8,7 @@ import {
 import {
   GuardedFormScreen,
   type FormRouteProps,
-} from '../../components/settings/GuardedFormScreen';
+} from '../../components/forms/GuardedFormScreen';
 import type {Settings} from '../../services/apiTypes.generated';
 
 interface SchoolScreenProps

@@ -8,8 +8,8 @@ import {
   PickerOptionList,
   type PickerSelectionProps,
 } from '../../components/school/PickerOptionList';
-import {QueryPlaceholder} from '../../components/settings/QueryPlaceholder';
-import {SearchField} from '../../components/transactionList/SearchField';
+import {QueryPlaceholder} from '../../components/feedback/QueryPlaceholder';
+import {SearchField} from '../../components/forms/SearchField';
 import type {PickerOption} from '../../domain/settings/pickerOptions';
 import type {QueryState} from '../../hooks/data/queryState';
 import {spacing} from '../../styles/metrics';

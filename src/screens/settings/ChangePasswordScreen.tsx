@@ -13,7 +13,7 @@ import {
 import {
   GuardedFormScreen,
   type FormRouteProps,
-} from '../../components/settings/GuardedFormScreen';
+} from '../../components/forms/GuardedFormScreen';
 import type {ChangePasswordRequest} from '../../services/apiTypes.generated';
 
 export function ChangePasswordScreen(

@@ -6,7 +6,7 @@ import {Notice} from '../../components/feedback/Notice';
 import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
 import {Footnote} from '../../components/settings/Footnote';
-import {QueryScreen} from '../../components/settings/QueryScreen';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
 import type {QueryState} from '../../hooks/data/queryState';
 import {useFormatters} from '../../i18n/formatters';
 import type {Passkey} from '../../services/apiTypes.generated';

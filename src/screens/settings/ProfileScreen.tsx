@@ -11,7 +11,7 @@ import {
 import {
   GuardedFormScreen,
   type FormRouteProps,
-} from '../../components/settings/GuardedFormScreen';
+} from '../../components/forms/GuardedFormScreen';
 import {ROLE_ICONS} from '../../components/users/RolePicker';
 import {UserAvatar} from '../../components/users/UserAvatar';
 import {formatCalendarDate} from '../../domain/dates';

@@ -10,7 +10,7 @@ import {
 import {
   GuardedFormScreen,
   type FormRouteProps,
-} from '../../components/settings/GuardedFormScreen';
+} from '../../components/forms/GuardedFormScreen';
 import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
 import type {SupportMessageRequest} from '../../services/apiTypes.generated';
 

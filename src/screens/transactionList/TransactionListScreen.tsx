@@ -9,11 +9,14 @@ import {
   type FilterBarProps,
 } from '../../components/transactionList/FilterBar';
 import type {PagedQueryState} from '../../components/transactionList/PagingFooter';
-import {SearchField} from '../../components/transactionList/SearchField';
+import {SearchField} from '../../components/forms/SearchField';
 import {TransactionDayList} from '../../components/transactionList/TransactionDayList';
-import type {RowContext} from '../../domain/rowContext';
-import {isUnfiltered, normalizeFilters} from '../../domain/transactionFilters';
-import type {TransactionView} from '../../domain/transactionView';
+import type {RowContext} from '../../domain/transactions/rowContext';
+import {
+  isUnfiltered,
+  normalizeFilters,
+} from '../../domain/transactions/transactionFilters';
+import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 
 interface TransactionListScreenProps extends FilterBarProps {

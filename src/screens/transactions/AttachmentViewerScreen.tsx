@@ -6,7 +6,7 @@ import type {PageState} from '../../components/attachments/AttachmentPage';
 import {AppText} from '../../components/common/AppText';
 import {IconButton} from '../../components/common/IconButton';
 import {Screen} from '../../components/layout/Screen';
-import type {AttachmentView} from '../../domain/attachments';
+import type {AttachmentView} from '../../domain/transactions/attachments';
 import {sizes} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 

@@ -16,14 +16,14 @@ import {MissingHistory} from '../../components/transactionDetail/MissingHistory'
 import type {
   DetailAction,
   DetailActions,
-} from '../../domain/detail/detailActions';
+} from '../../domain/transactionDetail/detailActions';
 import type {ApiFailure} from '../../domain/failure';
-import type {RowContext} from '../../domain/rowContext';
-import {isInClosedPeriod} from '../../domain/transactionActions';
+import type {RowContext} from '../../domain/transactions/rowContext';
+import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import type {
   TransactionDetailView,
   TransactionReference,
-} from '../../domain/transactionView';
+} from '../../domain/transactions/transactionView';
 
 /** A longer description moves from the header to the fields. */
 const MAX_HEADER_DESCRIPTION_LENGTH = 80;

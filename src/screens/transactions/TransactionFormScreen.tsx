@@ -17,8 +17,8 @@ import {
 import {DescriptionField} from '../../components/transactionForm/DescriptionField';
 import {PaymentMethodField} from '../../components/transactionForm/PaymentMethodField';
 import {TypeField} from '../../components/transactionForm/TypeField';
-import type {FormChoices} from '../../domain/form/formInputs';
-import type {OpenForm} from '../../domain/transactionForm';
+import type {FormChoices} from '../../domain/transactionForm/formInputs';
+import type {OpenForm} from '../../domain/transactions/transactionForm';
 import {spacing} from '../../styles/metrics';
 
 interface TransactionFormScreenProps extends DateFieldProps {

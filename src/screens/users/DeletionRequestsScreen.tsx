@@ -4,7 +4,7 @@ import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
 import {Section} from '../../components/layout/Section';
 import {Footnote} from '../../components/settings/Footnote';
-import {QueryScreen} from '../../components/settings/QueryScreen';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {DeletionRequestCard} from '../../components/users/DeletionRequestCard';
 import type {QueryState} from '../../hooks/data/queryState';
 import {useFormatters} from '../../i18n/formatters';

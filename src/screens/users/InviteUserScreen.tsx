@@ -10,8 +10,8 @@ import {
 import {
   GuardedFormScreen,
   type FormRouteProps,
-} from '../../components/settings/GuardedFormScreen';
-import {LabeledField} from '../../components/settings/LabeledField';
+} from '../../components/forms/GuardedFormScreen';
+import {LabeledField} from '../../components/forms/LabeledField';
 import {RolePicker} from '../../components/users/RolePicker';
 import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
 import type {InviteUserRequest} from '../../services/apiTypes.generated';

@@ -4,7 +4,7 @@ import {Notice} from '../../components/feedback/Notice';
 import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
 import {Section} from '../../components/layout/Section';
-import {QueryScreen} from '../../components/settings/QueryScreen';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {InvitationSection} from '../../components/users/InvitationSection';
 import {RolePicker} from '../../components/users/RolePicker';
 import {UserHeader} from '../../components/users/UserHeader';

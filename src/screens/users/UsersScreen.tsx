@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/common/Button';
 import {Notice} from '../../components/feedback/Notice';
-import {QueryScreen} from '../../components/settings/QueryScreen';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {UserSection} from '../../components/users/UserSection';
 import {countDeletionRequests} from '../../domain/settings/users';
 import type {QueryState} from '../../hooks/data/queryState';

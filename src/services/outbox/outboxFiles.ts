@@ -2,8 +2,11 @@ import {v4 as generateUuid} from 'uuid';
 import {
   getAttachmentFileName,
   validatePickedFile,
-} from '../../domain/attachments';
-import type {LocalAttachment, PickedFileError} from '../../domain/attachments';
+} from '../../domain/transactions/attachments';
+import type {
+  LocalAttachment,
+  PickedFileError,
+} from '../../domain/transactions/attachments';
 import {listLocalAttachments} from '../../domain/outbox/outbox';
 import type {Outbox} from '../../domain/outbox/outbox';
 import type {PickedFile} from '../../platform/attachments';

@@ -1,4 +1,4 @@
-import type {LocalAttachment} from '../../domain/attachments';
+import type {LocalAttachment} from '../../domain/transactions/attachments';
 import {createLocalFailure} from '../../domain/failure';
 import type {ApiResult} from '../../domain/failure';
 import type {WriteResponse} from '../../domain/outbox/attempts';
@@ -7,7 +7,7 @@ import type {UploadProgress} from '../../domain/outbox/outboxViews';
 import type {
   LocalTransaction,
   TransactionValues,
-} from '../../domain/transactionView';
+} from '../../domain/transactions/transactionView';
 import type {FileStore} from '../../platform/storage';
 import type {ApiRequest} from '../apiRequest';
 import type {ApiSession} from '../apiSession';

@@ -1,5 +1,5 @@
 import type {Appearance, FormDefaults} from '../../domain/preferences';
-import type {OpenForm} from '../../domain/transactionForm';
+import type {OpenForm} from '../../domain/transactions/transactionForm';
 import type {KeyValueStore} from '../../platform/storage';
 import type {User} from '../apiTypes.generated';
 import {createStoredValue} from './storedValue';

@@ -1,4 +1,4 @@
-import type {AttachmentView} from '../../domain/attachments';
+import type {AttachmentView} from '../../domain/transactions/attachments';
 import {createLocalFailure} from '../../domain/failure';
 import type {ApiResult} from '../../domain/failure';
 import type {FileLocation, FileStore} from '../../platform/storage';

@@ -1,6 +1,6 @@
 import {createAction, original} from '@reduxjs/toolkit';
-import type {TransactionFilters} from '../../domain/transactionFilters';
-import {applyToPages} from '../../domain/transactionLists';
+import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
+import {applyToPages} from '../../domain/transactions/transactionLists';
 import type {
   Dashboard,
   TransactionDetail,

@@ -1,6 +1,6 @@
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
-import {MAX_ATTACHMENT_BYTES} from '../../domain/attachments';
-import type {OpenForm} from '../../domain/transactionForm';
+import {MAX_ATTACHMENT_BYTES} from '../../domain/transactions/attachments';
+import type {OpenForm} from '../../domain/transactions/transactionForm';
 import {
   discardOpenForm,
   getOpenForm,

@@ -1,4 +1,7 @@
-import type {CompletedForm, OpenForm} from '../../domain/transactionForm';
+import type {
+  CompletedForm,
+  OpenForm,
+} from '../../domain/transactions/transactionForm';
 import type {AttachmentSource, PickResult} from '../../platform/attachments';
 import {importPickedFiles} from '../../services/outbox/outboxFiles';
 import type {ImportResult} from '../../services/outbox/outboxFiles';

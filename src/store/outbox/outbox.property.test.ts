@@ -5,7 +5,7 @@ import {
   summarizeTransaction,
 } from '../../../dev/testing/store/OutboxModel';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
-import {getPermittedActions} from '../../domain/transactionActions';
+import {getPermittedActions} from '../../domain/transactions/transactionActions';
 import {syncNow} from './replay';
 
 declare const process: {env: {OUTBOX_SEQUENCE_COUNT?: string}};

@@ -9,7 +9,7 @@ import {
 } from '../../domain/outbox/attempts';
 import type {WriteResponse} from '../../domain/outbox/attempts';
 import {removeEntry} from '../../domain/outbox/writePlanning';
-import type {LocalTransaction} from '../../domain/transactionView';
+import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import type {TransactionDetail} from '../../services/apiTypes.generated';
 import {sendWrite} from '../../services/outbox/sendWrite';
 import {baseApi} from '../api/baseApi';

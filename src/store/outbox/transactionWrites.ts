@@ -6,11 +6,11 @@ import {
   getSubmittedStatus,
   saveForm,
 } from '../../domain/outbox/userChanges';
-import type {CompletedForm} from '../../domain/transactionForm';
+import type {CompletedForm} from '../../domain/transactions/transactionForm';
 import type {
   TransactionReference,
   TransactionView,
-} from '../../domain/transactionView';
+} from '../../domain/transactions/transactionView';
 import type {User} from '../../services/apiTypes.generated';
 import {approvalsApi} from '../api/approvalsApi';
 import {requireActiveSession} from '../appServices';

@@ -4,7 +4,7 @@ import {
   sumSelection,
   type Selection,
 } from '../../../domain/approvals/selection';
-import {isInClosedPeriod} from '../../../domain/transactionActions';
+import {isInClosedPeriod} from '../../../domain/transactions/transactionActions';
 import {useFormatters} from '../../../i18n/formatters';
 import type {ReviewDecision} from '../../../services/apiTypes.generated';
 import {AppText} from '../../common/AppText';

@@ -2,15 +2,15 @@ import {t} from 'i18next';
 import {StyleSheet} from 'react-native';
 import type {SkippedTransaction} from '../../../domain/approvals/selection';
 import {getFirstName} from '../../../domain/people';
-import type {RowContext} from '../../../domain/rowContext';
-import type {TransactionReference} from '../../../domain/transactionView';
+import type {RowContext} from '../../../domain/transactions/rowContext';
+import type {TransactionReference} from '../../../domain/transactions/transactionView';
 import type {ErrorCode} from '../../../services/apiTypes.generated';
 import {radii} from '../../../styles/metrics';
 import {useAppTheme} from '../../../styles/theme';
 import {AppText} from '../../common/AppText';
 import {Button} from '../../common/Button';
 import {Touchable} from '../../common/Touchable';
-import {BottomSheet} from '../../feedback/BottomSheet';
+import {BottomSheet} from '../../sheets/BottomSheet';
 import {TransactionSummary} from '../../transactions/TransactionSummary';
 import {SheetSummary} from '../SheetSummary';
 

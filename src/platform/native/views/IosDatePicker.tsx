@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/common/Button';
-import {BottomSheet} from '../../../components/feedback/BottomSheet';
+import {BottomSheet} from '../../../components/sheets/BottomSheet';
 import {formatCalendarDate, parseCalendarDate} from '../../../domain/dates';
 import {useAppTheme} from '../../../styles/theme';
 import type {DatePickerProps} from '../../views';

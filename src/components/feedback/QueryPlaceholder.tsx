@@ -1,0 +1,26 @@
+import type {QueryState} from '../../hooks/data/queryState';
+import {LoadFailure} from './LoadFailure';
+import {ListSkeleton} from './Skeleton';
+
+export interface QueryPlaceholderProps<Data> {
+  query: QueryState<Data>;
+  offlineMessage: string;
+  skeletonRowCount?: number;
+}
+
+/** The skeleton, offline state or error state of a query without data. */
+export function QueryPlaceholder({
+  query: {failure, refetch},
+  offlineMessage,
+  skeletonRowCount,
+}: QueryPlaceholderProps<unknown>) {
+  return failure ? (
+    <LoadFailure
+      failure={failure}
+      offlineMessage={offlineMessage}
+      onRetry={refetch}
+    />
+  ) : (
+    <ListSkeleton rowCount={skeletonRowCount} />
+  );
+}

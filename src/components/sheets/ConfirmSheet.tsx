@@ -1,0 +1,81 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ApiFailure} from '../../domain/failure';
+import {useAppTheme} from '../../styles/theme';
+import {Button} from '../common/Button';
+import type {IconName} from '../common/Icon';
+import {Introduction} from '../common/Introduction';
+import {BottomSheet} from './BottomSheet';
+import {FailureNotice} from '../feedback/Notice';
+
+interface ConfirmSheetProps {
+  icon: IconName;
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  failure?: ApiFailure | null;
+  /** Replaces the Cancel button. */
+  secondaryAction?: {label: string; onPress: () => void};
+  children?: ReactNode;
+  onConfirm: () => void;
+  onDismiss: () => void;
+}
+
+export function ConfirmSheet({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  isLoading,
+  failure = null,
+  secondaryAction,
+  children,
+  onConfirm,
+  onDismiss,
+}: ConfirmSheetProps) {
+  const {t} = useTranslation();
+  const {tones} = useAppTheme();
+  const cancelAction = {label: t('common.cancel'), onPress: onDismiss};
+
+  // The sheet stays open during its request, so that a failure is seen.
+  function dismissWhenIdle() {
+    if (!isLoading) {
+      onDismiss();
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      isTitleHidden
+      onDismiss={dismissWhenIdle}
+      footer={
+        <>
+          <FailureNotice failure={failure} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'filled'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button
+            variant="outlined"
+            isDisabled={isLoading}
+            {...(secondaryAction ?? cancelAction)}
+          />
+        </>
+      }>
+      <Introduction
+        icon={icon}
+        tint={isDestructive ? tones.danger : undefined}
+        title={title}
+        message={message}
+      />
+      {children}
+    </BottomSheet>
+  );
+}

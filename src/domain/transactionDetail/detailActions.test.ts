@@ -1,0 +1,80 @@
+import {createTestServer} from '../../../dev/testing/createTestServer';
+import type {Role} from '../../services/apiTypes.generated';
+import {getPermittedActions} from '../transactions/transactionActions';
+import {
+  toTransactionView,
+  type TransactionView,
+} from '../transactions/transactionView';
+import {arrangeDetailActions} from './detailActions';
+
+const server = createTestServer();
+const pendingView = toTransactionView(server.addTransaction(server.staff));
+
+interface Scenario {
+  role?: Role;
+  isSending?: boolean;
+  closedThroughDate?: string | null;
+}
+
+function arrangeActions(
+  overrides: Partial<TransactionView>,
+  {role = 'staff', isSending = false, closedThroughDate = null}: Scenario = {},
+) {
+  const view = {
+    ...pendingView,
+    display_status: overrides.status ?? 'pending',
+    ...overrides,
+  };
+  const permitted = getPermittedActions(view, {
+    user: server[role],
+    closedThroughDate,
+    isCreatorActive: true,
+  });
+  return arrangeDetailActions(view, permitted, {role, isSending});
+}
+
+test('a draft leads to Submit and keeps Delete in the menu', () => {
+  expect(arrangeActions({status: 'draft'})).toEqual({
+    footer: ['edit', 'submit'],
+    menu: ['add_again', 'delete'],
+  });
+});
+
+test('an admin’s own draft leads to Save', () => {
+  expect(
+    arrangeActions(
+      {status: 'draft', created_by: server.admin.id},
+      {role: 'admin'},
+    ).footer,
+  ).toEqual(['edit', 'save']);
+});
+
+test('staff can only repeat an approved transaction', () => {
+  expect(arrangeActions({status: 'approved'})).toEqual({
+    footer: [],
+    menu: ['add_again'],
+  });
+});
+
+test('a reviewer gets both decisions in a closed period', () => {
+  expect(
+    arrangeActions({}, {role: 'admin', closedThroughDate: pendingView.date})
+      .footer,
+  ).toEqual(['reject', 'approve']);
+});
+
+test('a refused change to a stored transaction can be fixed, discarded or sent again', () => {
+  expect(arrangeActions({display_status: 'sync_failed'})).toEqual({
+    footer: ['discard_changes', 'fix'],
+    menu: ['add_again', 'retry', 'delete'],
+  });
+});
+
+test('a transaction that is being sent keeps its actions in the menu', () => {
+  expect(
+    arrangeActions({id: null, display_status: 'queued'}, {isSending: true}),
+  ).toEqual({
+    footer: [],
+    menu: ['add_again', 'edit', 'discard'],
+  });
+});

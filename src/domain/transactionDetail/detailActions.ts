@@ -1,0 +1,86 @@
+import type {Role} from '../../services/apiTypes.generated';
+import type {PermittedActions} from '../transactions/transactionActions';
+import type {TransactionView} from '../transactions/transactionView';
+
+export type DetailAction =
+  | 'approve'
+  | 'reject'
+  | 'submit'
+  /** An admin's `submit`. */
+  | 'save'
+  | 'edit'
+  /** `edit` after a rejection or a refused write. */
+  | 'fix'
+  | 'retry'
+  | 'withdraw'
+  | 'add_again'
+  | 'delete'
+  /** `delete` for a transaction that the server does not have. */
+  | 'discard'
+  | 'discard_changes';
+
+export interface DetailActions {
+  /** The next step, with the main action last. */
+  footer: DetailAction[];
+  /** Every other permitted action. */
+  menu: DetailAction[];
+}
+
+interface ActionLayoutContext {
+  role: Role;
+  /** Queued changes are being sent now, so the queued state lasts only a moment. */
+  isSending: boolean;
+}
+
+function listActions(
+  transaction: TransactionView,
+  permitted: PermittedActions,
+  role: Role,
+): DetailAction[] {
+  const needsFix = ['rejected', 'sync_failed'].includes(
+    transaction.display_status,
+  );
+  const actions: (DetailAction | false)[] = [
+    'add_again',
+    permitted.canEdit && (needsFix ? 'fix' : 'edit'),
+    permitted.canSubmit && (role === 'admin' ? 'save' : 'submit'),
+    permitted.canRetry && 'retry',
+    permitted.canWithdraw && 'withdraw',
+    permitted.canReject && 'reject',
+    // In a closed period, where `canApprove` is false, this action offers to reopen it.
+    permitted.canReject && 'approve',
+    permitted.canDiscardChanges && 'discard_changes',
+    permitted.canDelete && (transaction.id === null ? 'discard' : 'delete'),
+  ];
+  return actions.filter(action => action !== false);
+}
+
+function listNextSteps(
+  transaction: TransactionView,
+  permitted: PermittedActions,
+  isSending: boolean,
+): DetailAction[] {
+  if (transaction.display_status === 'sync_failed') {
+    return ['discard', 'discard_changes', permitted.canEdit ? 'fix' : 'retry'];
+  }
+  if (transaction.status === 'draft') {
+    return ['edit', 'submit', 'save'];
+  }
+  if (transaction.display_status === 'queued') {
+    return isSending ? [] : ['discard', 'edit'];
+  }
+  return ['withdraw', 'fix', 'reject', 'approve'];
+}
+
+/** Distributes the permitted actions between the detail screen's footer and its menu. */
+export function arrangeDetailActions(
+  transaction: TransactionView,
+  permitted: PermittedActions,
+  {role, isSending}: ActionLayoutContext,
+): DetailActions {
+  const actions = listActions(transaction, permitted, role);
+  const footer = listNextSteps(transaction, permitted, isSending).filter(
+    action => actions.includes(action),
+  );
+  return {footer, menu: actions.filter(action => !footer.includes(action))};
+}

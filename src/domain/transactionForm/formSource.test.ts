@@ -1,0 +1,39 @@
+import type {TransactionValues} from '../transactions/transactionView';
+import {createOpenForm, createPrefilledSource} from './formSource';
+
+const values: TransactionValues = {
+  type: 'income',
+  amount_minor: 2500,
+  currency: 'USD',
+  currency_exponent: 2,
+  date: '2020-03-02',
+  category_id: 'fee',
+  payment_method_id: 'card',
+  description: null,
+};
+const defaults = {
+  formId: 'form',
+  today: '2026-10-01',
+  type: null,
+  paymentMethodId: 'cash',
+};
+
+test('a prefilled form copies every value except the date', () => {
+  expect(
+    createOpenForm(createPrefilledSource(values, 'USD'), defaults).fields,
+  ).toEqual({
+    type: 'income',
+    amountText: '25.00',
+    date: '2026-10-01',
+    categoryId: 'fee',
+    paymentMethodId: 'card',
+    description: '',
+  });
+});
+
+test('a prefilled form omits an amount in a former currency', () => {
+  expect(
+    createOpenForm(createPrefilledSource(values, 'JPY'), defaults).fields
+      .amountText,
+  ).toBe('');
+});

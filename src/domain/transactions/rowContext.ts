@@ -1,0 +1,24 @@
+import type {
+  Category,
+  PaymentMethod,
+  Role,
+} from '../../services/apiTypes.generated';
+import {getFirstName} from '../people';
+import type {TransactionView} from './transactionView';
+
+/** What a list needs to turn a transaction's ids into words. */
+export interface RowContext {
+  viewerRole: Role;
+  categoriesById: ReadonlyMap<string, Category>;
+  paymentMethodsById: ReadonlyMap<string, PaymentMethod>;
+}
+
+/** Admins see who added a transaction. Staff see only their own, so they see how it was paid. */
+export function getRowDetail(
+  transaction: TransactionView,
+  context: RowContext,
+): string | undefined {
+  return context.viewerRole === 'admin'
+    ? getFirstName(transaction.created_by_name)
+    : context.paymentMethodsById.get(transaction.payment_method_id)?.name;
+}
