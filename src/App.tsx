@@ -17,9 +17,9 @@ import type {AppPlatform} from './platform/platform';
 import {createAppStore} from './store/createAppStore';
 
 export function App({platform}: {platform: AppPlatform}) {
-  const [{store, start}] = useState(() => createAppStore(platform));
+  const [{store, startApp}] = useState(() => createAppStore(platform));
   const [formatters] = useState(() => createFormatters(platform.device.locale));
-  useEffect(() => start(), [start]);
+  useEffect(() => startApp(), [startApp]);
 
   return (
     <GestureHandlerRootView>

@@ -40,7 +40,7 @@ export function createAppStore(platform: AppPlatform) {
   });
 
   /** Restores the session and starts the background work. Returns the stop function. */
-  function start(): () => void {
+  function startApp(): () => void {
     const stopBackgroundWork = startBackgroundWork(store, services);
     void services.enqueueSessionTask(async () => {
       await cacheLoaded;
@@ -49,10 +49,12 @@ export function createAppStore(platform: AppPlatform) {
     return () => {
       stopBackgroundWork();
       closeActiveSession(services);
+      // Cancels the timers that expire unused query results.
+      store.dispatch(baseApi.util.resetApiState());
       // A launch or sign-in that is still running opens its session later.
       void services.enqueueSessionTask(() => closeActiveSession(services));
     };
   }
 
-  return {store, start};
+  return {store, startApp};
 }

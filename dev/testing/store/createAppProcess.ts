@@ -26,8 +26,8 @@ export function createAppProcess(platform: TestPlatform) {
     credentialStore: haltOnTermination(platform.credentialStore),
     httpAdapter: config => transport.sendRequest(config),
   };
-  const {store, start} = createAppStore(processPlatform);
-  const stop = start();
+  const {store, startApp} = createAppStore(processPlatform);
+  const stop = startApp();
 
   return {
     store,

@@ -6,10 +6,10 @@ import {useSessionActions} from '../../hooks/session/useSessionActions';
 /** Returns a function that shows the biometric prompt and resolves with whether it passed. */
 export function useBiometricUnlock(): () => Promise<boolean> {
   const {t} = useTranslation();
-  const {unlock} = useSessionActions();
+  const {unlockSession} = useSessionActions();
   return useCallback(async () => {
     try {
-      return await unlock({
+      return await unlockSession({
         title: t('auth.unlock.promptTitle'),
         cancelLabel: t('auth.unlock.usePassword'),
       });
@@ -17,5 +17,5 @@ export function useBiometricUnlock(): () => Promise<boolean> {
       showFailureToast(error);
       return false;
     }
-  }, [t, unlock]);
+  }, [t, unlockSession]);
 }

@@ -24,7 +24,8 @@ export function useSessionActions() {
         dispatch(signInWithPassword(input)),
       signInWithPasskey: (input: PasskeySignIn) =>
         dispatch(signInWithPasskey(input)),
-      unlock: (prompt: BiometricPrompt) => dispatch(unlockSession(prompt)),
+      unlockSession: (prompt: BiometricPrompt) =>
+        dispatch(unlockSession(prompt)),
       signOut: () => dispatch(signOut()),
       setBiometricEnabled: (isEnabled: boolean, prompt: BiometricPrompt) =>
         dispatch(setBiometricEnabled(isEnabled, prompt)),

@@ -4,6 +4,7 @@ import DateTimePicker, {
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
+import {SheetHost} from '../../../components/sheets/SheetHost';
 import '../../../i18n/i18n';
 import {lightTheme} from '../../../styles/theme';
 import {AndroidDatePicker} from './AndroidDatePicker';
@@ -66,7 +67,9 @@ describe('iOS', () => {
     const props = createProps();
     render(
       <PaperProvider theme={lightTheme}>
-        <IosDatePicker {...props} />
+        <SheetHost>
+          <IosDatePicker {...props} />
+        </SheetHost>
       </PaperProvider>,
       {wrapper: GestureHandlerRootView},
     );
