@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getDeviceToday} from '../../domain/dates';
@@ -19,7 +20,7 @@ interface DashboardHeaderProps {
   onOpenPending: () => void;
 }
 
-export function DashboardHeader({
+export const DashboardHeader = memo(function DashboardHeader({
   dashboard,
   isLoading,
   isAdmin,
@@ -55,6 +56,6 @@ export function DashboardHeader({
       </TabHeader>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({pendingCount: {flex: 1}});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   getRowDetail,
@@ -23,7 +24,7 @@ export interface DashboardListsProps {
   onOpenList: (filters: TransactionFilters) => void;
 }
 
-export function DashboardLists({
+export const DashboardLists = memo(function DashboardLists({
   dashboard,
   rowContext,
   onOpenTransaction,
@@ -96,4 +97,4 @@ export function DashboardLists({
       )}
     </>
   );
-}
+});

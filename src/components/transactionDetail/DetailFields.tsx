@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RowContext} from '../../domain/transactions/rowContext';
@@ -13,7 +14,7 @@ interface DetailFieldsProps {
   showsDescription: boolean;
 }
 
-export function DetailFields({
+export const DetailFields = memo(function DetailFields({
   transaction,
   rowContext,
   showsDescription,
@@ -59,7 +60,7 @@ export function DetailFields({
       />
     </ListGroup>
   );
-}
+});
 
 /** A value that does not fit beside its label moves to the next line. */
 function FieldRow({label, value}: {label: string; value: string | undefined}) {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {TransactionView} from '../../domain/transactions/transactionView';
@@ -16,7 +17,7 @@ interface DetailHeaderProps {
   isPeriodClosed: boolean;
 }
 
-export function DetailHeader({
+export const DetailHeader = memo(function DetailHeader({
   transaction,
   subtitle,
   isPeriodClosed,
@@ -46,7 +47,7 @@ export function DetailHeader({
       </View>
     </StackHeaderExtension>
   );
-}
+});
 
 export function DetailHeaderSkeleton() {
   return (

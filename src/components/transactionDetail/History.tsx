@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -28,7 +29,11 @@ const ACTION_ICONS: Record<HistoryAction, IconName> = {
   deleted: 'trash-can-outline',
 };
 
-export function History({events}: {events: StatusEvent[]}) {
+export const History = memo(function History({
+  events,
+}: {
+  events: StatusEvent[];
+}) {
   const {t} = useTranslation();
   return (
     <Section title={t('transactionDetail.history.title')}>
@@ -43,7 +48,7 @@ export function History({events}: {events: StatusEvent[]}) {
       </Card>
     </Section>
   );
-}
+});
 
 function HistoryRow({item, isLast}: {item: HistoryItem; isLast: boolean}) {
   const {t} = useTranslation();

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
 import {useDashboard} from '../../hooks/data/useDashboard';
 import {useSettings} from '../../hooks/data/useSchoolData';
@@ -13,17 +14,19 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
   const rowContext = useRowContext();
   const openTransaction = useOpenTransaction();
 
-  function openList(filters: TransactionFilters) {
-    navigation.navigate('Transactions', {filters});
-  }
+  const openList = useCallback(
+    (filters: TransactionFilters) =>
+      navigation.navigate('Transactions', {filters}),
+    [navigation],
+  );
 
-  function openPendingTransactions() {
+  const openPendingTransactions = useCallback(() => {
     if (rowContext.viewerRole === 'admin') {
       navigation.navigate('Approvals');
     } else {
       openList({status: 'pending'});
     }
-  }
+  }, [navigation, openList, rowContext.viewerRole]);
 
   return (
     <DashboardScreen

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {AddButton} from '../../components/transactions/AddButton';
 import type {FormSource} from '../../domain/transactionForm/formSource';
 import type {AppNavigation} from '../../navigation/routes';
 import {QuickAddSheetContainer} from '../transactionForm/QuickAddSheetContainer';
 import {useFormRestoration} from '../transactionForm/useFormRestoration';
 
-export function AddButtonContainer() {
+export const AddButtonContainer = memo(function AddButtonContainer() {
   const navigation = useNavigation<AppNavigation>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useFormRestoration();
@@ -30,4 +30,4 @@ export function AddButtonContainer() {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DashboardHeader} from '../../components/dashboard/DashboardHeader';
@@ -28,7 +28,10 @@ export function DashboardScreen({
   ...listProps
 }: DashboardScreenProps) {
   const {t} = useTranslation();
-  const {data: dashboard, failure, isLoading, refetch} = query;
+  const {failure, refetch} = query;
+  // A save changes the Dashboard while it is covered, so the screen in front renders first.
+  const dashboard = useDeferredValue(query.data);
+  const isLoading = !dashboard && !failure;
   return (
     <Screen>
       <ScrollContent
