@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ApiFailure} from '../../domain/failure';
@@ -20,7 +21,7 @@ interface FormFooterProps {
   onSave: (options: {isDraft: boolean}) => void;
 }
 
-export function FormFooter({
+export const FormFooter = memo(function FormFooter({
   control,
   role,
   currencyExponent,
@@ -60,4 +61,4 @@ export function FormFooter({
       </ButtonRow>
     </ScreenFooter>
   );
-}
+});

@@ -1,10 +1,33 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {PaymentMethod} from '../../services/apiTypes.generated';
 import {Chip, ChipRow} from '../forms/Chip';
 import {ChoiceField, formatChoiceName} from './ChoiceField';
 import type {FormControl} from './formControl';
+
+interface MethodChipProps {
+  method: PaymentMethod;
+  isSelected: boolean;
+  onSelect: (methodId: string) => void;
+}
+
+const MethodChip = memo(function MethodChip({
+  method,
+  isSelected,
+  onSelect,
+}: MethodChipProps) {
+  return (
+    <Chip
+      role="radio"
+      aria-checked={isSelected}
+      label={formatChoiceName(method)}
+      isSelected={isSelected}
+      leadingIcon={isSelected ? 'check' : undefined}
+      onPress={() => onSelect(method.id)}
+    />
+  );
+});
 
 interface PaymentMethodFieldProps {
   control: FormControl;
@@ -34,14 +57,11 @@ export function PaymentMethodField({
       error={invalid ? t('transactionForm.paymentMethodRequired') : undefined}>
       <ChipRow role="radiogroup" aria-label={label}>
         {orderedMethods.map(method => (
-          <Chip
+          <MethodChip
             key={method.id}
-            role="radio"
-            aria-checked={method.id === value}
-            label={formatChoiceName(method)}
+            method={method}
             isSelected={method.id === value}
-            leadingIcon={method.id === value ? 'check' : undefined}
-            onPress={() => onChange(method.id)}
+            onSelect={onChange}
           />
         ))}
       </ChipRow>

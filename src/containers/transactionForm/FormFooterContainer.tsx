@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useCallback, useDeferredValue, useEffect, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
@@ -44,6 +44,8 @@ export function FormFooterContainer({
   const [savedReference, setSavedReference] =
     useState<TransactionReference | null>(null);
   const isSaved = savedReference !== null;
+  // Most saves finish within a frame, and opening the next screen precedes disabling the buttons.
+  const isSaving = useDeferredValue(isSubmitting || isSaved);
   const hasInput = isDirty || isRestored;
 
   // An effect, because `DiscardGuard` must see that the form is saved before the screen is removed.
@@ -63,19 +65,33 @@ export function FormFooterContainer({
     }
   }, [navigation, hasInput, discardOpenForm]);
 
-  async function saveForm(values: TransactionValues, isDraft: boolean) {
-    const {addedAttachments, removedAttachmentIds} = getValues();
-    setSavedReference(
-      await saveTransaction({
-        formId,
-        original,
-        values,
-        addedAttachments,
-        removedAttachmentIds,
-        isDraft,
-      }),
-    );
-  }
+  const submitForm = useCallback(
+    ({isDraft}: {isDraft: boolean}) => {
+      async function saveValues(values: TransactionValues) {
+        const {addedAttachments, removedAttachmentIds} = getValues();
+        setSavedReference(
+          await saveTransaction({
+            formId,
+            original,
+            values,
+            addedAttachments,
+            removedAttachmentIds,
+            isDraft,
+          }),
+        );
+      }
+      submitRequest(handleSubmit(saveValues, onInvalid));
+    },
+    [
+      formId,
+      original,
+      getValues,
+      handleSubmit,
+      onInvalid,
+      saveTransaction,
+      submitRequest,
+    ],
+  );
 
   return (
     <>
@@ -85,12 +101,8 @@ export function FormFooterContainer({
         {...footerProps}
         control={control}
         failure={failure}
-        isBusy={isPicking || isSubmitting || isSaved}
-        onSave={({isDraft}) =>
-          submitRequest(
-            handleSubmit(values => saveForm(values, isDraft), onInvalid),
-          )
-        }
+        isBusy={isPicking || isSaving}
+        onSave={submitForm}
       />
       <DiscardGuard
         hasUnsavedInput={hasInput && !isSaved}

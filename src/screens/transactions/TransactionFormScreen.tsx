@@ -1,6 +1,7 @@
-import {useDeferredValue, type ReactNode, type Ref} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
+import {DeferredContent} from '../../components/layout/DeferredContent';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {
@@ -41,8 +42,6 @@ export function TransactionFormScreen({
   ...dateFieldProps
 }: TransactionFormScreenProps) {
   const {t} = useTranslation();
-  // The fields below the amount mount in a second render, so that the keyboard opens sooner.
-  const isBodyMounted = useDeferredValue(true, false);
   return (
     <Screen>
       <StackHeader
@@ -67,21 +66,19 @@ export function TransactionFormScreen({
             />
           </StackHeaderExtension>
         }>
-        {isBodyMounted && (
-          <>
-            {original && <CorrectionNotice transaction={original} />}
-            <CategoryField control={control} categories={choices.categories} />
-            <PaymentMethodField
-              control={control}
-              paymentMethods={choices.paymentMethods}
-            />
-            <View style={styles.inputGroup}>
-              <DateField control={control} {...dateFieldProps} />
-              <DescriptionField control={control} />
-            </View>
-            {attachmentsField}
-          </>
-        )}
+        <DeferredContent>
+          {original && <CorrectionNotice transaction={original} />}
+          <CategoryField control={control} categories={choices.categories} />
+          <PaymentMethodField
+            control={control}
+            paymentMethods={choices.paymentMethods}
+          />
+          <View style={styles.inputGroup}>
+            <DateField control={control} {...dateFieldProps} />
+            <DescriptionField control={control} />
+          </View>
+          {attachmentsField}
+        </DeferredContent>
       </ScrollContent>
       {footer}
     </Screen>
