@@ -181,6 +181,8 @@ CREATE INDEX transactions_by_payment_method ON transactions (payment_method_id, 
 CREATE INDEX transactions_by_amount ON transactions (amount_hundredths, date, created_at, id);
 CREATE INDEX transactions_unapproved_by_status ON transactions (status, date, created_at, id)
     WHERE status <> 'approved';
+CREATE INDEX transactions_unapproved_by_creator
+    ON transactions (status, created_by, date, created_at, id) WHERE status <> 'approved';
 CREATE INDEX transactions_unapproved_by_category
     ON transactions (category_id, status, date, created_at, id) WHERE status <> 'approved';
 
@@ -188,12 +190,10 @@ CREATE INDEX transactions_unapproved_by_category
 CREATE INDEX transactions_search ON transactions USING gin (search_text gin_trgm_ops)
     WITH (fastupdate = off);
 
-CREATE INDEX transactions_recent ON transactions (created_at);
 CREATE INDEX transactions_recent_by_creator ON transactions (created_by, created_at);
 
 CREATE INDEX transactions_approval_queue ON transactions (submitted_at, id) INCLUDE (created_by)
     WHERE status = 'pending';
-CREATE INDEX transactions_pending_by_creator ON transactions (created_by) WHERE status = 'pending';
 
 -- Covers every column that totals read, so they need no table access.
 CREATE INDEX transactions_approved_totals ON transactions (date)

@@ -12,6 +12,13 @@ const MAX_CONNECTIONS: u32 = 16;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
 
+const PLANNER_SETTINGS: [(&str, &str); 2] = [
+    // JIT compilation takes longer than any of this server's queries.
+    ("jit", "off"),
+    // The default, 4, models a spinning disk and makes a filtered list avoid its own index.
+    ("random_page_cost", "1.1"),
+];
+
 /// Connects to `DATABASE_URL` and applies pending migrations.
 pub async fn connect_and_migrate(environment: &Environment) -> anyhow::Result<PgPool> {
     let options: PgConnectOptions = environment.parse_required("DATABASE_URL")?;
@@ -41,8 +48,7 @@ pub fn build_pool(options: PgConnectOptions) -> PgPool {
                 Ok(true)
             })
         })
-        // JIT compilation takes longer than any of this server's queries.
-        .connect_lazy_with(options.options([("jit", "off")]))
+        .connect_lazy_with(options.options(PLANNER_SETTINGS))
 }
 
 /// Whether `error` comes from the database's condition, so that a retry may succeed.

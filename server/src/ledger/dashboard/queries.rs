@@ -56,7 +56,7 @@ pub async fn list_recent_transactions(
     connection: &mut PgConnection,
     created_by: Option<Uuid>,
 ) -> sqlx::Result<Vec<Transaction>> {
-    // Two statements, so that each has a cached plan on its own index.
+    // Both orders are the order of creation. Each has exactly one index that can provide it.
     match created_by {
         Some(creator_id) => {
             select_transactions!(
@@ -67,7 +67,7 @@ pub async fn list_recent_transactions(
             .await
         }
         None => {
-            select_transactions!("WHERE status <> 'deleted' ORDER BY created_at DESC LIMIT 10",)
+            select_transactions!("WHERE status <> 'deleted' ORDER BY number DESC LIMIT 10",)
                 .fetch_all(connection)
                 .await
         }

@@ -57,7 +57,7 @@ async fn fetch_rows(
 ) -> sqlx::Result<Vec<Transaction>> {
     let parameters = &filter.parameters;
     select_transactions!(
-        "WHERE ($1::uuid IS NULL OR (created_by = $1 AND status <> 'deleted'))
+        r#"WHERE ($1::uuid IS NULL OR (created_by = $1 AND status <> 'deleted'))
             AND (status = $2 OR ($2 IS NULL AND status <> 'deleted'))
             AND ($3::date IS NULL OR date >= $3)
             AND ($4::date IS NULL OR date <= $4)
@@ -66,11 +66,17 @@ async fn fetch_rows(
             AND ($7::uuid IS NULL OR payment_method_id = $7)
             AND ($8::uuid IS NULL OR created_by = $8)
             AND ($9::text IS NULL OR currency = $9)
-            AND ($10::text IS NULL OR search_text LIKE build_search_pattern($10) OR number = $11)
+            AND ($10::text IS NULL OR number = $11 OR CASE
+                -- This term has no trigram, so the search index would be read in full.
+                -- A different collation rules that index out.
+                WHEN char_length($10) < 3 AND $11 IS NULL
+                    THEN search_text LIKE build_search_pattern($10) COLLATE "POSIX"
+                ELSE search_text LIKE build_search_pattern($10)
+            END)
             AND ($12::bigint IS NULL OR amount_hundredths = $12)
             AND ($13::date IS NULL OR (date, created_at, id) < ($13, $14, $15))
         ORDER BY date DESC, created_at DESC, id DESC
-        LIMIT $16",
+        LIMIT $16"#,
         filter.creator_restriction,
         parameters.status as _,
         from,
