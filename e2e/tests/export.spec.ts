@@ -29,7 +29,7 @@ test('an admin closes a month and exports it', async ({page, admin}) => {
   await closeLastMonth(page);
   await openTab(page, 'Reports');
   await getButton(page, 'Previous month').click();
-  await expect(getScreenText(page, 'Books closed')).toBeVisible();
+  await expect(getScreenText(page, 'Closed period')).toBeVisible();
   await openExportSheet(page);
   const file = await exportFile(page, 'CSV file');
 

@@ -24,7 +24,7 @@ export const reports = {
   increase: 'Up {{amount}}',
   decrease: 'Down {{amount}}',
   unchanged: 'No change',
-  closed: 'Books closed',
+  closed: 'Closed period',
   closedThrough: 'Closed through {{date}}',
   currency: 'Currency',
   pending_one: '{{count}} pending entry isn’t counted',
