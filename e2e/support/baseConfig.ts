@@ -13,6 +13,8 @@ const CHROMIUM_COMMANDS = [
 /** A new school's time zone. The tests and the browser share it, so all agree on today's date. */
 const TIME_ZONE = 'UTC';
 
+const IS_CI = readVariable('CI') !== undefined;
+
 process.env.TZ = TIME_ZONE;
 
 function findChromium(): string {
@@ -33,7 +35,9 @@ function findChromium(): string {
 export const baseConfig = defineConfig({
   globalSetup: resolveProjectPath('e2e/support/globalSetup.ts'),
   fullyParallel: true,
-  forbidOnly: readVariable('CI') !== undefined,
+  forbidOnly: IS_CI,
+  // A test that passes only on its retry is reported as flaky.
+  retries: IS_CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 20_000},
