@@ -59,9 +59,11 @@ function ToastCard({icon, tone, title, detail}: ToastCardProps) {
     <View role="status" style={styles.card}>
       <IconCircle icon={icon} tint={tones[tone]} size={30} />
       <View style={styles.texts}>
-        <AppText variant="control">{title}</AppText>
+        <AppText variant="control" color="onHeader">
+          {title}
+        </AppText>
         {detail !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText variant="caption" color="onHeaderMuted">
             {detail}
           </AppText>
         )}
@@ -118,8 +120,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: 10,
     borderRadius: radii.headerCard,
     borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
+    borderColor: colors.headerCardOutline,
+    backgroundColor: colors.banner,
     boxShadow: shadows.toast,
     pointerEvents: 'none',
   },

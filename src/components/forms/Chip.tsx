@@ -41,7 +41,11 @@ export function Chip({
         {leadingIcon && (
           <Icon name={leadingIcon} color={colors[color]} size={16} />
         )}
-        <AppText variant="control" color={color} style={styles.label}>
+        <AppText
+          variant="control"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}>
           {label}
         </AppText>
         {trailingIcon && (
@@ -77,6 +81,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   pressed: {opacity: 0.6},
   chip: {
     minHeight: 36,
+    // The narrowest screen's content width, so that a long name leaves the icon visible.
+    maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,

@@ -14,6 +14,7 @@ import {IconCircle} from '../common/IconCircle';
 import {ListGroup} from '../layout/ListGroup';
 import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
 import {Section} from '../layout/Section';
+import {getPaymentMethodIcon} from '../school/paymentMethodIcon';
 import {CategoryAvatar} from '../transactions/CategoryAvatar';
 import {BreakdownRow} from './BreakdownRow';
 
@@ -75,11 +76,17 @@ export function Breakdowns({report, rowContext, onOpenList}: BreakdownsProps) {
 
   function renderPaymentMethodRow(total: PaymentMethodTotal) {
     const {payment_method_id: id, type} = total;
+    const name = rowContext.paymentMethodsById.get(id)?.name;
     return (
       <BreakdownRow
         key={id}
-        name={rowContext.paymentMethodsById.get(id)?.name}
-        avatar={<IconCircle icon="wallet-outline" size={LIST_ROW_ICON_SIZE} />}
+        name={name}
+        avatar={
+          <IconCircle
+            icon={getPaymentMethodIcon(name ?? '')}
+            size={LIST_ROW_ICON_SIZE}
+          />
+        }
         barColor={tints.indigo.foreground}
         amount={formatMoney(total.amount_minor, report)}
         percentage={total.percentage}

@@ -12,6 +12,7 @@ import type {IconName} from '../common/Icon';
 import {IconCircle} from '../common/IconCircle';
 import type {SheetOption} from '../sheets/OptionSheet';
 import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
+import {getPaymentMethodIcon} from '../school/paymentMethodIcon';
 import {CategoryAvatar} from '../transactions/CategoryAvatar';
 import {STATUS_TONES} from '../transactions/StatusBadge';
 import {UserAvatar} from '../users/UserAvatar';
@@ -73,7 +74,7 @@ export function buildFilterOptions(
       value: method.id,
       title: method.name,
       subtitle: method.archived ? t('filters.archived') : undefined,
-      icon: 'wallet-outline',
+      icon: getPaymentMethodIcon(method.name),
     })),
     created_by: users.map(user => ({
       value: user.id,
