@@ -1,7 +1,7 @@
 //! In each query, `created_by: None` covers every user.
 
 use chrono::NaiveDate;
-use sqlx::PgConnection;
+use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::accounts::CurrentUser;
@@ -15,7 +15,7 @@ pub struct DashboardCounts {
 }
 
 pub async fn count_transactions(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     user: &CurrentUser,
     today: NaiveDate,
 ) -> sqlx::Result<DashboardCounts> {
@@ -32,12 +32,12 @@ pub async fn count_transactions(
         user.id,
         today,
     )
-    .fetch_one(connection)
+    .fetch_one(pool)
     .await
 }
 
 pub async fn list_transactions_on_date(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     date: NaiveDate,
     created_by: Option<Uuid>,
 ) -> sqlx::Result<Vec<Transaction>> {
@@ -48,12 +48,12 @@ pub async fn list_transactions_on_date(
         date,
         created_by,
     )
-    .fetch_all(connection)
+    .fetch_all(pool)
     .await
 }
 
 pub async fn list_recent_transactions(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     created_by: Option<Uuid>,
 ) -> sqlx::Result<Vec<Transaction>> {
     // Both orders are the order of creation. Each has exactly one index that can provide it.
@@ -63,12 +63,12 @@ pub async fn list_recent_transactions(
                 "WHERE created_by = $1 AND status <> 'deleted' ORDER BY created_at DESC LIMIT 10",
                 creator_id
             )
-            .fetch_all(connection)
+            .fetch_all(pool)
             .await
         }
         None => {
             select_transactions!("WHERE status <> 'deleted' ORDER BY number DESC LIMIT 10",)
-                .fetch_all(connection)
+                .fetch_all(pool)
                 .await
         }
     }

@@ -28,8 +28,7 @@ async fn get_dashboard(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<Dashboard>> {
-    let mut connection = state.pool.acquire().await?;
-    let settings = load_settings(&mut *connection).await?;
+    let settings = load_settings(&state.pool).await?;
     let today = settings.get_today();
     let created_by = get_creator_restriction(&user);
     let month = TotalsScope {
@@ -38,13 +37,13 @@ async fn get_dashboard(
         created_by,
     };
 
-    let totals = sum_totals(&mut *connection, month).await?;
-    let exclusions = find_exclusions(&mut *connection, month).await?;
-    let counts = queries::count_transactions(&mut connection, &user, today).await?;
-    let today_transactions =
-        queries::list_transactions_on_date(&mut connection, today, created_by).await?;
-    let recent_transactions =
-        queries::list_recent_transactions(&mut connection, created_by).await?;
+    let (totals, exclusions, counts, today_transactions, recent_transactions) = tokio::try_join!(
+        sum_totals(&state.pool, month),
+        find_exclusions(&state.pool, month),
+        queries::count_transactions(&state.pool, &user, today),
+        queries::list_transactions_on_date(&state.pool, today, created_by),
+        queries::list_recent_transactions(&state.pool, created_by),
+    )?;
 
     Ok(Json(Dashboard {
         totals,
