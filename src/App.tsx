@@ -8,7 +8,7 @@ import {Provider as StoreProvider} from 'react-redux';
 import {ErrorBoundary} from './components/feedback/ErrorBoundary';
 import {ToastHost} from './components/feedback/toast';
 import {KeyboardAvoidingRoot} from './components/layout/KeyboardAvoidingRoot';
-import {ThemeContainer} from './containers/app/ThemeContainer';
+import {ThemeContainer} from './containers/settings/ThemeContainer';
 import {PlatformContext} from './hooks/usePlatform';
 import {createFormatters, FormattersContext} from './i18n/formatters';
 import './i18n/i18n';

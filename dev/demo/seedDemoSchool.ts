@@ -1,7 +1,7 @@
 import type {
   CreateTransactionRequest,
   TransactionDetail,
-} from '../../src/services/apiTypes.generated';
+} from '../../src/types/api.generated';
 import type {NewUser} from '../support/serverProcess';
 import {
   buildTransactionRequest,

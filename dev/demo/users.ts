@@ -1,7 +1,4 @@
-import type {
-  InviteUserRequest,
-  Role,
-} from '../../src/services/apiTypes.generated';
+import type {InviteUserRequest, Role} from '../../src/types/api.generated';
 import type {NewUser} from '../support/serverProcess';
 
 export const SCHOOL_NAME = 'Riverside Music School';

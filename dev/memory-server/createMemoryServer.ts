@@ -1,7 +1,4 @@
-import type {
-  InviteUserRequest,
-  User,
-} from '../../src/services/apiTypes.generated';
+import type {InviteUserRequest, User} from '../../src/types/api.generated';
 import type {ApiRequest, ApiResponse} from './http';
 import {handleRequest} from './router';
 import {insertUser} from './routes/users';

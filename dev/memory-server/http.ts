@@ -1,5 +1,5 @@
 import type {ZodType} from 'zod';
-import type {ErrorBody, ErrorCode} from '../../src/services/apiTypes.generated';
+import type {ErrorBody, ErrorCode} from '../../src/types/api.generated';
 
 export interface ApiRequest {
   method: string;

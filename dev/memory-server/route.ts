@@ -1,4 +1,4 @@
-import type {User} from '../../src/services/apiTypes.generated';
+import type {User} from '../../src/types/api.generated';
 import {
   ApiError,
   createJsonResponse,

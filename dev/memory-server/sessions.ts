@@ -1,6 +1,6 @@
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {v4 as generateUuid} from 'uuid';
-import type {SessionTokens, User} from '../../src/services/apiTypes.generated';
+import type {SessionTokens, User} from '../../src/types/api.generated';
 import {getTime} from './clock';
 import {ApiError, findById, type ApiRequest} from './http';
 import type {ServerState, Session} from './state';

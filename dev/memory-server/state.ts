@@ -11,7 +11,7 @@ import type {
   Transaction,
   TransactionType,
   User,
-} from '../../src/services/apiTypes.generated';
+} from '../../src/types/api.generated';
 
 export interface Session {
   user: User;

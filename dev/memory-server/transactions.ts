@@ -5,7 +5,7 @@ import type {
   TransactionDetail,
   TransactionStatus,
   User,
-} from '../../src/services/apiTypes.generated';
+} from '../../src/types/api.generated';
 import {getTimestamp} from './clock';
 import {ApiError, findById} from './http';
 import type {UserContext} from './route';

@@ -10,7 +10,7 @@ import {
 import {ScriptError} from './script';
 
 const DOCUMENT_PATH = 'server/openapi.json';
-const TYPES_PATH = 'src/services/apiTypes.generated.ts';
+const TYPES_PATH = 'src/types/api.generated.ts';
 
 const GENERATOR_ARGUMENTS = [
   DOCUMENT_PATH,

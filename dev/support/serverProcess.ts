@@ -1,6 +1,6 @@
 import type {ChildProcess} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
-import type {InviteUserRequest} from '../../src/services/apiTypes.generated';
+import type {InviteUserRequest} from '../../src/types/api.generated';
 import {readVariable} from './environment';
 import {runCommand, startProcess, waitUntilServing} from './processes';
 

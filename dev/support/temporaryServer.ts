@@ -3,7 +3,7 @@ import type {ChildProcess} from 'node:child_process';
 import {cp, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import type {Role} from '../../src/services/apiTypes.generated';
+import type {Role} from '../../src/types/api.generated';
 import {buildTestUser} from '../demo/users';
 import {createTemporaryDatabase, dropDatabase} from './database';
 import {stopProcess} from './processes';

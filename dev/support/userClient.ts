@@ -12,7 +12,7 @@ import type {
   TransactionPage,
   UpdateSettingsRequest,
   User,
-} from '../../src/services/apiTypes.generated';
+} from '../../src/types/api.generated';
 import {ApiClient} from './apiClient';
 
 /** Has the shape that Playwright's file chooser accepts. */

@@ -4,7 +4,7 @@ import type {
   Role,
   TransactionDetail,
   User,
-} from '../../src/services/apiTypes.generated';
+} from '../../src/types/api.generated';
 import {getToday} from '../memory-server/clock';
 import {createMemoryServer} from '../memory-server/createMemoryServer';
 import {startSession} from '../memory-server/sessions';

@@ -1,6 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../src/App';
-import type {Role, User} from '../../src/services/apiTypes.generated';
+import type {Role, User} from '../../src/types/api.generated';
 import {createTestPlatform, type TestPlatform} from './createTestPlatform';
 import {createTestServer, TEST_PASSWORD} from './createTestServer';
 

@@ -3,11 +3,8 @@ import type {UserClient} from '../../dev/support/userClient';
 import {
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_COUNT,
-} from '../../src/domain/transactions/attachments';
-import type {
-  Attachment,
-  Transaction,
-} from '../../src/services/apiTypes.generated';
+} from '../../src/domain/attachments/attachments';
+import type {Attachment, Transaction} from '../../src/types/api.generated';
 import {expectError, test} from './fixtures';
 import {buildPdfUpload, buildUpload} from './uploads';
 

@@ -6,10 +6,7 @@ import {ApiClient} from '../../dev/support/apiClient';
 import {buildServer} from '../../dev/support/cargo';
 import {TemporaryServer} from '../../dev/support/temporaryServer';
 import {UserClient} from '../../dev/support/userClient';
-import type {
-  ErrorCode,
-  TransactionDetail,
-} from '../../src/services/apiTypes.generated';
+import type {ErrorCode, TransactionDetail} from '../../src/types/api.generated';
 
 export interface ServerOptions {
   implementation: 'memory' | 'rust';

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import type {TransactionPage} from '../../src/services/apiTypes.generated';
+import type {TransactionPage} from '../../src/types/api.generated';
 import {test} from './fixtures';
 
 const getIds = (rows: {id: string}[]) => rows.map(({id}) => id);

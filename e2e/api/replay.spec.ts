@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import type {HttpMethod} from '../../dev/support/apiClient';
 import type {UserClient} from '../../dev/support/userClient';
-import type {Attachment} from '../../src/services/apiTypes.generated';
+import type {Attachment} from '../../src/types/api.generated';
 import {test} from './fixtures';
 import {buildPdfUpload} from './uploads';
 

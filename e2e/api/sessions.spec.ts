@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {ApiClient} from '../../dev/support/apiClient';
-import type {SessionTokens} from '../../src/services/apiTypes.generated';
+import type {SessionTokens} from '../../src/types/api.generated';
 import {expectError, test} from './fixtures';
 
 test('the health check answers 204 to the HEAD request that the app sends', async ({

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import type {Report} from '../../src/services/apiTypes.generated';
+import type {Report} from '../../src/types/api.generated';
 import {test} from './fixtures';
 
 test("the admin's dashboard totals approved transactions and counts pending ones", async ({

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import type {TransactionFields} from '../../dev/support/userClient';
-import type {ErrorCode} from '../../src/services/apiTypes.generated';
+import type {ErrorCode} from '../../src/types/api.generated';
 import {expectError, test} from './fixtures';
 
 const INVALID_TRANSACTIONS: [string, TransactionFields, ErrorCode][] = [

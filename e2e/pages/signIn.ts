@@ -1,5 +1,5 @@
 import {expect, type Page} from '@playwright/test';
-import type {PasswordLogin} from '../../src/services/apiTypes.generated';
+import type {PasswordLogin} from '../../src/types/api.generated';
 import {getButton, getTab} from './app';
 
 interface SignInOptions {

@@ -30,7 +30,7 @@ export function getChoice(page: Page, name: string): Locator {
   return page.getByRole('radio', {name, exact: true});
 }
 
-export async function openQuickAddSheet(page: Page): Promise<void> {
+export async function openTemplateSheet(page: Page): Promise<void> {
   await getAddButton(page).hover();
   await page.mouse.down();
   await page.getByRole('dialog').waitFor();

@@ -12,7 +12,7 @@ import {
   fillForm,
   getAddButton,
   getAmountInput,
-  openQuickAddSheet,
+  openTemplateSheet,
   pickFormDate,
   startTransaction,
 } from '../pages/transactionForm';
@@ -131,12 +131,12 @@ test('transaction form without cached categories', async ({page}) => {
 test('quick add', async ({page}) => {
   await stallRequests(page, '/transaction-templates');
   await signIn(page, DEMO_USERS.priya);
-  await openQuickAddSheet(page);
+  await openTemplateSheet(page);
   await captureScreen(page, 'quick-add/loading');
 
   await failRequests(page, '/transaction-templates');
   await page.reload();
-  await openQuickAddSheet(page);
+  await openTemplateSheet(page);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'quick-add/error');
 
@@ -148,7 +148,7 @@ test('quick add', async ({page}) => {
 
 test('quick add without frequent transactions', async ({page}) => {
   await signIn(page, DEMO_USERS.lucas);
-  await openQuickAddSheet(page);
+  await openTemplateSheet(page);
   await expect(getScreenText(page, 'No frequent entries yet')).toBeVisible();
   await captureScreen(page, 'quick-add/empty');
 });

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {ErrorBody} from '../../src/services/apiTypes.generated';
+import type {ErrorBody} from '../../src/types/api.generated';
 
 const SERVER_ERROR: ErrorBody = {
   code: 'internal_error',

@@ -1,4 +1,4 @@
-import type {ErrorCode} from '../services/apiTypes.generated';
+import type {ErrorCode} from '../types/api.generated';
 
 type LocalFailureCode =
   /** No response arrived: the server is unreachable or the request timed out. */
@@ -45,7 +45,7 @@ export function toApiFailure(error: unknown): ApiFailure {
 }
 
 /** An `ApiFailure` as an exception. */
-export class FailureError extends Error implements ApiFailure {
+export class ApiError extends Error implements ApiFailure {
   readonly code: FailureCode;
   readonly status: number | null;
   readonly field?: string;
@@ -60,7 +60,7 @@ export class FailureError extends Error implements ApiFailure {
 
 export function getDataOrThrow<Data>(result: ApiResult<Data>): Data {
   if (result.error) {
-    throw new FailureError(result.error);
+    throw new ApiError(result.error);
   }
   return result.data;
 }

@@ -3,7 +3,7 @@ import {startOfDay} from 'date-fns/startOfDay';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {startOfYear} from 'date-fns/startOfYear';
-import type {ReportPeriod} from '../services/apiTypes.generated';
+import type {ReportPeriod} from '../types/api.generated';
 import {formatCalendarDate, parseCalendarDate, shiftDate} from './dates';
 
 /** Both bounds are inclusive. */

@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import {getPeriodRange, type DateRange} from '../domain/periods';
 import {isSameRange} from '../domain/transactionList/dateRanges';
-import type {ReportPeriod} from '../services/apiTypes.generated';
+import type {ReportPeriod} from '../types/api.generated';
 import type {Formatters} from './formatters';
 
 /** Names a whole day, month or year, and gives both bounds of any other range. */

@@ -2,7 +2,7 @@ import {t} from 'i18next';
 import {createContext, useContext} from 'react';
 import {formatCalendarDate, getDeviceToday, shiftDate} from '../domain/dates';
 import type {CurrencyUnit} from '../domain/money';
-import type {TransactionType} from '../services/apiTypes.generated';
+import type {TransactionType} from '../types/api.generated';
 
 const MINUS_SIGN = '−';
 

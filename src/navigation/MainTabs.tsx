@@ -8,7 +8,7 @@ import {DashboardContainer} from '../containers/dashboard/DashboardContainer';
 import {ReportsContainer} from '../containers/reports/ReportsContainer';
 import {SettingsContainer} from '../containers/settings/SettingsContainer';
 import {TransactionListContainer} from '../containers/transactionList/TransactionListContainer';
-import {useCurrentUser} from '../hooks/session/useCurrentUser';
+import {useCurrentUser} from '../hooks/auth/useCurrentUser';
 import {useAppSelector} from '../hooks/useAppStore';
 import {usePlatform} from '../hooks/usePlatform';
 import type {TabParams} from './routes';

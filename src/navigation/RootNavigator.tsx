@@ -1,7 +1,7 @@
-import {SyncContainer} from '../containers/app/SyncContainer';
-import {useSession} from '../hooks/session/useSession';
+import {SyncContainer} from '../containers/outbox/SyncContainer';
+import {useSession} from '../hooks/auth/useSession';
 import {LaunchScreen} from '../screens/auth/LaunchScreen';
-import {AppNavigator} from './AppNavigator';
+import {SignedInNavigator} from './SignedInNavigator';
 import {AuthNavigator} from './AuthNavigator';
 import {NavigationLayer} from './NavigationLayer';
 
@@ -18,7 +18,7 @@ export function RootNavigator() {
       {isAppMounted && (
         <NavigationLayer key={user?.id} isCovered={status === 'relocked'}>
           <SyncContainer>
-            <AppNavigator />
+            <SignedInNavigator />
           </SyncContainer>
         </NavigationLayer>
       )}

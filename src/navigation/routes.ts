@@ -7,7 +7,7 @@ import type {
   StackNavigationProp,
   StackScreenProps,
 } from '@react-navigation/stack';
-import type {TransactionFilters} from '../domain/transactions/transactionFilters';
+import type {TransactionFilters} from '../domain/transactionList/transactionFilters';
 import type {SettingsRouteParams} from './settingsRoutes';
 import type {TransactionRouteParams} from './transactionRoutes';
 

@@ -19,7 +19,7 @@ import {DeletionRequestsContainer} from '../containers/users/DeletionRequestsCon
 import {InviteUserContainer} from '../containers/users/InviteUserContainer';
 import {UserDetailContainer} from '../containers/users/UserDetailContainer';
 import {UsersContainer} from '../containers/users/UsersContainer';
-import type {Settings, TransactionType} from '../services/apiTypes.generated';
+import type {Settings, TransactionType} from '../types/api.generated';
 import {AppStack} from './stacks';
 
 export type SchoolFormRoute = 'School' | 'SchoolSetup';

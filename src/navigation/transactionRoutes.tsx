@@ -5,7 +5,7 @@ import {
 import {AttachmentViewerContainer} from '../containers/attachments/AttachmentViewerContainer';
 import {TransactionDetailContainer} from '../containers/transactionDetail/TransactionDetailContainer';
 import {TransactionFormContainer} from '../containers/transactionForm/TransactionFormContainer';
-import type {AttachmentView} from '../domain/transactions/attachments';
+import type {AttachmentView} from '../domain/attachments/attachments';
 import type {FormSource} from '../domain/transactionForm/formSource';
 import type {TransactionReference} from '../domain/transactions/transactionView';
 import {AppStack} from './stacks';

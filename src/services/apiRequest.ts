@@ -1,5 +1,5 @@
 import type {AxiosRequestConfig} from 'axios';
-import type {paths} from './apiTypes.generated';
+import type {paths} from '../types/api.generated';
 
 type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 

@@ -1,8 +1,8 @@
 import {createLocalFailure} from '../domain/failure';
 import type {ApiResult, FailureCode} from '../domain/failure';
-import type {SessionEndReason} from '../domain/session';
+import type {SessionEndReason} from '../domain/auth/session';
 import type {ApiRequest} from './apiRequest';
-import type {SessionTokens, User} from './apiTypes.generated';
+import type {SessionTokens, User} from '../types/api.generated';
 import type {SendRequest} from './httpClient';
 
 const END_REASONS: Partial<Record<FailureCode, SessionEndReason>> = {

@@ -1,14 +1,14 @@
 import axios from 'axios';
 import {createLocalFailure, getDataOrThrow} from '../domain/failure';
 import type {ApiResult, FailureCode} from '../domain/failure';
-import {normalizeFilters} from '../domain/transactions/transactionFilters';
-import type {TransactionFilters} from '../domain/transactions/transactionFilters';
+import {normalizeFilters} from '../domain/transactionList/transactionFilters';
+import type {TransactionFilters} from '../domain/transactionList/transactionFilters';
 import type {AppPlatform} from '../platform/platform';
 import type {FileDownload} from '../platform/storage';
 import {expandPath} from './apiRequest';
 import type {ApiRequest} from './apiRequest';
 import type {ApiSession} from './apiSession';
-import type {ExportFormat} from './apiTypes.generated';
+import type {ExportFormat} from '../types/api.generated';
 import {EXPORT_DIRECTORY, joinPath} from './storage/fileLocations';
 
 /** A download reports only its HTTP status, not the error body. */

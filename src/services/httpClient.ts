@@ -5,7 +5,7 @@ import type {ApiResult} from '../domain/failure';
 import type {AppPlatform} from '../platform/platform';
 import {expandPath} from './apiRequest';
 import type {ApiRequest} from './apiRequest';
-import type {ErrorBody} from './apiTypes.generated';
+import type {ErrorBody} from '../types/api.generated';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_IDLE_TIMEOUT_MS = 30_000;

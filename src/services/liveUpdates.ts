@@ -4,7 +4,7 @@ import type {
   LiveAuthentication,
   LiveMessage,
   LiveTopic,
-} from './apiTypes.generated';
+} from '../types/api.generated';
 import {getBackoffDelayMs} from './backoff';
 
 export const LIVE_TOPICS = [

@@ -1,5 +1,5 @@
-import {createLocalFailure, FailureError} from '../domain/failure';
-import type {OpenForm} from '../domain/transactions/transactionForm';
+import {createLocalFailure, ApiError} from '../domain/failure';
+import type {OpenForm} from '../domain/transactionForm/transactionForm';
 import type {AppPlatform} from '../platform/platform';
 import type {ApiSession} from '../services/apiSession';
 import {createHttpClient} from '../services/httpClient';
@@ -58,7 +58,7 @@ export function requireActiveSession({
   activeSession,
 }: AppServices): ActiveSession {
   if (activeSession === null) {
-    throw new FailureError(createLocalFailure('session_ended'));
+    throw new ApiError(createLocalFailure('session_ended'));
   }
   return activeSession;
 }

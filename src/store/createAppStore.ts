@@ -2,13 +2,13 @@ import {configureStore} from '@reduxjs/toolkit';
 import {FLUSH, PERSIST, persistStore, REHYDRATE} from 'redux-persist';
 import type {Persistor} from 'redux-persist';
 import type {AppPlatform} from '../platform/platform';
-import {baseApi} from './api/baseApi';
+import {baseApi} from './baseApi';
 import {createAppServices} from './appServices';
 import type {AppServices} from './appServices';
-import {startBackgroundWork} from './backgroundWork';
+import {startLifecycleListeners} from './lifecycleListeners';
 import {createRootReducer} from './rootReducer';
-import {closeActiveSession} from './session/activeSession';
-import {launchApp} from './session/launch';
+import {closeActiveSession} from './auth/activeSession';
+import {launchApp} from './auth/launch';
 
 function createReduxStore(services: AppServices) {
   return configureStore({
@@ -41,13 +41,13 @@ export function createAppStore(platform: AppPlatform) {
 
   /** Restores the session and starts the background work. Returns the stop function. */
   function startApp(): () => void {
-    const stopBackgroundWork = startBackgroundWork(store, services);
+    const stopLifecycleListeners = startLifecycleListeners(store, services);
     void services.enqueueSessionTask(async () => {
       await cacheLoaded;
       await store.dispatch(launchApp());
     });
     return () => {
-      stopBackgroundWork();
+      stopLifecycleListeners();
       closeActiveSession(services);
       // Cancels the timers that expire unused query results.
       store.dispatch(baseApi.util.resetApiState());

@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import type {Appearance} from '../domain/preferences';
+import type {Appearance} from '../domain/settings/preferences';
 import type {BiometryType} from '../platform/credentials';
 import type {AppThunk} from './rootReducer';
 

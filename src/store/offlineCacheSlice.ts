@@ -2,7 +2,7 @@ import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
 import {toApiFailure} from '../domain/failure';
-import {isUnfiltered} from '../domain/transactions/transactionFilters';
+import {isUnfiltered} from '../domain/transactionList/transactionFilters';
 import {
   applyToDashboard,
   applyToPages,
@@ -16,10 +16,13 @@ import type {
   TransactionPage,
   TransactionTemplate,
   User,
-} from '../services/apiTypes.generated';
-import {schoolApi} from './api/schoolApi';
-import {transactionsApi, transactionWritten} from './api/transactionsApi';
-import {sessionEnded} from './session/sessionSlice';
+} from '../types/api.generated';
+import {schoolApi} from './school/schoolApi';
+import {
+  transactionsApi,
+  transactionWritten,
+} from './transactions/transactionsApi';
+import {sessionEnded} from './auth/sessionSlice';
 
 export const MAX_CACHED_DETAILS = 50;
 

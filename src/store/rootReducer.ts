@@ -3,12 +3,12 @@ import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import {createMigrate, persistReducer} from 'redux-persist';
 import type {MigrationManifest} from 'redux-persist';
 import type {KeyValueStore} from '../platform/storage';
-import {baseApi} from './api/baseApi';
+import {baseApi} from './baseApi';
 import type {AppServices} from './appServices';
 import {offlineCacheReducer} from './offlineCacheSlice';
 import {deviceReducer} from './deviceSlice';
 import {outboxReducer} from './outbox/outboxSlice';
-import {sessionReducer} from './session/sessionSlice';
+import {sessionReducer} from './auth/sessionSlice';
 
 const CACHE_VERSION = 1;
 const CACHE_MIGRATIONS: MigrationManifest = {};

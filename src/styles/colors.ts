@@ -1,4 +1,4 @@
-import type {CategoryColor} from '../services/apiTypes.generated';
+import type {CategoryColor} from '../types/api.generated';
 
 export interface ColorPair {
   background: string;

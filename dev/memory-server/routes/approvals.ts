@@ -4,7 +4,7 @@ import type {
   BulkReviewResult,
   ReviewDecision,
   Transaction,
-} from '../../../src/services/apiTypes.generated';
+} from '../../../src/types/api.generated';
 import {ApiError, findById, parseBody} from '../http';
 import {defineAdminRoute, type UserContext} from '../route';
 import {

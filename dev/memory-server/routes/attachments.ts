@@ -2,11 +2,8 @@ import {v4 as generateUuid} from 'uuid';
 import {
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_COUNT,
-} from '../../../src/domain/transactions/attachments';
-import type {
-  Attachment,
-  Transaction,
-} from '../../../src/services/apiTypes.generated';
+} from '../../../src/domain/attachments/attachments';
+import type {Attachment, Transaction} from '../../../src/types/api.generated';
 import {ApiError, findById, type ApiResponse} from '../http';
 import {makeIdempotent} from '../idempotency';
 import {

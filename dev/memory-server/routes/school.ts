@@ -6,7 +6,7 @@ import type {
   CategoryIcon,
   PaymentMethod,
   Settings,
-} from '../../../src/services/apiTypes.generated';
+} from '../../../src/types/api.generated';
 import {ApiError, findById, parseBody} from '../http';
 import {defineAdminRoute, defineUserRoute, type UserContext} from '../route';
 import {dateSchema, typeSchema} from './schemas';

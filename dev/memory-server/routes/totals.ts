@@ -8,7 +8,7 @@ import type {
   ReportPeriod,
   Totals,
   Transaction,
-} from '../../../src/services/apiTypes.generated';
+} from '../../../src/types/api.generated';
 import {getToday} from '../clock';
 import {parseInput} from '../http';
 import {addPercentages, sumAmounts} from '../percentages';

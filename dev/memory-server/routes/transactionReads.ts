@@ -4,7 +4,7 @@ import type {
   Transaction,
   TransactionPage,
   TransactionTemplate,
-} from '../../../src/services/apiTypes.generated';
+} from '../../../src/types/api.generated';
 import {findById, parseInput} from '../http';
 import {defineUserRoute, type UserContext} from '../route';
 import {

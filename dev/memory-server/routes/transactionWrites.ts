@@ -9,7 +9,7 @@ import type {
   Transaction,
   TransactionStatus,
   User,
-} from '../../../src/services/apiTypes.generated';
+} from '../../../src/types/api.generated';
 import {getTimestamp, getToday} from '../clock';
 import {ApiError, findById, parseBody, parseInput} from '../http';
 import {makeIdempotent} from '../idempotency';

@@ -4,7 +4,7 @@ import type {
   DeletionRequest,
   InviteUserRequest,
   User,
-} from '../../../src/services/apiTypes.generated';
+} from '../../../src/types/api.generated';
 import {getTimestamp} from '../clock';
 import {ApiError, findById, parseBody} from '../http';
 import {defineAdminRoute, defineUserRoute, type UserContext} from '../route';

@@ -1,4 +1,4 @@
-import type {ErrorCode} from '../../../src/services/apiTypes.generated';
+import type {ErrorCode} from '../../../src/types/api.generated';
 import type {MemoryServer} from '../../memory-server/createMemoryServer';
 import {
   ApiError,

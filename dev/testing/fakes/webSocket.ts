@@ -1,4 +1,4 @@
-import type {LiveMessage} from '../../../src/services/apiTypes.generated';
+import type {LiveMessage} from '../../../src/types/api.generated';
 
 /** The part of `WebSocket` that the app uses. It stays connecting until a test acts as the server. */
 export class FakeWebSocket {

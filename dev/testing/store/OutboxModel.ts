@@ -1,4 +1,4 @@
-import {MAX_ATTACHMENT_COUNT} from '../../../src/domain/transactions/attachments';
+import {MAX_ATTACHMENT_COUNT} from '../../../src/domain/attachments/attachments';
 import {toApiFailure} from '../../../src/domain/failure';
 import type {
   TransactionDetailView,
@@ -8,8 +8,8 @@ import type {
   TransactionDetail,
   TransactionStatus,
   User,
-} from '../../../src/services/apiTypes.generated';
-import {transactionsApi} from '../../../src/store/api/transactionsApi';
+} from '../../../src/types/api.generated';
+import {transactionsApi} from '../../../src/store/transactions/transactionsApi';
 import {
   deleteTransaction,
   saveTransaction,

@@ -1,30 +1,30 @@
 import {AppState} from 'react-native';
 import type {AppStateStatus} from 'react-native';
 import {v4 as generateUuid} from 'uuid';
-import type {LocalAttachment} from '../../../src/domain/transactions/attachments';
+import type {LocalAttachment} from '../../../src/domain/attachments/attachments';
 import {buildDetailView} from '../../../src/domain/outbox/outboxViews';
-import type {CompletedForm} from '../../../src/domain/transactions/transactionForm';
+import type {CompletedForm} from '../../../src/domain/transactionForm/transactionForm';
 import {getTransactionValues} from '../../../src/domain/transactions/transactionView';
 import type {
   TransactionDetailView,
   TransactionReference,
   TransactionValues,
 } from '../../../src/domain/transactions/transactionView';
-import type {User} from '../../../src/services/apiTypes.generated';
-import {pickAttachments} from '../../../src/store/outbox/openForm';
+import type {User} from '../../../src/types/api.generated';
+import {pickAttachments} from '../../../src/store/transactionForm/openForm';
 import {saveTransaction} from '../../../src/store/outbox/transactionWrites';
 import type {AppDispatch} from '../../../src/store/rootReducer';
 import {
   signInWithPassword,
   signOut,
-} from '../../../src/store/session/authentication';
+} from '../../../src/store/auth/authentication';
 import {
   selectCachedDetail,
   selectCachedRow,
-  selectOutboxEntry,
+  selectOutboxItem,
   selectTransactionId,
   selectUnsentViews,
-} from '../../../src/store/transactionSelectors';
+} from '../../../src/store/transactions/transactionSelectors';
 import {createTestPlatform} from '../createTestPlatform';
 import type {TestPlatform} from '../createTestPlatform';
 import {TEST_PASSWORD} from '../createTestServer';
@@ -98,7 +98,10 @@ export class TestPhone {
     await waitUntilIdle();
   }
 
-  async leaveAppFor(durationMs: number, status: AppStateStatus = 'background') {
+  async simulateBackground(
+    durationMs: number,
+    status: AppStateStatus = 'background',
+  ) {
     const listener = jest.mocked(AppState).addEventListener.mock.lastCall?.[1];
     listener?.(status);
     jest.setSystemTime(Date.now() + durationMs);
@@ -159,7 +162,7 @@ export class TestPhone {
   findView(reference: TransactionReference): TransactionDetailView | undefined {
     const id = selectTransactionId(this.state, reference);
     return buildDetailView({
-      entry: selectOutboxEntry(this.state, reference),
+      entry: selectOutboxItem(this.state, reference),
       detail: selectCachedDetail(this.state, id),
       row: selectCachedRow(this.state, id),
       upload: this.state.outbox.upload,

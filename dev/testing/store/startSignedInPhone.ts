@@ -1,4 +1,4 @@
-import type {Role} from '../../../src/services/apiTypes.generated';
+import type {Role} from '../../../src/types/api.generated';
 import {createTestServer} from '../createTestServer';
 import {TestPhone} from './TestPhone';
 

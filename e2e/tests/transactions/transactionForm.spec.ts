@@ -1,4 +1,4 @@
-import type {Report} from '../../../src/services/apiTypes.generated';
+import type {Report} from '../../../src/types/api.generated';
 import {getButton, getScreenText, openTab} from '../../pages/app';
 import {signIn} from '../../pages/signIn';
 import {
@@ -14,7 +14,7 @@ import {
   getAmountInput,
   getChoice,
   getDescriptionInput,
-  openQuickAddSheet,
+  openTemplateSheet,
   pickFormDate,
   startTransaction,
 } from '../../pages/transactionForm';
@@ -245,7 +245,7 @@ test('a long press on + prefills a frequent transaction while offline', async ({
   await staff.createTransaction(fields);
   await staff.createTransaction(fields);
   await signIn(page, staff);
-  await openQuickAddSheet(page);
+  await openTemplateSheet(page);
   await expect(getSheetButton(page, /Trial lesson/)).toBeVisible();
   await expect
     .poll(
@@ -256,7 +256,7 @@ test('a long press on + prefills a frequent transaction while offline', async ({
   await setOffline(page, true);
   await page.reload();
 
-  await openQuickAddSheet(page);
+  await openTemplateSheet(page);
   await getSheetButton(page, /Trial lesson/).click();
   await expect(getAmountInput(page)).toHaveValue('25.00');
   await expect(getChoice(page, 'Student Fee')).toBeChecked();

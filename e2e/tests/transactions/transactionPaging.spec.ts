@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {TransactionPage} from '../../../src/services/apiTypes.generated';
+import type {TransactionPage} from '../../../src/types/api.generated';
 import {getButton, getScreenText, openTab} from '../../pages/app';
 import {signIn} from '../../pages/signIn';
 import {

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getFirstName} from '../../domain/people';
+import {getFirstName} from '../../domain/users/displayNames';
 import type {RowContext} from '../../domain/transactions/rowContext';
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import type {TransactionReference} from '../../domain/transactions/transactionView';
@@ -9,7 +9,7 @@ import {useFormatters} from '../../i18n/formatters';
 import type {
   PendingTransaction,
   ReviewDecision,
-} from '../../services/apiTypes.generated';
+} from '../../types/api.generated';
 import {radii, sizes, spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {Card} from '../common/Card';

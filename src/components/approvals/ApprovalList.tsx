@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Selection} from '../../domain/approvals/selection';
-import type {PendingTransaction} from '../../services/apiTypes.generated';
+import type {PendingTransaction} from '../../types/api.generated';
 import {spacing} from '../../styles/metrics';
 import {EmptyState} from '../feedback/EmptyState';
 import {PagedList} from '../transactionList/PagedList';

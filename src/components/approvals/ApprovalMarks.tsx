@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {TransactionReference} from '../../domain/transactions/transactionView';
-import type {PendingTransaction} from '../../services/apiTypes.generated';
+import type {PendingTransaction} from '../../types/api.generated';
 import {radii, sizes} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {ReviewDecision} from '../../services/apiTypes.generated';
+import type {ReviewDecision} from '../../types/api.generated';
 import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {Chip} from '../forms/Chip';
 

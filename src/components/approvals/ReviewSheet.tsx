@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {ReviewDecision} from '../../services/apiTypes.generated';
+import type {ReviewDecision} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
 import {NoteSheet, type NoteSheetProps} from './NoteSheet';
 

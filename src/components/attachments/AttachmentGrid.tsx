@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {AttachmentView} from '../../domain/transactions/attachments';
+import type {AttachmentView} from '../../domain/attachments/attachments';
 import {spacing} from '../../styles/metrics';
 import {FieldMessage} from '../forms/FieldText';
 import {AttachmentThumbnail} from './AttachmentThumbnail';

@@ -1,7 +1,7 @@
 import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import type {PdfViewerProps} from '../../platform/views';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';

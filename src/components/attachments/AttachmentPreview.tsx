@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';

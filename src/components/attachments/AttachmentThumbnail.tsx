@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {AttachmentView} from '../../domain/transactions/attachments';
+import type {AttachmentView} from '../../domain/attachments/attachments';
 import {radii, sizes} from '../../styles/metrics';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {IconCircle} from '../common/IconCircle';

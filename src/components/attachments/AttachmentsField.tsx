@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {
   MAX_ATTACHMENT_COUNT,
   type PickedFileError,
-} from '../../domain/transactions/attachments';
+} from '../../domain/attachments/attachments';
 import {useFieldStyles} from '../forms/fieldStyles';
 import {FieldLabel, FieldMessage} from '../forms/FieldText';
 

@@ -18,7 +18,7 @@ import {
   panImage,
   scaleImage,
   type Size,
-} from '../../domain/transactionDetail/zoom';
+} from '../../domain/attachments/zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const UNMEASURED_SIZE: Size = {width: 1, height: 1};

@@ -6,7 +6,7 @@ import {
   isWellFormedCode,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
-} from '../../domain/credentials';
+} from '../../domain/auth/credentials';
 
 function validateEmail(email: string) {
   if (email.trim() === '') {

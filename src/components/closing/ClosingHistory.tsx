@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {classifyClosingEvent} from '../../domain/settings/closing';
+import {classifyClosingEvent} from '../../domain/closing/closing';
 import {useFormatters} from '../../i18n/formatters';
-import type {ClosingEvent} from '../../services/apiTypes.generated';
+import type {ClosingEvent} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 import {IconCircle} from '../common/IconCircle';
 import {ListGroup} from '../layout/ListGroup';

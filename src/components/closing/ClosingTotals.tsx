@@ -2,10 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {useFormatters} from '../../i18n/formatters';
-import type {
-  ClosingPreview,
-  CurrencyTotals,
-} from '../../services/apiTypes.generated';
+import type {ClosingPreview, CurrencyTotals} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Section} from '../layout/Section';

@@ -4,7 +4,7 @@ import {
   getTransactionKey,
   type TransactionView,
 } from '../../domain/transactions/transactionView';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import {useFormatters} from '../../i18n/formatters';
 import {Section} from '../layout/Section';
 import {QueryPlaceholder} from '../feedback/QueryPlaceholder';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shiftPeriod} from '../../domain/periods';
-import type {ReopeningExtent} from '../../domain/settings/closing';
+import type {ReopeningExtent} from '../../domain/closing/closing';
 import {SheetRows} from '../sheets/OptionSheet';
 import {RadioRow} from '../forms/RadioRow';
 import {usePeriodFormatter} from './usePeriodFormatter';

@@ -4,7 +4,7 @@ import {
   getRowDetail,
   type RowContext,
 } from '../../domain/transactions/rowContext';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import type {DashboardView} from '../../domain/transactions/transactionLists';
 import {
   getTransactionKey,

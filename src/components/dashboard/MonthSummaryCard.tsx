@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CurrencyUnit} from '../../domain/money';
 import {useFormatters} from '../../i18n/formatters';
-import type {Totals} from '../../services/apiTypes.generated';
+import type {Totals} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {LargeFigure} from '../common/LargeFigure';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import type {ExportProgress} from '../../hooks/data/useExport';
+import type {ExportProgress} from '../../hooks/exports/useExport';
 import {useFormatters} from '../../i18n/formatters';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';

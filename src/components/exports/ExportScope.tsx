@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {
   normalizeFilters,
   type TransactionFilters,
-} from '../../domain/transactions/transactionFilters';
+} from '../../domain/transactionList/transactionFilters';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 import {Notice} from '../feedback/Notice';
 import {describeFilters} from '../transactionList/describeFilters';
 import type {FilterOptions} from '../transactionList/filterOptions';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {ExportFormat} from '../../services/apiTypes.generated';
+import type {ExportFormat} from '../../types/api.generated';
 import type {IconName} from '../common/Icon';
 import {SheetRows} from '../sheets/OptionSheet';
 import {RadioRow} from '../forms/RadioRow';

@@ -1,4 +1,4 @@
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import {LoadFailure} from './LoadFailure';
 import {ListSkeleton} from './Skeleton';
 

@@ -7,7 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import {getAxisMaximum, getColumnIndex} from '../../domain/reports/chartScale';
-import type {Report} from '../../services/apiTypes.generated';
+import type {Report} from '../../types/api.generated';
 import {ChartBars} from './ChartBars';
 import {ChartColumn} from './ChartColumn';
 import {ChartValueAxis} from './ChartValueAxis';

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RowContext} from '../../domain/transactions/rowContext';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {useFormatters} from '../../i18n/formatters';
 import type {
   CategoryTotal,
   PaymentMethodTotal,
   Report,
   TransactionType,
-} from '../../services/apiTypes.generated';
+} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 import {IconCircle} from '../common/IconCircle';
 import {ListGroup} from '../layout/ListGroup';

@@ -1,5 +1,5 @@
 import Svg, {G, Line, Path} from 'react-native-svg';
-import type {ReportBucket} from '../../services/apiTypes.generated';
+import type {ReportBucket} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 
 export const PLOT_HEIGHT = 132;

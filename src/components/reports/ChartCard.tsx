@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../i18n/formatters';
-import type {Report} from '../../services/apiTypes.generated';
+import type {Report} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {AppText} from '../common/AppText';

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormatters} from '../../i18n/formatters';
-import type {Report, ReportBucket} from '../../services/apiTypes.generated';
+import type {Report, ReportBucket} from '../../types/api.generated';
 import {createThemedStyles} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {formatBucketTick, formatBucketTitle} from './bucketLabels';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../i18n/formatters';
-import type {Report} from '../../services/apiTypes.generated';
+import type {Report} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 import {fontFamilies} from '../../styles/typography';
 import {AppText} from '../common/AppText';

@@ -1,5 +1,5 @@
 import type {Formatters} from '../../i18n/formatters';
-import type {ReportPeriod} from '../../services/apiTypes.generated';
+import type {ReportPeriod} from '../../types/api.generated';
 
 const DAYS_BETWEEN_MONTH_TICKS = 7;
 

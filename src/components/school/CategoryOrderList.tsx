@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {LinearTransition} from 'react-native-reanimated';
-import {moveItem} from '../../domain/settings/ordering';
-import type {Category} from '../../services/apiTypes.generated';
+import {moveItem} from '../../domain/school/ordering';
+import type {Category} from '../../types/api.generated';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';

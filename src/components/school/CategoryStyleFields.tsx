@@ -5,7 +5,7 @@ import type {
   Category,
   CategoryColor,
   CategoryIcon,
-} from '../../services/apiTypes.generated';
+} from '../../types/api.generated';
 import {radii} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
 import {Icon} from '../common/Icon';

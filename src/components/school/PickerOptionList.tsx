@@ -7,7 +7,7 @@ import {
   searchOptions,
   sortOptions,
   type PickerOption,
-} from '../../domain/settings/pickerOptions';
+} from '../../domain/school/pickerOptions';
 import {spacing} from '../../styles/metrics';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {Badge} from '../common/Badge';

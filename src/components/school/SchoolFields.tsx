@@ -1,6 +1,6 @@
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
+import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
 import {Notice} from '../feedback/Notice';
 import {FormTextField} from '../forms/FormTextField';
 import {SelectField} from '../forms/SelectField';

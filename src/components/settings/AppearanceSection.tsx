@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Appearance} from '../../domain/preferences';
+import type {Appearance} from '../../domain/settings/preferences';
 import {OptionSheet, type SheetOption} from '../sheets/OptionSheet';
 import {ListGroup} from '../layout/ListGroup';
 import {ListRow} from '../layout/ListRow';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../i18n/formatters';
-import type {Settings} from '../../services/apiTypes.generated';
+import type {Settings} from '../../types/api.generated';
 import {ListGroup} from '../layout/ListGroup';
 import {ListRow} from '../layout/ListRow';
 import {Section} from '../layout/Section';

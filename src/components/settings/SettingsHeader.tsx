@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {User} from '../../services/apiTypes.generated';
+import type {User} from '../../types/api.generated';
 import {radii} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {HeaderLink} from '../layout/HeaderCard';

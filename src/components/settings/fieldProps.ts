@@ -1,7 +1,7 @@
 // Props for `FormTextField`.
 import {t} from 'i18next';
 import type {FieldPath, FieldValues, UseFormReturn} from 'react-hook-form';
-import {countCharacters} from '../../domain/credentials';
+import {countCharacters} from '../../domain/auth/credentials';
 
 /** The server trims text, so whitespace alone counts as empty. */
 export function getRequiredTextRules(emptyMessage: string, maximum: number) {

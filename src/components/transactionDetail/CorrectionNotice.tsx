@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {getFirstName} from '../../domain/people';
+import {getFirstName} from '../../domain/users/displayNames';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {Notice} from '../feedback/Notice';
 

@@ -6,9 +6,9 @@ import {
   type HistoryAction,
   type HistoryItem,
 } from '../../domain/transactionDetail/history';
-import {getFirstName} from '../../domain/people';
+import {getFirstName} from '../../domain/users/displayNames';
 import {useFormatters} from '../../i18n/formatters';
-import type {StatusEvent} from '../../services/apiTypes.generated';
+import type {StatusEvent} from '../../types/api.generated';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';

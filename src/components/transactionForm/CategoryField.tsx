@@ -1,7 +1,7 @@
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import type {Category} from '../../services/apiTypes.generated';
+import type {Category} from '../../types/api.generated';
 import {spacing} from '../../styles/metrics';
 import {CategoryTile} from './CategoryTile';
 import {ChoiceField} from './ChoiceField';

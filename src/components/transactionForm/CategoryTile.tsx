@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import type {Category} from '../../services/apiTypes.generated';
+import type {Category} from '../../types/api.generated';
 import {radii} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {AppText} from '../common/AppText';

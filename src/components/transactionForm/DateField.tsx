@@ -10,7 +10,7 @@ import {
 } from '../../domain/dates';
 import {useFormatters} from '../../i18n/formatters';
 import type {DatePickerProps} from '../../platform/views';
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 import {SelectField} from '../forms/SelectField';
 import {ClosedPeriodNotice} from '../transactionDetail/ClosedPeriodNotice';
 import type {FormControl} from './formControl';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {ApiFailure} from '../../domain/failure';
 import {parseAmount} from '../../domain/money';
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 import {Button} from '../common/Button';
 import {FailureNotice} from '../feedback/Notice';
 import {ButtonRow} from '../layout/ButtonRow';

@@ -1,7 +1,7 @@
 import {memo, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {PaymentMethod} from '../../services/apiTypes.generated';
+import type {PaymentMethod} from '../../types/api.generated';
 import {Chip, ChipRow} from '../forms/Chip';
 import {ChoiceField, formatChoiceName} from './ChoiceField';
 import type {FormControl} from './formControl';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getDeviceToday} from '../../domain/dates';
 import type {DateRange} from '../../domain/periods';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {findPresetName} from '../../domain/transactionList/dateRanges';
 import {
   getFilterRange,

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {ListSkeleton} from '../feedback/Skeleton';

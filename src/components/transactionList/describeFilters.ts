@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import type {DateRange} from '../../domain/periods';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {
   getFilterRange,
   type FilterName,

@@ -5,7 +5,7 @@ import type {
   Category,
   TransactionStatus,
   User,
-} from '../../services/apiTypes.generated';
+} from '../../types/api.generated';
 import type {Tone} from '../../styles/colors';
 import {useAppTheme} from '../../styles/theme';
 import type {IconName} from '../common/Icon';

@@ -19,7 +19,7 @@ export function AddButton({onPress, onShowTemplates}: AddButtonProps) {
     <Touchable
       aria-label={t('dashboard.addEntry')}
       accessibilityActions={[
-        {name: 'showTemplates', label: t('quickAdd.showTemplates')},
+        {name: 'showTemplates', label: t('templates.showTemplates')},
       ]}
       onAccessibilityAction={onShowTemplates}
       onPress={onPress}

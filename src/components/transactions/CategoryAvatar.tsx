@@ -1,4 +1,4 @@
-import type {Category, CategoryIcon} from '../../services/apiTypes.generated';
+import type {Category, CategoryIcon} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 import type {IconName} from '../common/Icon';
 import {IconCircle} from '../common/IconCircle';

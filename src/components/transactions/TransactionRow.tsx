@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
-import type {Category} from '../../services/apiTypes.generated';
+import type {Category} from '../../types/api.generated';
 import {TouchableCard} from '../common/Card';
 import {StatusBadge} from './StatusBadge';
 import {TransactionSummary} from './TransactionSummary';

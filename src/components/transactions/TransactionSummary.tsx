@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {TransactionValues} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
-import type {Category} from '../../services/apiTypes.generated';
+import type {Category} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {AppText} from '../common/AppText';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../i18n/formatters';
-import type {DeletionRequest} from '../../services/apiTypes.generated';
+import type {DeletionRequest} from '../../types/api.generated';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';

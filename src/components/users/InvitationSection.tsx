@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {InvitationState} from '../../services/apiTypes.generated';
+import type {InvitationState} from '../../types/api.generated';
 import type {Tone} from '../../styles/colors';
 import type {IconName} from '../common/Icon';
 import {Notice} from '../feedback/Notice';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 import type {IconName} from '../common/Icon';
 import {ListGroup} from '../layout/ListGroup';
 import {RadioRow} from '../forms/RadioRow';

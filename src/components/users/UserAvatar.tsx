@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {getInitials, getTintIndex} from '../../domain/settings/users';
+import {getInitials, getTintIndex} from '../../domain/users/users';
 import {radii} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {getUserStatus, type UserStatus} from '../../domain/settings/users';
-import type {User} from '../../services/apiTypes.generated';
+import {getUserStatus, type UserStatus} from '../../domain/users/users';
+import type {User} from '../../types/api.generated';
 import type {Tone} from '../../styles/colors';
 import {Badge} from '../common/Badge';
 

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import type {User} from '../../services/apiTypes.generated';
+import type {User} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
 import {UserAvatar} from './UserAvatar';
 import {UserBadge} from './UserBadge';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {User} from '../../services/apiTypes.generated';
+import type {User} from '../../types/api.generated';
 import {ListGroup} from '../layout/ListGroup';
 import {ListRow} from '../layout/ListRow';
 import {Section} from '../layout/Section';

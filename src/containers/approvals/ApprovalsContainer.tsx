@@ -1,13 +1,13 @@
 import {useCallback, useState, useTransition} from 'react';
 import {showFailureToast} from '../../components/feedback/toast';
 import {MAX_SELECTION_SIZE} from '../../domain/approvals/selection';
-import {useSettings} from '../../hooks/data/useSchoolData';
+import {useSettings} from '../../hooks/school/useSchoolData';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {ApprovalsScreen} from '../../screens/approvals/ApprovalsScreen';
 import type {
   PendingTransaction,
   ReviewDecision,
-} from '../../services/apiTypes.generated';
+} from '../../types/api.generated';
 import {useOpenTransaction} from '../transactions/useOpenTransaction';
 import {BulkReviewContainer, type BulkReview} from './BulkReviewContainer';
 import {ReviewSheetContainer} from './ReviewSheetContainer';

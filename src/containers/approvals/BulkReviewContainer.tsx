@@ -11,11 +11,8 @@ import {
 } from '../../domain/approvals/selection';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useSubmission} from '../../hooks/useSubmission';
-import type {
-  BulkReviewResult,
-  ReviewDecision,
-} from '../../services/apiTypes.generated';
-import {useReviewTransactionsMutation} from '../../store/api/approvalsApi';
+import type {BulkReviewResult, ReviewDecision} from '../../types/api.generated';
+import {useReviewTransactionsMutation} from '../../store/approvals/approvalsApi';
 import {useOpenTransaction} from '../transactions/useOpenTransaction';
 
 export interface BulkReview {

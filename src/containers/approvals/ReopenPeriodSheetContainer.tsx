@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {EARLIEST_DATE, shiftDate} from '../../domain/dates';
-import {useSettings} from '../../hooks/data/useSchoolData';
+import {useSettings} from '../../hooks/school/useSchoolData';
 import {useSubmission} from '../../hooks/useSubmission';
 import {useFormatters} from '../../i18n/formatters';
-import {useUpdateSettingsMutation} from '../../store/api/schoolApi';
+import {useUpdateSettingsMutation} from '../../store/school/schoolApi';
 
 interface ReopenPeriodSheetContainerProps {
   /** The date of the transaction that cannot be approved. */

@@ -8,10 +8,10 @@ import {
 import {toApiFailure, type FailureCode} from '../../domain/failure';
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
-import {useSettings} from '../../hooks/data/useSchoolData';
+import {useSettings} from '../../hooks/school/useSchoolData';
 import {useSubmission} from '../../hooks/useSubmission';
-import type {ReviewDecision} from '../../services/apiTypes.generated';
-import {useReviewTransactionMutation} from '../../store/api/approvalsApi';
+import type {ReviewDecision} from '../../types/api.generated';
+import {useReviewTransactionMutation} from '../../store/approvals/approvalsApi';
 import {ReopenPeriodSheetContainer} from './ReopenPeriodSheetContainer';
 import {SheetSummaryContainer} from './SheetSummaryContainer';
 

@@ -1,6 +1,6 @@
 import {SheetSummary} from '../../components/approvals/SheetSummary';
 import {TransactionSummary} from '../../components/transactions/TransactionSummary';
-import {getFirstName} from '../../domain/people';
+import {getFirstName} from '../../domain/users/displayNames';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useFormatters} from '../../i18n/formatters';

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {
   listUniqueApprovals,
   loadApprovals,
-} from '../../store/api/approvalPaging';
-import {useListApprovalsInfiniteQuery} from '../../store/api/approvalsApi';
+} from '../../store/approvals/approvalPaging';
+import {useListApprovalsInfiniteQuery} from '../../store/approvals/approvalsApi';
 
 /** The pending transactions of `creatorId`, or of everyone, oldest first. */
 export function useApprovalQueue(creatorId: string | undefined) {

@@ -9,7 +9,7 @@ import {
   toggleInSelection,
   type Selection,
 } from '../../domain/approvals/selection';
-import type {PendingTransaction} from '../../services/apiTypes.generated';
+import type {PendingTransaction} from '../../types/api.generated';
 
 const EMPTY_SELECTION: Selection = new Map();
 

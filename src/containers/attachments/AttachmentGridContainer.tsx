@@ -8,8 +8,8 @@ import {
 import {
   PDF_MIME,
   type AttachmentView,
-} from '../../domain/transactions/attachments';
-import {useAttachmentUri} from '../../hooks/transactions/useAttachmentUri';
+} from '../../domain/attachments/attachments';
+import {useAttachmentUri} from '../../hooks/attachments/useAttachmentUri';
 import type {AppNavigation} from '../../navigation/routes';
 
 interface AttachmentGridContainerProps {

@@ -5,11 +5,11 @@ import {
 import {
   PDF_MIME,
   type AttachmentView,
-} from '../../domain/transactions/attachments';
-import {useAttachmentUri} from '../../hooks/transactions/useAttachmentUri';
+} from '../../domain/attachments/attachments';
+import {useAttachmentUri} from '../../hooks/attachments/useAttachmentUri';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {AppRouteProps} from '../../navigation/routes';
-import {AttachmentViewerScreen} from '../../screens/transactions/AttachmentViewerScreen';
+import {AttachmentViewerScreen} from '../../screens/attachments/AttachmentViewerScreen';
 
 export function AttachmentViewerContainer({
   navigation,

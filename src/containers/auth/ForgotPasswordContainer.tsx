@@ -1,7 +1,7 @@
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AuthRouteProps} from '../../navigation/routes';
 import {ForgotPasswordScreen} from '../../screens/auth/ForgotPasswordScreen';
-import {useRequestPasswordResetMutation} from '../../store/api/accountApi';
+import {useRequestPasswordResetMutation} from '../../store/auth/authApi';
 
 export function ForgotPasswordContainer({
   navigation,

@@ -1,6 +1,6 @@
 import {useNavigation, type RouteProp} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useIsOnline} from '../../hooks/data/useIsOnline';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {LegalRouteParams} from '../../navigation/routes';
 import {LegalScreen} from '../../screens/auth/LegalScreen';

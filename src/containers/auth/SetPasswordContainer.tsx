@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {normalizeCode} from '../../domain/credentials';
-import {useSessionActions} from '../../hooks/session/useSessionActions';
+import {normalizeCode} from '../../domain/auth/credentials';
+import {useSessionActions} from '../../hooks/auth/useSessionActions';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AuthRouteProps} from '../../navigation/routes';
 import {
   SetPasswordScreen,
   type SetPasswordValues,
 } from '../../screens/auth/SetPasswordScreen';
-import {useSetPasswordMutation} from '../../store/api/accountApi';
+import {useSetPasswordMutation} from '../../store/auth/authApi';
 
 export function SetPasswordContainer({
   navigation,

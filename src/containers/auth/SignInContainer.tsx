@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useSession} from '../../hooks/session/useSession';
-import {useSessionActions} from '../../hooks/session/useSessionActions';
+import {useSession} from '../../hooks/auth/useSession';
+import {useSessionActions} from '../../hooks/auth/useSessionActions';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AuthRouteProps} from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showFailureToast} from '../../components/feedback/toast';
-import {useSessionActions} from '../../hooks/session/useSessionActions';
+import {useSessionActions} from '../../hooks/auth/useSessionActions';
 
 /** Returns a function that shows the biometric prompt and resolves with whether it passed. */
 export function useBiometricUnlock(): () => Promise<boolean> {

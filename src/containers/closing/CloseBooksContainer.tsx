@@ -2,17 +2,17 @@ import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getDeviceToday} from '../../domain/dates';
-import {getClosableRange, getClosingDate} from '../../domain/settings/closing';
-import {useDashboard} from '../../hooks/data/useDashboard';
-import {useSettings} from '../../hooks/data/useSchoolData';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {getClosableRange, getClosingDate} from '../../domain/closing/closing';
+import {useDashboard} from '../../hooks/dashboard/useDashboard';
+import {useSettings} from '../../hooks/school/useSchoolData';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CloseBooksScreen} from '../../screens/closing/CloseBooksScreen';
 import {
   useGetClosingPreviewQuery,
   useListClosingEventsQuery,
-} from '../../store/api/schoolApi';
+} from '../../store/school/schoolApi';
 import {CloseBooksSheet, ReopenBooksSheet} from './closingSheets';
 import {PendingSectionContainer} from './PendingSectionContainer';
 

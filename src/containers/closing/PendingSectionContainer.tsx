@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {PendingSection} from '../../components/closing/PendingSection';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
-import {useTransactionList} from '../../hooks/transactions/useTransactionList';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
+import {useTransactionList} from '../../hooks/transactionList/useTransactionList';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {AppNavigation} from '../../navigation/routes';
-import type {ClosingPreview} from '../../services/apiTypes.generated';
+import type {ClosingPreview} from '../../types/api.generated';
 import {useOpenTransaction} from '../transactions/useOpenTransaction';
 
 export function PendingSectionContainer({preview}: {preview: ClosingPreview}) {

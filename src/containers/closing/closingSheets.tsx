@@ -5,10 +5,10 @@ import {ReopeningExtentPicker} from '../../components/closing/ReopeningExtentPic
 import {
   getDateAfterReopening,
   type ReopeningExtent,
-} from '../../domain/settings/closing';
+} from '../../domain/closing/closing';
 import {useFormatters} from '../../i18n/formatters';
-import type {ClosingPreview} from '../../services/apiTypes.generated';
-import {useUpdateSettingsMutation} from '../../store/api/schoolApi';
+import type {ClosingPreview} from '../../types/api.generated';
+import {useUpdateSettingsMutation} from '../../store/school/schoolApi';
 import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
 
 function useSetClosedThroughDate() {

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
-import {useDashboard} from '../../hooks/data/useDashboard';
-import {useSettings} from '../../hooks/data/useSchoolData';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
+import {useDashboard} from '../../hooks/dashboard/useDashboard';
+import {useSettings} from '../../hooks/school/useSchoolData';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';

@@ -6,13 +6,13 @@ import {DateRangeFields} from '../../components/transactionList/DateRangeFields'
 import {getDeviceToday} from '../../domain/dates';
 import {getExportBaseName} from '../../domain/exports/exportFileName';
 import type {DateRange} from '../../domain/periods';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
-import {useExport} from '../../hooks/data/useExport';
-import {useSyncStatus} from '../../hooks/data/useSyncStatus';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
+import {useExport} from '../../hooks/exports/useExport';
+import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
-import type {ExportFormat} from '../../services/apiTypes.generated';
+import type {ExportFormat} from '../../types/api.generated';
 import {useFilterOptions} from '../transactionList/useFilterOptions';
 
 interface ExportSheetContainerProps {

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {getDeviceToday} from '../../domain/dates';
 import {getPeriodRange} from '../../domain/periods';
 import type {PeriodSelection} from '../../domain/reports/periodSelection';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
-import {useSettings} from '../../hooks/data/useSchoolData';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
+import {useSettings} from '../../hooks/school/useSchoolData';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';
 import {ReportsScreen} from '../../screens/reports/ReportsScreen';
-import {useGetReportQuery} from '../../store/api/reportsApi';
+import {useGetReportQuery} from '../../store/reports/reportsApi';
 import {ExportSheetContainer} from '../exports/ExportSheetContainer';
 
 export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {

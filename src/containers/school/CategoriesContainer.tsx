@@ -1,8 +1,11 @@
-import {useCategories} from '../../hooks/data/useSchoolData';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {useCategories} from '../../hooks/school/useSchoolData';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CategoriesScreen} from '../../screens/school/CategoriesScreen';
-import {schoolApi, useUpdateCategoryMutation} from '../../store/api/schoolApi';
+import {
+  schoolApi,
+  useUpdateCategoryMutation,
+} from '../../store/school/schoolApi';
 
 export function CategoriesContainer({navigation}: AppRouteProps<'Categories'>) {
   const query = useOnlineQueryState(

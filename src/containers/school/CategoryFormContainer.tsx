@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import type {CategoryFormValues} from '../../components/school/CategoryStyleFields';
-import {useCategories} from '../../hooks/data/useSchoolData';
+import {useCategories} from '../../hooks/school/useSchoolData';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CategoryFormScreen} from '../../screens/school/CategoryFormScreen';
 import {
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
-} from '../../store/api/schoolApi';
+} from '../../store/school/schoolApi';
 import {useFormRoute} from '../settings/useFormRoute';
 import {ArchiveRowContainer} from './ArchiveRowContainer';
 

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {useCategories} from '../../hooks/data/useSchoolData';
+import {useCategories} from '../../hooks/school/useSchoolData';
 import type {AppRouteProps} from '../../navigation/routes';
 import {
   CategoryOrderScreen,
   type CategoryOrder,
 } from '../../screens/school/CategoryOrderScreen';
-import {useReorderCategoriesMutation} from '../../store/api/schoolApi';
+import {useReorderCategoriesMutation} from '../../store/school/schoolApi';
 import {useFormRoute} from '../settings/useFormRoute';
 
 export function CategoryOrderContainer({

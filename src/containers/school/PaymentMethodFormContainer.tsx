@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {usePaymentMethods} from '../../hooks/data/useSchoolData';
+import {usePaymentMethods} from '../../hooks/school/useSchoolData';
 import type {AppRouteProps} from '../../navigation/routes';
 import {PaymentMethodFormScreen} from '../../screens/school/PaymentMethodFormScreen';
-import type {CreatePaymentMethodRequest} from '../../services/apiTypes.generated';
+import type {CreatePaymentMethodRequest} from '../../types/api.generated';
 import {
   useCreatePaymentMethodMutation,
   useUpdatePaymentMethodMutation,
-} from '../../store/api/schoolApi';
+} from '../../store/school/schoolApi';
 import {useFormRoute} from '../settings/useFormRoute';
 import {ArchiveRowContainer} from './ArchiveRowContainer';
 

@@ -1,11 +1,11 @@
-import {usePaymentMethods} from '../../hooks/data/useSchoolData';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {usePaymentMethods} from '../../hooks/school/useSchoolData';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {PaymentMethodsScreen} from '../../screens/school/PaymentMethodsScreen';
 import {
   schoolApi,
   useUpdatePaymentMethodMutation,
-} from '../../store/api/schoolApi';
+} from '../../store/school/schoolApi';
 
 export function PaymentMethodsContainer({
   navigation,

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import type {SchoolFormValues} from '../../components/school/SchoolFields';
-import {useSettings} from '../../hooks/data/useSchoolData';
+import {useSettings} from '../../hooks/school/useSchoolData';
 import type {AppRouteProps} from '../../navigation/routes';
 import {SchoolScreen} from '../../screens/school/SchoolScreen';
-import type {Settings} from '../../services/apiTypes.generated';
+import type {Settings} from '../../types/api.generated';
 import {useFormRoute} from '../settings/useFormRoute';
 import {useSchoolForm} from './useSchoolForm';
 

@@ -2,17 +2,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import type {SchoolFormValues} from '../../components/school/SchoolFields';
-import {getFirstName} from '../../domain/people';
-import {getPrefillValue} from '../../domain/settings/pickerOptions';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {getFirstName} from '../../domain/users/displayNames';
+import {getPrefillValue} from '../../domain/school/pickerOptions';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import {SchoolSetupScreen} from '../../screens/school/SchoolSetupScreen';
-import type {Settings} from '../../services/apiTypes.generated';
+import type {Settings} from '../../types/api.generated';
 import {
   useListCurrenciesQuery,
   useListTimeZonesQuery,
-} from '../../store/api/schoolApi';
+} from '../../store/school/schoolApi';
 import {SignOutSheet} from '../settings/accountSheets';
 import {useSchoolForm} from './useSchoolForm';
 

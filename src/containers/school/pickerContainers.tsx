@@ -2,15 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {
   toCurrencyOption,
   toTimeZoneOption,
-} from '../../domain/settings/pickerOptions';
-import {useQueryState} from '../../hooks/data/queryState';
+} from '../../domain/school/pickerOptions';
+import {useQueryState} from '../../hooks/useQueryState';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {AppRouteProps} from '../../navigation/routes';
 import {SearchPickerScreen} from '../../screens/school/SearchPickerScreen';
 import {
   useListCurrenciesQuery,
   useListTimeZonesQuery,
-} from '../../store/api/schoolApi';
+} from '../../store/school/schoolApi';
 
 export function CurrencyPickerContainer({
   navigation,

@@ -7,13 +7,13 @@ import {
   formatOption,
   toCurrencyOption,
   toTimeZoneOption,
-} from '../../domain/settings/pickerOptions';
+} from '../../domain/school/pickerOptions';
 import type {AppNavigation, AppRouteProps} from '../../navigation/routes';
 import type {SchoolFormRoute} from '../../navigation/settingsRoutes';
 import {
   useListCurrenciesQuery,
   useUpdateSettingsMutation,
-} from '../../store/api/schoolApi';
+} from '../../store/school/schoolApi';
 
 /** The picker screens return their choices as the route's params, which override `defaults`. */
 export function useSchoolForm(defaults: {currency: string; timeZone: string}) {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {ChangePasswordScreen} from '../../screens/settings/ChangePasswordScreen';
-import type {ChangePasswordRequest} from '../../services/apiTypes.generated';
-import {useChangePasswordMutation} from '../../store/api/accountApi';
+import type {ChangePasswordRequest} from '../../types/api.generated';
+import {useChangePasswordMutation} from '../../store/auth/authApi';
 import {useFormRoute} from './useFormRoute';
 
 export function ChangePasswordContainer() {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {
   DevicesScreen,
@@ -9,7 +9,7 @@ import {
 import {
   useListDeviceSessionsQuery,
   useRevokeDeviceSessionMutation,
-} from '../../store/api/accountApi';
+} from '../../store/auth/authApi';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 export function DevicesContainer({navigation}: AppRouteProps<'Devices'>) {

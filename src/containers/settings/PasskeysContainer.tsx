@@ -6,17 +6,17 @@ import {
   showSuccessToast,
 } from '../../components/feedback/toast';
 import {toApiFailure} from '../../domain/failure';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppRouteProps} from '../../navigation/routes';
 import {PasskeysScreen} from '../../screens/settings/PasskeysScreen';
-import type {Passkey} from '../../services/apiTypes.generated';
+import type {Passkey} from '../../types/api.generated';
 import {
   useAddPasskeyMutation,
   useListPasskeysQuery,
   useRemovePasskeyMutation,
-} from '../../store/api/accountApi';
+} from '../../store/auth/authApi';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 export function PasskeysContainer({navigation}: AppRouteProps<'Passkeys'>) {

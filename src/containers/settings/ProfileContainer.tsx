@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {ProfileScreen} from '../../screens/settings/ProfileScreen';
-import type {UpdateProfileRequest} from '../../services/apiTypes.generated';
-import {useUpdateProfileMutation} from '../../store/api/accountApi';
+import type {UpdateProfileRequest} from '../../types/api.generated';
+import {useUpdateProfileMutation} from '../../store/auth/authApi';
 import {useFormRoute} from './useFormRoute';
 
 export function ProfileContainer() {

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {SchoolSection} from '../../components/settings/SchoolSection';
-import {countDeletionRequests} from '../../domain/settings/users';
+import {countDeletionRequests} from '../../domain/users/users';
 import {
   useCategories,
   usePaymentMethods,
   useSettings,
-} from '../../hooks/data/useSchoolData';
+} from '../../hooks/school/useSchoolData';
 import type {AppNavigation} from '../../navigation/routes';
-import {useListUsersQuery} from '../../store/api/usersApi';
+import {useListUsersQuery} from '../../store/users/usersApi';
 
 function countUnarchived(items: {archived: boolean}[] | undefined) {
   return items?.filter(item => !item.archived).length;

@@ -5,11 +5,11 @@ import {
   showFailureToast,
 } from '../../components/feedback/toast';
 import {SecuritySection} from '../../components/settings/SecuritySection';
-import {useSession} from '../../hooks/session/useSession';
-import {useSessionActions} from '../../hooks/session/useSessionActions';
+import {useSession} from '../../hooks/auth/useSession';
+import {useSessionActions} from '../../hooks/auth/useSessionActions';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppNavigation} from '../../navigation/routes';
-import {useListPasskeysQuery} from '../../store/api/accountApi';
+import {useListPasskeysQuery} from '../../store/auth/authApi';
 
 export function SecuritySectionContainer() {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useAppearance} from '../../hooks/session/useAppearance';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {useAppearance} from '../../hooks/settings/useAppearance';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {TabRouteProps} from '../../navigation/routes';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {SupportScreen} from '../../screens/settings/SupportScreen';
-import type {SupportMessageRequest} from '../../services/apiTypes.generated';
-import {useSendSupportMessageMutation} from '../../store/api/accountApi';
+import type {SupportMessageRequest} from '../../types/api.generated';
+import {useSendSupportMessageMutation} from '../../store/auth/authApi';
 import {useFormRoute} from './useFormRoute';
 
 export function SupportContainer() {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/feedback/Notice';
-import {useSyncStatus} from '../../hooks/data/useSyncStatus';
-import {useSessionActions} from '../../hooks/session/useSessionActions';
-import {useCancelDeletionRequestMutation} from '../../store/api/accountApi';
+import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
+import {useSessionActions} from '../../hooks/auth/useSessionActions';
+import {useCancelDeletionRequestMutation} from '../../store/auth/authApi';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 interface AccountSheetProps {

@@ -2,7 +2,7 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {FormRouteProps} from '../../components/forms/GuardedFormScreen';
 import {createLocalFailure} from '../../domain/failure';
-import {useIsOnline} from '../../hooks/data/useIsOnline';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSubmission} from '../../hooks/useSubmission';
 
 /** Connects a pushed form to `saveValues`, and goes back once that resolves. */

@@ -14,7 +14,7 @@ import {
 } from '../../components/transactionDetail/actionAppearance';
 import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useTransactionWrites} from '../../hooks/transactions/useTransactionWrites';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {useSubmission} from '../../hooks/useSubmission';
 import {SheetSummaryContainer} from '../approvals/SheetSummaryContainer';
 

@@ -8,15 +8,15 @@ import {
 import type {ApiFailure} from '../../domain/failure';
 import {createPrefilledSource} from '../../domain/transactionForm/formSource';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
-import {useSettings} from '../../hooks/data/useSchoolData';
-import {useSyncStatus} from '../../hooks/data/useSyncStatus';
+import {useSettings} from '../../hooks/school/useSchoolData';
+import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
 import {useTransactionWrites} from '../../hooks/transactions/useTransactionWrites';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppNavigation} from '../../navigation/routes';
-import {TransactionDetailScreen} from '../../screens/transactions/TransactionDetailScreen';
-import type {ReviewDecision} from '../../services/apiTypes.generated';
+import {TransactionDetailScreen} from '../../screens/transactionDetail/TransactionDetailScreen';
+import type {ReviewDecision} from '../../types/api.generated';
 import {ReviewSheetContainer} from '../approvals/ReviewSheetContainer';
 import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
 import {

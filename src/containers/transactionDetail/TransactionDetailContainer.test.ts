@@ -4,7 +4,7 @@ import {
   type TestServer,
 } from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 
 async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', {name}));

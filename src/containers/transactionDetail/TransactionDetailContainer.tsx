@@ -1,6 +1,6 @@
-import {useTransactionDetail} from '../../hooks/transactions/useTransactionDetail';
+import {useTransactionDetail} from '../../hooks/transactionDetail/useTransactionDetail';
 import type {AppRouteProps} from '../../navigation/routes';
-import {TransactionDetailPlaceholder} from '../../screens/transactions/TransactionDetailPlaceholder';
+import {TransactionDetailPlaceholder} from '../../screens/transactionDetail/TransactionDetailPlaceholder';
 import {LoadedDetailContainer} from './LoadedDetailContainer';
 
 export function TransactionDetailContainer({

@@ -3,8 +3,8 @@ import {
   type PermittedActions,
 } from '../../domain/transactions/transactionActions';
 import type {TransactionView} from '../../domain/transactions/transactionView';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
-import {useListUsersQuery} from '../../store/api/usersApi';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useListUsersQuery} from '../../store/users/usersApi';
 
 export function usePermittedActions(
   transaction: TransactionView,

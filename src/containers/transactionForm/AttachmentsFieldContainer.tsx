@@ -6,7 +6,7 @@ import {RemoveAttachmentSheet} from '../../components/attachments/RemoveAttachme
 import {SourceButtons} from '../../components/attachments/SourceButtons';
 import {showFailureToast} from '../../components/feedback/toast';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
-import {MAX_ATTACHMENT_COUNT} from '../../domain/transactions/attachments';
+import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments/attachments';
 import {listFormAttachments} from '../../domain/transactionForm/formInputs';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';

@@ -4,16 +4,16 @@ import {useFormState} from 'react-hook-form';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
 import {FormFooter} from '../../components/transactionForm/FormFooter';
-import type {OpenForm} from '../../domain/transactions/transactionForm';
+import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import type {
   TransactionReference,
   TransactionValues,
 } from '../../domain/transactions/transactionView';
-import {useOpenForm} from '../../hooks/transactions/useOpenForm';
+import {useOpenForm} from '../../hooks/transactionForm/useOpenForm';
 import {useTransactionWrites} from '../../hooks/transactions/useTransactionWrites';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppNavigation} from '../../navigation/routes';
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 
 interface FormFooterContainerProps {
   form: TransactionForm;

@@ -3,10 +3,10 @@ import {memo, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
 import type {FormChoices} from '../../domain/transactionForm/formInputs';
-import type {OpenForm} from '../../domain/transactions/transactionForm';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import type {OpenForm} from '../../domain/transactionForm/transactionForm';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
-import {TransactionFormScreen} from '../../screens/transactions/TransactionFormScreen';
+import {TransactionFormScreen} from '../../screens/transactionForm/TransactionFormScreen';
 import {AttachmentsFieldContainer} from './AttachmentsFieldContainer';
 import {FormFooterContainer} from './FormFooterContainer';
 

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {getFormChoices} from '../../domain/transactionForm/formInputs';
-import type {OpenForm} from '../../domain/transactions/transactionForm';
+import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import type {
   Category,
   PaymentMethod,
   Settings,
-} from '../../services/apiTypes.generated';
+} from '../../types/api.generated';
 import {FormScreenContainer} from './FormScreenContainer';
 import {useTransactionForm} from './useTransactionForm';
 

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp, restartApp} from '../../../dev/testing/renderApp';
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', {name});
 const getChoice = (name: string) => screen.getByRole('radio', {name});

@@ -2,14 +2,14 @@ import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {getDeviceToday} from '../../domain/dates';
 import {createOpenForm} from '../../domain/transactionForm/formSource';
-import {useFormDefaults} from '../../hooks/transactions/useFormDefaults';
+import {useFormDefaults} from '../../hooks/transactionForm/useFormDefaults';
 import {
   useCategories,
   usePaymentMethods,
   useSettings,
-} from '../../hooks/data/useSchoolData';
+} from '../../hooks/school/useSchoolData';
 import type {AppRouteProps} from '../../navigation/routes';
-import {TransactionFormPlaceholder} from '../../screens/transactions/TransactionFormPlaceholder';
+import {TransactionFormPlaceholder} from '../../screens/transactionForm/TransactionFormPlaceholder';
 import {LoadedFormContainer} from './LoadedFormContainer';
 
 export function TransactionFormContainer({

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {PickError} from '../../components/attachments/AttachmentsField';
-import type {LocalAttachment} from '../../domain/transactions/attachments';
-import {useAttachmentPicker} from '../../hooks/transactions/useAttachmentPicker';
+import type {LocalAttachment} from '../../domain/attachments/attachments';
+import {useAttachmentPicker} from '../../hooks/attachments/useAttachmentPicker';
 import type {AttachmentSource} from '../../platform/attachments';
 
 interface PickingOptions {

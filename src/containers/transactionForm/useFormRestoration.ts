@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {t} from 'i18next';
 import {useEffect, useEffectEvent} from 'react';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {useOpenForm} from '../../hooks/transactions/useOpenForm';
+import {useOpenForm} from '../../hooks/transactionForm/useOpenForm';
 import type {AppNavigation} from '../../navigation/routes';
 
 /** On mount, reopens the form that was open when the app was terminated. */

@@ -5,9 +5,9 @@ import {
   type FormChoices,
   type FormInputs,
 } from '../../domain/transactionForm/formInputs';
-import type {OpenForm} from '../../domain/transactions/transactionForm';
+import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import type {TransactionValues} from '../../domain/transactions/transactionView';
-import {useOpenForm} from '../../hooks/transactions/useOpenForm';
+import {useOpenForm} from '../../hooks/transactionForm/useOpenForm';
 
 function validateInputs(
   inputs: FormInputs,

@@ -1,6 +1,6 @@
 import {useNavigationState} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTransactionList} from '../../hooks/transactions/useTransactionList';
+import {useTransactionList} from '../../hooks/transactionList/useTransactionList';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';

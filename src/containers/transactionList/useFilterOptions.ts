@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {buildFilterOptions} from '../../components/transactionList/filterOptions';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
-import {useListUsersQuery} from '../../store/api/usersApi';
+import {useListUsersQuery} from '../../store/users/usersApi';
 
 /** Only an admin gets options for `created_by`. */
 export function useFilterOptions() {

@@ -1,5 +1,5 @@
 import {useCallback, useState} from 'react';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 
 /** Holds the list's filters. Each navigation that passes new `routeFilters` replaces them. */
 export function useTransactionFilters(

@@ -3,7 +3,7 @@ import {memo, useState} from 'react';
 import {AddButton} from '../../components/transactions/AddButton';
 import type {FormSource} from '../../domain/transactionForm/formSource';
 import type {AppNavigation} from '../../navigation/routes';
-import {QuickAddSheetContainer} from '../transactionForm/QuickAddSheetContainer';
+import {TemplateSheetContainer} from '../transactionForm/TemplateSheetContainer';
 import {useFormRestoration} from '../transactionForm/useFormRestoration';
 
 export const AddButtonContainer = memo(function AddButtonContainer() {
@@ -23,7 +23,7 @@ export const AddButtonContainer = memo(function AddButtonContainer() {
         onShowTemplates={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <QuickAddSheetContainer
+        <TemplateSheetContainer
           onOpenForm={openForm}
           onDismiss={() => setIsSheetOpen(false)}
         />

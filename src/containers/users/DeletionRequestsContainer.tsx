@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {DeletionRequestsScreen} from '../../screens/users/DeletionRequestsScreen';
-import type {DeletionRequest} from '../../services/apiTypes.generated';
+import type {DeletionRequest} from '../../types/api.generated';
 import {
   useCompleteDeletionRequestMutation,
   useListDeletionRequestsQuery,
-} from '../../store/api/usersApi';
+} from '../../store/users/usersApi';
 import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
 
 export function DeletionRequestsContainer({

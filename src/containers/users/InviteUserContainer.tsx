@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {InviteUserScreen} from '../../screens/users/InviteUserScreen';
-import type {InviteUserRequest} from '../../services/apiTypes.generated';
-import {useInviteUserMutation} from '../../store/api/usersApi';
+import type {InviteUserRequest} from '../../types/api.generated';
+import {useInviteUserMutation} from '../../store/users/usersApi';
 import {useFormRoute} from '../settings/useFormRoute';
 
 export function InviteUserContainer() {

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {ROLE_ICONS} from '../../components/users/RolePicker';
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import type {UserAction} from '../../screens/users/UserDetailScreen';
-import type {Role, User} from '../../services/apiTypes.generated';
+import type {Role, User} from '../../types/api.generated';
 import {
   useResendInvitationMutation,
   useUpdateUserMutation,
-} from '../../store/api/usersApi';
+} from '../../store/users/usersApi';
 import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
 
 interface UserSheetProps {

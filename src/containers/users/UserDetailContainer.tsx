@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {
   UserDetailScreen,
   type UserAction,
 } from '../../screens/users/UserDetailScreen';
-import {useListUsersQuery} from '../../store/api/usersApi';
+import {useListUsersQuery} from '../../store/users/usersApi';
 import {UserActionSheet} from './UserActionSheet';
 
 export function UserDetailContainer({

@@ -1,8 +1,8 @@
-import {useCurrentUser} from '../../hooks/session/useCurrentUser';
-import {useOnlineQueryState} from '../../hooks/data/useOnlineQueryState';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {UsersScreen} from '../../screens/users/UsersScreen';
-import {useListUsersQuery} from '../../store/api/usersApi';
+import {useListUsersQuery} from '../../store/users/usersApi';
 
 export function UsersContainer({navigation}: AppRouteProps<'Users'>) {
   const currentUser = useCurrentUser();

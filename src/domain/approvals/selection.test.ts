@@ -1,5 +1,5 @@
 import {createTestServer} from '../../../dev/testing/createTestServer';
-import type {PendingTransaction} from '../../services/apiTypes.generated';
+import type {PendingTransaction} from '../../types/api.generated';
 import {
   addToSelection,
   MAX_SELECTION_SIZE,

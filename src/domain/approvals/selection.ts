@@ -3,7 +3,7 @@ import type {
   ErrorCode,
   PendingTransaction,
   TransactionType,
-} from '../../services/apiTypes.generated';
+} from '../../types/api.generated';
 import type {CurrencyUnit} from '../money';
 
 /** The server's limit for one bulk review. */

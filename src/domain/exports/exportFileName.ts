@@ -1,4 +1,4 @@
-import type {TransactionFilters} from '../transactions/transactionFilters';
+import type {TransactionFilters} from '../transactionList/transactionFilters';
 import {getFilterRange} from '../transactionList/filterNames';
 
 /** Returns a file name without an extension. It holds only dates, so no user text becomes a path. */

@@ -1,10 +1,7 @@
-import type {
-  Attachment,
-  TransactionDetail,
-} from '../../services/apiTypes.generated';
+import type {Attachment, TransactionDetail} from '../../types/api.generated';
 import type {ApiFailure, FailureCode} from '../failure';
 import {getAttemptedUpload} from './outbox';
-import type {Outbox, OutboxEntry, Write} from './outbox';
+import type {Outbox, OutboxItem, Write} from './outbox';
 import {isWriteObsolete, planNextWrite, putEntry} from './writePlanning';
 
 /** An upload answers with the attachment, every other write with the transaction. */
@@ -61,10 +58,10 @@ export function beginAttempt(
  * current record, and adopting a reviewer's rejection from it would plan a second submission.
  */
 function getSyncedChanges(
-  entry: OutboxEntry,
+  entry: OutboxItem,
   write: Write,
   response: {id: string; number?: number},
-): Partial<OutboxEntry> {
+): Partial<OutboxItem> {
   switch (write.kind) {
     case 'create':
       return {

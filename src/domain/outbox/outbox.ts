@@ -1,9 +1,6 @@
 // These types are a stored format: changing one needs a migration (docs/offline.md).
-import type {
-  Attachment,
-  TransactionStatus,
-} from '../../services/apiTypes.generated';
-import type {LocalAttachment} from '../transactions/attachments';
+import type {Attachment, TransactionStatus} from '../../types/api.generated';
+import type {LocalAttachment} from '../attachments/attachments';
 import type {FailureCode} from '../failure';
 import type {
   LocalTransaction,
@@ -37,7 +34,7 @@ interface SyncError {
 }
 
 /** The unsent changes to one transaction. */
-export interface OutboxEntry {
+export interface OutboxItem {
   /** The transaction as the user last saved it, with its target status. */
   transaction: LocalTransaction;
   /** The status that the next write expects on the server; null before creation. */
@@ -56,7 +53,7 @@ export interface OutboxEntry {
 /** One user's unsent changes. */
 export interface Outbox {
   /** By `client_id`, in the order of their first change. */
-  entries: Record<string, OutboxEntry>;
+  entries: Record<string, OutboxItem>;
   /** Server ids by `client_id`, for screens that were opened before the creation. */
   createdTransactionIds: Record<string, string>;
   /** Server records by local attachment id, for forms that were opened before the upload. */
@@ -74,7 +71,7 @@ export const EMPTY_OUTBOX: Outbox = {
 
 export function getAttemptedUpload({
   attempt,
-}: OutboxEntry): LocalAttachment | null {
+}: OutboxItem): LocalAttachment | null {
   return attempt?.write.kind === 'upload_attachment'
     ? attempt.write.attachment
     : null;
@@ -90,7 +87,7 @@ export function listLocalAttachments(outbox: Outbox): LocalAttachment[] {
 }
 
 /** Whether the server has approved the transaction, or may have. */
-export function mayBeLocked({syncedStatus, attempt}: OutboxEntry): boolean {
+export function mayBeLocked({syncedStatus, attempt}: OutboxItem): boolean {
   const isApproving =
     attempt !== null &&
     'status' in attempt.write &&
@@ -99,6 +96,6 @@ export function mayBeLocked({syncedStatus, attempt}: OutboxEntry): boolean {
 }
 
 /** Whether the server has the transaction, or may have. Its currency is then fixed. */
-export function mayBeCreated({syncedStatus, attempt}: OutboxEntry): boolean {
+export function mayBeCreated({syncedStatus, attempt}: OutboxItem): boolean {
   return syncedStatus !== null || attempt !== null;
 }

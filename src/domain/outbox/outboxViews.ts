@@ -2,16 +2,16 @@ import type {
   Attachment,
   Transaction,
   TransactionDetail,
-} from '../../services/apiTypes.generated';
-import {toAttachmentView} from '../transactions/attachments';
-import type {AttachmentView} from '../transactions/attachments';
+} from '../../types/api.generated';
+import {toAttachmentView} from '../attachments/attachments';
+import type {AttachmentView} from '../attachments/attachments';
 import {toTransactionView} from '../transactions/transactionView';
 import type {
   TransactionDetailView,
   TransactionView,
 } from '../transactions/transactionView';
 import {mayBeCreated, mayBeLocked} from './outbox';
-import type {OutboxEntry} from './outbox';
+import type {OutboxItem} from './outbox';
 
 export interface UploadProgress {
   attachmentId: string;
@@ -19,14 +19,14 @@ export interface UploadProgress {
 }
 
 interface DetailSources {
-  entry: OutboxEntry | undefined;
+  entry: OutboxItem | undefined;
   detail: TransactionDetail | undefined;
   /** The same transaction in a cached list. */
   row: Transaction | undefined;
   upload: UploadProgress | null;
 }
 
-export function toUnsentView(entry: OutboxEntry): TransactionView {
+export function toUnsentView(entry: OutboxItem): TransactionView {
   return {
     ...entry.transaction,
     display_status: entry.error ? 'sync_failed' : 'queued',
@@ -38,7 +38,7 @@ export function toUnsentView(entry: OutboxEntry): TransactionView {
 
 function mergeAttachments(
   storedAttachments: Attachment[],
-  entry: OutboxEntry,
+  entry: OutboxItem,
   upload: UploadProgress | null,
 ): AttachmentView[] {
   // The server lists a committed upload, last, before the outbox receives its id. The limit hides that copy.

@@ -1,14 +1,10 @@
-import type {
-  Role,
-  TransactionStatus,
-  User,
-} from '../../services/apiTypes.generated';
-import {createLocalFailure, FailureError} from '../failure';
-import type {CompletedForm} from '../transactions/transactionForm';
+import type {Role, TransactionStatus, User} from '../../types/api.generated';
+import {createLocalFailure, ApiError} from '../failure';
+import type {CompletedForm} from '../transactionForm/transactionForm';
 import {getTransactionValues} from '../transactions/transactionView';
 import type {LocalTransaction} from '../transactions/transactionView';
 import {mayBeCreated, mayBeLocked} from './outbox';
-import type {Outbox, OutboxEntry} from './outbox';
+import type {Outbox, OutboxItem} from './outbox';
 import {putEntry, removeEntry} from './writePlanning';
 
 const NO_CHANGES = {
@@ -17,7 +13,7 @@ const NO_CHANGES = {
   deletionReason: null,
   attempt: null,
   error: null,
-} satisfies Partial<OutboxEntry>;
+} satisfies Partial<OutboxItem>;
 
 export function getSubmittedStatus(role: Role): TransactionStatus {
   return role === 'admin' ? 'approved' : 'pending';
@@ -27,7 +23,7 @@ function createNewEntry(
   form: CompletedForm,
   user: User,
   now: string,
-): OutboxEntry {
+): OutboxItem {
   return {
     ...NO_CHANGES,
     syncedStatus: null,
@@ -56,14 +52,14 @@ function createNewEntry(
 function getOrCreateEntry(
   outbox: Outbox,
   original: LocalTransaction,
-): OutboxEntry {
+): OutboxItem {
   const entry = outbox.entries[original.client_id];
   if (entry) {
     return entry;
   }
   const id = original.id ?? outbox.createdTransactionIds[original.client_id];
   if (id === undefined) {
-    throw new FailureError(createLocalFailure('not_found'));
+    throw new ApiError(createLocalFailure('not_found'));
   }
   const values = getTransactionValues(original);
   return {
@@ -94,7 +90,7 @@ function getOrCreateEntry(
 /** Splits the form's removals into files that were never uploaded and the server's attachments. */
 function mergeAttachmentChanges(
   outbox: Outbox,
-  entry: OutboxEntry,
+  entry: OutboxItem,
   form: CompletedForm,
 ) {
   const keptAttachments = entry.addedAttachments.filter(
@@ -124,7 +120,7 @@ export function saveForm(
     : createNewEntry(form, user, now);
   const changesCurrency = form.values.currency !== entry.transaction.currency;
   if (mayBeLocked(entry) || (changesCurrency && mayBeCreated(entry))) {
-    throw new FailureError(createLocalFailure('status_conflict'));
+    throw new ApiError(createLocalFailure('status_conflict'));
   }
   const addedCount =
     form.addedAttachments.length - form.removedAttachmentIds.length;

@@ -1,5 +1,5 @@
 import {getTransactionValues} from '../transactions/transactionView';
-import type {Outbox, OutboxEntry, Write} from './outbox';
+import type {Outbox, OutboxItem, Write} from './outbox';
 
 /** Compares JSON values whose keys are in the same order. */
 function isEqualJson(left: unknown, right: unknown): boolean {
@@ -7,7 +7,7 @@ function isEqualJson(left: unknown, right: unknown): boolean {
 }
 
 /** Returns the next write that moves the server towards `entry.transaction`; null if none is left. */
-export function planNextWrite(entry: OutboxEntry): Write | null {
+export function planNextWrite(entry: OutboxItem): Write | null {
   const {syncedStatus} = entry;
   const targetStatus = entry.transaction.status;
   const values = getTransactionValues(entry.transaction);
@@ -54,7 +54,7 @@ export function planNextWrite(entry: OutboxEntry): Write | null {
 function planDeletion({
   syncedStatus,
   deletionReason,
-}: OutboxEntry): Write | null {
+}: OutboxItem): Write | null {
   if (syncedStatus === null || syncedStatus === 'deleted') {
     return null;
   }
@@ -65,7 +65,7 @@ function planDeletion({
 }
 
 /** Whether a later change by the user has made `write` unnecessary. */
-export function isWriteObsolete(entry: OutboxEntry, write: Write): boolean {
+export function isWriteObsolete(entry: OutboxItem, write: Write): boolean {
   return !isEqualJson(planNextWrite(entry), write);
 }
 
@@ -77,7 +77,7 @@ export function removeEntry(outbox: Outbox, clientId: string): Outbox {
 }
 
 /** Adds or replaces `entry`, or removes it if it has nothing left to send. */
-export function putEntry(outbox: Outbox, entry: OutboxEntry): Outbox {
+export function putEntry(outbox: Outbox, entry: OutboxItem): Outbox {
   const clientId = entry.transaction.client_id;
   if (entry.attempt === null && planNextWrite(entry) === null) {
     return removeEntry(outbox, clientId);

@@ -1,4 +1,4 @@
-import type {ReportBucket} from '../../services/apiTypes.generated';
+import type {ReportBucket} from '../../types/api.generated';
 
 const ROUND_MULTIPLES = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 

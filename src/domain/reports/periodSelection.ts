@@ -1,4 +1,4 @@
-import type {ReportPeriod} from '../../services/apiTypes.generated';
+import type {ReportPeriod} from '../../types/api.generated';
 import {EARLIEST_DATE, getLatestTransactionDate} from '../dates';
 import {getPeriodRange, shiftPeriod} from '../periods';
 

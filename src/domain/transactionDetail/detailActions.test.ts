@@ -1,5 +1,5 @@
 import {createTestServer} from '../../../dev/testing/createTestServer';
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 import {getPermittedActions} from '../transactions/transactionActions';
 import {
   toTransactionView,

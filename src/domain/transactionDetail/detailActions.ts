@@ -1,4 +1,4 @@
-import type {Role} from '../../services/apiTypes.generated';
+import type {Role} from '../../types/api.generated';
 import type {PermittedActions} from '../transactions/transactionActions';
 import type {TransactionView} from '../transactions/transactionView';
 

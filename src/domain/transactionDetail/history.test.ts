@@ -1,4 +1,4 @@
-import type {TransactionStatus} from '../../services/apiTypes.generated';
+import type {TransactionStatus} from '../../types/api.generated';
 import {buildHistory} from './history';
 
 function listActions(statuses: TransactionStatus[]) {

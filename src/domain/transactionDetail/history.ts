@@ -1,4 +1,4 @@
-import type {StatusEvent} from '../../services/apiTypes.generated';
+import type {StatusEvent} from '../../types/api.generated';
 
 export type HistoryAction =
   | 'created'

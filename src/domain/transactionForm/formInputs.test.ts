@@ -1,5 +1,5 @@
 import {createTestServer} from '../../../dev/testing/createTestServer';
-import type {TransactionFormFields} from '../transactions/transactionForm';
+import type {TransactionFormFields} from './transactionForm';
 import {
   toTransactionView,
   type TransactionView,

@@ -1,13 +1,10 @@
-import type {Category, PaymentMethod} from '../../services/apiTypes.generated';
+import type {Category, PaymentMethod} from '../../types/api.generated';
 import {
   toAttachmentView,
   type AttachmentView,
-} from '../transactions/attachments';
+} from '../attachments/attachments';
 import {parseAmount, type CurrencyUnit} from '../money';
-import type {
-  OpenForm,
-  TransactionFormFields,
-} from '../transactions/transactionForm';
+import type {OpenForm, TransactionFormFields} from './transactionForm';
 import type {
   TransactionValues,
   TransactionView,

@@ -1,8 +1,5 @@
 import {formatAmountInput} from '../money';
-import type {
-  OpenForm,
-  TransactionFormFields,
-} from '../transactions/transactionForm';
+import type {OpenForm, TransactionFormFields} from './transactionForm';
 import type {
   TransactionDetailView,
   TransactionValues,

@@ -1,5 +1,5 @@
 import type {DateRange} from '../periods';
-import type {TransactionFilters} from '../transactions/transactionFilters';
+import type {TransactionFilters} from './transactionFilters';
 
 /** A filter whose value is one of a list of options. */
 export type OptionFilterName =

@@ -1,9 +1,5 @@
-import type {
-  Category,
-  PaymentMethod,
-  Role,
-} from '../../services/apiTypes.generated';
-import {getFirstName} from '../people';
+import type {Category, PaymentMethod, Role} from '../../types/api.generated';
+import {getFirstName} from '../users/displayNames';
 import type {TransactionView} from './transactionView';
 
 /** What a list needs to turn a transaction's ids into words. */

@@ -1,5 +1,5 @@
 import {createTestServer} from '../../../dev/testing/createTestServer';
-import type {User} from '../../services/apiTypes.generated';
+import type {User} from '../../types/api.generated';
 import {getPermittedActions} from './transactionActions';
 import {toTransactionView} from './transactionView';
 import type {TransactionView} from './transactionView';

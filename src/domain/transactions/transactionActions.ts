@@ -1,4 +1,4 @@
-import type {User} from '../../services/apiTypes.generated';
+import type {User} from '../../types/api.generated';
 import type {TransactionView} from './transactionView';
 
 export interface PermittedActions {

@@ -2,9 +2,9 @@ import type {
   Dashboard,
   Transaction,
   TransactionPage,
-} from '../../services/apiTypes.generated';
-import {matchesFilters} from './transactionFilters';
-import type {TransactionFilters} from './transactionFilters';
+} from '../../types/api.generated';
+import {matchesFilters} from '../transactionList/transactionFilters';
+import type {TransactionFilters} from '../transactionList/transactionFilters';
 import type {LocalTransaction, TransactionView} from './transactionView';
 
 const RECENT_COUNT = 10;

@@ -3,8 +3,8 @@ import type {
   StatusEvent,
   Transaction,
   TransactionStatus,
-} from '../../services/apiTypes.generated';
-import type {AttachmentView} from './attachments';
+} from '../../types/api.generated';
+import type {AttachmentView} from '../attachments/attachments';
 import type {FailureCode} from '../failure';
 
 /** Identifies a transaction. `id` is null until the server has it. */

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {RowContext} from '../../domain/transactions/rowContext';
-import {useCategories, usePaymentMethods} from '../data/useSchoolData';
-import {useCurrentUser} from '../session/useCurrentUser';
+import {useCategories, usePaymentMethods} from '../school/useSchoolData';
+import {useCurrentUser} from '../auth/useCurrentUser';
 
 function indexById<Item extends {id: string}>(items: Item[] = []) {
   return new Map(items.map(item => [item.id, item]));

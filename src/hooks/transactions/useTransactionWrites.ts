@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import type {CompletedForm} from '../../domain/transactions/transactionForm';
+import type {CompletedForm} from '../../domain/transactionForm/transactionForm';
 import type {TransactionView} from '../../domain/transactions/transactionView';
 import {
   deleteTransaction,

@@ -12,7 +12,7 @@ import {Button} from '../../components/common/Button';
 import {Screen} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {MAX_SELECTION_SIZE} from '../../domain/approvals/selection';
-import type {ReviewDecision} from '../../services/apiTypes.generated';
+import type {ReviewDecision} from '../../types/api.generated';
 
 interface ApprovalsScreenProps extends ApprovalListProps, CreatorChipsProps {
   /** The length of the whole queue. Undefined while it is unknown. */

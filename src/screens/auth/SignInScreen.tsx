@@ -16,7 +16,7 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import type {ApiFailure} from '../../domain/failure';
-import type {SessionEndReason} from '../../domain/session';
+import type {SessionEndReason} from '../../domain/auth/session';
 import type {LegalDocument} from '../../navigation/routes';
 import type {BiometryType} from '../../platform/credentials';
 import {useIsCompactLayout} from '../../styles/useIsCompactLayout';

@@ -10,12 +10,9 @@ import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
 import {QueryPlaceholder} from '../../components/feedback/QueryPlaceholder';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import {useFormatters} from '../../i18n/formatters';
-import type {
-  ClosingEvent,
-  ClosingPreview,
-} from '../../services/apiTypes.generated';
+import type {ClosingEvent, ClosingPreview} from '../../types/api.generated';
 
 interface NextClosingProps {
   /** The proposed last closed date. Null if every finished month is closed. */

@@ -11,7 +11,7 @@ import {ListSkeleton} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import type {DashboardView} from '../../domain/transactions/transactionLists';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 
 interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
   query: QueryState<DashboardView>;

@@ -21,9 +21,9 @@ import {
   ReportTotalsSkeleton,
 } from '../../components/reports/ReportTotals';
 import type {RowContext} from '../../domain/transactions/rowContext';
-import type {TransactionFilters} from '../../domain/transactions/transactionFilters';
-import type {QueryState} from '../../hooks/data/queryState';
-import type {Report} from '../../services/apiTypes.generated';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
+import type {QueryState} from '../../hooks/useQueryState';
+import type {Report} from '../../types/api.generated';
 
 interface ReportsScreenProps extends PeriodPickerProps {
   query: QueryState<Report>;

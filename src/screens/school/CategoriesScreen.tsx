@@ -9,11 +9,8 @@ import {
 } from '../../components/school/ArchivableList';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {CategoryAvatar} from '../../components/transactions/CategoryAvatar';
-import type {QueryState} from '../../hooks/data/queryState';
-import type {
-  Category,
-  TransactionType,
-} from '../../services/apiTypes.generated';
+import type {QueryState} from '../../hooks/useQueryState';
+import type {Category, TransactionType} from '../../types/api.generated';
 
 interface CategoriesScreenProps extends ArchivableListActions<Category> {
   query: QueryState<Category[]>;

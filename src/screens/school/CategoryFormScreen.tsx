@@ -13,11 +13,8 @@ import {
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
 import {CategoryAvatar} from '../../components/transactions/CategoryAvatar';
-import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
-import type {
-  Category,
-  TransactionType,
-} from '../../services/apiTypes.generated';
+import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
+import type {Category, TransactionType} from '../../types/api.generated';
 
 interface CategoryFormScreenProps extends FormRouteProps<CategoryFormValues> {
   type: TransactionType;

@@ -6,7 +6,7 @@ import {
   GuardedFormScreen,
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
-import type {Category} from '../../services/apiTypes.generated';
+import type {Category} from '../../types/api.generated';
 
 export interface CategoryOrder {
   categories: Category[];

@@ -12,11 +12,11 @@ import {
   GuardedFormScreen,
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
-import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
+import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
 import type {
   CreatePaymentMethodRequest,
   PaymentMethod,
-} from '../../services/apiTypes.generated';
+} from '../../types/api.generated';
 
 interface PaymentMethodFormScreenProps extends FormRouteProps<CreatePaymentMethodRequest> {
   /** Undefined for a new payment method. */

@@ -8,8 +8,8 @@ import {
 } from '../../components/school/ArchivableList';
 import {getPaymentMethodIcon} from '../../components/school/paymentMethodIcon';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
-import type {QueryState} from '../../hooks/data/queryState';
-import type {PaymentMethod} from '../../services/apiTypes.generated';
+import type {QueryState} from '../../hooks/useQueryState';
+import type {PaymentMethod} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';
 
 interface PaymentMethodsScreenProps extends ArchivableListActions<PaymentMethod> {

@@ -9,7 +9,7 @@ import {
   GuardedFormScreen,
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
-import type {Settings} from '../../services/apiTypes.generated';
+import type {Settings} from '../../types/api.generated';
 
 interface SchoolScreenProps
   extends FormRouteProps<SchoolFormValues>, SchoolPickerFields {

@@ -10,8 +10,8 @@ import {
 } from '../../components/school/PickerOptionList';
 import {QueryPlaceholder} from '../../components/feedback/QueryPlaceholder';
 import {SearchField} from '../../components/forms/SearchField';
-import type {PickerOption} from '../../domain/settings/pickerOptions';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {PickerOption} from '../../domain/school/pickerOptions';
+import type {QueryState} from '../../hooks/useQueryState';
 import {spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 

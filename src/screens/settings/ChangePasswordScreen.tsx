@@ -14,7 +14,7 @@ import {
   GuardedFormScreen,
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
-import type {ChangePasswordRequest} from '../../services/apiTypes.generated';
+import type {ChangePasswordRequest} from '../../types/api.generated';
 
 export function ChangePasswordScreen(
   formProps: FormRouteProps<ChangePasswordRequest>,

@@ -7,9 +7,9 @@ import {ListRow} from '../../components/layout/ListRow';
 import {Section} from '../../components/layout/Section';
 import {Footnote} from '../../components/settings/Footnote';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import {useFormatters} from '../../i18n/formatters';
-import type {DeviceSession} from '../../services/apiTypes.generated';
+import type {DeviceSession} from '../../types/api.generated';
 
 export interface NamedSession {
   id: string;

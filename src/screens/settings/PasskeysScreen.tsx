@@ -7,9 +7,9 @@ import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
 import {Footnote} from '../../components/settings/Footnote';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import {useFormatters} from '../../i18n/formatters';
-import type {Passkey} from '../../services/apiTypes.generated';
+import type {Passkey} from '../../types/api.generated';
 
 interface PasskeysScreenProps {
   query: QueryState<Passkey[]>;

@@ -15,12 +15,9 @@ import {
 import {ROLE_ICONS} from '../../components/users/RolePicker';
 import {UserAvatar} from '../../components/users/UserAvatar';
 import {formatCalendarDate} from '../../domain/dates';
-import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
+import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
 import {useFormatters} from '../../i18n/formatters';
-import type {
-  UpdateProfileRequest,
-  User,
-} from '../../services/apiTypes.generated';
+import type {UpdateProfileRequest, User} from '../../types/api.generated';
 
 interface ProfileScreenProps extends FormRouteProps<UpdateProfileRequest> {
   user: User;

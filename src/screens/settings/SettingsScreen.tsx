@@ -11,8 +11,8 @@ import {
   type LegalSectionActions,
 } from '../../components/settings/LegalSection';
 import {SettingsHeader} from '../../components/settings/SettingsHeader';
-import type {Appearance} from '../../domain/preferences';
-import type {User} from '../../services/apiTypes.generated';
+import type {Appearance} from '../../domain/settings/preferences';
+import type {User} from '../../types/api.generated';
 
 interface SettingsScreenProps extends LegalSectionActions {
   user: User;

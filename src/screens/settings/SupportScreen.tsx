@@ -11,8 +11,8 @@ import {
   GuardedFormScreen,
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
-import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
-import type {SupportMessageRequest} from '../../services/apiTypes.generated';
+import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
+import type {SupportMessageRequest} from '../../types/api.generated';
 
 interface SupportScreenProps extends FormRouteProps<SupportMessageRequest> {
   replyAddress: string;

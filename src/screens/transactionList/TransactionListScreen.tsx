@@ -15,7 +15,7 @@ import type {RowContext} from '../../domain/transactions/rowContext';
 import {
   isUnfiltered,
   normalizeFilters,
-} from '../../domain/transactions/transactionFilters';
+} from '../../domain/transactionList/transactionFilters';
 import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 

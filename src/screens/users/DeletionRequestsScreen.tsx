@@ -6,9 +6,9 @@ import {Section} from '../../components/layout/Section';
 import {Footnote} from '../../components/settings/Footnote';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {DeletionRequestCard} from '../../components/users/DeletionRequestCard';
-import type {QueryState} from '../../hooks/data/queryState';
+import type {QueryState} from '../../hooks/useQueryState';
 import {useFormatters} from '../../i18n/formatters';
-import type {DeletionRequest} from '../../services/apiTypes.generated';
+import type {DeletionRequest} from '../../types/api.generated';
 
 interface DeletionRequestsScreenProps {
   query: QueryState<DeletionRequest[]>;

@@ -13,8 +13,8 @@ import {
 } from '../../components/forms/GuardedFormScreen';
 import {LabeledField} from '../../components/forms/LabeledField';
 import {RolePicker} from '../../components/users/RolePicker';
-import {MAX_TEXT_LENGTHS} from '../../domain/settings/textLimits';
-import type {InviteUserRequest} from '../../services/apiTypes.generated';
+import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
+import type {InviteUserRequest} from '../../types/api.generated';
 
 export function InviteUserScreen(formProps: FormRouteProps<InviteUserRequest>) {
   const {t} = useTranslation();

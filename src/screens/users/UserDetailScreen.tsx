@@ -8,8 +8,8 @@ import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {InvitationSection} from '../../components/users/InvitationSection';
 import {RolePicker} from '../../components/users/RolePicker';
 import {UserHeader} from '../../components/users/UserHeader';
-import type {QueryState} from '../../hooks/data/queryState';
-import type {Role, User} from '../../services/apiTypes.generated';
+import type {QueryState} from '../../hooks/useQueryState';
+import type {Role, User} from '../../types/api.generated';
 
 export type UserAction =
   `make_${Role}` | 'resend_invitation' | 'deactivate' | 'reactivate';

@@ -3,9 +3,9 @@ import {Button} from '../../components/common/Button';
 import {Notice} from '../../components/feedback/Notice';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {UserSection} from '../../components/users/UserSection';
-import {countDeletionRequests} from '../../domain/settings/users';
-import type {QueryState} from '../../hooks/data/queryState';
-import type {User} from '../../services/apiTypes.generated';
+import {countDeletionRequests} from '../../domain/users/users';
+import type {QueryState} from '../../hooks/useQueryState';
+import type {User} from '../../types/api.generated';
 
 interface UsersScreenProps {
   query: QueryState<User[]>;

@@ -2,11 +2,11 @@ import {v4 as generateUuid} from 'uuid';
 import {
   getAttachmentFileName,
   validatePickedFile,
-} from '../../domain/transactions/attachments';
+} from '../../domain/attachments/attachments';
 import type {
   LocalAttachment,
   PickedFileError,
-} from '../../domain/transactions/attachments';
+} from '../../domain/attachments/attachments';
 import {listLocalAttachments} from '../../domain/outbox/outbox';
 import type {Outbox} from '../../domain/outbox/outbox';
 import type {PickedFile} from '../../platform/attachments';

@@ -1,4 +1,4 @@
-import type {LocalAttachment} from '../../domain/transactions/attachments';
+import type {LocalAttachment} from '../../domain/attachments/attachments';
 import {createLocalFailure} from '../../domain/failure';
 import type {ApiResult} from '../../domain/failure';
 import type {WriteResponse} from '../../domain/outbox/attempts';

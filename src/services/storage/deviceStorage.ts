@@ -1,7 +1,7 @@
-import type {Appearance, FormDefaults} from '../../domain/preferences';
-import type {OpenForm} from '../../domain/transactions/transactionForm';
+import type {Appearance, FormDefaults} from '../../domain/settings/preferences';
+import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import type {KeyValueStore} from '../../platform/storage';
-import type {User} from '../apiTypes.generated';
+import type {User} from '../../types/api.generated';
 import {createStoredValue} from './storedValue';
 
 export function getUserKey(userId: string, name: string): string {

@@ -1,5 +1,5 @@
-import {getAttachmentFileName} from '../../domain/transactions/attachments';
-import type {LocalAttachment} from '../../domain/transactions/attachments';
+import {getAttachmentFileName} from '../../domain/attachments/attachments';
+import type {LocalAttachment} from '../../domain/attachments/attachments';
 import type {FileLocation} from '../../platform/storage';
 
 /** Holds every copy of the server's files, and is erased when a session ends. */

@@ -6,7 +6,7 @@ import {
 } from '../../../dev/testing/store/OutboxModel';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
 import {getPermittedActions} from '../../domain/transactions/transactionActions';
-import {syncNow} from './replay';
+import {flushOutbox} from './replay';
 
 declare const process: {env: {OUTBOX_SEQUENCE_COUNT?: string}};
 
@@ -84,7 +84,7 @@ async function changeTransaction({model, phone}: Context, step: Step) {
     isCreatorActive: true,
   });
   if (step.retriesWhileOpen) {
-    void phone.dispatch(syncNow());
+    void phone.dispatch(flushOutbox());
   }
   await runMicrotasks(step.microtaskCount);
 
@@ -106,7 +106,7 @@ async function runStep(context: Context, step: Step) {
       await model.saveForm(null, step.form);
       break;
     case 'retry':
-      void phone.dispatch(syncNow());
+      void phone.dispatch(flushOutbox());
       break;
     case 'toggle_connection':
       connectivityMonitor.setOnline(!connectivityMonitor.isOnline());

@@ -6,7 +6,7 @@ import type {Outbox} from '../../domain/outbox/outbox';
 import type {UploadProgress} from '../../domain/outbox/outboxViews';
 import type {SyncNotice} from '../../domain/outbox/syncNotice';
 import type {ReplayStatus} from '../../services/outbox/replayScheduler';
-import {sessionEnded} from '../session/sessionSlice';
+import {sessionEnded} from '../auth/sessionSlice';
 
 interface OutboxState {
   /** A read-only copy of the signed-in user's outbox on disk. */

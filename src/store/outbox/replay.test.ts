@@ -4,8 +4,8 @@ import {
   waitUntilIdle,
 } from '../../../dev/testing/store/TestPhone';
 import type {NetworkFault} from '../../../dev/testing/fakes/network';
-import {selectDashboardView} from '../transactionSelectors';
-import {syncNow} from './replay';
+import {selectDashboardView} from '../transactions/transactionSelectors';
+import {flushOutbox} from './replay';
 
 const CREATE = 'POST /transactions';
 const UPLOAD = 'POST /transactions/{id}/attachments';
@@ -175,7 +175,7 @@ describe('retrying', () => {
     network.failNextRequest('lose_request', CREATE);
     await phone.saveForm();
 
-    await phone.dispatch(syncNow());
+    await phone.dispatch(flushOutbox());
 
     expect(phone.unsentViews).toEqual([]);
   });
@@ -185,7 +185,7 @@ describe('retrying', () => {
     network.failNextRequest('lose_request', CREATE);
     await phone.saveForm();
 
-    await phone.leaveAppFor(100);
+    await phone.simulateBackground(100);
 
     expect(phone.unsentViews).toEqual([]);
   });

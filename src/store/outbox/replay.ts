@@ -10,15 +10,15 @@ import {
 import type {WriteResponse} from '../../domain/outbox/attempts';
 import {removeEntry} from '../../domain/outbox/writePlanning';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
-import type {TransactionDetail} from '../../services/apiTypes.generated';
+import type {TransactionDetail} from '../../types/api.generated';
 import {sendWrite} from '../../services/outbox/sendWrite';
-import {baseApi} from '../api/baseApi';
-import {mediaApi} from '../api/mediaApi';
-import {cacheWrittenTransaction} from '../api/transactionsApi';
+import {baseApi} from '../baseApi';
+import {attachmentsApi} from '../attachments/attachmentsApi';
+import {cacheWrittenTransaction} from '../transactions/transactionsApi';
 import {requireActiveSession} from '../appServices';
 import type {ActiveSession} from '../appServices';
 import type {AppThunk, RootState} from '../rootReducer';
-import {selectCachedDetail} from '../transactionSelectors';
+import {selectCachedDetail} from '../transactions/transactionSelectors';
 import {noticeAdded, uploadProgressed} from './outboxSlice';
 
 /** Offline, nothing is attempted, so that a later edit still replaces the queued values. */
@@ -50,7 +50,7 @@ function isLongQuery(state: RootState, queryCacheKey: string): boolean {
   const query = state.api.queries[queryCacheKey];
   const {pages = []} = (query?.data ?? {}) as {pages?: unknown[]};
   return (
-    query?.endpointName === mediaApi.endpoints.getAttachmentUri.name ||
+    query?.endpointName === attachmentsApi.endpoints.getAttachmentUri.name ||
     pages.length > 1
   );
 }
@@ -175,7 +175,7 @@ export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
 }
 
 /** Checks the connection and sends the outbox without waiting for a backoff. */
-export function syncNow(): AppThunk {
+export function flushOutbox(): AppThunk {
   return async (_dispatch, _getState, services) => {
     await services.platform.connectivityMonitor.checkConnection();
     await services.activeSession?.replayScheduler.replayWithoutBackoff();

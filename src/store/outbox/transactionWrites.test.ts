@@ -3,7 +3,7 @@ import {
   waitForRetries,
   waitUntilIdle,
 } from '../../../dev/testing/store/TestPhone';
-import {selectDashboardView} from '../transactionSelectors';
+import {selectDashboardView} from '../transactions/transactionSelectors';
 import {
   deleteTransaction,
   saveTransaction,

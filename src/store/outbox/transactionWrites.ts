@@ -6,16 +6,16 @@ import {
   getSubmittedStatus,
   saveForm,
 } from '../../domain/outbox/userChanges';
-import type {CompletedForm} from '../../domain/transactions/transactionForm';
+import type {CompletedForm} from '../../domain/transactionForm/transactionForm';
 import type {
   TransactionReference,
   TransactionView,
 } from '../../domain/transactions/transactionView';
-import type {User} from '../../services/apiTypes.generated';
-import {approvalsApi} from '../api/approvalsApi';
+import type {User} from '../../types/api.generated';
+import {approvalsApi} from '../approvals/approvalsApi';
 import {requireActiveSession} from '../appServices';
 import type {AppThunk} from '../rootReducer';
-import {finishForm} from './openForm';
+import {clearStoredForm} from '../transactionForm/openForm';
 
 /** Resolves when `change` is on disk. Sending continues in the background. */
 function changeOutbox(
@@ -41,7 +41,7 @@ export function saveTransaction(
     await dispatch(
       changeOutbox((outbox, user) => saveForm(outbox, form, user, now)),
     );
-    dispatch(finishForm(session, form));
+    dispatch(clearStoredForm(session, form));
     return {
       id: form.original?.id ?? null,
       client_id: form.original?.client_id ?? form.formId,

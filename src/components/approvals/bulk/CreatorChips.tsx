@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {PendingCreator} from '../../../services/apiTypes.generated';
+import type {PendingCreator} from '../../../types/api.generated';
 import {spacing} from '../../../styles/metrics';
 import {Chip, ChipRow} from '../../forms/Chip';
 

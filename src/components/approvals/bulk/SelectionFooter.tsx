@@ -6,7 +6,7 @@ import {
   type Selection,
 } from '../../../domain/approvals/selection';
 import {useFormatters} from '../../../i18n/formatters';
-import type {ReviewDecision} from '../../../services/apiTypes.generated';
+import type {ReviewDecision} from '../../../types/api.generated';
 import {spacing} from '../../../styles/metrics';
 import {createThemedStyles} from '../../../styles/theme';
 import {AppText} from '../../common/AppText';

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/approvals/selection';
 import {isInClosedPeriod} from '../../../domain/transactions/transactionActions';
 import {useFormatters} from '../../../i18n/formatters';
-import type {ReviewDecision} from '../../../services/apiTypes.generated';
+import type {ReviewDecision} from '../../../types/api.generated';
 import {AppText} from '../../common/AppText';
 import {Notice} from '../../feedback/Notice';
 import {SheetSummary} from '../SheetSummary';

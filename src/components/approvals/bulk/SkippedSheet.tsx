@@ -1,10 +1,10 @@
 import {t} from 'i18next';
 import {StyleSheet} from 'react-native';
 import type {SkippedTransaction} from '../../../domain/approvals/selection';
-import {getFirstName} from '../../../domain/people';
+import {getFirstName} from '../../../domain/users/displayNames';
 import type {RowContext} from '../../../domain/transactions/rowContext';
 import type {TransactionReference} from '../../../domain/transactions/transactionView';
-import type {ErrorCode} from '../../../services/apiTypes.generated';
+import type {ErrorCode} from '../../../types/api.generated';
 import {radii} from '../../../styles/metrics';
 import {useAppTheme} from '../../../styles/theme';
 import {AppText} from '../../common/AppText';

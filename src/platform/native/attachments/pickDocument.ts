@@ -6,7 +6,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import {PDF_MIME} from '../../../domain/transactions/attachments';
+import {PDF_MIME} from '../../../domain/attachments/attachments';
 import type {PickedFile, PickResult} from '../../attachments';
 import {getErrorProperty} from '../errors';
 import {convertUriToPath} from '../storage/paths';

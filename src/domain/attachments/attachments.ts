@@ -1,0 +1,58 @@
+import {MAX_IMAGE_EDGE_PIXELS} from '../../platform/attachments';
+import type {PickedFile} from '../../platform/attachments';
+import type {Attachment} from '../../types/api.generated';
+import type {FailureCode} from '../failure';
+
+export const MAX_ATTACHMENT_COUNT = 5;
+export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
+export const PDF_MIME = 'application/pdf';
+
+const FILE_EXTENSIONS: Partial<Record<string, string>> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  [PDF_MIME]: 'pdf',
+};
+
+/** A file in the app's durable storage that has not been uploaded. */
+export interface LocalAttachment {
+  id: string;
+  mime: string;
+  bytes: number;
+}
+
+export interface AttachmentView extends LocalAttachment {
+  /** Null until the server has the file. */
+  media_public_id: string | null;
+  /** From 0 to 1 during the upload, otherwise null. */
+  upload_progress: number | null;
+  upload_error: FailureCode | null;
+}
+
+export type PickedFileError =
+  'unsupported_type' | 'file_too_large' | 'image_not_resized';
+
+/** The image picker can return the original of an image that it failed to resize. */
+export function validatePickedFile(file: PickedFile): PickedFileError | null {
+  if (FILE_EXTENSIONS[file.mime] === undefined) {
+    return 'unsupported_type';
+  }
+  if ((file.longEdgePixels ?? 0) > MAX_IMAGE_EDGE_PIXELS) {
+    return 'image_not_resized';
+  }
+  return file.bytes > MAX_ATTACHMENT_BYTES ? 'file_too_large' : null;
+}
+
+export function getAttachmentFileName({id, mime}: LocalAttachment): string {
+  return `${id}.${FILE_EXTENSIONS[mime] ?? 'bin'}`;
+}
+
+export function toAttachmentView(
+  attachment: Attachment | LocalAttachment,
+): AttachmentView {
+  return {
+    media_public_id: null,
+    upload_progress: null,
+    upload_error: null,
+    ...attachment,
+  };
+}

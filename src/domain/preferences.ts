@@ -1,9 +1,0 @@
-import type {TransactionType} from '../services/apiTypes.generated';
-
-export type Appearance = 'system' | 'light' | 'dark';
-
-/** The choices in the user's last saved form. */
-export interface FormDefaults {
-  type: TransactionType | null;
-  paymentMethodId: string | null;
-}

@@ -1,0 +1,65 @@
+import type {
+  TransactionStatus,
+  TransactionType,
+} from '../../types/api.generated';
+import {parseAmount} from '../money';
+import {removeCaseAndAccents} from '../text';
+import type {LocalTransaction} from '../transactions/transactionView';
+
+export interface TransactionFilters {
+  q?: string;
+  from?: string;
+  to?: string;
+  category?: string;
+  type?: TransactionType;
+  status?: TransactionStatus;
+  payment_method?: string;
+  created_by?: string;
+  currency?: string;
+}
+
+/** Drops empty values, so that equivalent filters share a cache entry. */
+export function normalizeFilters(
+  filters: TransactionFilters,
+): TransactionFilters {
+  const entries = Object.entries({...filters, q: filters.q?.trim()});
+  return Object.fromEntries(entries.filter(([, value]) => Boolean(value)));
+}
+
+export function isUnfiltered(filters: TransactionFilters): boolean {
+  return Object.keys(normalizeFilters(filters)).length === 0;
+}
+
+function matchesSearch(transaction: LocalTransaction, query: string): boolean {
+  const amount = parseAmount(query, transaction.currency_exponent);
+  return (
+    removeCaseAndAccents(transaction.description ?? '').includes(
+      removeCaseAndAccents(query),
+    ) ||
+    (amount.isValid && amount.amountMinor === transaction.amount_minor) ||
+    (transaction.number !== null && query === `#${transaction.number}`)
+  );
+}
+
+function matchesValue(value: string, filter: string | undefined): boolean {
+  return filter === undefined || filter === value;
+}
+
+/** Mirrors the server's list filter, for changes that a fetched list does not contain yet. */
+export function matchesFilters(
+  transaction: LocalTransaction,
+  filters: TransactionFilters,
+): boolean {
+  const {date, status} = transaction;
+  return (
+    (filters.status ? status === filters.status : status !== 'deleted') &&
+    (filters.from === undefined || date >= filters.from) &&
+    (filters.to === undefined || date <= filters.to) &&
+    matchesValue(transaction.category_id, filters.category) &&
+    matchesValue(transaction.type, filters.type) &&
+    matchesValue(transaction.payment_method_id, filters.payment_method) &&
+    matchesValue(transaction.created_by, filters.created_by) &&
+    matchesValue(transaction.currency, filters.currency) &&
+    (filters.q === undefined || matchesSearch(transaction, filters.q))
+  );
+}

@@ -1,0 +1,75 @@
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {
+  isUnfiltered,
+  normalizeFilters,
+} from '../../domain/transactionList/transactionFilters';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
+import {mergeUnsentIntoList} from '../../domain/transactions/transactionLists';
+import {requestNextPage} from '../../store/pagination';
+import {
+  transactionsApi,
+  trimToFirstPage,
+} from '../../store/transactions/transactionsApi';
+import {
+  createViewConverter,
+  selectUnsentViews,
+} from '../../store/transactions/transactionSelectors';
+import {useAppDispatch, useAppSelector} from '../useAppStore';
+import {useQueryState} from '../useQueryState';
+
+/**
+ * Pass memoised `filters` to keep the identity of `data`. While `isHidden`, only the first page is kept.
+ */
+export function useTransactionList(
+  filters: TransactionFilters,
+  {isHidden = false} = {},
+) {
+  const queryFilters = useMemo(() => normalizeFilters(filters), [filters]);
+  const query = transactionsApi.useListTransactionsInfiniteQuery(queryFilters);
+  const {currentData, hasNextPage, isFetchingNextPage} = query;
+  const offlinePage = useAppSelector(state =>
+    !currentData && isUnfiltered(queryFilters)
+      ? state.offlineCache.firstPage
+      : undefined,
+  );
+  const unsentViews = useAppSelector(selectUnsentViews);
+
+  const [convertToViews] = useState(createViewConverter);
+  const syncedViews = useMemo(() => {
+    const rows =
+      currentData?.pages.flatMap(page => page.items) ?? offlinePage?.items;
+    return rows && convertToViews(rows);
+  }, [convertToViews, currentData, offlinePage]);
+  const views = useMemo(
+    () =>
+      syncedViews &&
+      mergeUnsentIntoList(syncedViews, unsentViews, queryFilters),
+    [syncedViews, unsentViews, queryFilters],
+  );
+
+  const dispatch = useAppDispatch();
+  const pageCount = currentData?.pages.length ?? 0;
+  useEffect(() => {
+    if (isHidden && pageCount > 1) {
+      dispatch(trimToFirstPage(queryFilters));
+    }
+  }, [dispatch, isHidden, pageCount, queryFilters]);
+
+  const fetchNextPage = useCallback(() => {
+    if (hasNextPage && !isFetchingNextPage) {
+      void dispatch(
+        requestNextPage(
+          transactionsApi.endpoints.listTransactions,
+          queryFilters,
+        ),
+      );
+    }
+  }, [dispatch, hasNextPage, isFetchingNextPage, queryFilters]);
+
+  return {
+    ...useQueryState(query, views),
+    hasNextPage,
+    isFetchingNextPage,
+    fetchNextPage,
+  };
+}

@@ -1,0 +1,25 @@
+import {createLocalFailure} from '../domain/failure';
+import {usePlatform} from './usePlatform';
+import {useQueryState, type QueryState} from './useQueryState';
+import {useIsOnline} from './useIsOnline';
+
+/** Like `useQueryState`, but withholds cached `data` while offline and reports a network error. */
+export function useOnlineQueryState<Data>(
+  query: Parameters<typeof useQueryState>[0],
+  data: Data | undefined,
+): QueryState<Data> {
+  const state = useQueryState(query, data);
+  const {connectivityMonitor} = usePlatform();
+  const isOnline = useIsOnline();
+  if (isOnline) {
+    return state;
+  }
+  return {
+    data: undefined,
+    failure: createLocalFailure('network_error'),
+    isLoading: false,
+    isFetching: false,
+    // A reconnect refetches every active query.
+    refetch: () => connectivityMonitor.checkConnection(),
+  };
+}

@@ -1,0 +1,42 @@
+import {useCallback} from 'react';
+import {toApiFailure} from '../domain/failure';
+import type {ApiFailure} from '../domain/failure';
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  /** Of the last request. `data` may still hold an earlier response. */
+  failure: ApiFailure | null;
+  /** There is neither data nor a failure yet. */
+  isLoading: boolean;
+  isFetching: boolean;
+  /** Never rejects. */
+  refetch: () => Promise<void>;
+}
+
+interface QueryResult {
+  error?: unknown;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch: () => PromiseLike<unknown>;
+}
+
+/** Combines the request state of `query` with `data`, which may come from the offline cache. */
+export function useQueryState<Data>(
+  query: QueryResult,
+  data: Data | undefined,
+): QueryState<Data> {
+  const {error, isFetching, isUninitialized, refetch: refetchQuery} = query;
+  const refetch = useCallback(async () => {
+    if (!isUninitialized) {
+      await refetchQuery();
+    }
+  }, [isUninitialized, refetchQuery]);
+  const failure = error === undefined ? null : toApiFailure(error);
+  return {
+    data,
+    failure,
+    isLoading: data === undefined && failure === null,
+    isFetching,
+    refetch,
+  };
+}

@@ -1,0 +1,47 @@
+export const transactionForm = {
+  newTitle: 'New entry',
+  editTitle: 'Edit entry',
+  type: 'Type',
+  amount: 'Amount',
+  amountErrors: {
+    not_a_number: 'Enter a number, like {{example}}.',
+    not_positive: 'The amount must be more than zero.',
+    ambiguous_separator:
+      'Use at most 2 decimal places, and no separator for thousands.',
+    ambiguous_separator_integer:
+      'Use digits only. {{currency}} has no decimal places.',
+    too_many_decimals: 'Use at most 2 decimal places.',
+    too_many_decimals_integer: '{{currency}} has no decimal places.',
+    too_large: 'The amount can be at most {{maximum}}.',
+  },
+  category: 'Category',
+  categoryRequired: 'Choose a category.',
+  paymentMethod: 'Payment method',
+  paymentMethodRequired: 'Choose a payment method.',
+  archivedName: '{{name}} (archived)',
+  date: 'Date',
+  closedPeriod: {
+    title: 'Books closed through {{date}}',
+    staff:
+      'You can still submit this entry. An admin may ask for a later date.',
+    admin:
+      'Choose a later date, or save a draft and reopen the books in Settings.',
+  },
+  description: 'Description',
+  descriptionPlaceholder: 'Description (optional)',
+  descriptionLimit: 'That’s the limit of {{maximum}} characters.',
+  saveDraft: 'Save draft',
+  submit: 'Submit',
+  offline:
+    'Connect once to load the school’s categories. After that you can add entries offline.',
+  restored: 'Here’s the entry you were working on',
+};
+
+export const templates = {
+  title: 'Frequent entries',
+  showTemplates: 'Show frequent entries',
+  emptyTitle: 'No frequent entries yet',
+  emptyMessage: 'Entries you add often appear here, ready to add again.',
+  offline: 'Your frequent entries appear once you’re back online.',
+  blankEntry: 'New entry',
+};

@@ -1,0 +1,38 @@
+import {LegalContainer} from '../containers/auth/LegalContainer';
+import {useRoleChangeToast} from '../containers/users/useRoleChangeToast';
+import {useSettings} from '../hooks/school/useSchoolData';
+import {useCurrentUser} from '../hooks/auth/useCurrentUser';
+import {LaunchScreen} from '../screens/auth/LaunchScreen';
+import {MainTabs} from './MainTabs';
+import {accountRoutes, adminRoutes, renderSetupRoutes} from './settingsRoutes';
+import {AppStack, useStackNavigatorProps} from './stacks';
+import {transactionRoutes} from './transactionRoutes';
+
+/** React Navigation closes a screen whose route is removed, so a role change applies at once. */
+export function SignedInNavigator() {
+  const navigatorProps = useStackNavigatorProps();
+  const {role} = useCurrentUser();
+  const {data: settings, isLoading: areSettingsLoading} = useSettings();
+  const isAdmin = role === 'admin';
+  useRoleChangeToast(role);
+
+  // The settings decide an admin's first screen. They are cached after the first response.
+  if (isAdmin && areSettingsLoading) {
+    return <LaunchScreen />;
+  }
+  return (
+    <AppStack.Navigator {...navigatorProps}>
+      {isAdmin && settings?.setup_completed === false ? (
+        renderSetupRoutes(settings)
+      ) : (
+        <>
+          <AppStack.Screen name="Tabs" component={MainTabs} />
+          {transactionRoutes}
+          {accountRoutes}
+          {isAdmin && adminRoutes}
+          <AppStack.Screen name="Legal" component={LegalContainer} />
+        </>
+      )}
+    </AppStack.Navigator>
+  );
+}

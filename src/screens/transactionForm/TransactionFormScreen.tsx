@@ -1,0 +1,88 @@
+import type {ReactNode, Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type ScrollView} from 'react-native';
+import {DeferredContent} from '../../components/layout/DeferredContent';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {
+  StackHeader,
+  StackHeaderExtension,
+} from '../../components/layout/StackHeader';
+import {CorrectionNotice} from '../../components/transactionDetail/CorrectionNotice';
+import {AmountField} from '../../components/transactionForm/AmountField';
+import {CategoryField} from '../../components/transactionForm/CategoryField';
+import {
+  DateField,
+  type DateFieldProps,
+} from '../../components/transactionForm/DateField';
+import {DescriptionField} from '../../components/transactionForm/DescriptionField';
+import {PaymentMethodField} from '../../components/transactionForm/PaymentMethodField';
+import {TypeField} from '../../components/transactionForm/TypeField';
+import type {FormChoices} from '../../domain/transactionForm/formInputs';
+import type {OpenForm} from '../../domain/transactionForm/transactionForm';
+import {spacing} from '../../styles/metrics';
+
+interface TransactionFormScreenProps extends DateFieldProps {
+  initialForm: OpenForm;
+  choices: FormChoices;
+  scrollRef: Ref<ScrollView>;
+  attachmentsField: ReactNode;
+  footer: ReactNode;
+  onClose: () => void;
+}
+
+export function TransactionFormScreen({
+  control,
+  initialForm: {original, fields},
+  choices,
+  scrollRef,
+  attachmentsField,
+  footer,
+  onClose,
+  ...dateFieldProps
+}: TransactionFormScreenProps) {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <StackHeader
+        title={
+          original
+            ? t('transactionForm.editTitle')
+            : t('transactionForm.newTitle')
+        }
+        isModal
+        onBack={onClose}
+      />
+      <ScrollContent
+        ref={scrollRef}
+        gap={12}
+        header={
+          <StackHeaderExtension>
+            <TypeField control={control} />
+            <AmountField
+              control={control}
+              currencyUnit={choices.currencyUnit}
+              autoFocus={fields.amountText === ''}
+            />
+          </StackHeaderExtension>
+        }>
+        <DeferredContent>
+          {original && <CorrectionNotice transaction={original} />}
+          <CategoryField control={control} categories={choices.categories} />
+          <PaymentMethodField
+            control={control}
+            paymentMethods={choices.paymentMethods}
+          />
+          <View style={styles.inputGroup}>
+            <DateField control={control} {...dateFieldProps} />
+            <DescriptionField control={control} />
+          </View>
+          {attachmentsField}
+        </DeferredContent>
+      </ScrollContent>
+      {footer}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({inputGroup: {gap: spacing.cardGap}});

@@ -1,0 +1,69 @@
+import type {AttachmentView} from '../../domain/attachments/attachments';
+import {createLocalFailure} from '../../domain/failure';
+import type {ApiResult} from '../../domain/failure';
+import type {FileLocation, FileStore} from '../../platform/storage';
+import {SESSION_ENDED_RESULT} from '../../services/apiSession';
+import {downloadFile} from '../../services/downloads';
+import {
+  getMediaLocation,
+  getOutboxFileLocation,
+} from '../../services/storage/fileLocations';
+import type {AppServices} from '../appServices';
+import {baseApi, getServices, provideTagOnFailure} from '../baseApi';
+
+type AttachmentFile = Pick<
+  AttachmentView,
+  'id' | 'mime' | 'bytes' | 'media_public_id'
+>;
+
+async function findFile(
+  fileStore: FileStore,
+  location: FileLocation,
+): Promise<ApiResult<string>> {
+  const uri = await fileStore.findFileUri(location);
+  return uri === null
+    ? {error: createLocalFailure('file_missing')}
+    : {data: uri};
+}
+
+async function loadAttachmentUri(
+  {platform, activeSession}: AppServices,
+  attachment: AttachmentFile,
+): Promise<ApiResult<string>> {
+  const {media_public_id} = attachment;
+  if (activeSession === null) {
+    return SESSION_ENDED_RESULT;
+  }
+  if (media_public_id === null) {
+    return findFile(
+      platform.fileStore,
+      getOutboxFileLocation(activeSession.userId, attachment),
+    );
+  }
+  const destination = getMediaLocation(attachment);
+  const cachedFile = await findFile(platform.fileStore, destination);
+  if (!cachedFile.error) {
+    return cachedFile;
+  }
+  const download = await downloadFile(
+    platform,
+    activeSession.apiSession,
+    {
+      method: 'get',
+      url: '/media/{media_public_id}',
+      pathParams: {media_public_id},
+    },
+    {destination},
+  );
+  return download.error ? download : findFile(platform.fileStore, destination);
+}
+
+export const attachmentsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getAttachmentUri: build.query<string, AttachmentFile>({
+      queryFn: (attachment, queryApi) =>
+        loadAttachmentUri(getServices(queryApi), attachment),
+      providesTags: provideTagOnFailure,
+    }),
+  }),
+});

@@ -1,0 +1,113 @@
+import {createAction, createSlice, isAnyOf} from '@reduxjs/toolkit';
+import type {PayloadAction} from '@reduxjs/toolkit';
+import type {FormDefaults} from '../../domain/settings/preferences';
+import type {SessionEndReason, SessionStatus} from '../../domain/auth/session';
+import type {User} from '../../types/api.generated';
+import {authApi} from './authApi';
+
+/** Tokens are not Redux state: see `ApiSession`. */
+interface SessionState {
+  status: SessionStatus;
+  user: User | null;
+  isRemembered: boolean;
+  isBiometricEnabled: boolean;
+  /** Null after a sign-out that the user chose. */
+  endReason: SessionEndReason | null;
+  formDefaults: FormDefaults;
+}
+
+export interface SessionProperties {
+  user: User;
+  isRemembered: boolean;
+  isBiometricEnabled: boolean;
+}
+
+const initialState: SessionState = {
+  status: 'starting',
+  user: null,
+  isRemembered: false,
+  isBiometricEnabled: false,
+  endReason: null,
+  formDefaults: {type: null, paymentMethodId: null},
+};
+
+export const userReceived = createAction<User>('session/userReceived');
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    lockedSessionFound: (
+      _state,
+      {payload}: PayloadAction<SessionProperties>,
+    ): SessionState => ({
+      ...initialState,
+      ...payload,
+      status: 'locked',
+    }),
+    sessionOpened: (
+      _state,
+      {
+        payload,
+      }: PayloadAction<SessionProperties & {formDefaults: FormDefaults | null}>,
+    ): SessionState => ({
+      ...initialState,
+      ...payload,
+      formDefaults: payload.formDefaults ?? initialState.formDefaults,
+      status: 'signed_in',
+    }),
+    sessionEnded: (
+      _state,
+      {payload}: PayloadAction<SessionEndReason | null>,
+    ): SessionState => ({
+      ...initialState,
+      status: 'signed_out',
+      endReason: payload,
+    }),
+    relockTimeoutElapsed(state) {
+      if (
+        state.status === 'signed_in' &&
+        state.isRemembered &&
+        state.isBiometricEnabled
+      ) {
+        state.status = 'relocked';
+      }
+    },
+    sessionUnlocked(state) {
+      if (state.status === 'relocked') {
+        state.status = 'signed_in';
+      }
+    },
+    biometricSettingChanged(state, {payload}: PayloadAction<boolean>) {
+      state.isBiometricEnabled = payload;
+    },
+    formDefaultsChanged(state, {payload}: PayloadAction<FormDefaults>) {
+      state.formDefaults = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(
+      isAnyOf(
+        userReceived,
+        authApi.endpoints.getProfile.matchFulfilled,
+        authApi.endpoints.updateProfile.matchFulfilled,
+      ),
+      (state, {payload}) => {
+        if (state.user?.id === payload.id) {
+          // Assigning field by field keeps the identity of an unchanged user.
+          Object.assign(state.user, payload);
+        }
+      },
+    ),
+});
+
+export const sessionReducer = sessionSlice.reducer;
+export const {
+  lockedSessionFound,
+  sessionOpened,
+  sessionEnded,
+  relockTimeoutElapsed,
+  sessionUnlocked,
+  biometricSettingChanged,
+  formDefaultsChanged,
+} = sessionSlice.actions;

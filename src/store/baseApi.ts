@@ -1,0 +1,48 @@
+import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import {createApi} from '@reduxjs/toolkit/query/react';
+import type {BaseQueryApi, BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import type {ApiFailure} from '../domain/failure';
+import type {ApiRequest} from '../services/apiRequest';
+import {SESSION_ENDED_RESULT} from '../services/apiSession';
+import {LIVE_TOPICS} from '../services/liveUpdates';
+import type {AppServices} from './appServices';
+
+/** Each live topic is the tag that it invalidates. */
+export const ALL_TAGS = [
+  ...LIVE_TOPICS,
+  'device_sessions',
+  'passkeys',
+  'failed_queries',
+] as const;
+
+/** For data that never changes: only a failed query is repeated after a reconnect. */
+export function provideTagOnFailure(data: unknown) {
+  return data === undefined ? (['failed_queries'] as const) : [];
+}
+
+export function getServices({extra}: BaseQueryApi): AppServices {
+  return extra as AppServices;
+}
+
+const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = (
+  request,
+  queryApi,
+) =>
+  getServices(queryApi).activeSession?.apiSession.sendRequest(request) ??
+  SESSION_ENDED_RESULT;
+
+export const baseApi = createApi({
+  baseQuery: sendQuery,
+  tagTypes: ALL_TAGS,
+  // By default, one slow request would delay every refetch.
+  invalidationBehavior: 'immediately',
+  endpoints: () => ({}),
+});
+
+/** A thunk that an endpoint's lifecycle callback can dispatch: it reads only RTK Query's state. */
+export type ApiThunk<Result = void> = ThunkAction<
+  Result,
+  {api: ReturnType<typeof baseApi.reducer>},
+  unknown,
+  UnknownAction
+>;

@@ -1,0 +1,24 @@
+import {shareExport} from '../../services/downloads';
+import type {ExportOptions} from '../../services/downloads';
+import {requireActiveSession} from '../appServices';
+import type {AppThunk} from '../rootReducer';
+
+export function exportTransactions(
+  options: ExportOptions,
+): AppThunk<Promise<'shared' | 'cancelled'>> {
+  return async (_dispatch, _getState, services) => {
+    try {
+      await shareExport(
+        services.platform,
+        requireActiveSession(services).apiSession,
+        options,
+      );
+      return 'shared';
+    } catch (error) {
+      if (options.signal?.aborted) {
+        return 'cancelled';
+      }
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,108 @@
+import type {
+  Category,
+  ClosingEvent,
+  ClosingPreview,
+  CreateCategoryRequest,
+  CreatePaymentMethodRequest,
+  Currency,
+  PaymentMethod,
+  ReorderCategoriesRequest,
+  Settings,
+  UpdateCategoryRequest,
+  UpdatePaymentMethodRequest,
+  UpdateSettingsRequest,
+} from '../../types/api.generated';
+import {baseApi, provideTagOnFailure} from '../baseApi';
+
+export const schoolApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getSettings: build.query<Settings, void>({
+      query: () => ({method: 'get', url: '/settings'}),
+      providesTags: ['settings'],
+    }),
+    updateSettings: build.mutation<Settings, UpdateSettingsRequest>({
+      query: data => ({method: 'patch', url: '/settings', data}),
+      invalidatesTags: ['settings'],
+    }),
+    listCurrencies: build.query<Currency[], void>({
+      query: () => ({method: 'get', url: '/currencies'}),
+      providesTags: provideTagOnFailure,
+    }),
+    listTimeZones: build.query<string[], void>({
+      query: () => ({method: 'get', url: '/time-zones'}),
+      providesTags: provideTagOnFailure,
+    }),
+    listCategories: build.query<Category[], void>({
+      query: () => ({method: 'get', url: '/categories'}),
+      providesTags: ['categories'],
+    }),
+    createCategory: build.mutation<Category, CreateCategoryRequest>({
+      query: data => ({method: 'post', url: '/categories', data}),
+      invalidatesTags: ['categories'],
+    }),
+    updateCategory: build.mutation<
+      Category,
+      UpdateCategoryRequest & {id: string}
+    >({
+      query: ({id, ...data}) => ({
+        method: 'patch',
+        url: '/categories/{id}',
+        pathParams: {id},
+        data,
+      }),
+      invalidatesTags: ['categories'],
+    }),
+    reorderCategories: build.mutation<Category[], ReorderCategoriesRequest>({
+      query: data => ({method: 'put', url: '/categories/order', data}),
+      invalidatesTags: ['categories'],
+    }),
+    listPaymentMethods: build.query<PaymentMethod[], void>({
+      query: () => ({method: 'get', url: '/payment-methods'}),
+      providesTags: ['payment_methods'],
+    }),
+    createPaymentMethod: build.mutation<
+      PaymentMethod,
+      CreatePaymentMethodRequest
+    >({
+      query: data => ({method: 'post', url: '/payment-methods', data}),
+      invalidatesTags: ['payment_methods'],
+    }),
+    updatePaymentMethod: build.mutation<
+      PaymentMethod,
+      UpdatePaymentMethodRequest & {id: string}
+    >({
+      query: ({id, ...data}) => ({
+        method: 'patch',
+        url: '/payment-methods/{id}',
+        pathParams: {id},
+        data,
+      }),
+      invalidatesTags: ['payment_methods'],
+    }),
+    getClosingPreview: build.query<ClosingPreview, string>({
+      query: through => ({
+        method: 'get',
+        url: '/period-closings/preview',
+        params: {through},
+      }),
+      providesTags: ['transactions', 'settings'],
+    }),
+    listClosingEvents: build.query<ClosingEvent[], void>({
+      query: () => ({method: 'get', url: '/period-closings'}),
+      providesTags: ['settings'],
+    }),
+  }),
+});
+
+export const {
+  useUpdateSettingsMutation,
+  useListCurrenciesQuery,
+  useListTimeZonesQuery,
+  useCreateCategoryMutation,
+  useUpdateCategoryMutation,
+  useReorderCategoriesMutation,
+  useCreatePaymentMethodMutation,
+  useUpdatePaymentMethodMutation,
+  useGetClosingPreviewQuery,
+  useListClosingEventsQuery,
+} = schoolApi;

@@ -1,0 +1,96 @@
+import type {
+  CompletedForm,
+  OpenForm,
+} from '../../domain/transactionForm/transactionForm';
+import type {AttachmentSource, PickResult} from '../../platform/attachments';
+import {importPickedFiles} from '../../services/outbox/outboxFiles';
+import type {ImportResult} from '../../services/outbox/outboxFiles';
+import {requireActiveSession} from '../appServices';
+import type {ActiveSession} from '../appServices';
+import type {AppThunk} from '../rootReducer';
+import {formDefaultsChanged} from '../auth/sessionSlice';
+
+// The stored form is a backup of what is on the screen, so its storage failures are not reported.
+
+type AttachmentPickResult =
+  ({status: 'picked'} & ImportResult) | Exclude<PickResult, {status: 'picked'}>;
+
+export function getOpenForm(): AppThunk<OpenForm | null> {
+  return (_dispatch, _getState, {activeSession}) =>
+    activeSession?.openForm ?? null;
+}
+
+/** Ignores a form that has been saved. */
+export function storeOpenForm(form: OpenForm): AppThunk {
+  return async (_dispatch, getState, {activeSession, enqueueStorageTask}) => {
+    const {lastSavedFormId} = getState().outbox.stored;
+    if (activeSession && form.formId !== lastSavedFormId) {
+      activeSession.openForm = form;
+      await Promise.allSettled([
+        enqueueStorageTask(() =>
+          activeSession.userStorage.openForm.write(form),
+        ),
+      ]);
+    }
+  };
+}
+
+/** Also removes the files that were picked in the form. */
+export function discardOpenForm(): AppThunk {
+  return async (_dispatch, _getState, {activeSession, enqueueStorageTask}) => {
+    if (activeSession) {
+      activeSession.openForm = null;
+      await Promise.allSettled([
+        enqueueStorageTask(() => activeSession.userStorage.openForm.remove()),
+        activeSession.outboxStorage.removeUnusedFiles(),
+      ]);
+    }
+  };
+}
+
+/** Removes the stored copy of a saved form, and makes its choices the next form's defaults. */
+export function clearStoredForm(
+  session: ActiveSession,
+  {values}: CompletedForm,
+): AppThunk<void> {
+  return (dispatch, _getState, {enqueueStorageTask}) => {
+    const {userStorage} = session;
+    const formDefaults = {
+      type: values.type,
+      paymentMethodId: values.payment_method_id,
+    };
+    session.openForm = null;
+    if (!session.apiSession.isClosed) {
+      dispatch(formDefaultsChanged(formDefaults));
+    }
+    void Promise.allSettled([
+      enqueueStorageTask(() => userStorage.openForm.remove()),
+      enqueueStorageTask(() => userStorage.formDefaults.write(formDefaults)),
+    ]);
+  };
+}
+
+/** Never rejects. */
+export function pickAttachments(
+  source: AttachmentSource,
+  maxCount: number,
+): AppThunk<Promise<AttachmentPickResult>> {
+  return async (_dispatch, _getState, services) => {
+    const {attachmentPicker, fileStore} = services.platform;
+    try {
+      const {userId} = requireActiveSession(services);
+      const result = await attachmentPicker.pickFiles(source, maxCount);
+      if (result.status !== 'picked') {
+        return result;
+      }
+      // Older Android pickers ignore the selection limit.
+      const files = result.files.slice(0, maxCount);
+      return {
+        status: 'picked',
+        ...(await importPickedFiles(fileStore, userId, files)),
+      };
+    } catch {
+      return {status: 'failed'};
+    }
+  };
+}
