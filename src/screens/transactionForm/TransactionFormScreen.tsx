@@ -1,7 +1,6 @@
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
-import {DeferredContent} from '../../components/layout/DeferredContent';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {
@@ -66,19 +65,17 @@ export function TransactionFormScreen({
             />
           </StackHeaderExtension>
         }>
-        <DeferredContent>
-          {original && <CorrectionNotice transaction={original} />}
-          <CategoryField control={control} categories={choices.categories} />
-          <PaymentMethodField
-            control={control}
-            paymentMethods={choices.paymentMethods}
-          />
-          <View style={styles.inputGroup}>
-            <DateField control={control} {...dateFieldProps} />
-            <DescriptionField control={control} />
-          </View>
-          {attachmentsField}
-        </DeferredContent>
+        {original && <CorrectionNotice transaction={original} />}
+        <CategoryField control={control} categories={choices.categories} />
+        <PaymentMethodField
+          control={control}
+          paymentMethods={choices.paymentMethods}
+        />
+        <View style={styles.inputGroup}>
+          <DateField control={control} {...dateFieldProps} />
+          <DescriptionField control={control} />
+        </View>
+        {attachmentsField}
       </ScrollContent>
       {footer}
     </Screen>
