@@ -15,8 +15,8 @@ import {createThemedStyles} from '../../styles/theme';
 import {Card} from '../common/Card';
 import {Touchable, type TouchableProps} from '../common/Touchable';
 import {TransactionSummary} from '../transactions/TransactionSummary';
-import {ApprovalMarks} from './ApprovalMarks';
-import {SelectionMark} from './bulk/SelectionMark';
+import {ApprovalIndicators} from './ApprovalIndicators';
+import {SelectionIndicator} from './bulk/SelectionIndicator';
 import {DecisionButtons, DECISIONS} from './DecisionButtons';
 import {SwipeToReview} from './SwipeToReview';
 
@@ -104,14 +104,14 @@ export const ApprovalCard = memo(function ApprovalCard({
               category={category}
               leading={
                 isSelecting ? (
-                  <SelectionMark isSelected={isSelected} />
+                  <SelectionIndicator isSelected={isSelected} />
                 ) : undefined
               }
               detail={`${getFirstName(transaction.created_by_name)} · ${date}`}
             />
           </View>
           <View style={[styles.footer, isSelecting && styles.shortFooter]}>
-            <ApprovalMarks
+            <ApprovalIndicators
               transaction={transaction}
               paymentMethodName={
                 rowContext.paymentMethodsById.get(transaction.payment_method_id)

@@ -74,7 +74,7 @@ export function PeriodPicker({
           </AppText>
           {closedThroughDate !== null &&
             isInClosedPeriod(range.from, closedThroughDate) && (
-              <View style={styles.closedMark}>
+              <View style={styles.closedIndicator}>
                 <Icon
                   name="lock-outline"
                   color={colors.onHeaderMuted}
@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
     marginVertical: -7,
   },
   titles: {flex: 1, alignItems: 'center'},
-  closedMark: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  closedIndicator: {flexDirection: 'row', alignItems: 'center', gap: 4},
   closedText: {flexShrink: 1},
 });

@@ -6,14 +6,14 @@ import {Notice} from '../feedback/Notice';
 interface ClosedPeriodNoticeProps {
   date: string;
   closedThroughDate: string | null;
-  advice: string;
+  helperText: string;
 }
 
 /** Renders nothing unless `date` is in the closed period. */
 export function ClosedPeriodNotice({
   date,
   closedThroughDate,
-  advice,
+  helperText,
 }: ClosedPeriodNoticeProps) {
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
@@ -30,7 +30,7 @@ export function ClosedPeriodNotice({
       title={t('transactionForm.closedPeriod.title', {
         date: formatShortDate(closedThroughDate),
       })}
-      detail={advice}
+      detail={helperText}
     />
   );
 }

@@ -54,7 +54,7 @@ export function DetailNotices({
         <ClosedPeriodNotice
           date={transaction.date}
           closedThroughDate={closedThroughDate}
-          advice={t('transactionDetail.notices.closedPeriod')}
+          helperText={t('transactionDetail.notices.closedPeriod')}
         />
       )}
     </>

@@ -64,7 +64,7 @@ export function DateField({
       <ClosedPeriodNotice
         date={date}
         closedThroughDate={closedThroughDate}
-        advice={t(`transactionForm.closedPeriod.${role}`)}
+        helperText={t(`transactionForm.closedPeriod.${role}`)}
       />
       {isPickerOpen && (
         <DatePicker

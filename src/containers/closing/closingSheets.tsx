@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PendingNotice} from '../../components/closing/PendingNotice';
-import {ReopeningExtentPicker} from '../../components/closing/ReopeningExtentPicker';
+import {ReopenScopePicker} from '../../components/closing/ReopenScopePicker';
 import {
   getDateAfterReopening,
-  type ReopeningExtent,
+  type ReopenScope,
 } from '../../domain/closing/closing';
 import {useFormatters} from '../../i18n/formatters';
 import type {ClosingPreview} from '../../types/api.generated';
@@ -55,7 +55,7 @@ export function ReopenBooksSheet({
 }: ReopenBooksSheetProps) {
   const {t} = useTranslation();
   const setClosedThroughDate = useSetClosedThroughDate();
-  const [extent, setExtent] = useState<ReopeningExtent>('last_month');
+  const [scope, setScope] = useState<ReopenScope>('last_month');
   return (
     <ConfirmRequestSheet
       icon="lock-open-variant-outline"
@@ -63,14 +63,14 @@ export function ReopenBooksSheet({
       message={t('closing.reopenMessage')}
       confirmLabel={t('closing.reopenConfirm')}
       sendRequest={() =>
-        setClosedThroughDate(getDateAfterReopening(closedThroughDate, extent))
+        setClosedThroughDate(getDateAfterReopening(closedThroughDate, scope))
       }
       successMessage={t('closing.reopened')}
       onDismiss={onDismiss}>
-      <ReopeningExtentPicker
+      <ReopenScopePicker
         closedThroughDate={closedThroughDate}
-        extent={extent}
-        onSelect={setExtent}
+        scope={scope}
+        onSelect={setScope}
       />
     </ConfirmRequestSheet>
   );

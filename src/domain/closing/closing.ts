@@ -28,15 +28,15 @@ export function getClosingDate(
   return [chosenDate, getEndOfPreviousMonth(today)].find(isOpen) ?? null;
 }
 
-export type ReopeningExtent = 'last_month' | 'all';
+export type ReopenScope = 'last_month' | 'all';
 
-/** Returns the `closed_through_date` that reopens `extent`. */
+/** Returns the `closed_through_date` that reopens `scope`. */
 export function getDateAfterReopening(
   closedThroughDate: string,
-  extent: ReopeningExtent,
+  scope: ReopenScope,
 ): string | null {
   const date = getEndOfPreviousMonth(closedThroughDate);
-  return extent === 'all' || date < EARLIEST_DATE ? null : date;
+  return scope === 'all' || date < EARLIEST_DATE ? null : date;
 }
 
 type ClosingChange =

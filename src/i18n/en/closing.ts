@@ -32,7 +32,7 @@ export const closing = {
   reopenTitle: 'Reopen the books?',
   reopenMessage:
     'Totals for these dates can change again, and may no longer match what your accountant has.',
-  reopenExtent: 'Dates to reopen',
+  reopenScope: 'Dates to reopen',
   reopenLastMonth: 'The last closed month',
   reopenAll: 'All dates',
   reopenConfirm: 'Reopen',

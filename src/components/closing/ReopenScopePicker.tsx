@@ -1,40 +1,40 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shiftPeriod} from '../../domain/periods';
-import type {ReopeningExtent} from '../../domain/closing/closing';
+import type {ReopenScope} from '../../domain/closing/closing';
 import {SheetRows} from '../sheets/OptionSheet';
 import {RadioRow} from '../forms/RadioRow';
 import {usePeriodFormatter} from './usePeriodFormatter';
 
-interface ReopeningExtentPickerProps {
+interface ReopenScopePickerProps {
   closedThroughDate: string;
-  extent: ReopeningExtent;
-  onSelect: (extent: ReopeningExtent) => void;
+  scope: ReopenScope;
+  onSelect: (scope: ReopenScope) => void;
 }
 
-export function ReopeningExtentPicker({
+export function ReopenScopePicker({
   closedThroughDate,
-  extent,
+  scope,
   onSelect,
-}: ReopeningExtentPickerProps) {
+}: ReopenScopePickerProps) {
   const {t} = useTranslation();
   const formatPeriod = usePeriodFormatter();
   const monthStart = shiftPeriod('month', closedThroughDate, 0);
   return (
-    <View role="radiogroup" aria-label={t('closing.reopenExtent')}>
+    <View role="radiogroup" aria-label={t('closing.reopenScope')}>
       <SheetRows>
         <RadioRow
           icon="calendar-month-outline"
           title={t('closing.reopenLastMonth')}
           subtitle={formatPeriod(monthStart, closedThroughDate)}
-          isSelected={extent === 'last_month'}
+          isSelected={scope === 'last_month'}
           onPress={() => onSelect('last_month')}
         />
         <RadioRow
           icon="calendar-multiple"
           title={t('closing.reopenAll')}
           subtitle={formatPeriod(null, closedThroughDate)}
-          isSelected={extent === 'all'}
+          isSelected={scope === 'all'}
           onPress={() => onSelect('all')}
         />
       </SheetRows>

@@ -3,7 +3,7 @@ import {useAppTheme} from '../../../styles/theme';
 import {Icon} from '../../common/Icon';
 
 /** The visual part of a checkbox, in a box the size of the category icon that it replaces. */
-export function SelectionMark({isSelected}: {isSelected: boolean}) {
+export function SelectionIndicator({isSelected}: {isSelected: boolean}) {
   const {colors} = useAppTheme();
   return (
     <View style={styles.box}>

@@ -11,14 +11,14 @@ import {Touchable} from '../common/Touchable';
 /** With less room than this for each mark, at normal text size, the buttons move below the marks. */
 const MIN_MARK_WIDTH = 72;
 
-interface MarkProps {
+interface IndicatorProps {
   text: string;
   icon?: IconName;
   isWarning?: boolean;
   isLink?: boolean;
 }
 
-function Mark({text, icon, isWarning, isLink}: MarkProps) {
+function Indicator({text, icon, isWarning, isLink}: IndicatorProps) {
   const {colors, tones} = useAppTheme();
   const color = isWarning ? tones.warning.foreground : colors.onSurfaceVariant;
   return (
@@ -33,7 +33,7 @@ function Mark({text, icon, isWarning, isLink}: MarkProps) {
   );
 }
 
-interface ApprovalMarksProps {
+interface ApprovalIndicatorsProps {
   transaction: PendingTransaction;
   paymentMethodName: string | undefined;
   isClosed: boolean;
@@ -41,17 +41,17 @@ interface ApprovalMarksProps {
 }
 
 /** What the reviewer should know before deciding: warnings, or else the evidence for the amount. */
-export function ApprovalMarks({
+export function ApprovalIndicators({
   transaction,
   paymentMethodName = '',
   isClosed,
   onOpenTransaction,
-}: ApprovalMarksProps) {
+}: ApprovalIndicatorsProps) {
   const {t} = useTranslation();
   const {possible_duplicate: duplicate, attachment_count: count} = transaction;
   const {fontScale} = useWindowDimensions();
   const markCount = duplicate && isClosed ? 2 : 1;
-  const evidence: MarkProps =
+  const evidence: IndicatorProps =
     count > 0
       ? {icon: 'paperclip', text: t('common.receiptCount', {count})}
       : {
@@ -76,7 +76,7 @@ export function ApprovalMarks({
           })}
           onPress={() => onOpenTransaction(duplicate)}
           style={styles.link}>
-          <Mark
+          <Indicator
             icon="content-copy"
             text={t('approvals.possibleDuplicate')}
             isWarning
@@ -85,13 +85,13 @@ export function ApprovalMarks({
         </Touchable>
       )}
       {isClosed && (
-        <Mark
+        <Indicator
           icon="lock-outline"
           text={t('approvals.closedPeriod')}
           isWarning
         />
       )}
-      {!duplicate && !isClosed && <Mark {...evidence} />}
+      {!duplicate && !isClosed && <Indicator {...evidence} />}
     </View>
   );
 }
