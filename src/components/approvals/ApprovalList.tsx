@@ -4,8 +4,8 @@ import type {Selection} from '../../domain/approvals/selection';
 import type {PendingTransaction} from '../../types/api.generated';
 import {spacing} from '../../styles/metrics';
 import {EmptyState} from '../feedback/EmptyState';
-import {PagedList} from '../transactionList/PagedList';
-import type {PagedQueryState} from '../transactionList/PagingFooter';
+import {PagedList} from '../layout/PagedList';
+import type {PagedQueryState} from '../layout/PagingFooter';
 import {ApprovalCard, type SharedApprovalCardProps} from './ApprovalCard';
 import {CellItemsContext, SlidingCell} from './SlidingCell';
 

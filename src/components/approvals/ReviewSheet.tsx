@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ReviewDecision} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
-import {NoteSheet, type NoteSheetProps} from './NoteSheet';
+import {NoteSheet, type NoteSheetProps} from '../sheets/NoteSheet';
 
 interface ReviewSheetProps extends Omit<
   NoteSheetProps,

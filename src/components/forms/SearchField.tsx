@@ -68,7 +68,7 @@ export function SearchField({
       {text !== '' && (
         <IconButton
           icon="close"
-          label={t('transactionList.clearSearch')}
+          label={t('common.clearSearch')}
           color="onHeader"
           onPress={clearSearch}
         />

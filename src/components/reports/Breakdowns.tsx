@@ -14,7 +14,7 @@ import {IconCircle} from '../common/IconCircle';
 import {ListGroup} from '../layout/ListGroup';
 import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
 import {Section} from '../layout/Section';
-import {getPaymentMethodIcon} from '../school/paymentMethodIcon';
+import {getPaymentMethodIcon} from '../transactions/paymentMethodIcon';
 import {CategoryAvatar} from '../transactions/CategoryAvatar';
 import {BreakdownRow} from './BreakdownRow';
 

@@ -4,7 +4,7 @@ import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
 import {Notice} from '../feedback/Notice';
 import {FormTextField} from '../forms/FormTextField';
 import {SelectField} from '../forms/SelectField';
-import {getRequiredTextRules} from '../settings/fieldProps';
+import {getRequiredTextRules} from '../forms/fieldProps';
 
 export interface SchoolFormValues {
   school_name: string;

@@ -6,7 +6,7 @@ import {AppText} from '../common/AppText';
 import {HeaderLink} from '../layout/HeaderCard';
 import {HeaderOverscroll} from '../layout/HeaderOverscroll';
 import {TabHeader} from '../layout/TabHeader';
-import {UserAvatar} from '../users/UserAvatar';
+import {InitialsAvatar} from '../common/InitialsAvatar';
 
 interface SettingsHeaderProps {
   user: User;
@@ -20,7 +20,7 @@ export function SettingsHeader({user, onOpenProfile}: SettingsHeaderProps) {
       <HeaderOverscroll />
       <TabHeader title={t('tabs.Settings')}>
         <HeaderLink onPress={onOpenProfile} style={styles.card}>
-          <UserAvatar name={user.display_name} size={48} variant="header" />
+          <InitialsAvatar name={user.display_name} size={48} variant="header" />
           <View style={styles.texts}>
             <AppText variant="bodyStrong" color="onHeader">
               {user.display_name} · {t(`roles.${user.role}`)}

@@ -12,7 +12,7 @@ import type {DatePickerProps} from '../../platform/views';
 import {Button} from '../common/Button';
 import {BottomSheet} from '../sheets/BottomSheet';
 import {OptionSheet} from '../sheets/OptionSheet';
-import {DateRangeFields} from './DateRangeFields';
+import {DateRangeFields} from '../forms/DateRangeFields';
 
 const PERIOD_ICONS = {
   day: 'calendar-today-outline',

@@ -12,8 +12,8 @@ import type {TransactionView} from '../../domain/transactions/transactionView';
 import {spacing} from '../../styles/metrics';
 import {TransactionRow} from '../transactions/TransactionRow';
 import {DayHeading} from './DayHeading';
-import {PagedList} from './PagedList';
-import type {PagedQueryState} from './PagingFooter';
+import {PagedList} from '../layout/PagedList';
+import type {PagedQueryState} from '../layout/PagingFooter';
 
 interface TransactionDayListProps {
   query: PagedQueryState<TransactionView>;

@@ -12,10 +12,10 @@ import type {IconName} from '../common/Icon';
 import {IconCircle} from '../common/IconCircle';
 import type {SheetOption} from '../sheets/OptionSheet';
 import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
-import {getPaymentMethodIcon} from '../school/paymentMethodIcon';
+import {getPaymentMethodIcon} from '../transactions/paymentMethodIcon';
 import {CategoryAvatar} from '../transactions/CategoryAvatar';
 import {STATUS_TONES} from '../transactions/StatusBadge';
-import {UserAvatar} from '../users/UserAvatar';
+import {InitialsAvatar} from '../common/InitialsAvatar';
 
 export type FilterOptions = Record<OptionFilterName, SheetOption<string>[]>;
 
@@ -82,7 +82,7 @@ export function buildFilterOptions(
       subtitle: user.active
         ? t(`roles.${user.role}`)
         : t('filters.deactivated'),
-      leading: <UserAvatar name={user.display_name} />,
+      leading: <InitialsAvatar name={user.display_name} />,
     })),
   };
 }

@@ -7,7 +7,7 @@ import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {ListGroup} from '../layout/ListGroup';
 import {ListRow} from '../layout/ListRow';
-import {UserAvatar} from './UserAvatar';
+import {InitialsAvatar} from '../common/InitialsAvatar';
 
 interface DeletionRequestCardProps {
   request: DeletionRequest;
@@ -25,7 +25,7 @@ export function DeletionRequestCard({
     <ListGroup dividerInset={0}>
       <ListRow
         accessible
-        leading={<UserAvatar name={name} />}
+        leading={<InitialsAvatar name={name} />}
         title={name}
         subtitle={email ?? undefined}
       />

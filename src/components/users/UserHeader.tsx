@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import type {User} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
-import {UserAvatar} from './UserAvatar';
+import {InitialsAvatar} from '../common/InitialsAvatar';
 import {UserBadge} from './UserBadge';
 
 /** A user's identity, on an indigo header. */
 export function UserHeader({user}: {user: User}) {
   return (
     <View style={styles.header}>
-      <UserAvatar name={user.display_name} size={64} variant="header" />
+      <InitialsAvatar name={user.display_name} size={64} variant="header" />
       <View style={styles.texts}>
         <AppText
           variant="title"

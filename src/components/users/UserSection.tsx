@@ -3,7 +3,7 @@ import type {User} from '../../types/api.generated';
 import {ListGroup} from '../layout/ListGroup';
 import {ListRow} from '../layout/ListRow';
 import {Section} from '../layout/Section';
-import {UserAvatar} from './UserAvatar';
+import {InitialsAvatar} from '../common/InitialsAvatar';
 import {UserBadge} from './UserBadge';
 
 interface UserSectionProps {
@@ -31,7 +31,7 @@ export function UserSection({
           <ListRow
             key={user.id}
             leading={
-              <UserAvatar
+              <InitialsAvatar
                 name={user.display_name}
                 variant={user.active ? 'tinted' : 'muted'}
               />

@@ -1,4 +1,4 @@
-import {SheetSummary} from '../../components/approvals/SheetSummary';
+import {SheetSummary} from '../../components/sheets/SheetSummary';
 import {TransactionSummary} from '../../components/transactions/TransactionSummary';
 import {getFirstName} from '../../domain/users/displayNames';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';

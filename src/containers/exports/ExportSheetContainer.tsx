@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ExportSheet} from '../../components/exports/ExportSheet';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {DateRangeFields} from '../../components/transactionList/DateRangeFields';
+import {DateRangeFields} from '../../components/forms/DateRangeFields';
 import {getDeviceToday} from '../../domain/dates';
 import {getExportBaseName} from '../../domain/exports/exportFileName';
 import type {DateRange} from '../../domain/periods';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {NoteSheet} from '../../components/approvals/NoteSheet';
+import {NoteSheet} from '../../components/sheets/NoteSheet';
 import {AppText} from '../../components/common/AppText';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {

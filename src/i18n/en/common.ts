@@ -12,12 +12,21 @@ export const common = {
   needsConnection: 'Needs connection',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  clearSearch: 'Clear search',
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   receiptCount_one: '{{count}} receipt',
   receiptCount_other: '{{count}} receipts',
 };
+
+export const paging = {
+  loadMore: 'Load more',
+  offline: 'More entries load when you’re back online.',
+  failed: 'Couldn’t load more entries.',
+};
+
+export const datePicker = {confirm: 'Use this date'};
 
 export const tabs = {
   Dashboard: 'Dashboard',

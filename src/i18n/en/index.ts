@@ -2,7 +2,6 @@ import * as auth from './auth';
 import * as common from './common';
 import * as dashboard from './dashboard';
 import * as failures from './failures';
-import * as platform from './platform';
 import * as exporting from './exports';
 import * as reports from './reports';
 import * as closing from './closing';
@@ -21,7 +20,6 @@ export const en = {
   ...common,
   ...dashboard,
   ...failures,
-  ...platform,
   ...exporting,
   ...reports,
   ...closing,

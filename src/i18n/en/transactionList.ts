@@ -1,7 +1,6 @@
 export const transactionList = {
   search: 'Search description or amount',
   searchShort: 'Search entries',
-  clearSearch: 'Clear search',
   emptyTitle: 'No entries yet',
   emptyMessage: 'Every fee and expense will be listed here, day by day.',
   addFirst: 'Add the first entry',
@@ -12,12 +11,6 @@ export const transactionList = {
   offline: 'Entries load when you’re back online. You can still add them.',
   offlineFiltered:
     'Clear the search and filters to see the entries saved on this phone.',
-};
-
-export const paging = {
-  loadMore: 'Load more',
-  offline: 'More entries load when you’re back online.',
-  failed: 'Couldn’t load more entries.',
 };
 
 export const filters = {

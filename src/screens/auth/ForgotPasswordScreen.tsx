@@ -1,6 +1,6 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {getEmailFieldProps} from '../../components/auth/credentialFields';
+import {getEmailFieldProps} from '../../components/forms/credentialFields';
 import {Introduction} from '../../components/common/Introduction';
 import {TextLink} from '../../components/common/TextLink';
 import {FormTextField} from '../../components/forms/FormTextField';

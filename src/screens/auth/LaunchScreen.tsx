@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Logo} from '../../components/auth/Logo';
+import {Logo} from '../../components/common/Logo';
 import {createThemedStyles} from '../../styles/theme';
 
 /** Continues the native launch screen while the stored session is read. */

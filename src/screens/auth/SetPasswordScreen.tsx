@@ -4,7 +4,7 @@ import {
   getCodeFieldProps,
   getEmailFieldProps,
   getNewPasswordFieldProps,
-} from '../../components/auth/credentialFields';
+} from '../../components/forms/credentialFields';
 import {RememberMeSwitch} from '../../components/auth/RememberMeSwitch';
 import {Introduction} from '../../components/common/Introduction';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';

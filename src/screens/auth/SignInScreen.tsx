@@ -5,8 +5,8 @@ import {BIOMETRY_ICONS} from '../../components/auth/biometryIcons';
 import {
   getCurrentPasswordFieldProps,
   getEmailFieldProps,
-} from '../../components/auth/credentialFields';
-import {Logo} from '../../components/auth/Logo';
+} from '../../components/forms/credentialFields';
+import {Logo} from '../../components/common/Logo';
 import {RememberMeSwitch} from '../../components/auth/RememberMeSwitch';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';

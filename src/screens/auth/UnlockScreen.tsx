@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BIOMETRY_ICONS} from '../../components/auth/biometryIcons';
-import {Logo} from '../../components/auth/Logo';
+import {Logo} from '../../components/common/Logo';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {Icon} from '../../components/common/Icon';

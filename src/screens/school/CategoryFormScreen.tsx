@@ -7,7 +7,7 @@ import {
   CategoryStyleFields,
   type CategoryFormValues,
 } from '../../components/school/CategoryStyleFields';
-import {getRequiredTextRules} from '../../components/settings/fieldProps';
+import {getRequiredTextRules} from '../../components/forms/fieldProps';
 import {
   GuardedFormScreen,
   type FormRouteProps,

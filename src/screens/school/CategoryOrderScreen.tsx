@@ -1,7 +1,7 @@
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CategoryOrderList} from '../../components/school/CategoryOrderList';
-import {Footnote} from '../../components/settings/Footnote';
+import {Footnote} from '../../components/common/Footnote';
 import {
   GuardedFormScreen,
   type FormRouteProps,

@@ -3,11 +3,11 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Introduction} from '../../components/common/Introduction';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {getPaymentMethodIcon} from '../../components/school/paymentMethodIcon';
+import {getPaymentMethodIcon} from '../../components/transactions/paymentMethodIcon';
 import {
   getRequiredTextRules,
   getSubmitKeyProps,
-} from '../../components/settings/fieldProps';
+} from '../../components/forms/fieldProps';
 import {
   GuardedFormScreen,
   type FormRouteProps,

@@ -6,7 +6,7 @@ import {
   ArchivableList,
   type ArchivableListActions,
 } from '../../components/school/ArchivableList';
-import {getPaymentMethodIcon} from '../../components/school/paymentMethodIcon';
+import {getPaymentMethodIcon} from '../../components/transactions/paymentMethodIcon';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import type {QueryState} from '../../hooks/useQueryState';
 import type {PaymentMethod} from '../../types/api.generated';

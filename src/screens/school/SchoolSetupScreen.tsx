@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Logo} from '../../components/auth/Logo';
+import {Logo} from '../../components/common/Logo';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {TextLink} from '../../components/common/TextLink';

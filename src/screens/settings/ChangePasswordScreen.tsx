@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {
   getCurrentPasswordFieldProps,
   getNewPasswordFieldProps,
-} from '../../components/auth/credentialFields';
+} from '../../components/forms/credentialFields';
 import {Introduction} from '../../components/common/Introduction';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {
   getNextKeyProps,
   getSubmitKeyProps,
-} from '../../components/settings/fieldProps';
+} from '../../components/forms/fieldProps';
 import {
   GuardedFormScreen,
   type FormRouteProps,

@@ -5,7 +5,7 @@ import {Card} from '../../components/common/Card';
 import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
 import {Section} from '../../components/layout/Section';
-import {Footnote} from '../../components/settings/Footnote';
+import {Footnote} from '../../components/common/Footnote';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import type {QueryState} from '../../hooks/useQueryState';
 import {useFormatters} from '../../i18n/formatters';

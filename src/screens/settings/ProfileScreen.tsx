@@ -7,13 +7,13 @@ import {ListRow} from '../../components/layout/ListRow';
 import {
   getRequiredTextRules,
   getSubmitKeyProps,
-} from '../../components/settings/fieldProps';
+} from '../../components/forms/fieldProps';
 import {
   GuardedFormScreen,
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
 import {ROLE_ICONS} from '../../components/users/RolePicker';
-import {UserAvatar} from '../../components/users/UserAvatar';
+import {InitialsAvatar} from '../../components/common/InitialsAvatar';
 import {formatCalendarDate} from '../../domain/dates';
 import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
 import {useFormatters} from '../../i18n/formatters';
@@ -36,7 +36,7 @@ export function ProfileScreen({user, ...formProps}: ProfileScreenProps) {
       title={t('profile.title')}
       submitLabel={t('common.save')}>
       <View style={styles.avatar}>
-        <UserAvatar name={user.display_name} size={80} />
+        <InitialsAvatar name={user.display_name} size={80} />
       </View>
       <FormTextField
         control={form.control}

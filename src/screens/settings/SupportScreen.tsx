@@ -6,7 +6,7 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {
   getNextKeyProps,
   getRequiredTextRules,
-} from '../../components/settings/fieldProps';
+} from '../../components/forms/fieldProps';
 import {
   GuardedFormScreen,
   type FormRouteProps,

@@ -8,7 +8,7 @@ import {
   FilterBar,
   type FilterBarProps,
 } from '../../components/transactionList/FilterBar';
-import type {PagedQueryState} from '../../components/transactionList/PagingFooter';
+import type {PagedQueryState} from '../../components/layout/PagingFooter';
 import {SearchField} from '../../components/forms/SearchField';
 import {TransactionDayList} from '../../components/transactionList/TransactionDayList';
 import type {RowContext} from '../../domain/transactions/rowContext';

@@ -3,7 +3,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
 import {Section} from '../../components/layout/Section';
-import {Footnote} from '../../components/settings/Footnote';
+import {Footnote} from '../../components/common/Footnote';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {DeletionRequestCard} from '../../components/users/DeletionRequestCard';
 import type {QueryState} from '../../hooks/useQueryState';

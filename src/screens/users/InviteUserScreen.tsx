@@ -1,12 +1,12 @@
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {getEmailFieldProps} from '../../components/auth/credentialFields';
+import {getEmailFieldProps} from '../../components/forms/credentialFields';
 import {Introduction} from '../../components/common/Introduction';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {
   getNextKeyProps,
   getRequiredTextRules,
-} from '../../components/settings/fieldProps';
+} from '../../components/forms/fieldProps';
 import {
   GuardedFormScreen,
   type FormRouteProps,

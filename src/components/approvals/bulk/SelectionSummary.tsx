@@ -9,7 +9,7 @@ import {useFormatters} from '../../../i18n/formatters';
 import type {ReviewDecision} from '../../../types/api.generated';
 import {AppText} from '../../common/AppText';
 import {Notice} from '../../feedback/Notice';
-import {SheetSummary} from '../SheetSummary';
+import {SheetSummary} from '../../sheets/SheetSummary';
 
 interface SelectionSummaryProps {
   selection: Selection;

@@ -12,7 +12,7 @@ import {Button} from '../../common/Button';
 import {Touchable} from '../../common/Touchable';
 import {BottomSheet} from '../../sheets/BottomSheet';
 import {TransactionSummary} from '../../transactions/TransactionSummary';
-import {SheetSummary} from '../SheetSummary';
+import {SheetSummary} from '../../sheets/SheetSummary';
 
 function describeSkipReason(code: ErrorCode): string {
   return code === 'version_conflict' ||

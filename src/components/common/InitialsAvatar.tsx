@@ -2,21 +2,21 @@ import {StyleSheet, View} from 'react-native';
 import {getInitials, getTintIndex} from '../../domain/users/users';
 import {radii} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
-import {AppText} from '../common/AppText';
+import {AppText} from './AppText';
 import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
 
-interface UserAvatarProps {
+interface InitialsAvatarProps {
   name: string;
   size?: number;
   variant?: 'tinted' | 'muted' | 'header';
 }
 
 /** Decorative: the name is always shown as text beside it. */
-export function UserAvatar({
+export function InitialsAvatar({
   name,
   size = LIST_ROW_ICON_SIZE,
   variant = 'tinted',
-}: UserAvatarProps) {
+}: InitialsAvatarProps) {
   const {avatarTints, colors, tones} = useAppTheme();
   const {background, foreground} = {
     tinted: avatarTints[getTintIndex(name, avatarTints.length)] ?? tones.info,

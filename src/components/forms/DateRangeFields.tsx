@@ -6,7 +6,7 @@ import {shiftPeriod, type DateRange} from '../../domain/periods';
 import {moveRangeBound} from '../../domain/transactionList/dateRanges';
 import {useFormatters} from '../../i18n/formatters';
 import type {DatePickerProps} from '../../platform/views';
-import {SelectField} from '../forms/SelectField';
+import {SelectField} from './SelectField';
 
 /** Below this width, at normal text size, the two fields stack. */
 const MIN_FIELD_WIDTH = 160;

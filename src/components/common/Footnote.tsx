@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {AppText} from '../common/AppText';
+import {AppText} from './AppText';
 
 /** An explanation under a group of rows. */
 export function Footnote({text}: {text: string}) {

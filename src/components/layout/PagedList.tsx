@@ -10,7 +10,7 @@ import {spacing} from '../../styles/metrics';
 import {LoadFailure} from '../feedback/LoadFailure';
 import {PullToRefresh} from '../feedback/PullToRefresh';
 import {ListSkeleton} from '../feedback/Skeleton';
-import {ScrollContent} from '../layout/ScrollContent';
+import {ScrollContent} from './ScrollContent';
 import {PagingFooter, type PagedQueryState} from './PagingFooter';
 
 /** FlashList's default would leave a new first row above the viewport. */

@@ -2,7 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {ThemeProvider} from 'react-native-paper';
 import '../../i18n/i18n';
 import {lightTheme} from '../../styles/theme';
-import {SearchField} from '../forms/SearchField';
+import {SearchField} from './SearchField';
 
 jest.useFakeTimers();
 

@@ -3,9 +3,9 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ApiFailure} from '../../domain/failure';
 import {Button} from '../common/Button';
-import {BottomSheet} from '../sheets/BottomSheet';
+import {BottomSheet} from './BottomSheet';
 import {FailureNotice} from '../feedback/Notice';
-import {DiscardSheet} from '../sheets/DiscardSheet';
+import {DiscardSheet} from './DiscardSheet';
 import {FormTextField} from '../forms/FormTextField';
 import {ButtonRow} from '../layout/ButtonRow';
 

@@ -1,1 +1,0 @@
-export const datePicker = {confirm: 'Use this date'};
