@@ -98,6 +98,10 @@ export default defineConfig(
       ],
       // RTK Query declares an endpoint without an argument or a result as `void`.
       '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {ignoreRestSiblings: true},
+      ],
       '@typescript-eslint/restrict-template-expressions': [
         'error',
         {allowNumber: true},

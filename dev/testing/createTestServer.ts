@@ -53,7 +53,7 @@ export function createTestServer() {
         : {json: JSON.stringify(body)}),
     });
     if (response.status >= 400) {
-      throw new Error(`${method} ${path} answered ${String(response.body)}`);
+      throw new Error(`${method} ${path} returned ${String(response.body)}`);
     }
     return typeof response.body === 'string'
       ? JSON.parse(response.body)

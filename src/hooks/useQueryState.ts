@@ -4,7 +4,7 @@ import type {ApiFailure} from '../domain/failure';
 
 export interface QueryState<Data> {
   data: Data | undefined;
-  /** Of the last request. `data` may still hold an earlier response. */
+  /** The error of the last request. `data` may still hold an earlier response. */
   failure: ApiFailure | null;
   /** There is neither data nor a failure yet. */
   isLoading: boolean;

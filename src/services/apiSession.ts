@@ -21,8 +21,8 @@ interface ApiSessionOptions {
   /** Null after a launch; the first request then refreshes. */
   accessToken: string | null;
   onUserReceived: (user: User) => void;
-  /** Called when the server refuses the session. A network error never calls it. */
-  onRefused: (reason: SessionEndReason) => void;
+  /** Called when the server rejects the session. A network error never calls it. */
+  onRejected: (reason: SessionEndReason) => void;
 }
 
 type AuthorizedCall<Data> = (
@@ -70,12 +70,12 @@ export class ApiSession {
     return result;
   }
 
-  /** Runs `call`, and once more with a new access token if the server refuses the first. */
+  /** Runs `call`, and once more with a new access token if the server rejects the first. */
   async callWithAuthorization<Data>(
     call: AuthorizedCall<Data>,
-    refusedToken: string | null = null,
+    rejectedToken: string | null = null,
   ): Promise<ApiResult<Data>> {
-    const token = await this.getAccessToken(refusedToken);
+    const token = await this.getAccessToken(rejectedToken);
     if (token.error) {
       return token;
     }
@@ -83,15 +83,15 @@ export class ApiSession {
       call({Authorization: `Bearer ${token.data}`}),
     );
     const shouldRetry =
-      result.error?.code === 'unauthorized' && refusedToken === null;
+      result.error?.code === 'unauthorized' && rejectedToken === null;
     return shouldRetry ? this.callWithAuthorization(call, token.data) : result;
   }
 
-  /** Refreshes if the current token is `refusedToken`. Concurrent callers share one refresh. */
+  /** Refreshes if the current token is `rejectedToken`. Concurrent callers share one refresh. */
   async getAccessToken(
-    refusedToken: string | null,
+    rejectedToken: string | null,
   ): Promise<ApiResult<string>> {
-    if (this.accessToken !== null && this.accessToken !== refusedToken) {
+    if (this.accessToken !== null && this.accessToken !== rejectedToken) {
       return {data: this.accessToken};
     }
     this.runningRefresh ??= this.refreshAccessToken().finally(() => {
@@ -125,7 +125,7 @@ export class ApiSession {
     }
     const endReason = result.error && END_REASONS[result.error.code];
     if (endReason && !this.expectsRevocation) {
-      this.options.onRefused(endReason);
+      this.options.onRejected(endReason);
     }
     return result;
   }

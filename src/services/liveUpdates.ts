@@ -17,7 +17,7 @@ export const LIVE_TOPICS = [
 ] as const satisfies LiveTopic[];
 
 const COALESCING_INTERVAL_MS = 200;
-const TOKEN_REFUSED_CLOSE_CODE = 4401;
+const TOKEN_REJECTED_CLOSE_CODE = 4401;
 
 /** Reports changed topics, and reconnects with backoff. Returns the stop function. */
 export function startLiveUpdates(
@@ -49,13 +49,13 @@ export function startLiveUpdates(
     reportTimer ??= setTimeout(reportTopics, COALESCING_INTERVAL_MS);
   }
 
-  function scheduleReconnect(refusedToken: string | null) {
+  function scheduleReconnect(rejectedToken: string | null) {
     if (isStopped) {
       return;
     }
     failureCount += 1;
     reconnectTimer = setTimeout(
-      () => void connectSocket(refusedToken),
+      () => void connectSocket(rejectedToken),
       getBackoffDelayMs(failureCount),
     );
     void platform.connectivityMonitor.checkConnection();
@@ -70,14 +70,16 @@ export function startLiveUpdates(
     newSocket.onmessage = ({data}) =>
       handleMessage(JSON.parse(String(data)) as LiveMessage);
     newSocket.onclose = ({code}) =>
-      scheduleReconnect(code === TOKEN_REFUSED_CLOSE_CODE ? accessToken : null);
+      scheduleReconnect(
+        code === TOKEN_REJECTED_CLOSE_CODE ? accessToken : null,
+      );
     return newSocket;
   }
 
-  async function connectSocket(refusedToken: string | null) {
-    const token = await apiSession.getAccessToken(refusedToken);
+  async function connectSocket(rejectedToken: string | null) {
+    const token = await apiSession.getAccessToken(rejectedToken);
     if (token.error) {
-      scheduleReconnect(refusedToken);
+      scheduleReconnect(rejectedToken);
     } else if (!isStopped) {
       socket = openSocket(token.data);
     }

@@ -39,7 +39,7 @@ export function createAppStore(platform: AppPlatform) {
     persistor = persistStore(store, null, resolve);
   });
 
-  /** Restores the session and starts the background work. Returns the stop function. */
+  /** Restores the session and starts the lifecycle listeners. Returns the stop function. */
   function startApp(): () => void {
     const stopLifecycleListeners = startLifecycleListeners(store, services);
     void services.enqueueSessionTask(async () => {

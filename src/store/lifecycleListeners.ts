@@ -114,7 +114,7 @@ export function startLifecycleListeners(
     dispatch(deviceChanged({isOnline}));
     if (wasOnline === null) {
       // Only the outbox waits for the first report.
-      void services.activeSession?.replayScheduler.replayDueEntries();
+      void services.activeSession?.replayScheduler.replayDueItems();
     } else if (isOnline) {
       resumeSync();
     }

@@ -1,17 +1,14 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import {createMigrate, persistReducer} from 'redux-persist';
-import type {MigrationManifest} from 'redux-persist';
 import type {KeyValueStore} from '../platform/storage';
+import {CACHE_MIGRATIONS} from '../services/storage/migrations';
 import {baseApi} from './baseApi';
 import type {AppServices} from './appServices';
 import {offlineCacheReducer} from './offlineCacheSlice';
 import {deviceReducer} from './deviceSlice';
 import {outboxReducer} from './outbox/outboxSlice';
 import {sessionReducer} from './auth/sessionSlice';
-
-const CACHE_VERSION = 1;
-const CACHE_MIGRATIONS: MigrationManifest = {};
 
 export function createRootReducer(storage: KeyValueStore) {
   return combineReducers({
@@ -23,7 +20,7 @@ export function createRootReducer(storage: KeyValueStore) {
       {
         key: 'offline-cache',
         storage,
-        version: CACHE_VERSION,
+        version: Object.keys(CACHE_MIGRATIONS).length + 1,
         migrate: createMigrate(CACHE_MIGRATIONS),
         // After its default timeout, redux-persist would overwrite a cache that is slow to load.
         timeout: 0,

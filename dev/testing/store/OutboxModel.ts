@@ -20,7 +20,7 @@ import {FILE_SIGNATURES} from '../../memory-server/routes/attachments';
 import type {TestServer} from '../createTestServer';
 import type {TestPhone} from './TestPhone';
 
-/** What the app has confirmed to the user. A file is identified by its size, which is unique. */
+/** The state that the app has confirmed to the user. A file is identified by its size, which is unique. */
 interface ExpectedTransaction {
   createdBy: string;
   amountMinor: number;
@@ -36,7 +36,7 @@ interface FormInput {
   removedFileIndex: number;
 }
 
-/** Performs the user's actions on `phone`, and records the outcome that each one promises. */
+/** Performs the user's actions on `phone`, and records the expected outcome of each. */
 export class OutboxModel {
   /** By `client_id`, without deleted transactions. */
   readonly expected = new Map<string, ExpectedTransaction>();
@@ -105,7 +105,7 @@ export class OutboxModel {
         fileSizes: [...kept, ...addedAttachments].map(({bytes}) => bytes),
       });
     } catch (error) {
-      // The one legitimate refusal: an admin's save was sent while the form was open.
+      // The one legitimate rejection: an admin's save was sent while the form was open.
       if (
         original?.status !== 'approved' ||
         toApiFailure(error).code !== 'status_conflict'

@@ -4,11 +4,11 @@ import {v4 as generateUuid} from 'uuid';
 import type {LocalAttachment} from '../../../src/domain/attachments/attachments';
 import {buildDetailView} from '../../../src/domain/outbox/outboxViews';
 import type {CompletedForm} from '../../../src/domain/transactionForm/transactionForm';
-import {getTransactionValues} from '../../../src/domain/transactions/transactionView';
+import type {TransactionValues} from '../../../src/domain/transactions/transactionValues';
+import {getTransactionValues} from '../../../src/domain/transactions/transactionValues';
 import type {
   TransactionDetailView,
   TransactionReference,
-  TransactionValues,
 } from '../../../src/domain/transactions/transactionView';
 import type {User} from '../../../src/types/api.generated';
 import {pickAttachments} from '../../../src/store/transactionForm/openForm';
@@ -38,7 +38,7 @@ interface FormOverrides extends Partial<Omit<CompletedForm, 'values'>> {
   values?: Partial<TransactionValues>;
 }
 
-/** Lets all work finish that waits for no delay. Needs Jest's fake timers, as does `TestPhone`. */
+/** Runs all pending microtasks and zero-delay timers. Needs Jest's fake timers, as does `TestPhone`. */
 export async function waitUntilIdle(): Promise<void> {
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -162,7 +162,7 @@ export class TestPhone {
   findView(reference: TransactionReference): TransactionDetailView | undefined {
     const id = selectTransactionId(this.state, reference);
     return buildDetailView({
-      entry: selectOutboxItem(this.state, reference),
+      item: selectOutboxItem(this.state, reference),
       detail: selectCachedDetail(this.state, id),
       row: selectCachedRow(this.state, id),
       upload: this.state.outbox.upload,

@@ -5,7 +5,7 @@ import '../../i18n/i18n';
 import {lightTheme} from '../../styles/theme';
 import {ErrorBoundary} from './ErrorBoundary';
 
-it('offers a way back after a rendering error', () => {
+it('remounts its children after a rendering error', () => {
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   let shouldThrow = true;

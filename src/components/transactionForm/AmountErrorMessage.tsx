@@ -20,7 +20,7 @@ interface AmountErrorMessageProps {
   currencyUnit: CurrencyUnit;
 }
 
-/** Names what is wrong with `amountText`. Renders nothing if it is valid or empty. */
+/** Shows the validation error of `amountText`. Renders nothing if it is valid or empty. */
 export function AmountErrorMessage({
   amountText,
   currencyUnit,

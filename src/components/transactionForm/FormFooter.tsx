@@ -38,7 +38,7 @@ export const FormFooter = memo(function FormFooter({
   });
   const date = useWatch({control, name: 'fields.date', exact: true});
   // An admin's transaction is approved at once, which a closed period forbids.
-  const isDateRefused =
+  const isDateForbidden =
     role === 'admin' && isInClosedPeriod(date, closedThroughDate);
 
   return (
@@ -55,7 +55,7 @@ export const FormFooter = memo(function FormFooter({
           label={
             role === 'admin' ? t('common.save') : t('transactionForm.submit')
           }
-          isDisabled={!isAmountValid || isDateRefused || isBusy}
+          isDisabled={!isAmountValid || isDateForbidden || isBusy}
           onPress={() => onSave({isDraft: false})}
         />
       </ButtonRow>

@@ -1,6 +1,6 @@
 import type {Control, UseFormReturn} from 'react-hook-form';
-import type {FormInputs} from '../../domain/transactionForm/formInputs';
-import type {TransactionValues} from '../../domain/transactions/transactionView';
+import type {FormInputs} from '../../domain/transactionForm/transactionForm';
+import type {TransactionValues} from '../../domain/transactions/transactionValues';
 
 export type TransactionForm = UseFormReturn<
   FormInputs,

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import type {TransactionValues} from '../../domain/transactions/transactionView';
+import type {TransactionValues} from '../../domain/transactions/transactionValues';
 import {useFormatters} from '../../i18n/formatters';
 import type {Category} from '../../types/api.generated';
 import {useAppTheme} from '../../styles/theme';

@@ -35,7 +35,7 @@ test('a long press starts a selection with that transaction', async () => {
   expect(screen.getByRole('checkbox', {name: /^Hall/})).toBeChecked();
 });
 
-test('a failed bulk review shows the cause and can be sent again', async () => {
+test('a failed bulk review shows the error and can be retried', async () => {
   const {platform, card} = await renderApprovals();
   fireEvent(card, 'longPress');
   fireEvent.press(screen.getByLabelText('Approve selected'));

@@ -26,7 +26,7 @@ interface BulkReviewContainerProps extends BulkReview {
   onClose: () => void;
 }
 
-/** Confirms and sends a bulk review, then names the transactions that it skipped. */
+/** Confirms and sends a bulk review, then lists the transactions that it skipped. */
 export function BulkReviewContainer({
   selection,
   decision,

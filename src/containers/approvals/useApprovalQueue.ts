@@ -19,7 +19,7 @@ export function useApprovalQueue(creatorId: string | undefined) {
     return rows?.length === 0 && hasNextPage ? undefined : rows;
   }, [currentData, hasNextPage]);
   const queryState = useOnlineQueryState(pagesQuery, transactions);
-  // These counts ignore the filter, so the previous filter's `data` serves while this one loads.
+  // These counts ignore the filter, so the previous filter's `data` is used while this one loads.
   const firstPage =
     queryState.data || queryState.isLoading
       ? pagesQuery.data?.pages[0]

@@ -23,7 +23,7 @@ function pressSignIn() {
   fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
 }
 
-it('names a malformed email beside its field and to screen readers', async () => {
+it('shows and announces the validation error of a malformed email', async () => {
   const expectedMessage = 'Enter an email like name@school.example.';
   await fillSignInForm('sam@school');
 
@@ -35,7 +35,7 @@ it('names a malformed email beside its field and to screen readers', async () =>
   ).toEqual([expectedMessage]);
 });
 
-it('says that signing in needs a connection', async () => {
+it('shows a network error for an offline sign-in', async () => {
   const platform = await fillSignInForm();
   platform.network.failNextRequest('lose_request', 'POST /auth/login');
 

@@ -14,7 +14,7 @@ async function renderReports(server = createTestServer()) {
   return app;
 }
 
-test('an empty period shows zero totals and says so', async () => {
+test('an empty period shows zero totals and the empty state', async () => {
   await renderReports();
 
   expect(screen.getByLabelText('Net $0.00, No change')).toBeOnTheScreen();
@@ -40,7 +40,7 @@ test('each total shows its change from the previous period', async () => {
   expect(screen.getByLabelText('Net −$25.00, Down $15.00')).toBeOnTheScreen();
 });
 
-test("a period's figures are hidden while another period loads", async () => {
+test("a period's totals are hidden while another period loads", async () => {
   const {platform} = await renderReports();
   const heldResponse = platform.network.holdNextResponse('GET /reports');
 
@@ -52,7 +52,7 @@ test("a period's figures are hidden while another period loads", async () => {
   expect(await screen.findByTestId('report-net')).toBeOnTheScreen();
 });
 
-test('a partly closed period names the closing date', async () => {
+test('a partly closed period shows the closing date', async () => {
   const server = createTestServer();
   server.state.settings.closed_through_date = getMonthStart(0);
 
@@ -61,7 +61,7 @@ test('a partly closed period names the closing date', async () => {
   expect(screen.getByText(/^Closed through \w+ 1$/)).toBeOnTheScreen();
 });
 
-test('the figures give way to "Needs connection" until the phone reconnects', async () => {
+test('"Needs connection" replaces the totals until the phone reconnects', async () => {
   const {platform} = await renderReports();
 
   act(() => platform.connectivityMonitor.setOnline(false));

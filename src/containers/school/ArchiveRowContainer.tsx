@@ -6,7 +6,7 @@ import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
 
 interface ArchiveRowContainerProps {
   label: string;
-  /** Of the category or payment method. */
+  /** The name of the category or payment method. */
   name: string;
   archiveItem: () => Promise<unknown>;
 }

@@ -36,7 +36,7 @@ test('set-up saves the phone’s currency and time zone by default', async () =>
 test.each([
   ['a blank name', '   ', 'Enter the school’s name.'],
   ['a name of 81 characters', 'a'.repeat(81), 'Use at most 80 characters.'],
-])('set-up refuses %s', async (_description, name, expectedMessage) => {
+])('set-up rejects %s', async (_description, name, expectedMessage) => {
   await renderSetup();
 
   submitSchoolName(name);
@@ -44,7 +44,7 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-test('staff are not asked to set up the school', async () => {
+test('staff skip the set-up screen', async () => {
   const server = createTestServer();
   server.state.settings.setup_completed = false;
 

@@ -74,7 +74,7 @@ test('biometric unlock can be turned off after the biometrics are removed', asyn
   );
 });
 
-test('signing out says how many transactions are unsent', async () => {
+test('the sign-out sheet shows the unsent transaction count', async () => {
   const {platform} = await renderSignedInApp('staff');
   await pressButton('Add entry');
   fireEvent.press(await screen.findByRole('radio', {name: 'Rent'}));

@@ -68,7 +68,7 @@ test('an admin can delete the draft of a deactivated user', async () => {
   expect(await screen.findByText('Delete')).toBeOnTheScreen();
 });
 
-test('a transaction that the server no longer returns is reported as gone', async () => {
+test('a transaction that the server no longer returns is reported as not found', async () => {
   const server = createTestServer();
   server.addTransaction(server.staff);
   const {platform} = await renderSignedInApp('staff', server);
@@ -106,7 +106,7 @@ test('the review sheet ignores a dismissal while its request runs', async () => 
   await screen.findByText('Rejected by Ada');
 });
 
-test('cancelling a review asks before discarding its note', async () => {
+test('cancelling a review requires confirmation before discarding its note', async () => {
   await typeReviewNote('Wrong amount');
   await pressButton('Cancel');
   await pressButton('Keep editing');

@@ -7,7 +7,7 @@ import {SourceButtons} from '../../components/attachments/SourceButtons';
 import {showFailureToast} from '../../components/feedback/toast';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
 import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments/attachments';
-import {listFormAttachments} from '../../domain/transactionForm/formInputs';
+import {listFormAttachments} from '../../domain/transactionForm/transactionForm';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
 import {useAttachmentPicking} from './useAttachmentPicking';

@@ -5,10 +5,8 @@ import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
 import {FormFooter} from '../../components/transactionForm/FormFooter';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
-import type {
-  TransactionReference,
-  TransactionValues,
-} from '../../domain/transactions/transactionView';
+import type {TransactionValues} from '../../domain/transactions/transactionValues';
+import type {TransactionReference} from '../../domain/transactions/transactionView';
 import {useOpenForm} from '../../hooks/transactionForm/useOpenForm';
 import {useTransactionWrites} from '../../hooks/transactions/useTransactionWrites';
 import {useSubmission} from '../../hooks/useSubmission';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
-import type {FormChoices} from '../../domain/transactionForm/formInputs';
+import type {FormChoices} from '../../domain/transactionForm/formChoices';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {getFormChoices} from '../../domain/transactionForm/formInputs';
+import {getFormChoices} from '../../domain/transactionForm/formChoices';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import type {
   Category,

@@ -51,7 +51,7 @@ test.each([
   },
 );
 
-test('submitting without a category asks for one', async () => {
+test('submitting without a category shows a validation error', async () => {
   const {server} = await openForm();
   fireEvent.press(getButton('Submit'));
 
@@ -99,7 +99,7 @@ test('an admin can save only a draft into a closed period', async () => {
   expect(getButton('Save draft')).toBeEnabled();
 });
 
-test('an oversized file is named as the cause, and the other picked file is added', async () => {
+test('an oversized file shows a size error, and the other picked file is added', async () => {
   const {
     platform: {attachmentPicker},
   } = await openForm();

@@ -1,12 +1,12 @@
 import {useCallback, useEffect} from 'react';
 import {useForm, type ResolverResult} from 'react-hook-form';
-import {
-  parseFormFields,
-  type FormChoices,
-  type FormInputs,
-} from '../../domain/transactionForm/formInputs';
-import type {OpenForm} from '../../domain/transactionForm/transactionForm';
-import type {TransactionValues} from '../../domain/transactions/transactionView';
+import {type FormChoices} from '../../domain/transactionForm/formChoices';
+import {parseFormFields} from '../../domain/transactionForm/formFields';
+import type {
+  OpenForm,
+  FormInputs,
+} from '../../domain/transactionForm/transactionForm';
+import type {TransactionValues} from '../../domain/transactions/transactionValues';
 import {useOpenForm} from '../../hooks/transactionForm/useOpenForm';
 
 function validateInputs(

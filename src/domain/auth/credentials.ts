@@ -1,7 +1,7 @@
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 128;
 
-/** Catches typing mistakes. The server decides what a valid address is. */
+/** Checks only the format of `email`. The server performs the full validation. */
 export function isPlausibleEmail(email: string): boolean {
   return /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/.test(email.trim());
 }

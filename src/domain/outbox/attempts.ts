@@ -2,14 +2,14 @@ import type {Attachment, TransactionDetail} from '../../types/api.generated';
 import type {ApiFailure, FailureCode} from '../failure';
 import {getAttemptedUpload} from './outbox';
 import type {Outbox, OutboxItem, Write} from './outbox';
-import {isWriteObsolete, planNextWrite, putEntry} from './writePlanning';
+import {isWriteObsolete, planNextWrite, putItem} from './writePlanning';
 
-/** An upload answers with the attachment, every other write with the transaction. */
+/** An upload returns the attachment; every other write returns the transaction. */
 export type WriteResponse = Attachment | TransactionDetail;
 
 // Gateways also answer 400, 403 and 404, so those statuses count only with the API's own codes.
 const CONFLICT_CODES: FailureCode[] = ['not_found', 'status_conflict'];
-const REFUSAL_CODES: FailureCode[] = [
+const REJECTION_CODES: FailureCode[] = [
   'malformed_request',
   'forbidden',
   'body_too_large',
@@ -25,40 +25,40 @@ export function isAttachment(response: WriteResponse): response is Attachment {
 export function classifyFailure(
   write: Write,
   {code, status}: ApiFailure,
-): 'retryable' | 'refused' | 'conflict' {
+): 'retryable' | 'rejected' | 'conflict' {
   if (CONFLICT_CODES.includes(code)) {
     // Before its creation, the outbox holds the only copy of a transaction.
-    return write.kind === 'create' ? 'refused' : 'conflict';
+    return write.kind === 'create' ? 'rejected' : 'conflict';
   }
   const isValidationError = status === 422 && code !== 'unexpected_response';
-  return isValidationError || REFUSAL_CODES.includes(code)
-    ? 'refused'
+  return isValidationError || REJECTION_CODES.includes(code)
+    ? 'rejected'
     : 'retryable';
 }
 
-/** Fixes the entry's next write, unless an earlier one is still unanswered. */
+/** Records the item's next write as its attempt, unless an earlier attempt has no response yet. */
 export function beginAttempt(
   outbox: Outbox,
   clientId: string,
   idempotencyKey: string,
 ): Outbox {
-  const entry = outbox.entries[clientId];
-  if (!entry || entry.attempt || entry.error) {
+  const item = outbox.entries[clientId];
+  if (!item || item.attempt || item.error) {
     return outbox;
   }
-  const write = planNextWrite(entry);
-  return putEntry(outbox, {
-    ...entry,
+  const write = planNextWrite(item);
+  return putItem(outbox, {
+    ...item,
     attempt: write && {write, idempotencyKey},
   });
 }
 
 /**
- * The synced state follows `write`, not the response: a repeated request answers with the
+ * The synced state follows `write`, not the response: a repeated request returns the
  * current record, and adopting a reviewer's rejection from it would plan a second submission.
  */
 function getSyncedChanges(
-  entry: OutboxItem,
+  item: OutboxItem,
   write: Write,
   response: {id: string; number?: number},
 ): Partial<OutboxItem> {
@@ -66,7 +66,7 @@ function getSyncedChanges(
     case 'create':
       return {
         transaction: {
-          ...entry.transaction,
+          ...item.transaction,
           id: response.id,
           number: response.number ?? null,
         },
@@ -76,18 +76,18 @@ function getSyncedChanges(
     case 'update':
       return {syncedStatus: 'draft', syncedValues: write.values};
     case 'upload_attachment': {
-      const others = entry.addedAttachments.filter(
+      const others = item.addedAttachments.filter(
         ({id}) => id !== write.attachment.id,
       );
       const wasRemovedDuringUpload =
-        others.length === entry.addedAttachments.length;
+        others.length === item.addedAttachments.length;
       return wasRemovedDuringUpload
-        ? {removedAttachmentIds: [...entry.removedAttachmentIds, response.id]}
+        ? {removedAttachmentIds: [...item.removedAttachmentIds, response.id]}
         : {addedAttachments: others};
     }
     case 'remove_attachment':
       return {
-        removedAttachmentIds: entry.removedAttachmentIds.filter(
+        removedAttachmentIds: item.removedAttachmentIds.filter(
           id => id !== write.attachmentId,
         ),
       };
@@ -131,31 +131,31 @@ export function completeAttempt(
   clientId: string,
   response: WriteResponse,
 ): Outbox {
-  const entry = outbox.entries[clientId];
-  if (!entry?.attempt) {
+  const item = outbox.entries[clientId];
+  if (!item?.attempt) {
     return outbox;
   }
-  const {write} = entry.attempt;
-  return putEntry(recordServerId(outbox, write, response), {
-    ...entry,
-    ...getSyncedChanges(entry, write, response),
+  const {write} = item.attempt;
+  return putItem(recordServerId(outbox, write, response), {
+    ...item,
+    ...getSyncedChanges(item, write, response),
     attempt: null,
   });
 }
 
-/** Suspends the entry, unless the user has already replaced the refused write. */
-export function refuseAttempt(
+/** Suspends the item, unless the user has already replaced the rejected write. */
+export function rejectAttempt(
   outbox: Outbox,
   clientId: string,
   code: FailureCode,
 ): Outbox {
-  const entry = outbox.entries[clientId];
-  if (!entry?.attempt) {
+  const item = outbox.entries[clientId];
+  if (!item?.attempt) {
     return outbox;
   }
-  const attachmentId = getAttemptedUpload(entry)?.id ?? null;
-  const error = isWriteObsolete(entry, entry.attempt.write)
+  const attachmentId = getAttemptedUpload(item)?.id ?? null;
+  const error = isWriteObsolete(item, item.attempt.write)
     ? null
     : {code, attachmentId};
-  return putEntry(outbox, {...entry, attempt: null, error});
+  return putItem(outbox, {...item, attempt: null, error});
 }

@@ -2,10 +2,8 @@
 import type {Attachment, TransactionStatus} from '../../types/api.generated';
 import type {LocalAttachment} from '../attachments/attachments';
 import type {FailureCode} from '../failure';
-import type {
-  LocalTransaction,
-  TransactionValues,
-} from '../transactions/transactionView';
+import type {TransactionValues} from '../transactions/transactionValues';
+import type {LocalTransaction} from '../transactions/transactionView';
 
 /** One API request. `status` is the status that the request produces. */
 export type Write =
@@ -21,7 +19,7 @@ export type Write =
   | {kind: 'withdraw'}
   | {kind: 'delete'; expectedStatus: TransactionStatus; reason: string | null};
 
-/** A write that the server may have committed. It is repeated unchanged until it is answered. */
+/** A write that the server may have committed. It is repeated unchanged until a response arrives. */
 export interface Attempt {
   write: Write;
   idempotencyKey: string;
@@ -29,7 +27,7 @@ export interface Attempt {
 
 interface SyncError {
   code: FailureCode;
-  /** The local attachment whose upload was refused. */
+  /** The local attachment whose upload was rejected. */
   attachmentId: string | null;
 }
 
@@ -46,7 +44,7 @@ export interface OutboxItem {
   removedAttachmentIds: string[];
   deletionReason: string | null;
   attempt: Attempt | null;
-  /** Suspends the entry's writes until the user acts. */
+  /** Suspends the item's writes until the user acts. */
   error: SyncError | null;
 }
 
@@ -79,9 +77,9 @@ export function getAttemptedUpload({
 
 /** Returns the attachments whose files `outbox` still needs. */
 export function listLocalAttachments(outbox: Outbox): LocalAttachment[] {
-  return Object.values(outbox.entries).flatMap(entry => {
-    const upload = getAttemptedUpload(entry);
-    const others = entry.addedAttachments.filter(({id}) => id !== upload?.id);
+  return Object.values(outbox.entries).flatMap(item => {
+    const upload = getAttemptedUpload(item);
+    const others = item.addedAttachments.filter(({id}) => id !== upload?.id);
     return upload ? [upload, ...others] : others;
   });
 }
@@ -95,7 +93,7 @@ export function mayBeLocked({syncedStatus, attempt}: OutboxItem): boolean {
   return isApproving || syncedStatus === 'approved';
 }
 
-/** Whether the server has the transaction, or may have. Its currency is then fixed. */
+/** Whether the server has the transaction, or may have. Its currency is then immutable. */
 export function mayBeCreated({syncedStatus, attempt}: OutboxItem): boolean {
   return syncedStatus !== null || attempt !== null;
 }

@@ -19,65 +19,63 @@ export interface UploadProgress {
 }
 
 interface DetailSources {
-  entry: OutboxItem | undefined;
+  item: OutboxItem | undefined;
   detail: TransactionDetail | undefined;
   /** The same transaction in a cached list. */
   row: Transaction | undefined;
   upload: UploadProgress | null;
 }
 
-export function toUnsentView(entry: OutboxItem): TransactionView {
+export function toUnsentView(item: OutboxItem): TransactionView {
   return {
-    ...entry.transaction,
-    display_status: entry.error ? 'sync_failed' : 'queued',
-    sync_error: entry.error?.code ?? null,
-    may_be_created: mayBeCreated(entry),
-    may_be_locked: mayBeLocked(entry),
+    ...item.transaction,
+    display_status: item.error ? 'sync_failed' : 'queued',
+    sync_error: item.error?.code ?? null,
+    may_be_created: mayBeCreated(item),
+    may_be_locked: mayBeLocked(item),
   };
 }
 
 function mergeAttachments(
   storedAttachments: Attachment[],
-  entry: OutboxItem,
+  item: OutboxItem,
   upload: UploadProgress | null,
 ): AttachmentView[] {
   // The server lists a committed upload, last, before the outbox receives its id. The limit hides that copy.
   const storedCount =
-    entry.transaction.attachment_count - entry.addedAttachments.length;
+    item.transaction.attachment_count - item.addedAttachments.length;
   const stored = storedAttachments
-    .filter(({id}) => !entry.removedAttachmentIds.includes(id))
+    .filter(({id}) => !item.removedAttachmentIds.includes(id))
     .slice(0, storedCount)
     .map(toAttachmentView);
-  const local = entry.addedAttachments.map(attachment => ({
+  const local = item.addedAttachments.map(attachment => ({
     ...toAttachmentView(attachment),
     upload_progress:
       upload?.attachmentId === attachment.id ? upload.fraction : null,
     upload_error:
-      entry.error?.attachmentId === attachment.id ? entry.error.code : null,
+      item.error?.attachmentId === attachment.id ? item.error.code : null,
   }));
   return [...stored, ...local];
 }
 
-/** Combines everything that is known about one transaction. */
+/** Merges the outbox item, cached detail and list row of one transaction. */
 export function buildDetailView({
-  entry,
+  item,
   detail,
   row,
   upload,
 }: DetailSources): TransactionDetailView | undefined {
   const newest =
     row && (!detail || row.version > detail.version) ? row : detail;
-  const view = entry
-    ? toUnsentView(entry)
-    : newest && toTransactionView(newest);
+  const view = item ? toUnsentView(item) : newest && toTransactionView(newest);
   if (!view) {
     return undefined;
   }
   const storedAttachments = detail?.attachments ?? [];
   return {
     ...view,
-    attachments: entry
-      ? mergeAttachments(storedAttachments, entry, upload)
+    attachments: item
+      ? mergeAttachments(storedAttachments, item, upload)
       : storedAttachments.map(toAttachmentView),
     status_events: detail?.status_events ?? [],
     possible_duplicate: detail?.possible_duplicate ?? null,

@@ -1,11 +1,11 @@
 import type {Role, TransactionStatus, User} from '../../types/api.generated';
 import {createLocalFailure, ApiError} from '../failure';
 import type {CompletedForm} from '../transactionForm/transactionForm';
-import {getTransactionValues} from '../transactions/transactionView';
+import {getTransactionValues} from '../transactions/transactionValues';
 import type {LocalTransaction} from '../transactions/transactionView';
 import {mayBeCreated, mayBeLocked} from './outbox';
 import type {Outbox, OutboxItem} from './outbox';
-import {putEntry, removeEntry} from './writePlanning';
+import {putItem, removeItem} from './writePlanning';
 
 const NO_CHANGES = {
   addedAttachments: [],
@@ -19,7 +19,7 @@ export function getSubmittedStatus(role: Role): TransactionStatus {
   return role === 'admin' ? 'approved' : 'pending';
 }
 
-function createNewEntry(
+function createNewItem(
   form: CompletedForm,
   user: User,
   now: string,
@@ -48,14 +48,14 @@ function createNewEntry(
   };
 }
 
-/** Returns the entry for `original`. A new entry expects the status that the user saw. */
-function getOrCreateEntry(
+/** Returns the item for `original`. A new item expects the status that the user saw. */
+function getOrCreateItem(
   outbox: Outbox,
   original: LocalTransaction,
 ): OutboxItem {
-  const entry = outbox.entries[original.client_id];
-  if (entry) {
-    return entry;
+  const item = outbox.entries[original.client_id];
+  if (item) {
+    return item;
   }
   const id = original.id ?? outbox.createdTransactionIds[original.client_id];
   if (id === undefined) {
@@ -90,22 +90,22 @@ function getOrCreateEntry(
 /** Splits the form's removals into files that were never uploaded and the server's attachments. */
 function mergeAttachmentChanges(
   outbox: Outbox,
-  entry: OutboxItem,
+  item: OutboxItem,
   form: CompletedForm,
 ) {
-  const keptAttachments = entry.addedAttachments.filter(
+  const keptAttachments = item.addedAttachments.filter(
     ({id}) => !form.removedAttachmentIds.includes(id),
   );
   const removedServerIds = form.removedAttachmentIds
-    .filter(id => !entry.addedAttachments.some(added => added.id === id))
+    .filter(id => !item.addedAttachments.some(added => added.id === id))
     .map(id => outbox.uploadedAttachments[id]?.id ?? id);
   return {
     addedAttachments: [...keptAttachments, ...form.addedAttachments],
-    removedAttachmentIds: [...entry.removedAttachmentIds, ...removedServerIds],
+    removedAttachmentIds: [...item.removedAttachmentIds, ...removedServerIds],
   };
 }
 
-/** Throws `status_conflict` if the transaction was locked, or its currency fixed, while `form` was open. */
+/** Throws `status_conflict` if the transaction or its currency became immutable while `form` was open. */
 export function saveForm(
   outbox: Outbox,
   form: CompletedForm,
@@ -115,26 +115,26 @@ export function saveForm(
   if (form.formId === outbox.lastSavedFormId) {
     return outbox;
   }
-  const entry = form.original
-    ? getOrCreateEntry(outbox, form.original)
-    : createNewEntry(form, user, now);
-  const changesCurrency = form.values.currency !== entry.transaction.currency;
-  if (mayBeLocked(entry) || (changesCurrency && mayBeCreated(entry))) {
+  const item = form.original
+    ? getOrCreateItem(outbox, form.original)
+    : createNewItem(form, user, now);
+  const changesCurrency = form.values.currency !== item.transaction.currency;
+  if (mayBeLocked(item) || (changesCurrency && mayBeCreated(item))) {
     throw new ApiError(createLocalFailure('status_conflict'));
   }
   const addedCount =
     form.addedAttachments.length - form.removedAttachmentIds.length;
-  return putEntry(
+  return putItem(
     {...outbox, lastSavedFormId: form.formId},
     {
-      ...entry,
-      ...mergeAttachmentChanges(outbox, entry, form),
+      ...item,
+      ...mergeAttachmentChanges(outbox, item, form),
       error: null,
       transaction: {
-        ...entry.transaction,
+        ...item.transaction,
         ...getTransactionValues(form.values),
         status: form.isDraft ? 'draft' : getSubmittedStatus(user.role),
-        attachment_count: entry.transaction.attachment_count + addedCount,
+        attachment_count: item.transaction.attachment_count + addedCount,
       },
     },
   );
@@ -147,25 +147,22 @@ export function changeStatus(
   status: TransactionStatus,
   deletionReason: string | null = null,
 ): Outbox {
-  const entry = getOrCreateEntry(outbox, original);
-  return putEntry(outbox, {
-    ...entry,
-    transaction: {...entry.transaction, status},
+  const item = getOrCreateItem(outbox, original);
+  return putItem(outbox, {
+    ...item,
+    transaction: {...item.transaction, status},
     deletionReason,
     error: null,
   });
 }
 
 export function clearSyncError(outbox: Outbox, clientId: string): Outbox {
-  const entry = outbox.entries[clientId];
-  return entry ? putEntry(outbox, {...entry, error: null}) : outbox;
+  const item = outbox.entries[clientId];
+  return item ? putItem(outbox, {...item, error: null}) : outbox;
 }
 
-export function discardRefusedChanges(
-  outbox: Outbox,
-  clientId: string,
-): Outbox {
+export function discardFailedChanges(outbox: Outbox, clientId: string): Outbox {
   return outbox.entries[clientId]?.error
-    ? removeEntry(outbox, clientId)
+    ? removeItem(outbox, clientId)
     : outbox;
 }

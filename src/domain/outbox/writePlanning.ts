@@ -1,21 +1,17 @@
-import {getTransactionValues} from '../transactions/transactionView';
+import isEqual from 'fast-deep-equal';
+import {getTransactionValues} from '../transactions/transactionValues';
 import type {Outbox, OutboxItem, Write} from './outbox';
 
-/** Compares JSON values whose keys are in the same order. */
-function isEqualJson(left: unknown, right: unknown): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
-}
-
-/** Returns the next write that moves the server towards `entry.transaction`; null if none is left. */
-export function planNextWrite(entry: OutboxItem): Write | null {
-  const {syncedStatus} = entry;
-  const targetStatus = entry.transaction.status;
-  const values = getTransactionValues(entry.transaction);
-  const [attachment] = entry.addedAttachments;
-  const [attachmentId] = entry.removedAttachmentIds;
+/** Returns the next write that synchronises `item.transaction`; null if it is synchronised. */
+export function planNextWrite(item: OutboxItem): Write | null {
+  const {syncedStatus} = item;
+  const targetStatus = item.transaction.status;
+  const values = getTransactionValues(item.transaction);
+  const [attachment] = item.addedAttachments;
+  const [attachmentId] = item.removedAttachmentIds;
 
   if (targetStatus === 'deleted') {
-    return planDeletion(entry);
+    return planDeletion(item);
   }
   if (syncedStatus === null) {
     // Starting as a draft prevents a review before the attachments have arrived.
@@ -26,7 +22,7 @@ export function planNextWrite(entry: OutboxItem): Write | null {
     };
   }
 
-  const hasNewValues = !isEqualJson(values, entry.syncedValues);
+  const hasNewValues = !isEqual(values, item.syncedValues);
   if (
     !hasNewValues &&
     !attachment &&
@@ -65,22 +61,22 @@ function planDeletion({
 }
 
 /** Whether a later change by the user has made `write` unnecessary. */
-export function isWriteObsolete(entry: OutboxItem, write: Write): boolean {
-  return !isEqualJson(planNextWrite(entry), write);
+export function isWriteObsolete(item: OutboxItem, write: Write): boolean {
+  return !isEqual(planNextWrite(item), write);
 }
 
-export function removeEntry(outbox: Outbox, clientId: string): Outbox {
+export function removeItem(outbox: Outbox, clientId: string): Outbox {
   const others = Object.entries(outbox.entries).filter(
     ([key]) => key !== clientId,
   );
   return {...outbox, entries: Object.fromEntries(others)};
 }
 
-/** Adds or replaces `entry`, or removes it if it has nothing left to send. */
-export function putEntry(outbox: Outbox, entry: OutboxItem): Outbox {
-  const clientId = entry.transaction.client_id;
-  if (entry.attempt === null && planNextWrite(entry) === null) {
-    return removeEntry(outbox, clientId);
+/** Adds or replaces `item`, or removes it if it has nothing left to send. */
+export function putItem(outbox: Outbox, item: OutboxItem): Outbox {
+  const clientId = item.transaction.client_id;
+  if (item.attempt === null && planNextWrite(item) === null) {
+    return removeItem(outbox, clientId);
   }
-  return {...outbox, entries: {...outbox.entries, [clientId]: entry}};
+  return {...outbox, entries: {...outbox.entries, [clientId]: item}};
 }

@@ -8,7 +8,7 @@ export interface PeriodSelection {
   date: string;
 }
 
-/** Stays on `today` if the selected period contains it, and otherwise on the selected date. */
+/** Selects `today` if the selected period contains it; otherwise keeps the selected date. */
 export function changePeriodLength(
   selection: PeriodSelection,
   period: ReportPeriod,

@@ -33,14 +33,14 @@ function arrangeActions(
   return arrangeDetailActions(view, permitted, {role, isSending});
 }
 
-test('a draft leads to Submit and keeps Delete in the menu', () => {
+test('a draft has Submit as its main action and Delete in the menu', () => {
   expect(arrangeActions({status: 'draft'})).toEqual({
     footer: ['edit', 'submit'],
     menu: ['add_again', 'delete'],
   });
 });
 
-test('an admin’s own draft leads to Save', () => {
+test('an admin’s own draft has Save as its main action', () => {
   expect(
     arrangeActions(
       {status: 'draft', created_by: server.admin.id},
@@ -63,7 +63,7 @@ test('a reviewer gets both decisions in a closed period', () => {
   ).toEqual(['reject', 'approve']);
 });
 
-test('a refused change to a stored transaction can be fixed, discarded or sent again', () => {
+test('a rejected change to a stored transaction can be edited, discarded or retried', () => {
   expect(arrangeActions({display_status: 'sync_failed'})).toEqual({
     footer: ['discard_changes', 'fix'],
     menu: ['add_again', 'retry', 'delete'],

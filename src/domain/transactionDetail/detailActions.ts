@@ -9,7 +9,7 @@ export type DetailAction =
   /** An admin's `submit`. */
   | 'save'
   | 'edit'
-  /** `edit` after a rejection or a refused write. */
+  /** `edit` after a rejection or a rejected write. */
   | 'fix'
   | 'retry'
   | 'withdraw'
@@ -28,7 +28,7 @@ export interface DetailActions {
 
 interface ActionLayoutContext {
   role: Role;
-  /** Queued changes are being sent now, so the queued state lasts only a moment. */
+  /** Queued changes are being sent now, so the queued state is transient. */
   isSending: boolean;
 }
 

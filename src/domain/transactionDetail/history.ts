@@ -37,7 +37,7 @@ function getHistoryAction(
   }
 }
 
-/** Names the action behind each of `events`, which are oldest first, and returns the newest first. */
+/** Derives the action of each of `events`, which are oldest first, and returns the newest first. */
 export function buildHistory(events: StatusEvent[]): HistoryItem[] {
   return events
     .map((event, index) => ({

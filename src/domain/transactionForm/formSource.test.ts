@@ -1,4 +1,4 @@
-import type {TransactionValues} from '../transactions/transactionView';
+import type {TransactionValues} from '../transactions/transactionValues';
 import {createOpenForm, createPrefilledSource} from './formSource';
 
 const values: TransactionValues = {

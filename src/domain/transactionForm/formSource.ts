@@ -1,43 +1,26 @@
-import {formatAmountInput} from '../money';
-import type {OpenForm, TransactionFormFields} from './transactionForm';
 import type {
-  TransactionDetailView,
-  TransactionValues,
-} from '../transactions/transactionView';
+  FormDefaults,
+  PrefillValues,
+  TransactionFormFields,
+} from './formFields';
+import {createBlankFields, toUndatedFields} from './formFields';
+import type {OpenForm} from './transactionForm';
+import type {TransactionDetailView} from '../transactions/transactionView';
 
-/** What a form starts from. */
+/** The source of a form's initial values. */
 export type FormSource =
   | {kind: 'new'; prefilledFields: Partial<TransactionFormFields>}
   | {kind: 'edit'; original: TransactionDetailView}
   | {kind: 'restored'; form: OpenForm};
 
-interface BlankFormDefaults {
+interface BlankFormDefaults extends FormDefaults {
   formId: string;
   today: string;
-  type: TransactionFormFields['type'] | null;
-  paymentMethodId: string | null;
-}
-
-type UndatedValues = Omit<TransactionValues, 'date'>;
-
-function toUndatedFields(
-  values: UndatedValues,
-): Omit<TransactionFormFields, 'date'> {
-  return {
-    type: values.type,
-    amountText: formatAmountInput(
-      values.amount_minor,
-      values.currency_exponent,
-    ),
-    categoryId: values.category_id,
-    paymentMethodId: values.payment_method_id,
-    description: values.description ?? '',
-  };
 }
 
 /** Prefills a new form with `values`. An amount in another currency than `schoolCurrency` is omitted. */
 export function createPrefilledSource(
-  values: UndatedValues,
+  values: PrefillValues,
   schoolCurrency: string | undefined,
 ): FormSource {
   const fields = toUndatedFields(values);
@@ -57,14 +40,7 @@ export function createOpenForm(
     original: null,
     addedAttachments: [],
     removedAttachmentIds: [],
-    fields: {
-      type: defaults.type ?? 'expense',
-      amountText: '',
-      date: defaults.today,
-      categoryId: null,
-      paymentMethodId: defaults.paymentMethodId,
-      description: '',
-    },
+    fields: createBlankFields(defaults, defaults.today),
   };
   switch (source?.kind) {
     case undefined:

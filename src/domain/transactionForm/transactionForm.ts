@@ -1,9 +1,8 @@
-import type {TransactionType} from '../../types/api.generated';
-import type {LocalAttachment} from '../attachments/attachments';
-import type {
-  TransactionDetailView,
-  TransactionValues,
-} from '../transactions/transactionView';
+import type {LocalAttachment, AttachmentView} from '../attachments/attachments';
+import {toAttachmentView} from '../attachments/attachments';
+import type {TransactionValues} from '../transactions/transactionValues';
+import type {TransactionDetailView} from '../transactions/transactionView';
+import type {TransactionFormFields} from './formFields';
 
 interface FormChanges {
   /** A UUID generated when the form opens. It becomes a new transaction's `client_id`. */
@@ -16,22 +15,31 @@ interface FormChanges {
   removedAttachmentIds: string[];
 }
 
-/** The inputs as typed, before validation. */
-export interface TransactionFormFields {
-  type: TransactionType;
-  amountText: string;
-  date: string;
-  categoryId: string | null;
-  paymentMethodId: string | null;
-  description: string;
-}
-
 /** The form being filled in. It is stored because the camera can terminate the app. */
 export interface OpenForm extends FormChanges {
   fields: TransactionFormFields;
 }
 
+/** The part of an open form that the user changes. */
+export type FormInputs = Pick<
+  OpenForm,
+  'fields' | 'addedAttachments' | 'removedAttachmentIds'
+>;
+
 export interface CompletedForm extends FormChanges {
   values: TransactionValues;
   isDraft: boolean;
+}
+
+/** Returns the attachments that the transaction has if `form` is saved. */
+export function listFormAttachments(
+  form: Pick<
+    OpenForm,
+    'original' | 'addedAttachments' | 'removedAttachmentIds'
+  >,
+): AttachmentView[] {
+  const keptAttachments = (form.original?.attachments ?? []).filter(
+    ({id}) => !form.removedAttachmentIds.includes(id),
+  );
+  return [...keptAttachments, ...form.addedAttachments.map(toAttachmentView)];
 }

@@ -6,7 +6,7 @@ test('on 31 March, last month is the whole of February', () => {
   expect(findPresetName(FEBRUARY, '2026-03-31')).toBe('lastMonth');
 });
 
-test('a range loses its preset name once the date has moved on', () => {
+test('a range loses its preset name once the current date changes', () => {
   expect(findPresetName(FEBRUARY, '2026-04-01')).toBeUndefined();
 });
 

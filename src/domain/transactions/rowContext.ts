@@ -2,7 +2,7 @@ import type {Category, PaymentMethod, Role} from '../../types/api.generated';
 import {getFirstName} from '../users/displayNames';
 import type {TransactionView} from './transactionView';
 
-/** What a list needs to turn a transaction's ids into words. */
+/** The lookup tables that resolve a transaction's ids to names. */
 export interface RowContext {
   viewerRole: Role;
   categoriesById: ReadonlyMap<string, Category>;

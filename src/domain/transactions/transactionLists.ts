@@ -119,7 +119,7 @@ function isQueuedDeletion(view: TransactionView): boolean {
   return view.status === 'deleted' && view.display_status === 'queued';
 }
 
-/** Every unsent transaction stays in the recent list, so that a refused one is always seen. */
+/** Every unsent transaction stays in the recent list, so that a rejected one is always seen. */
 export function mergeUnsentIntoDashboard(
   dashboard: DashboardView,
   unsentViews: TransactionView[],
@@ -142,7 +142,7 @@ function isUnsentViewListed(
   filters: TransactionFilters,
 ): boolean {
   if (view.status === 'deleted') {
-    // Only the deletion of an approved transaction can be refused.
+    // Only the deletion of an approved transaction can be rejected.
     return (
       !isQueuedDeletion(view) &&
       matchesFilters({...view, status: 'approved'}, filters)

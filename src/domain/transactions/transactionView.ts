@@ -15,19 +15,6 @@ export interface TransactionReference {
 
 export type DisplayStatus = TransactionStatus | 'queued' | 'sync_failed';
 
-/** The fields that the creator enters. */
-export type TransactionValues = Pick<
-  Transaction,
-  | 'type'
-  | 'amount_minor'
-  | 'currency'
-  | 'currency_exponent'
-  | 'date'
-  | 'category_id'
-  | 'payment_method_id'
-  | 'description'
->;
-
 /** A transaction that the server may not have yet. */
 export interface LocalTransaction extends Omit<Transaction, 'id' | 'number'> {
   id: string | null;
@@ -40,7 +27,7 @@ export interface TransactionView extends LocalTransaction {
   display_status: DisplayStatus;
   /** Set when `display_status` is `sync_failed`. */
   sync_error: FailureCode | null;
-  /** The creation was sent, so the currency is fixed even while `id` is null. */
+  /** The creation was sent, so the currency is immutable even while `id` is null. */
   may_be_created?: boolean;
   /** An admin's save was sent without a response, so the server may have locked the record. */
   may_be_locked?: boolean;
@@ -56,21 +43,6 @@ export interface TransactionDetailView extends TransactionView {
 
 export function toTransactionView(transaction: Transaction): TransactionView {
   return {...transaction, display_status: transaction.status, sync_error: null};
-}
-
-export function getTransactionValues(
-  transaction: TransactionValues,
-): TransactionValues {
-  return {
-    type: transaction.type,
-    amount_minor: transaction.amount_minor,
-    currency: transaction.currency,
-    currency_exponent: transaction.currency_exponent,
-    date: transaction.date,
-    category_id: transaction.category_id,
-    payment_method_id: transaction.payment_method_id,
-    description: transaction.description,
-  };
 }
 
 /** Returns a list key that survives synchronisation. `client_id` is unique only per creator. */

@@ -25,19 +25,19 @@ export function useTransactionDetail(
 ): QueryState<TransactionDetailView> {
   const id = useAppSelector(state => selectTransactionId(state, reference));
   const query = transactionsApi.useGetTransactionQuery(id ?? skipToken);
-  const entry = useAppSelector(state => selectOutboxItem(state, reference));
+  const item = useAppSelector(state => selectOutboxItem(state, reference));
   const detail =
     useAppSelector(state => selectCachedDetail(state, id)) ?? query.currentData;
   const row = useAppSelector(state => selectCachedRow(state, id));
-  const upload = useAppSelector(state => (entry ? state.outbox.upload : null));
+  const upload = useAppSelector(state => (item ? state.outbox.upload : null));
 
-  const wasDiscarded = id === null && !entry;
+  const wasDiscarded = id === null && !item;
   const error = wasDiscarded ? NOT_FOUND : query.error;
-  const isNotFound = !entry && toApiFailure(error).code === 'not_found';
+  const isNotFound = !item && toApiFailure(error).code === 'not_found';
   const view = useMemo(
     () =>
-      isNotFound ? undefined : buildDetailView({entry, detail, row, upload}),
-    [isNotFound, entry, detail, row, upload],
+      isNotFound ? undefined : buildDetailView({item, detail, row, upload}),
+    [isNotFound, item, detail, row, upload],
   );
   return useQueryState({...query, error}, view);
 }

@@ -1,4 +1,4 @@
-import type {FormDefaults} from '../../domain/settings/preferences';
+import type {FormDefaults} from '../../domain/transactionForm/formFields';
 import {useAppSelector} from '../useAppStore';
 
 export function useFormDefaults(): FormDefaults {

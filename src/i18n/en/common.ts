@@ -59,7 +59,7 @@ export const sync = {
   retrying_other: 'Not sent yet. {{count}} entries are saved on this phone.',
   tryNow: 'Try now',
   conflict: 'Your change to the {{amount}} entry wasn’t saved',
-  refused: 'Your {{amount}} entry needs attention',
+  rejected: 'Your {{amount}} entry needs attention',
   unreadableTitle: 'Some unsent entries couldn’t be opened',
   unreadableDetail:
     'They are still on this phone. Update Ledgerline, or contact support.',

@@ -17,7 +17,7 @@ import {
 import {DescriptionField} from '../../components/transactionForm/DescriptionField';
 import {PaymentMethodField} from '../../components/transactionForm/PaymentMethodField';
 import {TypeField} from '../../components/transactionForm/TypeField';
-import type {FormChoices} from '../../domain/transactionForm/formInputs';
+import type {FormChoices} from '../../domain/transactionForm/formChoices';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import {spacing} from '../../styles/metrics';
 

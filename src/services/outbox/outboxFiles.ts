@@ -48,7 +48,7 @@ export async function importPickedFiles(
 
 /**
  * Removes the files that `previous` needed and `current` does not. An uploaded file moves to the
- * media cache, which saves its download. Never rejects: `removeOrphanedFiles` finds any remainder.
+ * media cache, which avoids its download. Never rejects: `removeOrphanedFiles` finds any remainder.
  */
 export async function releaseUnusedFiles(
   fileStore: FileStore,

@@ -3,12 +3,10 @@ import {EMPTY_OUTBOX, listLocalAttachments} from '../../domain/outbox/outbox';
 import type {Outbox} from '../../domain/outbox/outbox';
 import type {AppPlatform} from '../../platform/platform';
 import {getUserKey} from '../storage/deviceStorage';
+import {OUTBOX_MIGRATIONS} from '../storage/migrations';
 import {parseVersioned, serializeVersioned} from '../storage/storedValue';
-import type {Migration} from '../storage/storedValue';
 import type {EnqueueTask} from '../taskQueue';
 import {releaseUnusedFiles, removeOrphanedFiles} from './outboxFiles';
-
-const OUTBOX_MIGRATIONS: Migration[] = [];
 
 interface OutboxStorageOptions {
   platform: AppPlatform;

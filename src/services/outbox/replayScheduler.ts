@@ -8,23 +8,23 @@ export interface ReplayStatus {
 }
 
 interface ReplaySchedulerOptions {
-  /** Returns the `client_id` of each entry that can be sent now, oldest first. */
+  /** Returns the `client_id` of each item that can be sent now, oldest first. */
   listSendableIds: () => string[];
-  /** Sends the entry's next write. Resolves with false, or rejects, if it must be repeated. */
+  /** Sends the item's next write. Resolves with false, or rejects, if it must be repeated. */
   sendNextWrite: (clientId: string) => Promise<boolean>;
   onStatusChanged: (status: ReplayStatus) => void;
 }
 
 /** The promises resolve when nothing more can be sent, and never reject. */
 export interface ReplayScheduler {
-  replayDueEntries(): Promise<void>;
+  replayDueItems(): Promise<void>;
   replayWithoutBackoff(): Promise<void>;
   stop(): void;
 }
 
 /**
- * Sends one write at a time. Each entry has its own backoff, and the one with the fewest failures
- * goes first, so that a failing entry cannot block the others.
+ * Sends one write at a time. Each item has its own backoff, and the one with the fewest failures
+ * goes first, so that a failing item cannot block the others.
  */
 export function createReplayScheduler({
   listSendableIds,
@@ -47,7 +47,7 @@ export function createReplayScheduler({
     const failureCount = getFailureCount(clientId) + 1;
     const timer = setTimeout(() => {
       retryTimers.delete(clientId);
-      void replayDueEntries();
+      void replayDueItems();
     }, getBackoffDelayMs(failureCount));
     failureCounts.set(clientId, failureCount);
     retryTimers.set(clientId, timer);
@@ -79,15 +79,15 @@ export function createReplayScheduler({
     }
   }
 
-  function replayDueEntries() {
+  function replayDueItems() {
     return enqueueTask(sendDueWrites);
   }
 
   return {
-    replayDueEntries,
+    replayDueItems,
     replayWithoutBackoff() {
       cancelRetries();
-      return replayDueEntries();
+      return replayDueItems();
     },
     stop() {
       isStopped = true;

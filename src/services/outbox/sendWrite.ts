@@ -4,10 +4,11 @@ import type {ApiResult} from '../../domain/failure';
 import type {WriteResponse} from '../../domain/outbox/attempts';
 import type {Attempt, Write} from '../../domain/outbox/outbox';
 import type {UploadProgress} from '../../domain/outbox/outboxViews';
-import type {
-  LocalTransaction,
-  TransactionValues,
-} from '../../domain/transactions/transactionView';
+import {
+  toCreateRequest,
+  toUpdateRequest,
+} from '../../domain/transactions/transactionValues';
+import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import type {FileStore} from '../../platform/storage';
 import type {ApiRequest} from '../apiRequest';
 import type {ApiSession} from '../apiSession';
@@ -18,25 +19,6 @@ interface WriteContext {
   fileStore: FileStore;
   transaction: LocalTransaction;
   onUploadProgress: (progress: UploadProgress) => void;
-}
-
-function getEditableFields(values: TransactionValues) {
-  const {
-    type,
-    amount_minor,
-    date,
-    category_id,
-    payment_method_id,
-    description,
-  } = values;
-  return {
-    type,
-    amount_minor,
-    date,
-    category_id,
-    payment_method_id,
-    description,
-  };
 }
 
 /** Returns null if the file is missing, which Android would report as a network error. */
@@ -69,12 +51,7 @@ async function buildRequest(
     return {
       method: 'post',
       url: '/transactions',
-      data: {
-        ...getEditableFields(write.values),
-        client_id,
-        currency: write.values.currency,
-        is_draft: write.status === 'draft',
-      },
+      data: toCreateRequest(write.values, client_id, write.status),
     };
   }
   if (id === null) {
@@ -88,10 +65,7 @@ async function buildRequest(
         method: 'patch',
         url: '/transactions/{id}',
         pathParams: {id},
-        data: {
-          ...getEditableFields(write.values),
-          expected_status: write.expectedStatus,
-        },
+        data: toUpdateRequest(write.values, write.expectedStatus),
       };
     case 'upload_attachment':
       return buildUploadRequest(id, write.attachment, context);
@@ -124,7 +98,7 @@ async function buildRequest(
   }
 }
 
-/** A foreign 2xx reply must not dequeue a write, so the body has to be the expected record. */
+/** A non-API 2xx response must not dequeue a write, so the body has to be the expected record. */
 function isExpectedResponse(
   write: Write,
   clientId: string,

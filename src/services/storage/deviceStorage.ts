@@ -1,7 +1,9 @@
-import type {Appearance, FormDefaults} from '../../domain/settings/preferences';
+import type {Appearance} from '../../domain/settings/preferences';
+import type {FormDefaults} from '../../domain/transactionForm/formFields';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import type {KeyValueStore} from '../../platform/storage';
 import type {User} from '../../types/api.generated';
+import {OPEN_FORM_MIGRATIONS} from './migrations';
 import {createStoredValue} from './storedValue';
 
 export function getUserKey(userId: string, name: string): string {
@@ -13,7 +15,7 @@ export function createDeviceStorage(store: KeyValueStore) {
     appearance: createStoredValue<Appearance>(store, 'appearance'),
     /** The owner of the keychain's token. Without it the token is ignored, as after a reinstall. */
     rememberedUser: createStoredValue<User>(store, 'remembered-user'),
-    /** Of the remembered session, in milliseconds since the epoch. */
+    /** The expiry time of the remembered session, in milliseconds since the epoch. */
     sessionExpiryTime: createStoredValue<number>(store, 'session-expiry-time'),
     /** These values outlive the user's sessions. */
     getUserStorage: (userId: string) => ({
@@ -28,6 +30,7 @@ export function createDeviceStorage(store: KeyValueStore) {
       openForm: createStoredValue<OpenForm>(
         store,
         getUserKey(userId, 'open-form'),
+        OPEN_FORM_MIGRATIONS,
       ),
     }),
   };

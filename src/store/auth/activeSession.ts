@@ -33,7 +33,7 @@ function createActiveSession(
       ...tokens,
       sendPublicRequest: services.sendPublicRequest,
       onUserReceived: user => dispatch(userReceived(user)),
-      onRefused: reason => void dispatch(endSession(reason)),
+      onRejected: reason => void dispatch(endSession(reason)),
     });
 
     /** A storage task can finish after the next user has signed in. */
@@ -65,7 +65,7 @@ function createActiveSession(
   };
 }
 
-/** Stops the session's requests. What it has stored is unchanged. */
+/** Stops the session's requests. Its stored values are unchanged. */
 export function closeActiveSession(services: AppServices): void {
   services.activeSession?.apiSession.close();
   services.activeSession?.replayScheduler.stop();

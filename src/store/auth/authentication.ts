@@ -112,8 +112,8 @@ export function signInWithPasskey({rememberMe}: PasskeySignIn): AppThunk {
       );
     } catch (error) {
       // The server uses one code for both methods, and its text in the app names the password.
-      const isRefused = toApiFailure(error).code === 'invalid_credentials';
-      throw isRefused ? new ApiError(INVALID_PASSKEY) : error;
+      const isRejected = toApiFailure(error).code === 'invalid_credentials';
+      throw isRejected ? new ApiError(INVALID_PASSKEY) : error;
     }
   };
 }

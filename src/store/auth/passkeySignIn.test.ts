@@ -25,7 +25,7 @@ async function startSignedOutPhone() {
 }
 
 describe('signInWithPasskey', () => {
-  it('answers the challenge with the credential and signs in', async () => {
+  it('sends the credential for the challenge and signs in', async () => {
     const {phone, passkeyClient, network} = await startSignedOutPhone();
     passkeyClient.getCredential.mockResolvedValue({
       status: 'completed',
@@ -54,7 +54,7 @@ describe('signInWithPasskey', () => {
     expect(phone.state.session.status).toBe('signed_out');
   });
 
-  it('reports a credential that the server refuses as invalid_passkey', async () => {
+  it('reports a credential that the server rejects as invalid_passkey', async () => {
     const {phone, passkeyClient, network} = await startSignedOutPhone();
     passkeyClient.getCredential.mockResolvedValue({
       status: 'completed',

@@ -84,7 +84,7 @@ describe('the end of a session', () => {
     });
   });
 
-  it('is reported as a deletion request, even if another request notices the revocation first', async () => {
+  it('is reported as a deletion request, even if another request receives the revocation first', async () => {
     const {phone, network} = await startSignedInPhone();
     const response = network.holdNextResponse('POST /deletion-requests');
     const request = phone.dispatch(requestAccountDeletion());

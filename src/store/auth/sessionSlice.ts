@@ -1,7 +1,7 @@
 import {createAction, createSlice, isAnyOf} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import type {FormDefaults} from '../../domain/settings/preferences';
 import type {SessionEndReason, SessionStatus} from '../../domain/auth/session';
+import type {FormDefaults} from '../../domain/transactionForm/formFields';
 import type {User} from '../../types/api.generated';
 import {authApi} from './authApi';
 

@@ -51,7 +51,7 @@ describe('sending', () => {
     });
   });
 
-  it('ends with one of everything when each first response is lost', async () => {
+  it('creates no duplicate records when each first response is lost', async () => {
     const {server, phone, network} = await startSignedInPhone();
     [CREATE, UPLOAD, SUBMIT].forEach(signature =>
       network.failNextRequest('lose_response', signature),
@@ -144,7 +144,7 @@ describe('retrying', () => {
     },
   );
 
-  it('waits longer after each failure', async () => {
+  it('increases the backoff after each failure', async () => {
     const {phone, network} = await startSignedInPhone();
     network.selectFault = () => ({errorCode: 'internal_error'});
 
@@ -208,7 +208,7 @@ describe('retrying', () => {
   });
 });
 
-describe('handing over to the cache', () => {
+describe('caching a sent transaction', () => {
   it('lists a transaction exactly once in every state from save to refetch', async () => {
     const {phone, network} = await startSignedInPhone();
     await phone.setOnline(false);

@@ -5,10 +5,10 @@ import {
   classifyFailure,
   completeAttempt,
   isAttachment,
-  refuseAttempt,
+  rejectAttempt,
 } from '../../domain/outbox/attempts';
 import type {WriteResponse} from '../../domain/outbox/attempts';
-import {removeEntry} from '../../domain/outbox/writePlanning';
+import {removeItem} from '../../domain/outbox/writePlanning';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import type {TransactionDetail} from '../../types/api.generated';
 import {sendWrite} from '../../services/outbox/sendWrite';
@@ -24,8 +24,8 @@ import {noticeAdded, uploadProgressed} from './outboxSlice';
 /** Offline, nothing is attempted, so that a later edit still replaces the queued values. */
 export function selectSendableIds({device, outbox}: RootState): string[] {
   return Object.values(outbox.stored.entries)
-    .filter(entry => device.isOnline === true && entry.error === null)
-    .map(entry => entry.transaction.client_id);
+    .filter(item => device.isOnline === true && item.error === null)
+    .map(item => item.transaction.client_id);
 }
 
 function applyResponse(
@@ -95,17 +95,17 @@ function handleSuccess(
   };
 }
 
-function handleRefusal(
+function handleRejection(
   session: ActiveSession,
   transaction: LocalTransaction,
   code: FailureCode,
 ): AppThunk {
   return async dispatch => {
     const {entries} = await session.outboxStorage.updateOutbox(outbox =>
-      refuseAttempt(outbox, transaction.client_id, code),
+      rejectAttempt(outbox, transaction.client_id, code),
     );
     if (entries[transaction.client_id]?.error && !session.apiSession.isClosed) {
-      dispatch(noticeAdded({kind: 'refused', code, transaction}));
+      dispatch(noticeAdded({kind: 'rejected', code, transaction}));
       // The form accepted these values, so its cached choices may be out of date.
       dispatch(
         baseApi.util.invalidateTags([
@@ -125,7 +125,7 @@ function handleConflict(
 ): AppThunk {
   return async dispatch => {
     await session.outboxStorage.updateOutbox(outbox =>
-      removeEntry(outbox, transaction.client_id),
+      removeItem(outbox, transaction.client_id),
     );
     if (!session.apiSession.isClosed) {
       dispatch(noticeAdded({kind: 'conflict', code, transaction}));
@@ -134,21 +134,21 @@ function handleConflict(
   };
 }
 
-/** Sends one write of the entry `clientId`. Resolves with false if the write must be repeated. */
+/** Sends one write of the item `clientId`. Resolves with false if the write must be repeated. */
 export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, services) => {
     const session = requireActiveSession(services);
     const {fileStore, connectivityMonitor} = services.platform;
-    // The attempt is on disk before its request leaves, so a restart repeats the same request.
+    // The attempt is on disk before its request is sent, so a restart repeats the same request.
     const {entries} = await session.outboxStorage.updateOutbox(outbox =>
       beginAttempt(outbox, clientId, generateUuid()),
     );
-    const entry = entries[clientId];
-    if (!entry?.attempt) {
+    const item = entries[clientId];
+    if (!item?.attempt) {
       return true;
     }
 
-    const {transaction, attempt} = entry;
+    const {transaction, attempt} = item;
     const {data, error} = await sendWrite(attempt, {
       apiSession: session.apiSession,
       fileStore,
@@ -161,8 +161,8 @@ export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
       return true;
     }
     switch (classifyFailure(attempt.write, error)) {
-      case 'refused':
-        await dispatch(handleRefusal(session, transaction, error.code));
+      case 'rejected':
+        await dispatch(handleRejection(session, transaction, error.code));
         return true;
       case 'conflict':
         await dispatch(handleConflict(session, transaction, error.code));

@@ -111,7 +111,7 @@ describe('editing', () => {
     },
   );
 
-  it("refuses an edit once an admin's save may have been approved", async () => {
+  it("rejects an edit once an admin's save may have been approved", async () => {
     const {phone, network} = await startSignedInPhone('admin');
     network.failNextRequest('lose_response', CREATE);
     const original = phone.getView(await phone.saveForm());
@@ -123,7 +123,7 @@ describe('editing', () => {
     });
   });
 
-  it('refuses another currency once the creation may have committed', async () => {
+  it('rejects another currency once the creation may have committed', async () => {
     const {phone, network} = await startSignedInPhone();
     network.failNextRequest('lose_response', CREATE);
     const original = phone.getView(await phone.saveForm());
@@ -134,7 +134,7 @@ describe('editing', () => {
     });
   });
 
-  it("accepts the school's new currency after a refused creation", async () => {
+  it("accepts the school's new currency after a rejected creation", async () => {
     const {server, phone} = await startSignedInPhone();
     const values = {amount_minor: 7000, currency: 'JPY', currency_exponent: 0};
     server.requestAs(server.admin, 'PATCH', '/settings', {currency: 'JPY'});

@@ -2,7 +2,7 @@ import type {Outbox} from '../../domain/outbox/outbox';
 import {
   changeStatus,
   clearSyncError,
-  discardRefusedChanges,
+  discardFailedChanges,
   getSubmittedStatus,
   saveForm,
 } from '../../domain/outbox/userChanges';
@@ -28,7 +28,7 @@ function changeOutbox(
       throw new Error('session.user is null in an active session');
     }
     await outboxStorage.updateOutbox(outbox => change(outbox, user));
-    void replayScheduler.replayDueEntries();
+    void replayScheduler.replayDueItems();
   };
 }
 
@@ -85,5 +85,5 @@ export function retryTransaction(view: TransactionView): AppThunk {
 }
 
 export function discardChanges(view: TransactionView): AppThunk {
-  return changeOutbox(outbox => discardRefusedChanges(outbox, view.client_id));
+  return changeOutbox(outbox => discardFailedChanges(outbox, view.client_id));
 }

@@ -74,7 +74,7 @@ describe('picking receipts', () => {
     [{longEdgePixels: 2001}, 'image_not_resized'],
     [{bytes: MAX_ATTACHMENT_BYTES + 1}, 'file_too_large'],
   ])(
-    'refuses a file with %j as %s and imports the others',
+    'rejects a file with %j as %s and imports the others',
     async (properties, error) => {
       const {phone, attachmentPicker, fileStore} = await startSignedInPhone();
       const invalidFile = {

@@ -39,7 +39,7 @@ const getRecentViews = createViewConverter();
 
 export const selectUnsentViews = createSelector(
   [(state: RootState) => state.outbox.stored.entries],
-  entries => Object.values(entries).map(entry => getUnsentView(entry)),
+  entries => Object.values(entries).map(item => getUnsentView(item)),
 );
 
 export const selectDashboardView = createSelector(

@@ -78,7 +78,7 @@ export function createCredentialStore(
           ? {status: 'found', refreshToken: credentials.password}
           : {status: 'missing'};
       } catch (error) {
-        // A change of the enrolled biometrics makes the token unreadable for good.
+        // A change of the enrolled biometrics makes the token permanently unreadable.
         return getErrorProperty(error, 'code') === ERROR_CODE.AUTH_INVALIDATED
           ? {status: 'missing'}
           : {status: 'denied'};

@@ -49,7 +49,7 @@ test('a captive portal is offline', async () => {
   expect((await startMonitor()).states).toEqual([false]);
 });
 
-test('an unanswered probe is offline after its timeout', async () => {
+test('a probe without a response is offline after its timeout', async () => {
   mockUnansweredProbe();
   const {states} = await startMonitor();
 
@@ -58,7 +58,7 @@ test('an unanswered probe is offline after its timeout', async () => {
   expect(states).toEqual([false]);
 });
 
-test('an unreachable server is probed until it answers', async () => {
+test('an unreachable server is probed until it responds', async () => {
   fetchMock.mockRejectedValueOnce(new TypeError('Network request failed'));
   const {states} = await startMonitor();
 

@@ -14,7 +14,7 @@ async function probeServer(serverUrl: string): Promise<boolean> {
       method: 'HEAD',
       signal: controller.signal,
     });
-    // A captive portal answers 200.
+    // A captive portal returns 200.
     return status === 204;
   } catch {
     return false;

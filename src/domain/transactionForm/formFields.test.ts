@@ -1,10 +1,11 @@
 import {createTestServer} from '../../../dev/testing/createTestServer';
-import type {TransactionFormFields} from './transactionForm';
 import {
   toTransactionView,
   type TransactionView,
 } from '../transactions/transactionView';
-import {getFormChoices, parseFormFields} from './formInputs';
+import {getFormChoices} from './formChoices';
+import type {TransactionFormFields} from './formFields';
+import {parseFormFields} from './formFields';
 
 const server = createTestServer();
 const stored = toTransactionView(server.addTransaction(server.staff));
@@ -40,7 +41,7 @@ describe('getFormChoices', () => {
     expect(listArchivedChoices(stored)).toEqual(['Rent', 'Cash']);
   });
 
-  test('a category that the server refused is not offered again', () => {
+  test('a category that the server rejected is not offered again', () => {
     expect(
       listArchivedChoices({...stored, sync_error: 'category_archived'}),
     ).toEqual(['Cash']);
@@ -50,7 +51,7 @@ describe('getFormChoices', () => {
     expect(getFormChoices(school, stored).currencyUnit.currency).toBe('USD');
   });
 
-  test('a transaction whose creation is unanswered keeps its currency', () => {
+  test('a transaction whose creation has no response keeps its currency', () => {
     const original = {...stored, id: null, may_be_created: true};
     expect(getFormChoices(school, original).currencyUnit.currency).toBe('USD');
   });

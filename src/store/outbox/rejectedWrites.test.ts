@@ -26,7 +26,7 @@ function setCategoryArchived(
   );
 }
 
-async function saveRefusedTransaction() {
+async function saveRejectedTransaction() {
   const context = await startSignedInPhone();
   const {server, phone} = context;
   setCategoryArchived(server, 'Rent', true);
@@ -38,18 +38,18 @@ async function saveRefusedTransaction() {
 
 describe('a validation error', () => {
   it('is reported once and not retried', async () => {
-    const {phone, network} = await saveRefusedTransaction();
+    const {phone, network} = await saveRejectedTransaction();
 
     await waitForRetries();
 
     expect(network.listRequests(CREATE)).toHaveLength(1);
     expect(phone.state.outbox.notices).toMatchObject([
-      {kind: 'refused', code: 'category_archived'},
+      {kind: 'rejected', code: 'category_archived'},
     ]);
   });
 
   it('keeps the transaction and its receipt across a restart', async () => {
-    const {phone, fileStore, reference} = await saveRefusedTransaction();
+    const {phone, fileStore, reference} = await saveRejectedTransaction();
 
     await phone.restartApp();
 
@@ -61,7 +61,7 @@ describe('a validation error', () => {
   });
 
   it('is fixed by an edit', async () => {
-    const {server, phone, reference} = await saveRefusedTransaction();
+    const {server, phone, reference} = await saveRejectedTransaction();
     const category_id = server.getCategoryId('Supplies');
 
     await phone.saveForm({
@@ -75,7 +75,7 @@ describe('a validation error', () => {
   });
 
   it('is fixed by a retry once its cause is removed', async () => {
-    const {server, phone, reference} = await saveRefusedTransaction();
+    const {server, phone, reference} = await saveRejectedTransaction();
     setCategoryArchived(server, 'Rent', false);
 
     await phone.dispatch(retryTransaction(phone.getView(reference)));
@@ -84,7 +84,7 @@ describe('a validation error', () => {
     expect(server.listTransactions()).toMatchObject([{status: 'pending'}]);
   });
 
-  it('suspends the submission that follows a refused edit', async () => {
+  it('suspends the submission that follows a rejected edit', async () => {
     const {server, phone} = await startSignedInPhone();
     const reference = await phone.saveForm({isDraft: true});
 
@@ -126,7 +126,7 @@ describe('a validation error', () => {
   });
 });
 
-describe('a refused receipt', () => {
+describe('a rejected receipt', () => {
   it.each(['file_too_large', 'unsupported_media_type'] as const)(
     'carries the error %s, and suspends the submission',
     async errorCode => {
@@ -146,7 +146,7 @@ describe('a refused receipt', () => {
     },
   );
 
-  it('carries file_missing if its file is missing', async () => {
+  it('has the code file_missing if its file is missing', async () => {
     const {phone, fileStore} = await startSignedInPhone();
     const photo = await phone.takePhoto();
     await fileStore.removePath({area: 'documents', path: 'outbox'});
@@ -176,7 +176,7 @@ describe('a refused receipt', () => {
 });
 
 describe('a conflict', () => {
-  it("drops the queued changes, tells the user and shows the server's record", async () => {
+  it("drops the queued changes, notifies the user and shows the server's record", async () => {
     const {server, phone, fileStore} = await startSignedInPhone();
     const draft = server.addTransaction(server.staff, {is_draft: true});
     await phone.restartApp();

@@ -1,0 +1,52 @@
+import type {
+  CreateTransactionRequest,
+  TransactionStatus,
+  UpdateTransactionRequest,
+} from '../../types/api.generated';
+import type {CurrencyUnit} from '../money';
+
+/**
+ * The values that the creator enters. The request's optional fields are required here, so that
+ * omitting one from the form, the outbox or a request is a type error.
+ */
+export type TransactionValues = Required<
+  Omit<CreateTransactionRequest, 'client_id' | 'is_draft'>
+> &
+  CurrencyUnit;
+
+type EditableField = Exclude<keyof TransactionValues, keyof CurrencyUnit>;
+
+/** Copies the values out of a larger record, such as a transaction or a view. */
+export function getTransactionValues(
+  record: TransactionValues,
+): TransactionValues {
+  return {
+    type: record.type,
+    amount_minor: record.amount_minor,
+    currency: record.currency,
+    currency_exponent: record.currency_exponent,
+    date: record.date,
+    category_id: record.category_id,
+    payment_method_id: record.payment_method_id,
+    description: record.description,
+  };
+}
+
+export function toCreateRequest(
+  {currency_exponent, ...fields}: TransactionValues,
+  clientId: string,
+  status: TransactionStatus,
+): Required<CreateTransactionRequest> {
+  return {...fields, client_id: clientId, is_draft: status === 'draft'};
+}
+
+/** The `Pick` fails to compile if the update request lacks a field of the create request. */
+export function toUpdateRequest(
+  {currency, currency_exponent, ...fields}: TransactionValues,
+  expectedStatus: TransactionStatus,
+): Required<UpdateTransactionRequest> {
+  return {
+    ...(fields satisfies Pick<UpdateTransactionRequest, EditableField>),
+    expected_status: expectedStatus,
+  };
+}
