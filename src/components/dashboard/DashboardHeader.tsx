@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getDeviceToday} from '../../domain/dates';
@@ -20,7 +19,7 @@ interface DashboardHeaderProps {
   onOpenPending: () => void;
 }
 
-export const DashboardHeader = memo(function DashboardHeader({
+export function DashboardHeader({
   dashboard,
   isLoading,
   isAdmin,
@@ -56,6 +55,6 @@ export const DashboardHeader = memo(function DashboardHeader({
       </TabHeader>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({pendingCount: {flex: 1}});

@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   getRowDetail,
@@ -24,7 +23,7 @@ export interface DashboardListsProps {
   onOpenList: (filters: TransactionFilters) => void;
 }
 
-export const DashboardLists = memo(function DashboardLists({
+export function DashboardLists({
   dashboard,
   rowContext,
   onOpenTransaction,
@@ -97,4 +96,4 @@ export const DashboardLists = memo(function DashboardLists({
       )}
     </>
   );
-});
+}

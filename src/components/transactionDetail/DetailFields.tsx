@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RowContext} from '../../domain/transactions/rowContext';
@@ -14,7 +13,7 @@ interface DetailFieldsProps {
   showsDescription: boolean;
 }
 
-export const DetailFields = memo(function DetailFields({
+export function DetailFields({
   transaction,
   rowContext,
   showsDescription,
@@ -60,7 +59,7 @@ export const DetailFields = memo(function DetailFields({
       />
     </ListGroup>
   );
-});
+}
 
 /** A value that does not fit beside its label moves to the next line. */
 function FieldRow({label, value}: {label: string; value: string | undefined}) {

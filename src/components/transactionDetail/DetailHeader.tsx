@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {TransactionView} from '../../domain/transactions/transactionView';
@@ -17,7 +16,7 @@ interface DetailHeaderProps {
   isPeriodClosed: boolean;
 }
 
-export const DetailHeader = memo(function DetailHeader({
+export function DetailHeader({
   transaction,
   subtitle,
   isPeriodClosed,
@@ -47,7 +46,7 @@ export const DetailHeader = memo(function DetailHeader({
       </View>
     </StackHeaderExtension>
   );
-});
+}
 
 export function DetailHeaderSkeleton() {
   return (

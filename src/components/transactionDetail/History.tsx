@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -29,11 +28,7 @@ const ACTION_ICONS: Record<HistoryAction, IconName> = {
   deleted: 'trash-can-outline',
 };
 
-export const History = memo(function History({
-  events,
-}: {
-  events: StatusEvent[];
-}) {
+export function History({events}: {events: StatusEvent[]}) {
   const {t} = useTranslation();
   return (
     <Section title={t('transactionDetail.history.title')}>
@@ -48,7 +43,7 @@ export const History = memo(function History({
       </Card>
     </Section>
   );
-});
+}
 
 function HistoryRow({item, isLast}: {item: HistoryItem; isLast: boolean}) {
   const {t} = useTranslation();

@@ -1,4 +1,4 @@
-import {useDeferredValue, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DashboardHeader} from '../../components/dashboard/DashboardHeader';
@@ -6,8 +6,7 @@ import {
   DashboardLists,
   type DashboardListsProps,
 } from '../../components/dashboard/DashboardLists';
-import {LoadFailure} from '../../components/feedback/LoadFailure';
-import {ListSkeleton} from '../../components/feedback/Skeleton';
+import {QueryPlaceholder} from '../../components/feedback/QueryPlaceholder';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import type {DashboardView} from '../../domain/transactions/transactionLists';
@@ -28,10 +27,7 @@ export function DashboardScreen({
   ...listProps
 }: DashboardScreenProps) {
   const {t} = useTranslation();
-  const {failure, refetch} = query;
-  // A save changes the Dashboard while it is covered, so the screen in front renders first.
-  const dashboard = useDeferredValue(query.data);
-  const isLoading = !dashboard && !failure;
+  const {data: dashboard, isLoading, refetch} = query;
   return (
     <Screen>
       <ScrollContent
@@ -45,13 +41,12 @@ export function DashboardScreen({
             onOpenPending={onOpenPending}
           />
         }>
-        {isLoading && <ListSkeleton />}
-        {dashboard && <DashboardLists dashboard={dashboard} {...listProps} />}
-        {!dashboard && failure && (
-          <LoadFailure
-            failure={failure}
+        {dashboard ? (
+          <DashboardLists dashboard={dashboard} {...listProps} />
+        ) : (
+          <QueryPlaceholder
+            query={query}
             offlineMessage={t('dashboard.offline')}
-            onRetry={refetch}
           />
         )}
         <View style={styles.addButtonClearance} />

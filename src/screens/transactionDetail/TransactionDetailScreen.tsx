@@ -2,7 +2,6 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/common/Button';
 import {IconButton} from '../../components/common/IconButton';
-import {DeferredContent} from '../../components/layout/DeferredContent';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {Section} from '../../components/layout/Section';
@@ -105,39 +104,34 @@ export function TransactionDetailScreen({
             isPeriodClosed={isPeriodClosed}
           />
         }>
-        <DeferredContent>
-          <DetailNotices
-            transaction={transaction}
-            closedThroughDate={closedThroughDate}
-            isSending={isSending}
-            onOpenDuplicate={onOpenDuplicate}
+        <DetailNotices
+          transaction={transaction}
+          closedThroughDate={closedThroughDate}
+          isSending={isSending}
+          onOpenDuplicate={onOpenDuplicate}
+        />
+        <DetailFields
+          transaction={transaction}
+          rowContext={rowContext}
+          showsDescription={isDescriptionLong}
+        />
+        {transaction.attachments.length > 0 && (
+          <Section title={t('attachments.title')}>{attachmentGrid}</Section>
+        )}
+        {events.length > 0 && <History events={events} />}
+        {!transaction.is_complete && (
+          <MissingHistory failure={failure} onRetry={() => void onRefresh()} />
+        )}
+        {/* Not in the footer, where the second tap of a double tap on the form's Submit would land. */}
+        {isOwn && isSubmitted && (
+          <Button
+            label={t('transactionDetail.actions.add_again')}
+            icon="repeat"
+            variant="tonal"
+            isSmall
+            onPress={() => onAction('add_again')}
           />
-          <DetailFields
-            transaction={transaction}
-            rowContext={rowContext}
-            showsDescription={isDescriptionLong}
-          />
-          {transaction.attachments.length > 0 && (
-            <Section title={t('attachments.title')}>{attachmentGrid}</Section>
-          )}
-          {events.length > 0 && <History events={events} />}
-          {!transaction.is_complete && (
-            <MissingHistory
-              failure={failure}
-              onRetry={() => void onRefresh()}
-            />
-          )}
-          {/* Not in the footer, where the second tap of a double tap on the form's Submit would land. */}
-          {isOwn && isSubmitted && (
-            <Button
-              label={t('transactionDetail.actions.add_again')}
-              icon="repeat"
-              variant="tonal"
-              isSmall
-              onPress={() => onAction('add_again')}
-            />
-          )}
-        </DeferredContent>
+        )}
       </ScrollContent>
       <DetailFooter
         actions={actions.footer}
