@@ -60,7 +60,11 @@ interface SwipeToReviewProps {
   onCommit: (decision: ReviewDecision) => void;
 }
 
-/** Right approves and left rejects. The card always returns, because a sheet confirms the decision. */
+/**
+ * A right swipe approves and a left swipe rejects. The offset always resets,
+ * because a sheet confirms the decision. `ReanimatedSwipeable` adds the release
+ * velocity to the distance, so it would commit below `COMMIT_DISTANCE`.
+ */
 export function SwipeToReview({
   isEnabled,
   children,
