@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   MAX_ATTACHMENT_COUNT,
   type PickedFileError,
 } from '../../domain/attachments/attachments';
-import {useFieldStyles} from '../forms/fieldStyles';
-import {FieldLabel, FieldMessage} from '../forms/FieldText';
+import {LabeledField} from '../forms/LabeledField';
+import {FieldMessage} from '../forms/FieldText';
 
 export type PickError = PickedFileError | 'unavailable' | 'failed';
 
@@ -26,19 +25,16 @@ export function AttachmentsField({
   pickErrors,
 }: AttachmentsFieldProps) {
   const {t} = useTranslation();
-  const fieldStyles = useFieldStyles();
   return (
-    <View style={fieldStyles.field}>
-      <FieldLabel
-        text={
-          attachmentCount === 0
-            ? t('attachments.title')
-            : t('attachments.titleWithCount', {
-                count: attachmentCount,
-                maximum: MAX_ATTACHMENT_COUNT,
-              })
-        }
-      />
+    <LabeledField
+      label={
+        attachmentCount === 0
+          ? t('attachments.title')
+          : t('attachments.titleWithCount', {
+              count: attachmentCount,
+              maximum: MAX_ATTACHMENT_COUNT,
+            })
+      }>
       {pickErrors.map((error, index) => (
         <FieldMessage
           key={index}
@@ -51,6 +47,6 @@ export function AttachmentsField({
           hint={t('attachments.unlisted', {count: unlistedCount})}
         />
       )}
-    </View>
+    </LabeledField>
   );
 }

@@ -1,3 +1,9 @@
+import {
+  useController,
+  type FieldPathByValue,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radii, sizes} from '../../styles/metrics';
@@ -5,13 +11,11 @@ import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
 import {ToggleIndicator} from '../forms/ToggleIndicator';
 
-interface RememberMeSwitchProps {
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-}
-
-export function RememberMeSwitch({isOn, onChange}: RememberMeSwitchProps) {
+export function RememberMeSwitch<Values extends FieldValues>(
+  props: UseControllerProps<Values, FieldPathByValue<Values, boolean>>,
+) {
   const {t} = useTranslation();
+  const {value: isOn, onChange} = useController(props).field;
   return (
     <Touchable
       role="switch"

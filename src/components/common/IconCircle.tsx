@@ -1,8 +1,18 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import type {ColorPair} from '../../styles/colors';
 import {radii} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
 import {Icon, type IconName} from './Icon';
+
+interface CircleProps extends Omit<ViewProps, 'style'> {
+  color: string;
+  size: number;
+}
+
+export function Circle({color, size, ...viewProps}: CircleProps) {
+  const style = {width: size, height: size, backgroundColor: color};
+  return <View style={[styles.circle, style]} {...viewProps} />;
+}
 
 interface IconCircleProps {
   icon: IconName;
@@ -15,13 +25,9 @@ export function IconCircle({icon, tint, size = 40}: IconCircleProps) {
   const {tints} = useAppTheme();
   const {background, foreground} = tint ?? tints.indigo;
   return (
-    <View
-      style={[
-        styles.circle,
-        {width: size, height: size, backgroundColor: background},
-      ]}>
+    <Circle color={background} size={size}>
       <Icon name={icon} color={foreground} size={Math.round(size * 0.52)} />
-    </View>
+    </Circle>
   );
 }
 

@@ -1,9 +1,8 @@
-import {StyleSheet, View} from 'react-native';
 import {getInitials, getTintIndex} from '../../domain/users/users';
-import {radii} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from './AppText';
 import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
+import {Circle} from './IconCircle';
 
 interface InitialsAvatarProps {
   name: string;
@@ -25,12 +24,7 @@ export function InitialsAvatar({
   }[variant];
 
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.circle,
-        {width: size, height: size, backgroundColor: background},
-      ]}>
+    <Circle aria-hidden color={background} size={size}>
       <AppText
         variant="section"
         allowFontScaling={false}
@@ -41,14 +35,6 @@ export function InitialsAvatar({
         }}>
         {getInitials(name)}
       </AppText>
-    </View>
+    </Circle>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-});

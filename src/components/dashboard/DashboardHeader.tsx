@@ -7,7 +7,6 @@ import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {HeaderLink} from '../layout/HeaderCard';
-import {HeaderOverscroll} from '../layout/HeaderOverscroll';
 import {TabHeader} from '../layout/TabHeader';
 import {MonthSummaryCard, MonthSummarySkeleton} from './MonthSummaryCard';
 
@@ -30,30 +29,27 @@ export function DashboardHeader({
   const {colors} = useAppTheme();
   const {formatDate} = useFormatters();
   return (
-    <>
-      <HeaderOverscroll />
-      <TabHeader
-        title={formatDate(dashboard?.today ?? getDeviceToday(), 'month')}
-        subtitle={isAdmin ? schoolName : t('dashboard.ownEntries')}>
-        {isLoading && <MonthSummarySkeleton />}
-        {dashboard && (
-          <>
-            <MonthSummaryCard totals={dashboard} />
-            <HeaderLink onPress={onOpenPending}>
-              <Icon name="clock-outline" color={colors.onHeader} />
-              <AppText
-                variant="bodyStrong"
-                color="onHeader"
-                style={styles.pendingCount}>
-                {t(isAdmin ? 'dashboard.reviewQueue' : 'dashboard.ownPending', {
-                  count: dashboard.pending_count,
-                })}
-              </AppText>
-            </HeaderLink>
-          </>
-        )}
-      </TabHeader>
-    </>
+    <TabHeader
+      title={formatDate(dashboard?.today ?? getDeviceToday(), 'month')}
+      subtitle={isAdmin ? schoolName : t('dashboard.ownEntries')}>
+      {isLoading && <MonthSummarySkeleton />}
+      {dashboard && (
+        <>
+          <MonthSummaryCard totals={dashboard} />
+          <HeaderLink onPress={onOpenPending}>
+            <Icon name="clock-outline" color={colors.onHeader} />
+            <AppText
+              variant="bodyStrong"
+              color="onHeader"
+              style={styles.pendingCount}>
+              {t(isAdmin ? 'dashboard.reviewQueue' : 'dashboard.ownPending', {
+                count: dashboard.pending_count,
+              })}
+            </AppText>
+          </HeaderLink>
+        </>
+      )}
+    </TabHeader>
   );
 }
 

@@ -48,6 +48,6 @@ export function PullToRefresh({
 }
 
 const styles = StyleSheet.create({
-  // iOS draws the spinner behind the content, where `HeaderOverscroll` would hide it.
+  // iOS draws the spinner behind the content, where `ScrollContent`'s overscroll fill would hide it.
   aboveHeader: {zIndex: 1},
 });

@@ -56,6 +56,20 @@ export function Chip({
   );
 }
 
+/** One option of a `ChipRow` that has `role="radiogroup"`. */
+export function RadioChip(
+  props: Pick<ChipProps, 'label' | 'isSelected' | 'onPress'>,
+) {
+  return (
+    <Chip
+      {...props}
+      role="radio"
+      aria-checked={props.isSelected}
+      leadingIcon={props.isSelected ? 'check' : undefined}
+    />
+  );
+}
+
 interface ChipRowProps extends AccessibilityProps {
   children: ReactNode;
 }

@@ -7,9 +7,8 @@ import {
 import {useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../styles/metrics';
-import {LoadFailure} from '../feedback/LoadFailure';
 import {PullToRefresh} from '../feedback/PullToRefresh';
-import {ListSkeleton} from '../feedback/Skeleton';
+import {QueryPlaceholder} from '../feedback/QueryPlaceholder';
 import {ScrollContent} from './ScrollContent';
 import {PagingFooter, type PagedQueryState} from './PagingFooter';
 
@@ -58,13 +57,13 @@ export function PagedList<Item>({
   if (!items?.length) {
     return (
       <ScrollContent onRefresh={query.refetch}>
-        {query.isLoading && <ListSkeleton rowCount={4} />}
-        {items && emptyState}
-        {!items && query.failure && (
-          <LoadFailure
-            failure={query.failure}
+        {items ? (
+          emptyState
+        ) : (
+          <QueryPlaceholder
+            query={query}
             offlineMessage={offlineMessage}
-            onRetry={query.refetch}
+            skeletonRowCount={4}
           />
         )}
       </ScrollContent>

@@ -1,12 +1,15 @@
 import type {ReactNode, Ref} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../styles/metrics';
+import {createThemedStyles} from '../../styles/theme';
 import {PullToRefresh} from '../feedback/PullToRefresh';
+
+const OVERSCROLL_HEIGHT = 1000;
 
 interface ScrollContentProps {
   children: ReactNode;
-  /** Full-width content that scrolls above the padded content. */
+  /** A full-width indigo header that scrolls above the padded content. */
   header?: ReactNode;
   gap?: number;
   onRefresh?: () => Promise<unknown>;
@@ -21,6 +24,7 @@ export function ScrollContent({
   onRefresh,
   ref,
 }: ScrollContentProps) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
@@ -32,6 +36,7 @@ export function ScrollContent({
           <PullToRefresh onRefresh={onRefresh} isOnHeader={Boolean(header)} />
         )
       }>
+      {header && <View style={styles.overscroll} />}
       {header}
       <View
         style={[
@@ -44,7 +49,15 @@ export function ScrollContent({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
   container: {flexGrow: 1},
+  // Fills the gap above `header` while the content bounces on iOS.
+  overscroll: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    width: '100%',
+    height: OVERSCROLL_HEIGHT,
+    backgroundColor: colors.header,
+  },
   content: {flexGrow: 1, paddingHorizontal: spacing.screen, paddingTop: 16},
-});
+}));

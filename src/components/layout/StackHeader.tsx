@@ -2,10 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {sizes, spacing} from '../../styles/metrics';
-import {createThemedStyles} from '../../styles/theme';
+import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
-import {HeaderOverscroll} from './HeaderOverscroll';
 
 interface StackHeaderProps {
   title: string;
@@ -14,6 +13,7 @@ interface StackHeaderProps {
   isModal?: boolean;
   /** An `IconButton` at the end of the bar. */
   action?: ReactNode;
+  color?: 'header' | 'viewerBackground';
 }
 
 /** The fixed indigo bar of a pushed screen. */
@@ -22,11 +22,13 @@ export function StackHeader({
   onBack,
   isModal,
   action,
+  color = 'header',
 }: StackHeaderProps) {
   const {t} = useTranslation();
+  const {colors} = useAppTheme();
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, {backgroundColor: colors[color]}]}>
       <IconButton
         icon={isModal ? 'close' : 'arrow-left'}
         label={isModal ? t('common.close') : t('common.back')}
@@ -49,12 +51,7 @@ export function StackHeader({
 /** Continues a `StackHeader` inside the scrolling content. */
 export function StackHeaderExtension({children}: {children: ReactNode}) {
   const styles = useStyles();
-  return (
-    <View style={styles.extension}>
-      <HeaderOverscroll />
-      {children}
-    </View>
-  );
+  return <View style={styles.extension}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
@@ -63,7 +60,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     paddingHorizontal: 10,
     paddingVertical: 5,
-    backgroundColor: colors.header,
   },
   title: {flex: 1},
   action: {minWidth: sizes.touchTarget},

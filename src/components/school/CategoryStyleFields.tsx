@@ -1,14 +1,13 @@
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {
   Category,
   CategoryColor,
   CategoryIcon,
 } from '../../types/api.generated';
-import {radii} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
 import {Icon} from '../common/Icon';
+import {Circle} from '../common/IconCircle';
 import {CATEGORY_ICONS, CategoryAvatar} from '../transactions/CategoryAvatar';
 import {CHOICE_SIZE, ChoiceGrid} from './ChoiceGrid';
 
@@ -42,11 +41,11 @@ export function CategoryStyleFields({
 
   function renderSwatch(color: CategoryColor) {
     return (
-      <View style={[styles.swatch, {backgroundColor: tints[color].foreground}]}>
+      <Circle color={tints[color].foreground} size={CHOICE_SIZE}>
         {color === colorField.value && (
           <Icon name="check" color={colors.surface} />
         )}
-      </View>
+      </Circle>
     );
   }
 
@@ -88,13 +87,3 @@ export function CategoryStyleFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  swatch: {
-    width: CHOICE_SIZE,
-    height: CHOICE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-});

@@ -4,7 +4,6 @@ import type {User} from '../../types/api.generated';
 import {radii} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {HeaderLink} from '../layout/HeaderCard';
-import {HeaderOverscroll} from '../layout/HeaderOverscroll';
 import {TabHeader} from '../layout/TabHeader';
 import {InitialsAvatar} from '../common/InitialsAvatar';
 
@@ -16,22 +15,19 @@ interface SettingsHeaderProps {
 export function SettingsHeader({user, onOpenProfile}: SettingsHeaderProps) {
   const {t} = useTranslation();
   return (
-    <>
-      <HeaderOverscroll />
-      <TabHeader title={t('tabs.Settings')}>
-        <HeaderLink onPress={onOpenProfile} style={styles.card}>
-          <InitialsAvatar name={user.display_name} size={48} variant="header" />
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong" color="onHeader">
-              {user.display_name} · {t(`roles.${user.role}`)}
-            </AppText>
-            <AppText variant="caption" color="onHeader" numberOfLines={1}>
-              {user.email}
-            </AppText>
-          </View>
-        </HeaderLink>
-      </TabHeader>
-    </>
+    <TabHeader title={t('tabs.Settings')}>
+      <HeaderLink onPress={onOpenProfile} style={styles.card}>
+        <InitialsAvatar name={user.display_name} size={48} variant="header" />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" color="onHeader">
+            {user.display_name} · {t(`roles.${user.role}`)}
+          </AppText>
+          <AppText variant="caption" color="onHeader" numberOfLines={1}>
+            {user.email}
+          </AppText>
+        </View>
+      </HeaderLink>
+    </TabHeader>
   );
 }
 

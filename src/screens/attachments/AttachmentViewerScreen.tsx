@@ -6,8 +6,8 @@ import type {PageState} from '../../components/attachments/AttachmentPage';
 import {AppText} from '../../components/common/AppText';
 import {IconButton} from '../../components/common/IconButton';
 import {Screen} from '../../components/layout/Screen';
+import {StackHeader} from '../../components/layout/StackHeader';
 import type {AttachmentView} from '../../domain/attachments/attachments';
-import {sizes} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 
 interface AttachmentViewerScreenProps {
@@ -41,25 +41,15 @@ export function AttachmentViewerScreen({
   return (
     <Screen statusBarColor="viewerBackground">
       <View style={[styles.viewer, {paddingBottom: insets.bottom}]}>
-        <View style={styles.bar}>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            color="onHeader"
-            onPress={onClose}
-          />
-          <AppText
-            variant="section"
-            color="onHeader"
-            role="heading"
-            isCentered
-            style={styles.title}>
-            {t('attachments.position', {
-              number: pageIndex + 1,
-              count: pageCount,
-            })}
-          </AppText>
-        </View>
+        <StackHeader
+          title={t('attachments.position', {
+            number: pageIndex + 1,
+            count: pageCount,
+          })}
+          color="viewerBackground"
+          isModal
+          onBack={onClose}
+        />
         <FlatList
           ref={pagerRef}
           data={attachments}
@@ -91,7 +81,7 @@ export function AttachmentViewerScreen({
             </View>
           )}
         />
-        <View style={styles.bar}>
+        <View style={styles.footer}>
           {pageCount > 1 && (
             <IconButton
               icon="chevron-left"
@@ -125,13 +115,12 @@ export function AttachmentViewerScreen({
 
 const useStyles = createThemedStyles(({colors}) => ({
   viewer: {flex: 1, backgroundColor: colors.viewerBackground},
-  bar: {
+  footer: {
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 10,
   },
   pager: {flex: 1},
-  title: {flex: 1, marginEnd: sizes.touchTarget},
   hint: {flex: 1},
 }));

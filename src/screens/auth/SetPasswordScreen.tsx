@@ -1,4 +1,4 @@
-import {Controller, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   getCodeFieldProps,
@@ -10,6 +10,7 @@ import {Introduction} from '../../components/common/Introduction';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {getNextKeyProps} from '../../components/forms/fieldProps';
 import type {ApiFailure} from '../../domain/failure';
 import type {SignInValues} from './SignInScreen';
 
@@ -33,15 +34,15 @@ export function SetPasswordScreen({
   ...screenProps
 }: SetPasswordScreenProps) {
   const {t} = useTranslation();
-  const {control, handleSubmit, setFocus, formState} =
-    useForm<SetPasswordValues>({
-      defaultValues: {
-        email: initialEmail,
-        code: '',
-        password: '',
-        rememberMe: true,
-      },
-    });
+  const form = useForm<SetPasswordValues>({
+    defaultValues: {
+      email: initialEmail,
+      code: '',
+      password: '',
+      rememberMe: true,
+    },
+  });
+  const {control, handleSubmit, formState} = form;
   const submitForm = () => void handleSubmit(onSubmit)();
 
   return (
@@ -59,17 +60,13 @@ export function SetPasswordScreen({
         control={control}
         name="email"
         {...getEmailFieldProps()}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('code')}
+        {...getNextKeyProps(form, 'code')}
       />
       <FormTextField
         control={control}
         name="code"
         {...getCodeFieldProps()}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...getNextKeyProps(form, 'password')}
       />
       <FormTextField
         control={control}
@@ -78,13 +75,7 @@ export function SetPasswordScreen({
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      <Controller
-        control={control}
-        name="rememberMe"
-        render={({field}) => (
-          <RememberMeSwitch isOn={field.value} onChange={field.onChange} />
-        )}
-      />
+      <RememberMeSwitch control={control} name="rememberMe" />
       <DiscardGuard
         hasUnsavedInput={formState.isDirty && !screenProps.isSubmitting}
       />

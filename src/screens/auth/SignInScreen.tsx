@@ -1,4 +1,4 @@
-import {Controller, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BIOMETRY_ICONS} from '../../components/auth/biometryIcons';
@@ -13,6 +13,7 @@ import {Button} from '../../components/common/Button';
 import {TextLink} from '../../components/common/TextLink';
 import {FailureNotice, Notice} from '../../components/feedback/Notice';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {getNextKeyProps} from '../../components/forms/fieldProps';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import type {ApiFailure} from '../../domain/failure';
@@ -49,9 +50,10 @@ export function SignInScreen(props: SignInScreenProps) {
   const {endReason, failure, pendingMethod, biometryType} = props;
   const {t} = useTranslation();
   const isCompact = useIsCompactLayout();
-  const {control, handleSubmit, getValues, setFocus} = useForm<SignInValues>({
+  const form = useForm<SignInValues>({
     defaultValues: {email: props.initialEmail, password: '', rememberMe: true},
   });
+  const {control, handleSubmit, getValues} = form;
   const submitForm = () => void handleSubmit(props.onSubmit)();
 
   return (
@@ -82,9 +84,7 @@ export function SignInScreen(props: SignInScreenProps) {
             control={control}
             name="email"
             {...getEmailFieldProps()}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('password')}
+            {...getNextKeyProps(form, 'password')}
           />
           <FormTextField
             control={control}
@@ -97,13 +97,7 @@ export function SignInScreen(props: SignInScreenProps) {
             enterKeyHint="go"
             onSubmitEditing={submitForm}
           />
-          <Controller
-            control={control}
-            name="rememberMe"
-            render={({field}) => (
-              <RememberMeSwitch isOn={field.value} onChange={field.onChange} />
-            )}
-          />
+          <RememberMeSwitch control={control} name="rememberMe" />
           <FailureNotice failure={failure} />
           <View style={styles.actions}>
             <Button

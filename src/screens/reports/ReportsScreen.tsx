@@ -3,8 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ExportButton} from '../../components/exports/ExportButton';
 import {LoadFailure} from '../../components/feedback/LoadFailure';
 import {Notice} from '../../components/feedback/Notice';
-import {Chip, ChipRow} from '../../components/forms/Chip';
-import {HeaderOverscroll} from '../../components/layout/HeaderOverscroll';
+import {ChipRow, RadioChip} from '../../components/forms/Chip';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {TabHeader} from '../../components/layout/TabHeader';
@@ -48,21 +47,16 @@ export function ReportsScreen({
   const {t} = useTranslation();
   const {data: report, failure, isLoading, isFetching, refetch} = query;
   const header = (
-    <>
-      <HeaderOverscroll />
-      <TabHeader
-        title={t('tabs.Reports')}
-        subtitle={
-          rowContext.viewerRole === 'staff'
-            ? t('reports.ownEntries')
-            : undefined
-        }
-        action={<ExportButton onPress={onExport} />}>
-        <PeriodPicker {...periodPickerProps} />
-        {isLoading && <ReportTotalsSkeleton />}
-        {report && <ReportTotals report={report} />}
-      </TabHeader>
-    </>
+    <TabHeader
+      title={t('tabs.Reports')}
+      subtitle={
+        rowContext.viewerRole === 'staff' ? t('reports.ownEntries') : undefined
+      }
+      action={<ExportButton onPress={onExport} />}>
+      <PeriodPicker {...periodPickerProps} />
+      {isLoading && <ReportTotalsSkeleton />}
+      {report && <ReportTotals report={report} />}
+    </TabHeader>
   );
 
   return (
@@ -72,15 +66,10 @@ export function ReportsScreen({
           <View style={styles.currencies}>
             <ChipRow role="radiogroup" aria-label={t('reports.currency')}>
               {currencies.map(currency => (
-                <Chip
+                <RadioChip
                   key={currency}
-                  role="radio"
-                  aria-checked={currency === selectedCurrency}
                   label={currency}
                   isSelected={currency === selectedCurrency}
-                  leadingIcon={
-                    currency === selectedCurrency ? 'check' : undefined
-                  }
                   onPress={() => onSelectCurrency(currency)}
                 />
               ))}

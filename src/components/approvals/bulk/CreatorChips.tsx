@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {PendingCreator} from '../../../types/api.generated';
 import {spacing} from '../../../styles/metrics';
-import {Chip, ChipRow} from '../../forms/Chip';
+import {ChipRow, RadioChip} from '../../forms/Chip';
 
 export interface CreatorChipsProps {
   creators: PendingCreator[];
@@ -28,13 +28,10 @@ export function CreatorChips({
     <View style={styles.bar}>
       <ChipRow role="radiogroup" aria-label={t('bulkReview.people')}>
         {options.map(({id, label}) => (
-          <Chip
+          <RadioChip
             key={id ?? ''}
-            role="radio"
-            aria-checked={id === creatorId}
             label={label}
             isSelected={id === creatorId}
-            leadingIcon={id === creatorId ? 'check' : undefined}
             onPress={() => onSelectCreator(id)}
           />
         ))}
