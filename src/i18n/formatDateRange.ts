@@ -4,7 +4,7 @@ import {isSameRange} from '../domain/transactionList/dateRanges';
 import type {ReportPeriod} from '../types/api.generated';
 import type {Formatters} from './formatters';
 
-/** Names a whole day, month or year, and gives both bounds of any other range. */
+/** Formats a whole day, month or year as one date, and any other `range` as its two bounds. */
 export function formatDateRange(
   range: DateRange,
   {formatDate}: Formatters,

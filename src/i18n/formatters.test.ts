@@ -9,17 +9,17 @@ describe('money', () => {
     expect(formatters.formatMoney(100_000_000, USD)).toBe('$1,000,000.00');
   });
 
-  it('shows no decimals for a currency without minor units', () => {
+  it('omits decimals for a currency without minor units', () => {
     expect(
       formatters.formatMoney(8000, {currency: 'JPY', currency_exponent: 0}),
     ).toBe('¥8,000');
   });
 
-  it('marks a negative total with a minus sign', () => {
+  it('prefixes a negative amount with a minus sign', () => {
     expect(formatters.formatMoney(-4550, USD)).toBe('−$45.50');
   });
 
-  it('finds a currency symbol that follows the number', () => {
+  it('extracts a trailing currency symbol', () => {
     expect(createFormatters('de-DE').getCurrencySymbol('EUR')).toBe('€');
   });
 });
@@ -34,7 +34,7 @@ describe('formatRelativeDate', () => {
     ['2026-01-03', 'Tomorrow'],
     ['2026-10-01', 'Oct 1'],
     ['2025-12-31', 'Dec 31, 2025'],
-  ])('shows %s as %s', (date, expectedText) => {
+  ])('formats %s as %s', (date, expectedText) => {
     expect(formatters.formatRelativeDate(date)).toBe(expectedText);
   });
 });

@@ -94,13 +94,13 @@ function createDateFormatters(locale: string) {
     ).format(new Date(`${date}T00:00:00Z`));
   }
 
-  /** "Jan 8", with the year unless it is the current one. */
+  /** Returns "Jan 8", with the year unless it is the current one. */
   function formatShortDate(date: string): string {
     const isCurrentYear = date.slice(0, 4) === getDeviceToday().slice(0, 4);
     return formatDate(date, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
   }
 
-  /** "Today", "Yesterday", "Tomorrow" or the short date. */
+  /** Returns "Today", "Yesterday", "Tomorrow" or the short date. */
   function formatRelativeDate(date: string): string {
     const today = getDeviceToday();
     switch (date) {
@@ -115,7 +115,7 @@ function createDateFormatters(locale: string) {
     }
   }
 
-  /** "Jan 6, 9:12 AM", in the device's time zone. */
+  /** Returns "Jan 6, 9:12 AM", in the device's time zone. */
   function formatTimestamp(timestamp: string): string {
     const instant = new Date(timestamp);
     const time = instant.toLocaleTimeString(locale, {

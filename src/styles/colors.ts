@@ -118,7 +118,7 @@ export const darkTints: Record<CategoryColor, ColorPair> = {
   gray: createDarkTint('gray', '#D1D5DB'),
 };
 
-/** Darker than `lightTints`, because initials are text and need 4.5:1 contrast. */
+/** These are darker than `lightTints`, because initials are text and need 4.5:1 contrast. */
 export const lightAvatarTints = [
   '#4338CA',
   '#9D174D',

@@ -20,7 +20,7 @@ import {SelectionIndicator} from './bulk/SelectionIndicator';
 import {DecisionButtons, DECISIONS} from './DecisionButtons';
 import {SwipeToReview} from './SwipeToReview';
 
-/** Where the text of a `TransactionSummary` starts. */
+/** The horizontal offset of a `TransactionSummary`'s text. */
 const TEXT_OFFSET = 52;
 const BORDER_WIDTH = 1.5;
 const PADDING = spacing.cardPadding - BORDER_WIDTH;
@@ -90,7 +90,7 @@ export const ApprovalCard = memo(function ApprovalCard({
         <Card
           testID="approval-card"
           style={[styles.card, isSelected && styles.selectedCard]}>
-          {/* A sibling of the content, so that the card's buttons are not nested in another control. */}
+          {/* The touch target is a sibling of the content, so that the card's buttons are not nested in another control. */}
           <Touchable
             aria-label={accessibilityLabel}
             disabled={isSwiping}
@@ -98,7 +98,7 @@ export const ApprovalCard = memo(function ApprovalCard({
             {...modeProps}>
             {null}
           </Touchable>
-          <View aria-hidden style={styles.passive}>
+          <View aria-hidden style={styles.summary}>
             <TransactionSummary
               transaction={transaction}
               category={category}
@@ -147,7 +147,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     inset: 0,
     borderRadius: radii.card - BORDER_WIDTH,
   },
-  passive: {pointerEvents: 'none'},
+  summary: {pointerEvents: 'none'},
   footer: {
     minHeight: sizes.touchTarget,
     alignContent: 'center',

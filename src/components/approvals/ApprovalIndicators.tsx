@@ -8,8 +8,8 @@ import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 
-/** With less room than this for each mark, at normal text size, the buttons move below the marks. */
-const MIN_MARK_WIDTH = 72;
+/** The width per indicator, at font scale 1, below which the buttons wrap to the next line. */
+const MIN_INDICATOR_WIDTH = 72;
 
 interface IndicatorProps {
   text: string;
@@ -22,7 +22,7 @@ function Indicator({text, icon, isWarning, isLink}: IndicatorProps) {
   const {colors, tones} = useAppTheme();
   const color = isWarning ? tones.warning.foreground : colors.onSurfaceVariant;
   return (
-    <View style={styles.mark}>
+    <View style={styles.indicator}>
       {icon && <Icon name={icon} color={color} size={14} />}
       <AppText
         variant="caption"
@@ -40,7 +40,7 @@ interface ApprovalIndicatorsProps {
   onOpenTransaction: (reference: TransactionReference) => void;
 }
 
-/** What the reviewer should know before deciding: warnings, or else the evidence for the amount. */
+/** Shows the duplicate and closed-period warnings, or else the attachment count or payment method. */
 export function ApprovalIndicators({
   transaction,
   paymentMethodName = '',
@@ -50,8 +50,8 @@ export function ApprovalIndicators({
   const {t} = useTranslation();
   const {possible_duplicate: duplicate, attachment_count: count} = transaction;
   const {fontScale} = useWindowDimensions();
-  const markCount = duplicate && isClosed ? 2 : 1;
-  const evidence: IndicatorProps =
+  const indicatorCount = duplicate && isClosed ? 2 : 1;
+  const defaultIndicator: IndicatorProps =
     count > 0
       ? {icon: 'paperclip', text: t('common.receiptCount', {count})}
       : {
@@ -64,8 +64,8 @@ export function ApprovalIndicators({
   return (
     <View
       style={[
-        styles.marks,
-        {flexBasis: markCount * MIN_MARK_WIDTH * fontScale},
+        styles.indicators,
+        {flexBasis: indicatorCount * MIN_INDICATOR_WIDTH * fontScale},
       ]}>
       {duplicate && (
         <Touchable
@@ -91,13 +91,13 @@ export function ApprovalIndicators({
           isWarning
         />
       )}
-      {!duplicate && !isClosed && <Indicator {...evidence} />}
+      {!duplicate && !isClosed && <Indicator {...defaultIndicator} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  marks: {
+  indicators: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.card,
   },
-  mark: {
+  indicator: {
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

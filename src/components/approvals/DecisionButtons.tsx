@@ -7,7 +7,7 @@ import {Chip} from '../forms/Chip';
 export const DECISIONS = ['reject', 'approve'] as const;
 
 interface DecisionButtonsProps {
-  /** Completes each button's accessible name. */
+  /** The transaction's title, for each button's accessible name. */
   subject: string | undefined;
   onDecide: (decision: ReviewDecision) => void;
 }

@@ -24,7 +24,7 @@ interface SwipeBackdropProps {
   offset: SharedValue<number>;
 }
 
-/** Shows behind the card in its own direction, and turns opaque once releasing would commit. */
+/** The background of a swipe towards `decision`. It is opaque beyond `COMMIT_DISTANCE`. */
 function SwipeBackdrop({decision, offset}: SwipeBackdropProps) {
   const {t} = useTranslation();
   const styles = useStyles();

@@ -9,7 +9,7 @@ import {AttachmentThumbnail} from './AttachmentThumbnail';
 interface AttachmentGridProps {
   attachments: AttachmentView[];
   renderPreview: (attachment: AttachmentView) => ReactNode;
-  /** Follows the thumbnails, on their last line if it fits. */
+  /** Content after the thumbnails, on their last line if it fits. */
   children?: ReactNode;
   onOpen: (index: number) => void;
   onRemove?: (attachmentId: string) => void;

@@ -9,7 +9,7 @@ import {Button} from '../common/Button';
 import {Icon, type IconName} from '../common/Icon';
 import {ZoomableImage} from './ZoomableImage';
 
-/** What the pager tells each of its pages. */
+/** The props that the pager passes to each page. */
 export interface PageState {
   label: string;
   isZoomed: boolean;

@@ -10,12 +10,12 @@ import {Touchable} from '../common/Touchable';
 
 const THUMBNAIL_SIZE = 72;
 export const FORM_THUMBNAIL_SIZE = 58;
-/** How far the remove button's touch target extends beyond the thumbnail. */
+/** The distance that the remove button's touch target extends beyond the thumbnail. */
 const REMOVE_BUTTON_OVERHANG = 16;
 
 interface AttachmentThumbnailProps {
   attachment: AttachmentView;
-  /** Starts at 1. */
+  /** The attachment's 1-based index. */
   number: number;
   children: ReactNode;
   onOpen: () => void;

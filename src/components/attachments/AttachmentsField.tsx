@@ -12,7 +12,7 @@ export type PickError = PickedFileError | 'unavailable' | 'failed';
 interface AttachmentsFieldProps {
   children: ReactNode;
   attachmentCount: number;
-  /** How many of `attachmentCount` have no thumbnail, because their details were not loaded. */
+  /** The number of attachments that have no thumbnail because their metadata is not loaded. */
   unlistedCount: number;
   pickErrors: PickError[];
 }

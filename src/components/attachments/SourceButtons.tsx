@@ -8,7 +8,7 @@ import {Icon, type IconName} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 import {FORM_THUMBNAIL_SIZE} from './AttachmentThumbnail';
 
-/** With less room beside the thumbnails, at normal text size, the buttons move to their own line. */
+/** The width, at font scale 1, below which the buttons wrap under the thumbnails. */
 const MIN_ROW_WIDTH = 200;
 
 const SOURCES: {source: AttachmentSource; icon: IconName}[] = [

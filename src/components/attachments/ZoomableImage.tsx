@@ -26,7 +26,7 @@ const UNMEASURED_SIZE: Size = {width: 1, height: 1};
 interface ZoomableImageProps {
   uri: string;
   label: string;
-  /** While false, drags are left to the enclosing pager. */
+  /** While false, the enclosing pager handles pan gestures. */
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
   onError: () => void;

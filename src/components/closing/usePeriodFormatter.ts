@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 
-/** Returns a function that names the dates `from` through `to`. A null `from` is unbounded. */
+/** Returns a function that formats the range `from` through `to`. A null `from` is unbounded. */
 export function usePeriodFormatter() {
   const {t} = useTranslation();
   const formatters = useFormatters();

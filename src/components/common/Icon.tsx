@@ -11,7 +11,7 @@ interface IconProps {
   size?: number;
 }
 
-/** Decorative: the surrounding control or text carries the accessible name. */
+/** Decorative: the surrounding control or text provides the accessible name. */
 export function Icon({name, color, size = 20}: IconProps) {
   return (
     <MaterialDesignIcons name={name} color={color} size={size} aria-hidden />

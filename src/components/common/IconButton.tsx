@@ -7,7 +7,7 @@ import {Touchable} from './Touchable';
 
 interface IconButtonProps {
   icon: IconName;
-  /** Read by screen readers. */
+  /** The accessible name. */
   label: string;
   onPress: () => void;
   color?: ColorName;

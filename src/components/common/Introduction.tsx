@@ -11,7 +11,7 @@ interface IntroductionProps {
   message: string;
 }
 
-/** The centred icon, title and explanation that open a short form or a confirmation. */
+/** The centred icon, title and explanation at the top of a short form or a confirmation. */
 export function Introduction({icon, tint, title, message}: IntroductionProps) {
   return (
     <View style={styles.introduction}>

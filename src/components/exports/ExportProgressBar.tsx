@@ -9,7 +9,7 @@ import {RatioBar} from '../common/RatioBar';
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
 
-/** A streamed file has no known size, so it shows the received size without a bar. */
+/** Omits the bar if `totalBytes` is null, as it is for a streamed file. */
 export function ExportProgressBar({receivedBytes, totalBytes}: ExportProgress) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();

@@ -17,7 +17,7 @@ export interface ExportScopeProps {
   unsentCount: number;
 }
 
-/** Says which transactions the file will contain. */
+/** Summarises the filters that the export applies. */
 export function ExportScope({
   filters,
   filterOptions,

@@ -4,9 +4,9 @@ import type {ApiFailure} from '../../domain/failure';
 import {EmptyState} from './EmptyState';
 
 interface LoadFailureProps {
-  /** Null when the phone is known to be offline, so that no request was made. */
+  /** Null if no request was sent because the device is offline. */
   failure: ApiFailure | null;
-  /** Says what is unavailable without a connection. */
+  /** The message of the offline state. */
   offlineMessage: string;
   onRetry: () => Promise<unknown>;
 }

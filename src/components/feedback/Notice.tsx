@@ -52,7 +52,7 @@ export function Notice({tone, icon, title, detail, onPress}: NoticeProps) {
   );
 }
 
-/** Explains why a form's request failed. Renders nothing without a failure. */
+/** Shows the message for `failure.code`. Renders nothing if `failure` is null. */
 export function FailureNotice({failure}: {failure: ApiFailure | null}) {
   const {t} = useTranslation();
   return (

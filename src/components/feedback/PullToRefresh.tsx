@@ -12,7 +12,7 @@ interface PullToRefreshProps extends Pick<
   'children' | 'style'
 > {
   onRefresh: () => Promise<unknown>;
-  /** The spinner appears over an indigo header that scrolls with the list. */
+  /** Whether the spinner appears over an indigo header that scrolls with the list. */
   isOnHeader?: boolean;
 }
 

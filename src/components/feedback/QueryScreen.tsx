@@ -7,7 +7,7 @@ import {QueryPlaceholder, type QueryPlaceholderProps} from './QueryPlaceholder';
 
 interface QueryScreenProps<Data> extends QueryPlaceholderProps<Data> {
   title: string;
-  /** Continues the indigo header. Like `footer`, it is shown only with data. */
+  /** The content of the `StackHeaderExtension`. Like `footer`, it is shown only with data. */
   header?: ReactNode;
   footer?: ReactNode;
   children?: (data: Data) => ReactNode;

@@ -12,7 +12,7 @@ import {IconCircle} from '../common/IconCircle';
 
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 7000;
-/** Clears the tab bar and a screen's footer. */
+/** The offset that positions a toast above the tab bar or a screen's footer. */
 const BOTTOM_OFFSET = 88;
 
 function showToast(

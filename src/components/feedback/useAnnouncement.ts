@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
+/** Announces `message` to screen readers on mount and on change. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined) {
   useEffect(() => {
     if (message) {

@@ -18,7 +18,7 @@ interface ChipProps extends AccessibilityProps {
   onPress: () => void;
 }
 
-/** Drawn 36 pt high inside a full-size touch target. */
+/** A 36 pt high button inside a full-size touch target. */
 export function Chip({
   label,
   isSelected,

@@ -8,7 +8,7 @@ import {useFormatters} from '../../i18n/formatters';
 import type {DatePickerProps} from '../../platform/views';
 import {SelectField} from './SelectField';
 
-/** Below this width, at normal text size, the two fields stack. */
+/** The width, at font scale 1, below which the two fields stack. */
 const MIN_FIELD_WIDTH = 160;
 /** The current fiscal year may end in the next calendar year. */
 const SELECTABLE_YEAR_OFFSET = 2;

@@ -11,7 +11,7 @@ interface DiscardGuardProps {
   onDiscard?: () => void;
 }
 
-/** Asks before any way of leaving the screen, including the back gesture, discards typed input. */
+/** Requires confirmation to remove the screen, including by the back gesture, while `hasUnsavedInput`. */
 export function DiscardGuard({hasUnsavedInput, onDiscard}: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(

@@ -10,11 +10,11 @@ import type {ApiFailure, FailureCode} from '../../domain/failure';
 import {DiscardGuard} from './DiscardGuard';
 import {FormScreen} from './FormScreen';
 
-/** What a container passes to a form's screen. */
+/** The props that a container passes to a form's screen. */
 export interface FormRouteProps<Values> {
   failure: ApiFailure | null;
   isSubmitting: boolean;
-  /** The request succeeded, so the screen closes without asking. */
+  /** Whether the request succeeded, which disables the discard confirmation. */
   isClosing: boolean;
   onSubmit: (values: Values) => void;
   onBack: () => void;
@@ -28,12 +28,12 @@ interface GuardedFormScreenProps<
   submitLabel: string;
   /** The failures that appear beside a field instead of above the submit button. */
   fieldsByFailureCode?: Partial<Record<FailureCode, FieldPath<Values>>>;
-  /** There are unsaved changes that `form` does not hold. */
+  /** Whether there are unsaved changes that `form` does not hold. */
   hasExternalChanges?: boolean;
   children: ReactNode;
 }
 
-/** A `FormScreen` that validates `form` on submit and asks before discarding its changes. */
+/** A `FormScreen` that validates `form` on submit and confirms before discarding its changes. */
 export function GuardedFormScreen<Values extends FieldValues>({
   form: {control, handleSubmit, setError},
   fieldsByFailureCode,

@@ -21,7 +21,7 @@ function enterText(text: string, pauseMs: number) {
   act(() => jest.advanceTimersByTime(pauseMs));
 }
 
-test('continuous typing searches once, for the final text', () => {
+test('debounces keystrokes into one onSearch call with the final text', () => {
   const onSearch = renderSearchField();
 
   enterText('p', 200);
@@ -31,7 +31,7 @@ test('continuous typing searches once, for the final text', () => {
   expect(onSearch.mock.calls).toEqual([['pia']]);
 });
 
-test('clearing cancels the pending search', () => {
+test('cancels the debounced onSearch call when the text is cleared', () => {
   const onSearch = renderSearchField();
   enterText('piano', 100);
 

@@ -19,7 +19,7 @@ interface SearchFieldProps {
   onSearch: (query: string) => void;
 }
 
-/** Holds the typed text itself, so that a keystroke re-renders nothing else. */
+/** Keeps the text in local state, so that a keystroke re-renders nothing else. */
 export function SearchField({
   label,
   placeholder = label,

@@ -6,7 +6,7 @@ import {Icon, type IconName} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 
 interface SegmentedControlProps<Value extends string> {
-  /** Read by screen readers. */
+  /** The group's accessible name. */
   label: string;
   options: readonly {value: Value; label: string; icon?: IconName}[];
   value: Value;

@@ -16,7 +16,7 @@ interface SelectFieldProps {
   onPress: () => void;
 }
 
-/** Looks like a `TextField` and opens a picker. */
+/** A button, styled as a `TextField`, that opens a picker. */
 export function SelectField({
   label,
   isLabelHidden,

@@ -10,7 +10,7 @@ import {FieldLabel, FieldMessage} from './FieldText';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
-  /** Leaves `label` to screen readers, where an icon and a placeholder identify the field. */
+  /** Uses `label` only as the accessible name, where an icon and a placeholder identify the field. */
   isLabelHidden?: boolean;
   labelLink?: {label: string; onPress: () => void};
   icon?: IconName;

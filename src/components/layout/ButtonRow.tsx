@@ -1,7 +1,7 @@
 import {Children, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-/** Lays buttons side by side, and stacks them when their labels need more room. */
+/** A row of buttons that wraps when their labels do not fit. */
 export function ButtonRow({children}: {children: ReactNode}) {
   return (
     <View style={styles.row}>

@@ -4,14 +4,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../styles/theme';
 
 /**
- * Shortens the whole app by the keyboard's height, so that no screen or sheet
+ * Shrinks the root view by the keyboard's height, so that no screen or sheet
  * handles the keyboard itself. Edge-to-edge Android needs this as iOS does.
  */
 export function KeyboardAvoidingRoot({children}: {children: ReactNode}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    // The negative offset lets the keyboard cover the padding that clears the home bar.
+    // The negative offset lets the keyboard cover the bottom safe-area inset.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {Card} from '../common/Card';
 
-/** Where the text of a `ListRow` with an icon starts. */
+/** The horizontal offset of the text in a `ListRow` with an icon. */
 const ROW_TEXT_OFFSET = 62;
 
 interface ListGroupProps {

@@ -15,7 +15,7 @@ interface ListRowProps extends AccessibilityProps {
   /** Truncates the title and the subtitle, which otherwise wrap. */
   numberOfLines?: number;
   icon?: IconName;
-  /** Shown instead of `icon`. */
+  /** An element to render instead of `icon`. */
   leading?: ReactNode;
   /** Short secondary text at the end of the row. */
   value?: string;

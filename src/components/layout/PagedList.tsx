@@ -27,7 +27,7 @@ interface PagedListProps<Item> extends Pick<
   query: PagedQueryState<unknown>;
   /** Undefined until the first page has loaded. */
   items: Item[] | undefined;
-  /** A hidden list loads no pages, and returns to its top if its later pages are dropped. */
+  /** A hidden list loads no pages, and scrolls to offset 0 if its later pages are evicted. */
   isHidden?: boolean;
   emptyState: ReactNode;
   offlineMessage: string;

@@ -48,7 +48,7 @@ export function StackHeader({
   );
 }
 
-/** Continues a `StackHeader` inside the scrolling content. */
+/** Extends a `StackHeader`'s background into the scrolling content. */
 export function StackHeaderExtension({children}: {children: ReactNode}) {
   const styles = useStyles();
   return <View style={styles.extension}>{children}</View>;

@@ -15,7 +15,7 @@ interface SyncBannerProps {
   onTryNow: () => void;
 }
 
-/** Shown above every screen while the phone is offline or entries cannot be sent. */
+/** The banner above every screen while the device is offline or the outbox is retrying. */
 export function SyncBanner({
   isOnline,
   unsentCount,

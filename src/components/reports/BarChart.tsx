@@ -18,7 +18,7 @@ interface BarChartProps {
   onSelect: (index: number) => void;
 }
 
-/** The whole plot is one touch target, to tap or drag along: a month's columns are narrower than a finger. */
+/** The plot handles taps and pans, because a month's columns are below the minimum touch target. */
 export function BarChart({report, selectedIndex, onSelect}: BarChartProps) {
   const {buckets, currency_exponent: exponent} = report;
   const [plotWidth, setPlotWidth] = useState(0);

@@ -10,7 +10,7 @@ const TOP_PADDING = 8;
 const BASELINE_Y = PLOT_HEIGHT - 1;
 const BAR_WIDTH_RATIO = 0.36;
 const MAX_BAR_WIDTH = 56;
-/** Keeps a small amount visible beside a large one. */
+/** The minimum keeps the bar of a small non-zero amount visible. */
 const MIN_BAR_HEIGHT = 2;
 
 export function getPlotY(ratio: number): number {

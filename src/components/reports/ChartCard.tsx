@@ -15,7 +15,7 @@ const SERIES = [
   {type: 'expense', color: 'chartExpense'},
 ] as const;
 
-/** The chart under the figures of one bucket: the tapped one, or the last that has an amount. */
+/** The chart and the selected bucket's totals. The default is the last non-zero bucket. */
 export function ChartCard({report}: {report: Report}) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();

@@ -16,7 +16,7 @@ interface ChartColumnProps {
   isHighlighted: boolean;
 }
 
-/** The area behind a bucket's bars. It gives a screen reader the bucket's figures. */
+/** The area behind a bucket's bars. Its accessible name contains the bucket's totals. */
 export const ChartColumn = memo(function ChartColumn({
   report,
   bucket,

@@ -24,7 +24,7 @@ export function ReportTotal({name, report, isRow}: ReportTotalProps) {
   const label = name === 'net' ? t('reports.net') : t(`types.${name}`);
   const amountMinor = report[`${name}_minor`];
   const amount = formatMoney(amountMinor, report);
-  // An amount, because a percentage is undefined after a zero and misleading after a loss.
+  // The change is absolute: a percentage is undefined or misleading if the previous total is 0 or less.
   const changeMinor = amountMinor - report.previous[`${name}_minor`];
   const hasChanged = changeMinor !== 0;
   const hasIncreased = changeMinor > 0;
@@ -32,7 +32,7 @@ export function ReportTotal({name, report, isRow}: ReportTotalProps) {
   const change = hasChanged
     ? formatMoney(Math.abs(changeMinor), report)
     : t('reports.unchanged');
-  const spokenChange = hasChanged
+  const changeLabel = hasChanged
     ? t(hasIncreased ? 'reports.increase' : 'reports.decrease', {
         amount: change,
       })
@@ -42,7 +42,7 @@ export function ReportTotal({name, report, isRow}: ReportTotalProps) {
     <View
       accessible
       role="group"
-      aria-label={`${label} ${amount}, ${spokenChange}`}
+      aria-label={`${label} ${amount}, ${changeLabel}`}
       style={isRow && styles.row}>
       <AppText variant="overline" color="onHeader">
         {label}

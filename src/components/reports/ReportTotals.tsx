@@ -10,7 +10,7 @@ import {ReportTotal, TOTAL_NAMES} from './ReportTotal';
 
 /** The mean width of an amount's characters in the `figure` text variant. */
 const CHARACTER_WIDTH = 9.8;
-/** The width of a column's label, in such characters. */
+/** The width of a column's label, in multiples of `CHARACTER_WIDTH`. */
 const MIN_COLUMN_CHARACTERS = 7;
 /** The screen's and the card's padding, and the gaps between the columns. */
 const HORIZONTAL_INSET = 90;

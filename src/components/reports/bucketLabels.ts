@@ -11,7 +11,7 @@ export function formatBucketTitle(
   return formatDate(date, period === 'year' ? 'monthYear' : 'weekdayDayMonth');
 }
 
-/** Returns null for the days of a month that have no room for a label. */
+/** Returns null for the days between a month's ticks. */
 export function formatBucketTick(
   date: string,
   period: ReportPeriod,

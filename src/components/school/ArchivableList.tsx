@@ -18,12 +18,12 @@ export interface ArchivableListActions<Item> {
 
 interface ArchivableListProps<Item> extends ArchivableListActions<Item> {
   items: Item[];
-  /** Shown beside the heading of the unarchived items. */
+  /** The link beside the heading of the unarchived items. */
   link?: ComponentProps<typeof Section>['link'];
   renderIcon: (item: Item) => ReactNode;
 }
 
-/** Categories or payment methods: those in use, then the archived ones. */
+/** Lists the active `items`, then the archived ones. */
 export function ArchivableList<Item extends ArchivableItem>({
   items,
   link,

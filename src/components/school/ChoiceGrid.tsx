@@ -6,7 +6,7 @@ import {Card} from '../common/Card';
 import {Touchable} from '../common/Touchable';
 import {LabeledField} from '../forms/LabeledField';
 
-/** Leaves a gap between a choice and the ring that marks the selection. */
+/** A choice's diameter, excluding the selection border and its gap. */
 export const CHOICE_SIZE = sizes.touchTarget - 8;
 
 interface ChoiceGridProps<Value> {
@@ -36,7 +36,7 @@ export function ChoiceGrid<Value extends string>({
         {values.map(value => (
           <View
             key={value}
-            // Rounded down, because fractional widths can sum past 100% and wrap early.
+            // The width is rounded down, because fractional widths can sum past 100% and wrap early.
             style={[
               styles.cell,
               {flexBasis: `${Math.floor(100 / columnCount)}%`},

@@ -18,7 +18,7 @@ import {ScrollContent} from '../layout/ScrollContent';
 
 export interface PickerSelectionProps {
   selectedValue: string;
-  /** The phone's own setting, which is listed first with the selection. */
+  /** The device's setting, which is listed first with `selectedValue`. */
   deviceValue: string | null;
   noMatchMessage: string;
   onSelect: (value: string) => void;
@@ -84,7 +84,7 @@ export function PickerOptionList({
   return (
     <View role="radiogroup" aria-label={label} style={styles.list}>
       <FlashList
-        // Each search starts at the top of its results.
+        // The key resets the scroll offset when `searchText` changes.
         key={searchText}
         data={matches}
         keyExtractor={option => option.value}

@@ -32,16 +32,16 @@ const TRANSITION_DURATION_MS = 220;
 
 interface BottomSheetProps {
   title: string;
-  /** Leaves `title` to screen readers, for content that draws its own. */
+  /** Uses `title` only as the accessible name, for content that renders a heading. */
   isTitleHidden?: boolean;
-  /** Scrolls when it is taller than the screen. */
+  /** The content, which scrolls on overflow. */
   children: ReactNode;
   /** Actions that stay visible below the content and above the keyboard. */
   footer?: ReactNode;
   onDismiss: () => void;
 }
 
-/** Open while mounted. Its content renders in `SheetHost`, outside the screen's React contexts. */
+/** A sheet that is open while mounted. Its content renders in `SheetHost`, outside the screen's React contexts. */
 export function BottomSheet(props: BottomSheetProps) {
   const sheetId = useId();
   const isCovered = useContext(TopSheetIdContext) !== sheetId;

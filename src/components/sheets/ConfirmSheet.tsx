@@ -11,7 +11,7 @@ import {FailureNotice} from '../feedback/Notice';
 interface ConfirmSheetProps {
   icon: IconName;
   title: string;
-  /** Names the consequence. */
+  /** The description of the action's effect. */
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
@@ -41,7 +41,7 @@ export function ConfirmSheet({
   const {tones} = useAppTheme();
   const cancelAction = {label: t('common.cancel'), onPress: onDismiss};
 
-  // The sheet stays open during its request, so that a failure is seen.
+  // The sheet stays open during its request, so that it can show `failure`.
   function dismissWhenIdle() {
     if (!isLoading) {
       onDismiss();

@@ -6,7 +6,7 @@ interface DiscardSheetProps {
   onKeepEditing: () => void;
 }
 
-/** Asks whether to discard typed input. */
+/** Confirms discarding unsaved input. */
 export function DiscardSheet({onDiscard, onKeepEditing}: DiscardSheetProps) {
   const {t} = useTranslation();
   return (

@@ -13,7 +13,7 @@ const MAX_NOTE_LENGTH = 500;
 
 export interface NoteSheetProps {
   title: string;
-  /** Describes what is being confirmed. */
+  /** The summary above the note field. */
   children: ReactNode;
   noteLabel: string;
   notePlaceholder: string;

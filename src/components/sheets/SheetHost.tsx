@@ -8,7 +8,7 @@ type RegisterSheet = (sheetId: string) => () => void;
 export const RegisterSheetContext = createContext<RegisterSheet | null>(null);
 export const TopSheetIdContext = createContext<string | undefined>(undefined);
 
-/** Draws sheets above `children`, and hides `children` from screen readers meanwhile. */
+/** Renders sheets above `children`, which is hidden from screen readers while one is open. */
 export function SheetHost({children}: {children: ReactNode}) {
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   const registerSheet = useCallback<RegisterSheet>(sheetId => {

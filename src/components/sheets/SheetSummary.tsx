@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {radii, spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 
-/** Frames the subject of a confirmation inside its sheet. */
+/** A bordered container for the summary in a confirmation sheet. */
 export function SheetSummary({children}: {children: ReactNode}) {
   const styles = useStyles();
   return <View style={styles.frame}>{children}</View>;

@@ -3,7 +3,7 @@ import {getFirstName} from '../../domain/users/displayNames';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {Notice} from '../feedback/Notice';
 
-/** Says why the server refused `transaction` or an admin rejected it. Otherwise renders nothing. */
+/** Shows the `sync_error` or rejection note of `transaction`. Renders nothing if neither applies. */
 export function CorrectionNotice({
   transaction,
 }: {

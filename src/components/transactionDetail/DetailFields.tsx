@@ -61,7 +61,7 @@ export function DetailFields({
   );
 }
 
-/** A value that does not fit beside its label moves to the next line. */
+/** `value` wraps to the next line if it does not fit beside `label`. */
 function FieldRow({label, value}: {label: string; value: string | undefined}) {
   return (
     <View accessible testID="transaction-field" style={styles.row}>

@@ -8,7 +8,7 @@ interface MissingHistoryProps {
   onRetry: () => void;
 }
 
-/** Replaces the attachments and the history while only a list row of the transaction is known. */
+/** Replaces the attachments and the history while only a list row of the transaction is cached. */
 export function MissingHistory({failure, onRetry}: MissingHistoryProps) {
   const {t} = useTranslation();
   if (failure === null) {

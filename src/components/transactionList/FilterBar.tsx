@@ -66,7 +66,7 @@ export function FilterBar({
   const otherChips = chips.filter(chip => chip.valueLabel === undefined);
   return (
     <View style={styles.bar}>
-      {/* The key scrolls the row back to its start, where the applied filters are. */}
+      {/* The key resets the scroll offset, so that `appliedChips` are visible. */}
       <ChipRow key={appliedChips.map(chip => chip.name).join()}>
         {[...appliedChips, ...otherChips].map(({name, valueLabel}) => (
           <FilterChip

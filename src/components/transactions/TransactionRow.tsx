@@ -10,7 +10,7 @@ import {TransactionSummary} from './TransactionSummary';
 interface TransactionRowProps {
   transaction: TransactionView;
   category: Category | undefined;
-  /** Shown after the category's name. */
+  /** The text after the category's name. */
   detail: string | undefined;
   /** Keep its identity stable, so that unchanged rows skip rendering. */
   onPress: (transaction: TransactionView) => void;

@@ -10,7 +10,7 @@ import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {CategoryAvatar} from './CategoryAvatar';
 
-/** Below this width, at normal text size, the amount moves to a line of its own. */
+/** The text width, at font scale 1, below which the amount wraps to the next line. */
 const MIN_TEXT_WIDTH = 104;
 
 interface TransactionSummaryProps {
@@ -19,12 +19,12 @@ interface TransactionSummaryProps {
     'type' | 'amount_minor' | 'currency' | 'currency_exponent' | 'description'
   >;
   category: Category | undefined;
-  /** Shown after the category's name, for example the creator and the date. */
+  /** The text after the category's name, for example the creator and the date. */
   detail: string | undefined;
   hasAttachments?: boolean;
   /** Replaces the category's icon. */
   leading?: ReactNode;
-  /** Shown under the amount. */
+  /** The element under the amount. */
   badge?: ReactNode;
 }
 

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {Logo} from '../../components/common/Logo';
 import {createThemedStyles} from '../../styles/theme';
 
-/** Continues the native launch screen while the stored session is read. */
+/** Matches the native launch screen while the stored session is read. */
 export function LaunchScreen() {
   const styles = useStyles();
   return (

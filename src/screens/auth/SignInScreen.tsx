@@ -36,7 +36,7 @@ interface SignInScreenProps {
   failure: ApiFailure | null;
   pendingMethod: SignInMethod | null;
   isPasskeySupported: boolean;
-  /** Set while a locked session can still be unlocked. */
+  /** Non-null while a locked session can still be unlocked. */
   biometryType: BiometryType | null;
   onSubmit: (values: SignInValues) => void;
   onUsePasskey: (rememberMe: boolean) => void;
@@ -60,7 +60,7 @@ export function SignInScreen(props: SignInScreenProps) {
     <Screen statusBarColor="background">
       <ScrollContent>
         <View style={[styles.form, !isCompact && styles.insetForm]}>
-          <View style={[styles.brand, !isCompact && styles.spaciousBrand]}>
+          <View style={[styles.brand, !isCompact && styles.regularBrand]}>
             <Logo size={isCompact ? 44 : 64} />
             <AppText
               variant="brand"
@@ -155,7 +155,7 @@ const styles = StyleSheet.create({
   form: {flexGrow: 1, justifyContent: 'center', gap: 16},
   insetForm: {paddingHorizontal: 8},
   brand: {alignItems: 'center', gap: 4},
-  spaciousBrand: {marginBottom: 12},
+  regularBrand: {marginBottom: 12},
   name: {marginTop: 10},
   actions: {gap: 12},
   legalLinks: {

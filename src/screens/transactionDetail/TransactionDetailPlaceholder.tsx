@@ -15,28 +15,28 @@ interface TransactionDetailPlaceholderProps {
   onBack: () => void;
 }
 
-/** The detail screen of a transaction that is loading, unreachable or gone. */
+/** The detail screen of a transaction that is loading, failed to load or was not found. */
 export function TransactionDetailPlaceholder({
   failure,
   onRetry,
   onBack,
 }: TransactionDetailPlaceholderProps) {
   const {t} = useTranslation();
-  const isGone = failure?.code === 'not_found';
+  const isNotFound = failure?.code === 'not_found';
   return (
     <Screen>
       <StackHeader title={t('transactionDetail.title')} onBack={onBack} />
       <ScrollContent header={!failure && <DetailHeaderSkeleton />}>
         {!failure && <ListSkeleton rowCount={4} />}
-        {isGone && (
+        {isNotFound && (
           <EmptyState
             icon="file-remove-outline"
-            title={t('transactionDetail.goneTitle')}
-            message={t('transactionDetail.goneMessage')}
+            title={t('transactionDetail.notFoundTitle')}
+            message={t('transactionDetail.notFoundMessage')}
             action={{label: t('transactionDetail.goBack'), onPress: onBack}}
           />
         )}
-        {failure && !isGone && (
+        {failure && !isNotFound && (
           <LoadFailure
             failure={failure}
             offlineMessage={t('transactionDetail.offline')}

@@ -30,7 +30,7 @@ const MAX_HEADER_DESCRIPTION_LENGTH = 80;
 
 interface TransactionDetailScreenProps {
   transaction: TransactionDetailView;
-  /** Of the last attempt to load the transaction. */
+  /** The failure of the last request for the transaction. */
   failure: ApiFailure | null;
   actions: DetailActions;
   rowContext: RowContext;
@@ -122,7 +122,7 @@ export function TransactionDetailScreen({
         {!transaction.is_complete && (
           <MissingHistory failure={failure} onRetry={() => void onRefresh()} />
         )}
-        {/* Not in the footer, where the second tap of a double tap on the form's Submit would land. */}
+        {/* In the footer, this button would receive the second tap of a double tap on the form's Submit. */}
         {isOwn && isSubmitted && (
           <Button
             label={t('transactionDetail.actions.add_again')}

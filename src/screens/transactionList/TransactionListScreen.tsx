@@ -84,7 +84,7 @@ export function TransactionListScreen({
       </TabHeader>
       <FilterBar {...filterBarProps} />
       <TransactionDayList
-        // Each set of filters starts at the top of its list.
+        // The key resets the scroll offset when `filters` changes.
         key={JSON.stringify(normalizeFilters(filters))}
         query={query}
         isHidden={isHidden}

@@ -6,7 +6,7 @@ import {ChipRow, RadioChip} from '../../forms/Chip';
 
 export interface CreatorChipsProps {
   creators: PendingCreator[];
-  /** Undefined while the queue shows everyone's transactions. */
+  /** Undefined while the queue is not filtered by creator. */
   creatorId: string | undefined;
   onSelectCreator: (creatorId: string | undefined) => void;
 }

@@ -94,7 +94,7 @@ export function SelectionFooter({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  // Unlike `ScreenFooter`, this sits on the tab bar, which already clears the home bar.
+  // Unlike `ScreenFooter`, this omits the bottom inset, which the tab bar applies.
   footer: {
     gap: 8,
     paddingHorizontal: spacing.screen,

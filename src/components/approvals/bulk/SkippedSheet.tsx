@@ -30,7 +30,7 @@ interface SkippedSheetProps {
   onDismiss: () => void;
 }
 
-/** Names each transaction that a bulk review left unchanged, and the reason. */
+/** Lists each transaction that a bulk review left unchanged, and the reason. */
 export function SkippedSheet({
   title,
   skipped,
