@@ -3,7 +3,7 @@ import type {UserContext} from './route';
 
 /**
  * Builds a handler that runs `write` once per `Idempotency-Key`. A replay skips
- * validation, changes nothing and presents the written record as it is now.
+ * validation, changes nothing and returns the written record's current state.
  */
 export function makeIdempotent<Result>(
   write: (context: UserContext) => Result,

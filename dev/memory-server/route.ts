@@ -25,7 +25,7 @@ export interface Route {
   respond(context: PublicContext): ApiResponse;
 }
 
-/** Returns the JSON body, or null for 204. Creation answers 200, where the Rust server answers 201. */
+/** Returns the JSON body, or null for 204. A creation returns 200, where the Rust server returns 201. */
 type Handler<Context> = (context: Context) => object | null;
 
 /** `signature` has the form `POST /transactions/{id}/submit`. */

@@ -26,7 +26,7 @@ interface MediaFile {
 }
 
 export interface ServerState {
-  /** Added to the system clock. */
+  /** The offset from the system clock. */
   clockOffsetMs: number;
   settings: Settings;
   categories: Category[];
@@ -36,11 +36,11 @@ export interface ServerState {
   sessionsByRefreshToken: Map<string, Session>;
   accessTokens: Map<string, {session: Session; expiresAt: number}>;
   deletionRequests: DeletionRequest[];
-  /** In creation order. */
+  /** The transactions in creation order. */
   transactions: Transaction[];
   statusEvents: {transactionId: string; event: StatusEvent}[];
   mediaFiles: MediaFile[];
-  /** By user id and `Idempotency-Key`. */
+  /** The completed writes, keyed by user id and `Idempotency-Key`. */
   completedWrites: Map<string, {transactionId?: string; buildBody(): object}>;
 }
 

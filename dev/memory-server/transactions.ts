@@ -1,4 +1,9 @@
 import {v4 as generateUuid} from 'uuid';
+import {
+  getStoredActions,
+  isInClosedPeriod,
+  type PermittedActions,
+} from '../../src/domain/transactions/transactionActions';
 import type {
   PossibleDuplicate,
   Transaction,
@@ -33,36 +38,44 @@ export function findVisibleTransaction(context: UserContext): Transaction {
   return findById(listVisibleTransactions(context), context.params.id);
 }
 
-export function findOwnTransaction(context: UserContext): Transaction {
+/** Ignores the closed period, which `recordChange` reports with its own error code. */
+export function isActionPermitted(
+  {state, user}: Viewer,
+  transaction: Transaction,
+  action: keyof PermittedActions,
+): boolean {
+  return getStoredActions(transaction, {
+    user,
+    closedThroughDate: null,
+    isCreatorActive: findById(state.users, transaction.created_by).active,
+  })[action];
+}
+
+/** Returns the user's own transaction, whose status must permit `action`. */
+export function findOwnTransaction(
+  context: UserContext,
+  action: 'canEdit' | 'canSubmit' | 'canWithdraw',
+): Transaction {
   const transaction = findVisibleTransaction(context);
   if (transaction.created_by !== context.user.id) {
     throw new ApiError('forbidden');
   }
-  return transaction;
-}
-
-export function findEditableTransaction(context: UserContext): Transaction {
-  const transaction = findOwnTransaction(context);
-  assertStatus(transaction, ['draft', 'rejected']);
-  return transaction;
-}
-
-export function assertStatus(
-  transaction: Transaction,
-  allowedStatuses: TransactionStatus[],
-) {
-  if (!allowedStatuses.includes(transaction.status)) {
+  if (!isActionPermitted(context, transaction, action)) {
     throw new ApiError('status_conflict');
   }
+  return transaction;
 }
 
 function assertPeriodOpen({settings}: ServerState, date: string) {
-  if (settings.closed_through_date && date <= settings.closed_through_date) {
+  if (isInClosedPeriod(date, settings.closed_through_date)) {
     throw new ApiError('period_closed', 'date');
   }
 }
 
-/** Counts one change to `transaction`, and logs it if the status is new. A closed period's totals cannot change. */
+/**
+ * Increments the version of `transaction`, and adds a status event if `status`
+ * is new. Throws if the totals of a closed period would change.
+ */
 export function recordChange(
   {state, user}: Viewer,
   transaction: Transaction,

@@ -30,7 +30,7 @@ const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
  */
 const AMOUNT = /^(\d*|[1-9]\d{0,2}([., ])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d*))?$/;
 
-function convertToAsciiDigit(character: string): string {
+export function convertToAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
   const zero = ZERO_CODE_POINTS.find(
     candidate => codePoint >= candidate && codePoint <= candidate + 9,

@@ -8,9 +8,9 @@ import type {
 import {ApiError, findById, parseBody} from '../http';
 import {defineAdminRoute, type UserContext} from '../route';
 import {
-  assertStatus,
   buildDetail,
   findPossibleDuplicate,
+  isActionPermitted,
   recordChange,
 } from '../transactions';
 import {selectPage} from './pagination';
@@ -37,11 +37,15 @@ function applyReview(context: UserContext, review: Review): Transaction {
   if (transaction.created_by === context.user.id) {
     throw new ApiError('own_transaction');
   }
-  assertStatus(transaction, ['pending']);
+  const isApproval = review.decision === 'approve';
+  const action = isApproval ? 'canApprove' : 'canReject';
+  if (!isActionPermitted(context, transaction, action)) {
+    throw new ApiError('status_conflict');
+  }
   if (expected_version !== transaction.version) {
     throw new ApiError('version_conflict');
   }
-  const status = review.decision === 'approve' ? 'approved' : 'rejected';
+  const status = isApproval ? 'approved' : 'rejected';
   recordChange(context, transaction, status, note);
   return transaction;
 }

@@ -16,7 +16,7 @@ import {
 import {authenticateRequest} from '../sessions';
 import {
   buildDetail,
-  findEditableTransaction,
+  findOwnTransaction,
   listVisibleTransactions,
   recordChange,
 } from '../transactions';
@@ -37,7 +37,7 @@ function detectMime(content: Uint8Array): string {
 }
 
 function addAttachment(context: UserContext): Attachment {
-  const transaction = findEditableTransaction(context);
+  const transaction = findOwnTransaction(context, 'canEdit');
   const content = context.request.file;
   if (!content) {
     throw new ApiError('invalid_value', 'file');
@@ -66,7 +66,7 @@ function addAttachment(context: UserContext): Attachment {
 
 function removeAttachment(context: UserContext): Transaction {
   const {state, params} = context;
-  const transaction = findEditableTransaction(context);
+  const transaction = findOwnTransaction(context, 'canEdit');
   const index = state.mediaFiles.findIndex(
     ({transactionId, attachment}) =>
       transactionId === transaction.id && attachment.id === params.attachmentId,

@@ -1,5 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 import {z} from 'zod';
+import {MAX_TEXT_LENGTHS} from '../../../src/domain/textLimits';
 import type {
   Category,
   CategoryColor,
@@ -11,7 +12,9 @@ import {ApiError, findById, parseBody} from '../http';
 import {defineAdminRoute, defineUserRoute, type UserContext} from '../route';
 import {dateSchema, typeSchema} from './schemas';
 
-const nameSchema = z.object({name: z.string().trim().min(1).max(40)});
+const nameSchema = z.object({
+  name: z.string().trim().min(1).max(MAX_TEXT_LENGTHS.categoryName),
+});
 const changesSchema = nameSchema.extend({archived: z.boolean()}).partial();
 const appearanceFields = {
   icon: z.custom<CategoryIcon>().optional(),
@@ -24,7 +27,7 @@ const newCategorySchema = nameSchema.extend({
 const categoryChangesSchema = changesSchema.extend(appearanceFields);
 const settingsSchema = z
   .object({
-    school_name: z.string().trim().min(1).max(80),
+    school_name: z.string().trim().min(1).max(MAX_TEXT_LENGTHS.schoolName),
     currency: z.string().regex(/^[A-Z]{3}$/),
     time_zone: z.string(),
     closed_through_date: dateSchema.nullable(),

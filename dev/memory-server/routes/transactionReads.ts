@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {parseAmount} from '../../../src/domain/money';
+import {matchesFilters} from '../../../src/domain/transactionList/transactionFilters';
 import type {
   Transaction,
   TransactionPage,
@@ -32,43 +32,11 @@ const filterSchema = z
   })
   .partial();
 
-function removeCaseAndAccents(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-function matchesSearch(transaction: Transaction, query: string): boolean {
-  const amount = parseAmount(query, transaction.currency_exponent);
-  const description = removeCaseAndAccents(transaction.description ?? '');
-  return (
-    description.includes(removeCaseAndAccents(query)) ||
-    query === `#${transaction.number}` ||
-    (amount.isValid && amount.amountMinor === transaction.amount_minor)
-  );
-}
-
-function matchesFilter(row: Transaction, filter: z.infer<typeof filterSchema>) {
-  return (
-    (filter.status ? row.status === filter.status : row.status !== 'deleted') &&
-    (!filter.from || row.date >= filter.from) &&
-    (!filter.to || row.date <= filter.to) &&
-    (!filter.category || row.category_id === filter.category) &&
-    (!filter.type || row.type === filter.type) &&
-    (!filter.payment_method ||
-      row.payment_method_id === filter.payment_method) &&
-    (!filter.created_by || row.created_by === filter.created_by) &&
-    (!filter.currency || row.currency === filter.currency) &&
-    (!filter.q || matchesSearch(row, filter.q))
-  );
-}
-
 function listTransactions(context: UserContext): TransactionPage {
   const filter = parseInput(filterSchema, context.request.query);
   const rows = listVisibleTransactions(context)
     .filter(row => row.status !== 'deleted' || context.user.role === 'admin')
-    .filter(row => matchesFilter(row, filter))
+    .filter(row => matchesFilters(row, filter))
     .sort((a, b) => b.date.localeCompare(a.date) || b.number - a.number);
   return selectPage(rows, context.request);
 }

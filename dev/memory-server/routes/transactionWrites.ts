@@ -5,10 +5,11 @@ import {
   getLatestTransactionDate,
 } from '../../../src/domain/dates';
 import {MAX_AMOUNT_MINOR} from '../../../src/domain/money';
+import {getSubmittedStatus} from '../../../src/domain/outbox/userChanges';
+import {isEditableStatus} from '../../../src/domain/transactions/transactionActions';
 import type {
   Transaction,
   TransactionStatus,
-  User,
 } from '../../../src/types/api.generated';
 import {getTimestamp, getToday} from '../clock';
 import {ApiError, findById, parseBody, parseInput} from '../http';
@@ -16,17 +17,17 @@ import {makeIdempotent} from '../idempotency';
 import {defineUserRoute, type UserContext} from '../route';
 import type {ServerState} from '../state';
 import {
-  assertStatus,
   buildDetail,
-  findEditableTransaction,
   findOwnTransaction,
   findVisibleTransaction,
+  isActionPermitted,
   recordChange,
   UNSUBMITTED_FIELDS,
 } from '../transactions';
 import {dateSchema, noteSchema, statusSchema, typeSchema} from './schemas';
 
-const fieldsSchema = z.object({
+/** The values that a creator enters. An optional value is `nullish`. */
+const valuesSchema = z.object({
   type: typeSchema,
   amount_minor: z.int(),
   date: dateSchema,
@@ -35,35 +36,45 @@ const fieldsSchema = z.object({
   description: noteSchema,
 });
 const clientIdSchema = z.object({client_id: z.guid()});
-const createSchema = fieldsSchema.extend({
+const createSchema = valuesSchema.extend({
   currency: z.string(),
   is_draft: z.boolean().optional(),
 });
 const expectationSchema = z.object({expected_status: statusSchema.optional()});
 
+type Values = z.infer<typeof valuesSchema>;
+
+/** The API returns null for each optional value that the creation omitted. */
+function fillOmittedValues(values: Values): Required<Values> {
+  const entries = valuesSchema
+    .keyof()
+    .options.map(name => [name, values[name] ?? null]);
+  return Object.fromEntries(entries) as Required<Values>;
+}
+
 /** `stored` may keep its archived category or payment method. */
-function validateFields(
+function validateValues(
   state: ServerState,
-  fields: z.infer<typeof fieldsSchema>,
+  values: Values,
   stored?: Transaction,
 ) {
-  const category = state.categories.find(({id}) => id === fields.category_id);
+  const category = state.categories.find(({id}) => id === values.category_id);
   const paymentMethod = state.paymentMethods.find(
-    ({id}) => id === fields.payment_method_id,
+    ({id}) => id === values.payment_method_id,
   );
-  if (fields.amount_minor < 1 || fields.amount_minor > MAX_AMOUNT_MINOR) {
+  if (values.amount_minor < 1 || values.amount_minor > MAX_AMOUNT_MINOR) {
     throw new ApiError('amount_out_of_range', 'amount_minor');
   }
-  if (fields.date < EARLIEST_DATE) {
+  if (values.date < EARLIEST_DATE) {
     throw new ApiError('date_too_early', 'date');
   }
-  if (fields.date > getLatestTransactionDate(getToday(state))) {
+  if (values.date > getLatestTransactionDate(getToday(state))) {
     throw new ApiError('date_in_future', 'date');
   }
   if (!category) {
     throw new ApiError('invalid_value', 'category_id');
   }
-  if (category.type !== fields.type) {
+  if (category.type !== values.type) {
     throw new ApiError('category_type_mismatch', 'category_id');
   }
   if (category.archived && category.id !== stored?.category_id) {
@@ -80,8 +91,13 @@ function validateFields(
   }
 }
 
-function getSubmittedStatus(user: User): TransactionStatus {
-  return user.role === 'admin' ? 'approved' : 'pending';
+function assertExpectedStatus(
+  {status}: Transaction,
+  expectedStatus: TransactionStatus | undefined,
+) {
+  if (expectedStatus !== undefined && expectedStatus !== status) {
+    throw new ApiError('status_conflict');
+  }
 }
 
 function createTransaction(context: UserContext): Transaction {
@@ -93,20 +109,20 @@ function createTransaction(context: UserContext): Transaction {
   if (existing) {
     return existing;
   }
-  const {is_draft, ...fields} = parseBody(createSchema, request);
-  validateFields(state, fields);
-  if (fields.currency !== state.settings.currency) {
+  const {is_draft, currency, ...values} = parseBody(createSchema, request);
+  validateValues(state, values);
+  if (currency !== state.settings.currency) {
     throw new ApiError('currency_mismatch', 'currency');
   }
   const now = getTimestamp(state);
   const transaction: Transaction = {
-    ...fields,
+    ...fillOmittedValues(values),
     id: generateUuid(),
     number: state.transactions.length + 1,
     client_id,
+    currency,
     currency_exponent: state.settings.currency_exponent,
-    description: fields.description ?? null,
-    status: is_draft ? 'draft' : getSubmittedStatus(user),
+    status: is_draft ? 'draft' : getSubmittedStatus(user.role),
     version: 0,
     created_by: user.id,
     created_by_name: user.display_name,
@@ -121,43 +137,37 @@ function createTransaction(context: UserContext): Transaction {
 }
 
 function updateTransaction(context: UserContext): Transaction {
-  const changes = parseBody(fieldsSchema.partial(), context.request);
+  const changes = parseBody(valuesSchema.partial(), context.request);
   const {expected_status} = parseBody(expectationSchema, context.request);
-  const transaction = findEditableTransaction(context);
-  assertStatus(transaction, [expected_status ?? transaction.status]);
-  validateFields(context.state, {...transaction, ...changes}, transaction);
+  const transaction = findOwnTransaction(context, 'canEdit');
+  assertExpectedStatus(transaction, expected_status);
+  validateValues(context.state, {...transaction, ...changes}, transaction);
   recordChange(context, Object.assign(transaction, changes), 'draft');
   return transaction;
 }
 
 function submitTransaction(context: UserContext): Transaction {
-  const transaction = findOwnTransaction(context);
-  assertStatus(transaction, ['draft']);
-  recordChange(context, transaction, getSubmittedStatus(context.user));
+  const transaction = findOwnTransaction(context, 'canSubmit');
+  recordChange(context, transaction, getSubmittedStatus(context.user.role));
   return transaction;
 }
 
 function withdrawTransaction(context: UserContext): Transaction {
-  const transaction = findOwnTransaction(context);
-  assertStatus(transaction, ['pending']);
+  const transaction = findOwnTransaction(context, 'canWithdraw');
   recordChange(context, transaction, 'draft');
   return transaction;
 }
 
 function deleteTransaction(context: UserContext): Transaction {
-  const {state, request, user} = context;
+  const {request} = context;
   const {reason} = parseBody(z.object({reason: noteSchema}), request);
   const {expected_status} = parseInput(expectationSchema, request.query);
   const transaction = findVisibleTransaction(context);
-  assertStatus(transaction, [expected_status ?? transaction.status]);
-  assertStatus(transaction, ['draft', 'rejected', 'approved']);
-  const creator = findById(state.users, transaction.created_by);
-  const isPermitted =
-    transaction.status === 'approved'
-      ? user.role === 'admin'
-      : creator === user || !creator.active;
-  if (!isPermitted) {
-    throw new ApiError('forbidden');
+  assertExpectedStatus(transaction, expected_status);
+  if (!isActionPermitted(context, transaction, 'canDelete')) {
+    const {status} = transaction;
+    const isDeletableStatus = isEditableStatus(status) || status === 'approved';
+    throw new ApiError(isDeletableStatus ? 'forbidden' : 'status_conflict');
   }
   recordChange(context, transaction, 'deleted', reason);
   return transaction;

@@ -1,5 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 import {z} from 'zod';
+import {MAX_TEXT_LENGTHS} from '../../../src/domain/textLimits';
 import type {
   DeletionRequest,
   InviteUserRequest,
@@ -14,7 +15,7 @@ import {emailSchema} from './schemas';
 
 const roleSchema = z.enum(['staff', 'admin']);
 const profileSchema = z.object({
-  display_name: z.string().trim().min(1).max(80),
+  display_name: z.string().trim().min(1).max(MAX_TEXT_LENGTHS.displayName),
 });
 const invitationSchema = profileSchema.extend({
   email: emailSchema.pipe(z.email()),

@@ -32,11 +32,11 @@ describe('matchesFilters', () => {
     {payment_method: 'other'},
     {created_by: 'other'},
     {currency: 'EUR'},
-  ])('refuses %j', filters => {
+  ])('rejects %j', filters => {
     expect(matchesFilters(transaction, filters)).toBe(false);
   });
 
-  it('hides a deleted transaction without a status filter', () => {
+  it('excludes a deleted transaction without a status filter', () => {
     expect(matchesFilters({...transaction, status: 'deleted'}, {})).toBe(false);
   });
 });

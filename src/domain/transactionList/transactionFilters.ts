@@ -2,9 +2,8 @@ import type {
   TransactionStatus,
   TransactionType,
 } from '../../types/api.generated';
-import {parseAmount} from '../money';
-import {removeCaseAndAccents} from '../text';
 import type {LocalTransaction} from '../transactions/transactionView';
+import {matchesSearch} from './transactionSearch';
 
 export interface TransactionFilters {
   q?: string;
@@ -30,22 +29,11 @@ export function isUnfiltered(filters: TransactionFilters): boolean {
   return Object.keys(normalizeFilters(filters)).length === 0;
 }
 
-function matchesSearch(transaction: LocalTransaction, query: string): boolean {
-  const amount = parseAmount(query, transaction.currency_exponent);
-  return (
-    removeCaseAndAccents(transaction.description ?? '').includes(
-      removeCaseAndAccents(query),
-    ) ||
-    (amount.isValid && amount.amountMinor === transaction.amount_minor) ||
-    (transaction.number !== null && query === `#${transaction.number}`)
-  );
-}
-
 function matchesValue(value: string, filter: string | undefined): boolean {
   return filter === undefined || filter === value;
 }
 
-/** Mirrors the server's list filter, for changes that a fetched list does not contain yet. */
+/** Implements the server's list filter, for changes that a fetched list does not contain yet. */
 export function matchesFilters(
   transaction: LocalTransaction,
   filters: TransactionFilters,
@@ -60,6 +48,6 @@ export function matchesFilters(
     matchesValue(transaction.payment_method_id, filters.payment_method) &&
     matchesValue(transaction.created_by, filters.created_by) &&
     matchesValue(transaction.currency, filters.currency) &&
-    (filters.q === undefined || matchesSearch(transaction, filters.q))
+    (!filters.q || matchesSearch(transaction, filters.q))
   );
 }

@@ -1,14 +1,14 @@
-import type {User} from '../../types/api.generated';
-import type {TransactionView} from './transactionView';
+import type {TransactionStatus, User} from '../../types/api.generated';
+import type {LocalTransaction, TransactionView} from './transactionView';
 
 export interface PermittedActions {
   canEdit: boolean;
   canSubmit: boolean;
   canWithdraw: boolean;
   canDelete: boolean;
-  /** Send the refused changes again, unmodified. */
+  /** Whether the changes that the server rejected can be resent unmodified. */
   canRetry: boolean;
-  /** Drop the refused changes and keep the server's record. */
+  /** Whether those changes can be discarded in favour of the server's record. */
   canDiscardChanges: boolean;
   canApprove: boolean;
   canReject: boolean;
@@ -38,6 +38,10 @@ export function isInClosedPeriod(
   return closedThroughDate !== null && date <= closedThroughDate;
 }
 
+export function isEditableStatus(status: TransactionStatus): boolean {
+  return status === 'draft' || status === 'rejected';
+}
+
 function getUnsentActions(transaction: TransactionView): PermittedActions {
   const {status} = transaction;
   const hasFailed = transaction.display_status === 'sync_failed';
@@ -51,18 +55,15 @@ function getUnsentActions(transaction: TransactionView): PermittedActions {
   };
 }
 
-/** Decides which actions to offer. The server enforces the same rules. */
-export function getPermittedActions(
-  transaction: TransactionView,
+/** Returns the actions that the server permits on a transaction that it has stored. */
+export function getStoredActions(
+  transaction: LocalTransaction,
   {user, closedThroughDate, isCreatorActive}: ActionContext,
 ): PermittedActions {
   const {status} = transaction;
-  if (transaction.display_status !== status) {
-    return getUnsentActions(transaction);
-  }
   const isOwn = transaction.created_by === user.id;
   const isAdmin = user.role === 'admin';
-  const isEditable = status === 'draft' || status === 'rejected';
+  const isEditable = isEditableStatus(status);
   const isOpen = !isInClosedPeriod(transaction.date, closedThroughDate);
   const canReview = isAdmin && !isOwn && status === 'pending';
   return {
@@ -76,4 +77,14 @@ export function getPermittedActions(
     canApprove: canReview && isOpen,
     canReject: canReview,
   };
+}
+
+/** Returns the actions that the app offers for `transaction`. */
+export function getPermittedActions(
+  transaction: TransactionView,
+  context: ActionContext,
+): PermittedActions {
+  return transaction.display_status === transaction.status
+    ? getStoredActions(transaction, context)
+    : getUnsentActions(transaction);
 }
