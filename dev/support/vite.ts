@@ -11,14 +11,20 @@ const COMMON_ARGUMENTS = [
   '--logLevel=warn',
 ];
 
-/** Writes the production build of the preview to build/preview. */
-export function buildPreview(): Promise<void> {
+export type BuildMode = 'development' | 'production';
+
+/** Writes a build of the preview to build/preview. */
+export function buildPreview(mode: BuildMode): Promise<void> {
   return waitForSuccess(
-    startPackageBinary('vite', ['build', ...COMMON_ARGUMENTS]),
+    startPackageBinary(
+      'vite',
+      ['build', ...COMMON_ARGUMENTS, `--mode=${mode}`],
+      {env: {NODE_ENV: mode}},
+    ),
   );
 }
 
-/** `dev` serves the sources and reloads on a change; `preview` serves the production build. */
+/** `dev` serves the sources and reloads on a change; `preview` serves build/preview. */
 export async function startVite(
   command: 'dev' | 'preview',
   port: number,

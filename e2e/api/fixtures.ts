@@ -1,12 +1,12 @@
-import {test as baseTest, expect} from '@playwright/test';
+import {expect} from '@playwright/test';
 import {buildTestUser} from '../../dev/demo/users';
 import {createMemoryServer} from '../../dev/memory-server/createMemoryServer';
 import {serveMemoryServer} from '../../dev/memory-server/listen';
 import {ApiClient} from '../../dev/support/apiClient';
-import {buildServer} from '../../dev/support/cargo';
-import {TemporaryServer} from '../../dev/support/temporaryServer';
+import type {TemporaryServer} from '../../dev/support/temporaryServer';
 import {UserClient} from '../../dev/support/userClient';
 import type {ErrorCode, TransactionDetail} from '../../src/types/api.generated';
+import {serverTest, startTestServer} from '../support/testServer';
 
 export interface ServerOptions {
   implementation: 'memory' | 'rust';
@@ -41,15 +41,15 @@ async function startMemoryServer(): Promise<ContractServer> {
   };
 }
 
-export const test = baseTest.extend<ServerOptions & Fixtures>({
+export const test = serverTest.extend<ServerOptions & Fixtures>({
   implementation: ['memory', {option: true}],
-  server: async ({implementation}, provide) => {
+  server: async ({implementation, disposeInBackground}, provide) => {
     const server =
       implementation === 'memory'
         ? await startMemoryServer()
-        : await TemporaryServer.start({binaryPath: await buildServer()});
+        : await startTestServer();
     await provide(server);
-    await server.dispose();
+    disposeInBackground(server);
   },
   anonymous: ({server}, provide) => provide(new ApiClient(server.url)),
   admin: async ({server}, provide) =>

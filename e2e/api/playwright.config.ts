@@ -5,7 +5,7 @@ import type {ServerOptions} from './fixtures';
 /** The contract suite: every test must pass on the in-memory server and on the Rust server. */
 export default defineConfig<ServerOptions>({
   outputDir: '../../build/test-results/api',
-  globalSetup: './globalSetup.ts',
+  globalSetup: '../setup/createEmptyTemplate.ts',
   fullyParallel: true,
   forbidOnly: readVariable('CI') !== undefined,
   reporter: 'list',

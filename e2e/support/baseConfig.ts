@@ -1,6 +1,6 @@
 import {defineConfig} from '@playwright/test';
 import which from 'which';
-import {readVariable, resolveProjectPath} from '../../dev/support/environment';
+import {readVariable} from '../../dev/support/environment';
 
 const CHROMIUM_COMMANDS = [
   'chromium',
@@ -8,6 +8,26 @@ const CHROMIUM_COMMANDS = [
   'google-chrome',
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+const DISABLED_FEATURES = [
+  // Chromium renders these address bar popups for each context, even when headless.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features, so these repeat Playwright's defaults.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
 ];
 
 /** A new school's time zone. The tests and the browser share it, so all agree on today's date. */
@@ -31,18 +51,23 @@ function findChromium(): string {
   return path;
 }
 
-/** Shared by every suite that drives the preview. */
+/** The configuration of every suite that drives the preview. */
 export const baseConfig = defineConfig({
-  globalSetup: resolveProjectPath('e2e/support/globalSetup.ts'),
+  // React's production build logs no warnings.
+  metadata: {buildMode: 'development'},
   fullyParallel: true,
   forbidOnly: IS_CI,
-  // A test that passes only on its retry is reported as flaky.
+  // The retry only distinguishes a flaky test from a failing one. Both fail the run.
   retries: IS_CI ? 1 : 0,
+  failOnFlakyTests: true,
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 20_000},
   use: {
-    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu']},
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`],
+    },
     actionTimeout: 20_000,
     viewport: {width: 390, height: 844},
     locale: 'en-US',

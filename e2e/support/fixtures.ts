@@ -1,5 +1,4 @@
 import {
-  test as playwrightTest,
   expect,
   type BrowserContext,
   type BrowserContextOptions,
@@ -8,24 +7,20 @@ import {
 import {DEMO_USERS, SCHOOL_NAME} from '../../dev/demo/users';
 import {getSettingStorageKey} from '../../dev/preview/previewSettings';
 import {readRequiredVariable} from '../../dev/support/environment';
-import type {ServerConfig} from '../../dev/support/serverProcess';
-import {TemporaryServer} from '../../dev/support/temporaryServer';
+import type {TemporaryServer} from '../../dev/support/temporaryServer';
 import type {UserClient} from '../../dev/support/userClient';
+import {collectPageErrors} from './pageErrors';
+import {serverTest, startTestServer} from './testServer';
 
 export {expect};
 
 interface PreviewFixtures {
-  /** The test's own server. Every page of the test talks to it. */
+  /** The test's own server. Every page of the test connects to it. */
   server: TemporaryServer;
   /** Opens a page in a separate browser context, as on another phone. */
   openDevice: (options?: BrowserContextOptions) => Promise<Page>;
-  /** The pages' uncaught errors. Any that remain fail the test. */
-  uncaughtErrors: Error[];
-}
-
-interface PreviewWorkerFixtures {
-  /** The data that each test's server starts with. */
-  serverTemplate: ServerConfig | undefined;
+  /** The uncaught errors and `console.error` messages of all pages. Any that remain fail the test. */
+  pageErrors: string[];
 }
 
 interface UserFixtures {
@@ -35,59 +30,51 @@ interface UserFixtures {
   staff: UserClient;
 }
 
-export function startTestServer(
-  template?: ServerConfig,
-): Promise<TemporaryServer> {
-  return TemporaryServer.start({
-    binaryPath: readRequiredVariable('SERVER_BINARY'),
-    previewUrl: readRequiredVariable('PREVIEW_URL'),
-    template,
-  });
+async function setServerUrl(context: BrowserContext, serverUrl: string) {
+  await context.addInitScript(
+    ({key, value, previewOrigin}) => {
+      // The script also runs in frames that have no access to localStorage.
+      if (window.origin === previewOrigin) {
+        localStorage.setItem(key, value);
+      }
+    },
+    {
+      key: getSettingStorageKey('serverUrl'),
+      value: serverUrl,
+      previewOrigin: readRequiredVariable('PREVIEW_URL'),
+    },
+  );
 }
 
-export const previewTest = playwrightTest.extend<
-  PreviewFixtures,
-  PreviewWorkerFixtures
->({
-  serverTemplate: [undefined, {scope: 'worker'}],
-
-  server: async ({serverTemplate}, provide) => {
-    const server = await startTestServer(serverTemplate);
+export const previewTest = serverTest.extend<PreviewFixtures>({
+  server: async ({disposeInBackground}, provide) => {
+    const server = await startTestServer(readRequiredVariable('PREVIEW_URL'));
     await provide(server);
-    await server.dispose();
+    disposeInBackground(server);
   },
 
   baseURL: ({server}, provide) => provide(server.config.previewUrl),
 
-  storageState: ({server}, provide) =>
-    provide({
-      cookies: [],
-      origins: [
-        {
-          origin: readRequiredVariable('PREVIEW_URL'),
-          localStorage: [
-            {name: getSettingStorageKey('serverUrl'), value: server.url},
-          ],
-        },
-      ],
-    }),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  pageErrors: async ({}, provide) => {
+    const errors: string[] = [];
+    await provide(errors);
+    expect(errors, 'unexpected errors in the page').toEqual([]);
+  },
 
-  uncaughtErrors: [
-    async ({context}, provide) => {
-      const errors: Error[] = [];
-      context.on('weberror', webError => errors.push(webError.error()));
-      await provide(errors);
-      expect(errors, 'uncaught errors in the page').toEqual([]);
-    },
-    {auto: true},
-  ],
+  context: async ({context, server, pageErrors}, provide) => {
+    collectPageErrors(context, pageErrors);
+    await setServerUrl(context, server.url);
+    await provide(context);
+  },
 
-  openDevice: async ({browser, uncaughtErrors}, provide) => {
+  openDevice: async ({browser, server, pageErrors}, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async options => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      context.on('weberror', webError => uncaughtErrors.push(webError.error()));
+      collectPageErrors(context, pageErrors);
+      await setServerUrl(context, server.url);
       return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));

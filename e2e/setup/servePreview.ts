@@ -1,18 +1,17 @@
+import type {FullConfig} from '@playwright/test';
 import getPort from 'get-port';
-import {buildServer} from '../../dev/support/cargo';
 import {readVariable} from '../../dev/support/environment';
 import {stopProcess} from '../../dev/support/processes';
 import {getLocalUrl} from '../../dev/support/serverProcess';
-import {buildPreview, startVite} from '../../dev/support/vite';
+import {buildPreview, startVite, type BuildMode} from '../../dev/support/vite';
 
-/** Builds the server and serves the preview. Workers find both through the environment. */
-export default async function setUpSuite() {
-  process.env.SERVER_BINARY = await buildServer();
+/** A global setup that builds the preview in `metadata.buildMode` and serves it at `PREVIEW_URL`. */
+export default async function servePreview({metadata}: FullConfig) {
   if (readVariable('PREVIEW_URL') !== undefined) {
     return undefined;
   }
   if (readVariable('SKIP_PREVIEW_BUILD') === undefined) {
-    await buildPreview();
+    await buildPreview(metadata.buildMode as BuildMode);
   }
   const port = await getPort();
   const vite = await startVite('preview', port);
