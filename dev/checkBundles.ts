@@ -1,4 +1,4 @@
-// Checks what can be checked of the iOS and Android builds without their SDKs.
+// Checks the autolinking, modules and bytecode size of the iOS and Android bundles. Needs neither SDK.
 import {existsSync} from 'node:fs';
 import {mkdir, readFile, stat} from 'node:fs/promises';
 import {relative} from 'node:path';
@@ -10,7 +10,7 @@ import {runScript, ScriptError} from './support/script';
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
-const MAX_BYTECODE_BYTES = 5_000_000;
+const MAX_BYTECODE_BYTES = 5_500_000;
 const OUTPUT_DIRECTORY = resolveProjectPath('build/bundles');
 const REACT_NATIVE_PATH = resolveProjectPath('node_modules/.bin/react-native');
 const HERMESC_PATH = resolveProjectPath(

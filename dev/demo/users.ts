@@ -22,11 +22,11 @@ export const DEMO_USERS = {
   priya: buildTestUser('Priya Nair', 'staff'),
   sam: buildTestUser('Sam Weiss', 'staff'),
   tom: buildTestUser('Tom Okafor', 'staff'),
-  /** Has no transactions. */
+  /** This user has no transactions. */
   lucas: buildTestUser('Lucas Moreau', 'staff'),
-  /** Has an open deletion request. */
+  /** This user has an open deletion request. */
   nora: buildTestUser('Nora Lindqvist', 'staff'),
-  /** Is deactivated. */
+  /** This user is deactivated. */
   dan: buildTestUser('Dan Holt', 'staff'),
 };
 

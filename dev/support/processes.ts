@@ -63,7 +63,7 @@ export async function waitForSuccess(child: ChildProcess): Promise<void> {
   }
 }
 
-/** For processes that must keep running. */
+/** Rejects when any of `children` exits, whatever its exit code. */
 export async function rejectOnFirstExit(
   children: ChildProcess[],
 ): Promise<never> {
@@ -96,7 +96,7 @@ export async function runCommand(
   return output;
 }
 
-/** Waits until `url`, which `child` serves, answers with a 2xx status. */
+/** Waits until `url`, which `child` serves, returns a 2xx status. */
 export async function waitUntilServing(
   child: ChildProcess,
   url: string,
@@ -115,6 +115,6 @@ export async function waitUntilServing(
     await sleep(POLL_INTERVAL_MS);
   }
   throw new ScriptError(
-    `${url} did not answer within ${STARTUP_TIMEOUT_MS} ms.`,
+    `${url} did not respond within ${STARTUP_TIMEOUT_MS} ms.`,
   );
 }

@@ -4,7 +4,7 @@ import type {InviteUserRequest} from '../../src/types/api.generated';
 import {readVariable} from './environment';
 import {runCommand, startProcess, waitUntilServing} from './processes';
 
-/** Shared by the servers of this process, so that an access token survives a restart. */
+/** The servers of this process share the secret, so that an access token survives a restart. */
 const JWT_SECRET = randomBytes(32).toString('hex');
 
 export const SUPPORT_EMAIL = 'support@riverside.example';

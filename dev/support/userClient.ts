@@ -15,7 +15,7 @@ import type {
 } from '../../src/types/api.generated';
 import {ApiClient} from './apiClient';
 
-/** Has the shape that Playwright's file chooser accepts. */
+/** A file in the format that Playwright's file chooser accepts. */
 export interface FilePayload {
   name: string;
   mimeType: string;

@@ -16,16 +16,26 @@ function uploadFile(
   return user.post<Attachment>(`/transactions/${id}/attachments`, body);
 }
 
-test('an upload is typed by its content and counts as a change', async ({
+test("an upload's MIME type and size come from its content", async ({
   staff,
   draft,
 }) => {
   await uploadFile(staff, draft, buildPdfUpload(100));
 
   expect(await staff.getTransaction(draft.id)).toMatchObject({
+    attachments: [{mime: 'application/pdf', bytes: 100}],
+  });
+});
+
+test('an upload increments version and attachment_count', async ({
+  staff,
+  draft,
+}) => {
+  await uploadFile(staff, draft);
+
+  expect(await staff.getTransaction(draft.id)).toMatchObject({
     version: 2,
     attachment_count: 1,
-    attachments: [{mime: 'application/pdf', bytes: 100}],
   });
 });
 
@@ -42,7 +52,7 @@ test('an admin downloads the uploaded bytes', async ({admin, staff, draft}) => {
   expect(await response.text()).toBe(content);
 });
 
-test("another staff member's media does not exist", async ({
+test("another staff member's media returns 404", async ({
   staff,
   otherStaff,
   draft,
@@ -56,7 +66,7 @@ test("another staff member's media does not exist", async ({
   );
 });
 
-test('content of another type is refused', async ({staff, draft}) => {
+test('an unsupported MIME type returns 415', async ({staff, draft}) => {
   await expectError(
     uploadFile(staff, draft, buildUpload('GIF89a')),
     415,
@@ -64,7 +74,7 @@ test('content of another type is refused', async ({staff, draft}) => {
   );
 });
 
-test("the size limit is the app's", async ({staff, draft}) => {
+test('the size limit equals MAX_ATTACHMENT_BYTES', async ({staff, draft}) => {
   await uploadFile(staff, draft, buildPdfUpload(MAX_ATTACHMENT_BYTES));
 
   await expectError(
@@ -74,7 +84,7 @@ test("the size limit is the app's", async ({staff, draft}) => {
   );
 });
 
-test("the count limit is the app's", async ({staff, draft}) => {
+test('the count limit equals MAX_ATTACHMENT_COUNT', async ({staff, draft}) => {
   for (let count = 0; count < MAX_ATTACHMENT_COUNT; count++) {
     await uploadFile(staff, draft);
   }
@@ -82,7 +92,10 @@ test("the count limit is the app's", async ({staff, draft}) => {
   await expectError(uploadFile(staff, draft), 422, 'too_many_attachments');
 });
 
-test('a pending transaction accepts no upload', async ({staff, pending}) => {
+test('an upload to a pending transaction returns 409', async ({
+  staff,
+  pending,
+}) => {
   await expectError(uploadFile(staff, pending), 409, 'status_conflict');
 });
 
@@ -100,7 +113,7 @@ test('an upload makes a rejected transaction a draft', async ({
   });
 });
 
-test('a removed attachment no longer exists', async ({staff, draft}) => {
+test('a removed attachment returns 404', async ({staff, draft}) => {
   const {id, media_public_id} = await uploadFile(staff, draft);
   const path = `/transactions/${draft.id}/attachments/${id}`;
 

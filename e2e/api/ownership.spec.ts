@@ -1,13 +1,21 @@
 import {expect} from '@playwright/test';
 import {expectError, test} from './fixtures';
 
-test("another staff member's transaction does not exist", async ({
+test("another staff member's transaction is not listed", async ({
+  staff,
+  otherStaff,
+}) => {
+  await staff.createTransaction({is_draft: true});
+
+  expect(await otherStaff.listTransactions()).toEqual([]);
+});
+
+test("another staff member's transaction returns 404", async ({
   otherStaff,
   draft,
 }) => {
   const path = `/transactions/${draft.id}`;
 
-  expect(await otherStaff.listTransactions()).toEqual([]);
   await expectError(otherStaff.get(path), 404, 'not_found');
   await expectError(otherStaff.patch(path, {}), 404, 'not_found');
   await expectError(otherStaff.post(`${path}/submit`), 404, 'not_found');

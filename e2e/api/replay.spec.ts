@@ -111,7 +111,7 @@ test('a repeated attachment removal succeeds', async ({staff, draft}) => {
   });
 });
 
-test('a refused write does not consume its key', async ({staff, draft}) => {
+test('a failed write does not consume its key', async ({staff, draft}) => {
   const path = `/transactions/${draft.id}`;
   await sendWithKey(staff, 'PATCH', path, {amount_minor: 0});
 

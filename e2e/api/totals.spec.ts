@@ -105,7 +105,7 @@ test('the percentages of each type sum to 100', async ({admin}) => {
   ]);
 });
 
-test('a report covers one currency and names the others', async ({admin}) => {
+test('a report covers one currency and lists the others', async ({admin}) => {
   const path = '/reports?period=day&start=2020-01-01';
   await admin.createTransaction({date: '2020-01-01', amount_minor: 100});
   await admin.updateSettings({currency: 'JPY'});

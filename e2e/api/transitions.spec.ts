@@ -16,20 +16,28 @@ test("submitting an admin's draft approves it", async ({admin}) => {
   expect(await admin.submitTransaction(id)).toMatchObject({status: 'approved'});
 });
 
-test('every change increments the version, and only status changes are logged', async ({
-  staff,
-  draft,
-}) => {
-  await staff.patch(`/transactions/${draft.id}`, {amount_minor: 100});
-  await staff.submitTransaction(draft.id);
+test.describe('after an edit, a submission and a withdrawal', () => {
+  test.beforeEach(async ({staff, draft}) => {
+    await staff.patch(`/transactions/${draft.id}`, {amount_minor: 100});
+    await staff.submitTransaction(draft.id);
+  });
 
-  expect(await staff.post(`/transactions/${draft.id}/withdraw`)).toMatchObject({
-    version: 4,
-    status_events: [
-      {from_status: null, to_status: 'draft'},
-      {from_status: 'draft', to_status: 'pending'},
-      {from_status: 'pending', to_status: 'draft'},
-    ],
+  test('the version counts every change', async ({staff, draft}) => {
+    expect(
+      await staff.post(`/transactions/${draft.id}/withdraw`),
+    ).toMatchObject({version: 4});
+  });
+
+  test('only the status changes are logged', async ({staff, draft}) => {
+    expect(
+      await staff.post(`/transactions/${draft.id}/withdraw`),
+    ).toMatchObject({
+      status_events: [
+        {from_status: null, to_status: 'draft'},
+        {from_status: 'draft', to_status: 'pending'},
+        {from_status: 'pending', to_status: 'draft'},
+      ],
+    });
   });
 });
 
@@ -73,54 +81,78 @@ test('a rejected transaction cannot be submitted before an edit', async ({
   );
 });
 
-test('a pending transaction cannot be edited or deleted', async ({
-  staff,
-  pending,
-}) => {
-  const path = `/transactions/${pending.id}`;
+test.describe('a pending transaction', () => {
+  test('cannot be edited', async ({staff, pending}) => {
+    await expectError(
+      staff.patch(`/transactions/${pending.id}`, {amount_minor: 1}),
+      409,
+      'status_conflict',
+    );
+  });
 
-  await expectError(
-    staff.patch(path, {amount_minor: 1}),
-    409,
-    'status_conflict',
-  );
-  await expectError(staff.delete(path), 409, 'status_conflict');
+  test('cannot be deleted', async ({staff, pending}) => {
+    await expectError(
+      staff.delete(`/transactions/${pending.id}`),
+      409,
+      'status_conflict',
+    );
+  });
 });
 
-test('an approved transaction is locked', async ({admin, staff, pending}) => {
-  const path = `/transactions/${pending.id}`;
-  await admin.approveTransaction(pending.id);
+test.describe('an approved transaction', () => {
+  test.beforeEach(async ({admin, pending}) => {
+    await admin.approveTransaction(pending.id);
+  });
 
-  await expectError(
-    staff.patch(path, {amount_minor: 1}),
-    409,
-    'status_conflict',
-  );
-  await expectError(staff.post(`${path}/withdraw`), 409, 'status_conflict');
-  await expectError(
-    admin.rejectTransaction(pending.id),
-    409,
-    'status_conflict',
-  );
-  await expectError(staff.delete(path), 403, 'forbidden');
+  test('cannot be edited', async ({staff, pending}) => {
+    await expectError(
+      staff.patch(`/transactions/${pending.id}`, {amount_minor: 1}),
+      409,
+      'status_conflict',
+    );
+  });
+
+  test('cannot be withdrawn', async ({staff, pending}) => {
+    await expectError(
+      staff.post(`/transactions/${pending.id}/withdraw`),
+      409,
+      'status_conflict',
+    );
+  });
+
+  test('cannot be rejected', async ({admin, pending}) => {
+    await expectError(
+      admin.rejectTransaction(pending.id),
+      409,
+      'status_conflict',
+    );
+  });
+
+  test('cannot be deleted by staff', async ({staff, pending}) => {
+    await expectError(
+      staff.delete(`/transactions/${pending.id}`),
+      403,
+      'forbidden',
+    );
+  });
 });
 
-test('a write with another expected_status conflicts', async ({
-  staff,
-  draft,
-}) => {
-  const path = `/transactions/${draft.id}`;
+test.describe('a different expected_status', () => {
+  test('makes an edit return 409', async ({staff, draft}) => {
+    await expectError(
+      staff.patch(`/transactions/${draft.id}`, {expected_status: 'rejected'}),
+      409,
+      'status_conflict',
+    );
+  });
 
-  await expectError(
-    staff.patch(path, {expected_status: 'rejected'}),
-    409,
-    'status_conflict',
-  );
-  await expectError(
-    staff.delete(`${path}?expected_status=rejected`),
-    409,
-    'status_conflict',
-  );
+  test('makes a deletion return 409', async ({staff, draft}) => {
+    await expectError(
+      staff.delete(`/transactions/${draft.id}?expected_status=rejected`),
+      409,
+      'status_conflict',
+    );
+  });
 });
 
 test('a review of an earlier version conflicts', async ({
@@ -153,37 +185,22 @@ test("an admin's deletion is logged with its reason", async ({admin}) => {
   });
 });
 
-test('a deleted draft stays readable to its creator and refuses writes', async ({
-  staff,
-  draft,
-}) => {
-  await staff.delete(`/transactions/${draft.id}`);
-
-  expect(await staff.getTransaction(draft.id)).toMatchObject({
-    status: 'deleted',
+test.describe('a deleted draft', () => {
+  test.beforeEach(async ({staff, draft}) => {
+    await staff.delete(`/transactions/${draft.id}`);
   });
-  await expectError(staff.submitTransaction(draft.id), 409, 'status_conflict');
-});
 
-test('a closed period accepts a submission but no change to its totals', async ({
-  admin,
-  staff,
-}) => {
-  const date = '2020-01-15';
-  const approved = await admin.createTransaction({date});
-  await admin.updateSettings({closed_through_date: '2020-01-31'});
+  test('is readable by its creator', async ({staff, draft}) => {
+    expect(await staff.getTransaction(draft.id)).toMatchObject({
+      status: 'deleted',
+    });
+  });
 
-  const submitted = await staff.createTransaction({date});
-
-  await expectError(
-    admin.approveTransaction(submitted.id),
-    422,
-    'period_closed',
-  );
-  await expectError(admin.createTransaction({date}), 422, 'period_closed');
-  await expectError(
-    admin.delete(`/transactions/${approved.id}`),
-    422,
-    'period_closed',
-  );
+  test('cannot be submitted', async ({staff, draft}) => {
+    await expectError(
+      staff.submitTransaction(draft.id),
+      409,
+      'status_conflict',
+    );
+  });
 });

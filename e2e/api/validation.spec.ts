@@ -14,7 +14,7 @@ const INVALID_TRANSACTIONS: [string, TransactionFields, ErrorCode][] = [
   ['a fractional amount', {amount_minor: 45.5}, 'invalid_value'],
   ['a date before 2000', {date: '1999-12-31'}, 'date_too_early'],
   ['a future date', {date: '2999-01-01'}, 'date_in_future'],
-  ['a date that does not exist', {date: '2021-02-29'}, 'invalid_value'],
+  ['an invalid calendar date', {date: '2021-02-29'}, 'invalid_value'],
   ['another currency', {currency: 'EUR'}, 'currency_mismatch'],
   ['a category of the other type', {type: 'income'}, 'category_type_mismatch'],
   ['an unknown category', {category_id: randomUUID()}, 'invalid_value'],
@@ -31,7 +31,7 @@ const INVALID_TRANSACTIONS: [string, TransactionFields, ErrorCode][] = [
 ];
 
 for (const [name, fields, code] of INVALID_TRANSACTIONS) {
-  test(`${name} is refused with ${code}`, async ({staff}) => {
+  test(`${name} is rejected with ${code}`, async ({staff}) => {
     await expectError(staff.createTransaction(fields), 422, code);
   });
 }
@@ -46,24 +46,29 @@ test('the length of a description is counted in code points', async ({
   });
 });
 
-test('an edit keeps an omitted description and clears a blank one', async ({
-  staff,
-}) => {
+test('an edit keeps an omitted description', async ({staff}) => {
   const {id} = await staff.createTransaction({
     is_draft: true,
     description: 'Strings',
   });
-  const path = `/transactions/${id}`;
 
-  expect(await staff.patch(path, {amount_minor: 1})).toMatchObject({
-    description: 'Strings',
-  });
-  expect(await staff.patch(path, {description: ' '})).toMatchObject({
-    description: null,
-  });
+  expect(
+    await staff.patch(`/transactions/${id}`, {amount_minor: 1}),
+  ).toMatchObject({description: 'Strings'});
 });
 
-test('a refused edit changes nothing', async ({staff, draft}) => {
+test('an edit clears a blank description', async ({staff}) => {
+  const {id} = await staff.createTransaction({
+    is_draft: true,
+    description: 'Strings',
+  });
+
+  expect(
+    await staff.patch(`/transactions/${id}`, {description: ' '}),
+  ).toMatchObject({description: null});
+});
+
+test('a failed edit changes nothing', async ({staff, draft}) => {
   const changes = {description: 'Strings', amount_minor: 0};
 
   await expectError(
@@ -79,7 +84,17 @@ for (const [collection, field, code] of [
   ['categories', 'category_id', 'category_archived'],
   ['payment-methods', 'payment_method_id', 'payment_method_archived'],
 ] as const) {
-  test(`an archived ${field} is refused on creation and kept by an edit`, async ({
+  test(`a creation with an archived ${field} is rejected`, async ({
+    admin,
+    staff,
+    draft,
+  }) => {
+    await admin.patch(`/${collection}/${draft[field]}`, {archived: true});
+
+    await expectError(staff.createTransaction(), 422, code);
+  });
+
+  test(`an edit can keep an archived ${field}`, async ({
     admin,
     staff,
     draft,
@@ -87,7 +102,6 @@ for (const [collection, field, code] of [
     const changes = {[field]: draft[field], amount_minor: 1};
     await admin.patch(`/${collection}/${draft[field]}`, {archived: true});
 
-    await expectError(staff.createTransaction(), 422, code);
     expect(
       await staff.patch(`/transactions/${draft.id}`, changes),
     ).toMatchObject(changes);

@@ -66,7 +66,7 @@ export async function submitPasswordChange(
   await getButton(page, 'Save password').click();
 }
 
-/** Needs a virtual authenticator. Leaves the Passkeys screen open. */
+/** Requires a virtual authenticator. Leaves the Passkeys screen open. */
 export async function addPasskey(page: Page): Promise<void> {
   await openSettingsRow(page, 'Passkeys');
   await getButton(page, 'Add a passkey').click();

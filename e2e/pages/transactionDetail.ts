@@ -1,7 +1,7 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import {getButton} from './app';
 
-/** Holds the amount, the description and the badges. */
+/** Returns the element that contains the amount, the description and the badges. */
 export function getDetailHeader(page: Page): Locator {
   return page.getByTestId('transaction-header').last();
 }
@@ -10,7 +10,7 @@ export function getDetailField(page: Page, label: string): Locator {
   return page.getByTestId('transaction-field').filter({hasText: label}).last();
 }
 
-/** Newest first. */
+/** Returns the status events, newest first. */
 export function getHistoryItems(page: Page): Locator {
   return page.getByRole('listitem');
 }

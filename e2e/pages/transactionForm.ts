@@ -5,7 +5,7 @@ import {parse} from 'date-fns/parse';
 import {parseCalendarDate} from '../../src/domain/dates';
 import {getButton} from './app';
 
-interface FormEntries {
+interface FormValues {
   type?: 'Income' | 'Expense';
   amount?: string;
   category?: string;
@@ -40,7 +40,7 @@ export async function openTemplateSheet(page: Page): Promise<void> {
 
 export async function fillForm(
   page: Page,
-  {type, amount, category, paymentMethod, description}: FormEntries,
+  {type, amount, category, paymentMethod, description}: FormValues,
 ): Promise<void> {
   if (amount !== undefined) {
     await getAmountInput(page).fill(amount);
@@ -55,13 +55,13 @@ export async function fillForm(
   }
 }
 
-/** Opens a blank form and enters an expense of 45.50 under Rent, unless `entries` says otherwise. */
+/** Opens a blank form and enters an expense of 45.50 under Rent, unless `values` overrides them. */
 export async function startTransaction(
   page: Page,
-  entries?: FormEntries,
+  values?: FormValues,
 ): Promise<void> {
   await getAddButton(page).click();
-  await fillForm(page, {amount: '45.50', category: 'Rent', ...entries});
+  await fillForm(page, {amount: '45.50', category: 'Rent', ...values});
 }
 
 export async function pickFormDate(page: Page, date: string): Promise<void> {

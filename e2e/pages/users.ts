@@ -30,7 +30,7 @@ export async function submitInvitation(
   await getButton(page, 'Send invitation').click();
 }
 
-/** Starts the app and submits the form behind "I have an invitation code". */
+/** Starts the app and submits the form that "I have an invitation code" opens. */
 export async function acceptInvitation(
   page: Page,
   {email, code, password}: {email: string; code: string; password: string},

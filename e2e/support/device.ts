@@ -6,7 +6,7 @@ import {
 } from '../../dev/preview/previewSettings';
 import type {FilePayload} from '../../dev/support/userClient';
 
-/** Changes the simulated phone. The app must be open; the setting survives a reload. */
+/** Changes a setting of the preview's simulated device. The app must be open; the setting survives a reload. */
 export function setDeviceSetting<Name extends PreviewSettingName>(
   page: Page,
   name: Name,

@@ -10,7 +10,7 @@ function matchPathPrefix(pathPrefix: string) {
   return (url: URL) => url.pathname.startsWith(pathPrefix);
 }
 
-/** Leaves matching requests unanswered, for a loading state. */
+/** Leaves matching requests pending, for a loading state. */
 export async function stallRequests(
   page: Page,
   pathPrefix: string,
@@ -18,7 +18,7 @@ export async function stallRequests(
   await page.route(matchPathPrefix(pathPrefix), () => undefined);
 }
 
-/** Answers matching requests with status 500, for an error state. */
+/** Responds to matching requests with status 500, for an error state. */
 export async function failRequests(
   page: Page,
   pathPrefix: string,

@@ -5,7 +5,7 @@ import {confirmReview} from '../pages/transactionDetail';
 import {getListRow} from '../pages/transactionList';
 import {expect, test} from '../support/fixtures';
 
-test("a submission and its approval reach the other user's phone without a refresh", async ({
+test("a submission and its approval appear in the other user's app without a refresh", async ({
   page,
   openDevice,
   admin,

@@ -10,7 +10,7 @@ import {confirmReview, getSheetButton} from '../pages/transactionDetail';
 import {expect, test} from '../support/fixtures';
 import {createFeeSeries} from '../support/transactionSeries';
 
-test('a transaction that changed after it was selected stays pending and is named', async ({
+test('a transaction that changed after it was selected stays pending and is listed as skipped', async ({
   page,
   admin,
   staff,

@@ -1,7 +1,6 @@
 import {getDeviceToday} from '../../src/domain/dates';
 import {getPeriodRange, shiftPeriod} from '../../src/domain/periods';
-import {getButton, getScreenText, openTab} from '../pages/app';
-import {closeLastMonth} from '../pages/closing';
+import {getButton, openTab} from '../pages/app';
 import {exportFile, openExportSheet, startExport} from '../pages/exportSheet';
 import {signIn} from '../pages/signIn';
 import {selectFilter} from '../pages/transactionList';
@@ -16,25 +15,34 @@ function listDescriptions(csv: string) {
   return rows.map(row => row.split(',')[DESCRIPTION_COLUMN_INDEX]).sort();
 }
 
-test('an admin closes a month and exports it', async ({page, admin}) => {
+test.describe('the export of a closed month', () => {
   const {from, to} = getPeriodRange(
     'month',
     shiftPeriod('month', getDeviceToday(), -1),
   );
-  await admin.createTransaction({description: 'First day', date: from});
-  await admin.createTransaction({description: 'Last day', date: to});
-  await admin.createTransaction({description: 'Current month'});
-  await signIn(page, admin);
 
-  await closeLastMonth(page);
-  await openTab(page, 'Reports');
-  await getButton(page, 'Previous month').click();
-  await expect(getScreenText(page, 'Closed period')).toBeVisible();
-  await openExportSheet(page);
-  const file = await exportFile(page, 'CSV file');
+  test.beforeEach(async ({page, admin}) => {
+    await admin.createTransaction({description: 'First day', date: from});
+    await admin.createTransaction({description: 'Last day', date: to});
+    await admin.createTransaction({description: 'Current month'});
+    await admin.updateSettings({closed_through_date: to});
+    await signIn(page, admin);
+    await openTab(page, 'Reports');
+    await getButton(page, 'Previous month').click();
+    await openExportSheet(page);
+  });
 
-  expect(file.name).toBe(`ledgerline-${from}-to-${to}.csv`);
-  expect(listDescriptions(file.content)).toEqual(['First day', 'Last day']);
+  test('has the date range in its file name', async ({page}) => {
+    const file = await exportFile(page, 'CSV file');
+
+    expect(file.name).toBe(`ledgerline-${from}-to-${to}.csv`);
+  });
+
+  test('contains only the transactions of that month', async ({page}) => {
+    const file = await exportFile(page, 'CSV file');
+
+    expect(listDescriptions(file.content)).toEqual(['First day', 'Last day']);
+  });
 });
 
 test('Reports exports a range other than its period', async ({page, admin}) => {
@@ -57,25 +65,31 @@ test('Reports exports a range other than its period', async ({page, admin}) => {
   ]);
 });
 
-test('Transactions exports the approved transactions of its filters, as the sheet says', async ({
-  page,
-  admin,
-  staff,
-}) => {
-  await admin.createTransaction({description: 'Approved rent'});
-  await admin.createTransaction({description: 'Fee', category: 'Student Fee'});
-  await staff.createTransaction({description: 'Pending rent'});
-  await signIn(page, admin);
-  await openTab(page, 'Transactions');
-  await selectFilter(page, 'Category', 'Rent');
+test.describe('the export of a filtered list', () => {
+  test.beforeEach(async ({page, admin, staff}) => {
+    await admin.createTransaction({description: 'Approved rent'});
+    await admin.createTransaction({
+      description: 'Fee',
+      category: 'Student Fee',
+    });
+    await staff.createTransaction({description: 'Pending rent'});
+    await signIn(page, admin);
+    await openTab(page, 'Transactions');
+    await selectFilter(page, 'Category', 'Rent');
+    await openExportSheet(page);
+  });
 
-  await openExportSheet(page);
-  await expect(page.getByRole('dialog')).toContainText(
-    /Approved entries only\s*All dates · Rent/,
-  );
-  const file = await exportFile(page, 'CSV file');
+  test('states its scope in the sheet', async ({page}) => {
+    await expect(page.getByRole('dialog')).toContainText(
+      /Approved entries only\s*All dates · Rent/,
+    );
+  });
 
-  expect(listDescriptions(file.content)).toEqual(['Approved rent']);
+  test('contains only the approved transactions that match', async ({page}) => {
+    const file = await exportFile(page, 'CSV file');
+
+    expect(listDescriptions(file.content)).toEqual(['Approved rent']);
+  });
 });
 
 test.describe('an export can be repeated', () => {

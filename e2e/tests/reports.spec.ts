@@ -1,4 +1,5 @@
-import {getButton, openTab} from '../pages/app';
+import {getButton, getScreenText, openTab} from '../pages/app';
+import {closeLastMonth} from '../pages/closing';
 import {
   getChartColumns,
   getPeriodTitle,
@@ -9,40 +10,58 @@ import {signIn} from '../pages/signIn';
 import {expectListRows} from '../pages/transactionList';
 import {expect, test} from '../support/fixtures';
 
-test("the weekly report matches the sums, and each type's percentages total 100", async ({
+test.describe('the weekly report', () => {
+  test.beforeEach(async ({page, admin, staff}) => {
+    for (const [category, amount_minor] of [
+      ['Student Fee', 10000],
+      ['Student Fee', 5000],
+      ['Admission', 1000],
+      ['Rent', 1000],
+      ['Salary', 1000],
+      ['Marketing', 1000],
+    ] as const) {
+      await admin.createTransaction({category, amount_minor});
+    }
+    await staff.createTransaction();
+    await signIn(page, admin);
+    await openTab(page, 'Reports');
+    await selectPeriod(page, 'Week');
+  });
+
+  test('has one chart column per day', async ({page}) => {
+    await expect(getChartColumns(page)).toHaveCount(7);
+  });
+
+  test('sums the approved transactions', async ({page}) => {
+    await expect(getReportTotal(page, 'income')).toHaveText('$160.00');
+    await expect(getReportTotal(page, 'expense')).toHaveText('$30.00');
+    await expect(getReportTotal(page, 'net')).toHaveText('$130.00');
+  });
+
+  test('has percentages that total 100 for each type', async ({page}) => {
+    for (const rowName of [
+      'Student Fee, $150.00, 93.8%',
+      'Admission, $10.00, 6.2%',
+      'Rent, $10.00, 33.4%',
+      'Salary, $10.00, 33.3%',
+      'Marketing, $10.00, 33.3%',
+    ]) {
+      await expect(getButton(page, rowName)).toBeVisible();
+    }
+  });
+});
+
+test('a month that an admin has closed is marked as closed', async ({
   page,
   admin,
-  staff,
 }) => {
-  for (const [category, amount_minor] of [
-    ['Student Fee', 10000],
-    ['Student Fee', 5000],
-    ['Admission', 1000],
-    ['Rent', 1000],
-    ['Salary', 1000],
-    ['Marketing', 1000],
-  ] as const) {
-    await admin.createTransaction({category, amount_minor});
-  }
-  await staff.createTransaction();
   await signIn(page, admin);
+  await closeLastMonth(page);
+
   await openTab(page, 'Reports');
+  await getButton(page, 'Previous month').click();
 
-  await selectPeriod(page, 'Week');
-
-  await expect(getChartColumns(page)).toHaveCount(7);
-  await expect(getReportTotal(page, 'income')).toHaveText('$160.00');
-  await expect(getReportTotal(page, 'expense')).toHaveText('$30.00');
-  await expect(getReportTotal(page, 'net')).toHaveText('$130.00');
-  for (const rowName of [
-    'Student Fee, $150.00, 93.8%',
-    'Admission, $10.00, 6.2%',
-    'Rent, $10.00, 33.4%',
-    'Salary, $10.00, 33.3%',
-    'Marketing, $10.00, 33.3%',
-  ]) {
-    await expect(getButton(page, rowName)).toBeVisible();
-  }
+  await expect(getScreenText(page, 'Closed period')).toBeVisible();
 });
 
 test('on 31 March, the previous month is the whole of February', async ({

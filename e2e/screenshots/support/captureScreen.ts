@@ -39,7 +39,7 @@ async function applyVariant(page: Page, session: CDPSession, variant: Variant) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
-/** A phone has no hover state. A pressed mouse button is a gesture in progress, and stays. */
+/** A phone has no hover state. A pressed mouse button means a gesture is in progress, so the pointer is not moved. */
 async function clearHoverState(page: Page) {
   if ((await page.locator('html:active').count()) === 0) {
     await page.mouse.move(0, 0);

@@ -103,7 +103,7 @@ test('reopening the last closed month keeps earlier dates closed', async ({
   });
 });
 
-test('the history says who closed and who reopened, newest first', async ({
+test('the history lists each closing and reopening with its actor, newest first', async ({
   page,
   server,
 }) => {

@@ -12,7 +12,7 @@ import {expect, test} from '../../support/fixtures';
 
 test.use({timezoneId: 'Asia/Tokyo'});
 
-test('the first admin sets up the school, starting from the phone’s time zone', async ({
+test('the first admin sets up the school, starting from the device’s time zone', async ({
   page,
   server,
 }) => {

@@ -33,7 +33,7 @@ test.describe('passkeys', () => {
     await expect(getScreenText(page, /^Last used /)).toBeVisible();
   });
 
-  test('a removed passkey is refused', async ({page}) => {
+  test('a removed passkey is rejected', async ({page}) => {
     await getButton(page, /^Remove the passkey/).click();
     await completeSheet(page, 'Remove passkey');
     await goBack(page);
@@ -46,7 +46,7 @@ test.describe('passkeys', () => {
     );
   });
 
-  test('a second passkey on the same authenticator is refused with the cause', async ({
+  test('a second passkey on the same authenticator is rejected with a specific error', async ({
     page,
   }) => {
     await getButton(page, 'Add a passkey').click();
@@ -89,7 +89,7 @@ test.describe('change of password', () => {
   });
 });
 
-test('a revoked device returns to Sign-in and is told why', async ({
+test('a revoked device returns to Sign-in with the reason', async ({
   page,
   staff,
   openDevice,

@@ -120,7 +120,7 @@ test('a demotion closes the admin screens in the open app', async ({
   await expect(page.getByText(otherAdmin.email)).toHaveCount(0);
 });
 
-test('a deactivated user returns to Sign-in and is told why', async ({
+test('a deactivated user returns to Sign-in with the reason', async ({
   page,
   staff,
   openDevice,
@@ -175,7 +175,7 @@ test('completing a deletion request anonymises the user’s transactions', async
   });
 });
 
-test('the user list needs a connection and returns with it', async ({page}) => {
+test('the user list loads when the connection is restored', async ({page}) => {
   await setOffline(page, true);
   await openSettingsRow(page, 'Users');
   await expect(getScreenText(page, 'Needs connection')).toBeVisible();

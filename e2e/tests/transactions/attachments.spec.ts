@@ -10,22 +10,27 @@ import {pickFiles, setDeviceSetting} from '../../support/device';
 import {createPdfFile, createPhotoFile} from '../../support/files';
 import {expect, test} from '../../support/fixtures';
 
-test('a denied camera offers the system settings, and the photo library still works', async ({
-  page,
-  staff,
-}) => {
-  await signIn(page, staff);
-  await setDeviceSetting(page, 'camera', 'denied');
-  await startTransaction(page);
-  await getButton(page, 'Camera').click();
+test.describe('after the camera permission is denied', () => {
+  test.beforeEach(async ({page, staff}) => {
+    await signIn(page, staff);
+    await setDeviceSetting(page, 'camera', 'denied');
+    await startTransaction(page);
+    await getButton(page, 'Camera').click();
+  });
 
-  await expect(getScreenText(page, 'Camera access is off')).toBeVisible();
-  await expect(getSheetButton(page, 'Open Settings')).toBeVisible();
-  await pickFiles(
-    getSheetButton(page, 'Choose from photos'),
-    createPhotoFile(),
-  );
-  await expect(getButton(page, 'Receipt 1')).toBeVisible();
+  test('a sheet offers the system settings', async ({page}) => {
+    await expect(getScreenText(page, 'Camera access is off')).toBeVisible();
+    await expect(getSheetButton(page, 'Open Settings')).toBeVisible();
+  });
+
+  test('a photo can be attached from the library', async ({page}) => {
+    await pickFiles(
+      getSheetButton(page, 'Choose from photos'),
+      createPhotoFile(),
+    );
+
+    await expect(getButton(page, 'Receipt 1')).toBeVisible();
+  });
 });
 
 test('an edit replaces a stored attachment', async ({page, staff}) => {

@@ -13,24 +13,28 @@ import {fillForm} from '../../pages/transactionForm';
 import {expect, test} from '../../support/fixtures';
 import {setOffline} from '../../support/network';
 
-test('an approval shows its note and raises the month’s expense', async ({
-  page,
-  admin,
-  staff,
-}) => {
-  await staff.createTransaction();
-  await signIn(page, admin);
-  await expect(page.getByTestId('month-expense')).toContainText('$0.00');
-  await openTransaction(page, 'Rent');
-  await getButton(page, 'Approve').click();
-  await confirmReview(page, 'Approve', 'ok');
+test.describe('an approval', () => {
+  test.beforeEach(async ({page, admin, staff}) => {
+    await staff.createTransaction();
+    await signIn(page, admin);
+    await expect(page.getByTestId('month-expense')).toContainText('$0.00');
+    await openTransaction(page, 'Rent');
+    await getButton(page, 'Approve').click();
+    await confirmReview(page, 'Approve', 'ok');
+    await expect(getDetailHeader(page)).toContainText('Approved');
+  });
 
-  await expect(getDetailHeader(page)).toContainText('Approved');
-  await expect(getHistoryItems(page).first()).toHaveText(
-    /Approved by Elena.*ok$/,
-  );
-  await getButton(page, 'Back').click();
-  await expect(page.getByTestId('month-expense')).toContainText('$45.50');
+  test('appears in the history with its note', async ({page}) => {
+    await expect(getHistoryItems(page).first()).toHaveText(
+      /Approved by Elena.*ok$/,
+    );
+  });
+
+  test('increases the month’s expense', async ({page}) => {
+    await getButton(page, 'Back').click();
+
+    await expect(page.getByTestId('month-expense')).toContainText('$45.50');
+  });
 });
 
 test('staff edit and resubmit a transaction that was rejected without a note', async ({
@@ -113,7 +117,7 @@ test('a transaction that changes while the review sheet is open stays pending', 
   expect(await admin.getTransaction(id)).toMatchObject({status: 'pending'});
 });
 
-test('a review needs a connection', async ({page, admin, staff}) => {
+test('a review is unavailable offline', async ({page, admin, staff}) => {
   await staff.createTransaction();
   await signIn(page, admin);
   await openTransaction(page, 'Rent');
@@ -137,7 +141,7 @@ test('a possible duplicate links to the other transaction', async ({
   await expect(getDetailField(page, 'Added by')).toContainText('Elena Rossi');
 });
 
-test('a draft that is deleted on another device loses its actions', async ({
+test('a draft that is deleted on another device has no Submit button', async ({
   page,
   staff,
 }) => {

@@ -89,7 +89,7 @@ for (const [locale, groupedAmount] of [
   });
 }
 
-test('8000 yen is stored as 8000 and shown alike on every screen', async ({
+test('8000 yen is stored as 8000 and formatted identically on every screen', async ({
   page,
   admin,
 }) => {
@@ -176,7 +176,7 @@ test('a double tap on Submit creates one transaction', async ({
   expect(await staff.listTransactions()).toHaveLength(1);
 });
 
-test('the detail screen opens before the server answers', async ({
+test('the detail screen opens before the server responds', async ({
   page,
   staff,
 }) => {

@@ -11,7 +11,7 @@ import {
 import {expect, test} from '../../support/fixtures';
 import {setOffline} from '../../support/network';
 
-test('staff see only their own transactions and no admin screens', async ({
+test('staff see only their own transactions', async ({
   page,
   server,
   admin,
@@ -27,8 +27,14 @@ test('staff see only their own transactions and no admin screens', async ({
 
   await expectListRows(page, ['Own']);
   await expect(getButton(page, 'Person')).toBeHidden();
-  await expect(getTab(page, 'Approvals')).toBeHidden();
+});
+
+test('staff see no admin screens', async ({page, staff}) => {
+  await signIn(page, staff);
+
   await openTab(page, 'Settings');
+
+  await expect(getTab(page, 'Approvals')).toBeHidden();
   await expect(getButton(page, /Sign out/)).toBeVisible();
   await expect(getButton(page, /Users/)).toBeHidden();
 });

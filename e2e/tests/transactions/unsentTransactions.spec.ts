@@ -31,7 +31,7 @@ test.beforeEach(async ({page, staff}) => {
   await startTransaction(page);
 });
 
-test('a transaction with a photo that is submitted offline arrives exactly once', async ({
+test('a transaction with a photo that is submitted offline is created exactly once', async ({
   page,
   staff,
 }) => {
@@ -46,7 +46,7 @@ test('a transaction with a photo that is submitted offline arrives exactly once'
   ]);
 });
 
-test('a queued transaction arrives with its edited amount', async ({
+test('a queued transaction is sent with its edited amount', async ({
   page,
   staff,
 }) => {
@@ -61,7 +61,7 @@ test('a queued transaction arrives with its edited amount', async ({
   expect(await staff.listTransactions()).toMatchObject([{amount_minor: 5000}]);
 });
 
-test('a queued transaction that is discarded does not arrive', async ({
+test('a queued transaction that is discarded is not sent', async ({
   page,
   staff,
 }) => {
@@ -77,7 +77,7 @@ test('a queued transaction that is discarded does not arrive', async ({
     .toMatchObject([{amount_minor: 1000}]);
 });
 
-test('a refused file shows its error and delays the submission until it is removed', async ({
+test('a rejected upload shows its error and delays the submission until it is removed', async ({
   page,
   staff,
 }) => {
@@ -107,7 +107,7 @@ test.describe('a queued transaction whose category was archived', () => {
     await expect(getDetailHeader(page)).toContainText('Needs attention');
   });
 
-  test('arrives after another category is chosen', async ({page, staff}) => {
+  test('is sent after another category is chosen', async ({page, staff}) => {
     await getButton(page, 'Edit entry').click();
     await fillForm(page, {category: 'Other'});
     await expect(getChoice(page, 'Rent')).toBeHidden();

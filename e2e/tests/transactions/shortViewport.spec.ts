@@ -12,18 +12,18 @@ import {
 import {expect, test} from '../../support/fixtures';
 
 const VIEWPORT = {width: 375, height: 667};
-/** The app's root shrinks by the keyboard's height, which a shorter viewport reproduces. */
-const VIEWPORT_ABOVE_KEYBOARD = {...VIEWPORT, height: VIEWPORT.height - 300};
+/** The area that a keyboard leaves. The preview has no keyboard, so only the layout is tested. */
+const SHORT_VIEWPORT = {...VIEWPORT, height: VIEWPORT.height - 300};
 
 test.use({viewport: VIEWPORT, hasTouch: true});
 
-test('Submit stays above the keyboard and responds to the first tap', async ({
+test('Submit stays visible and tappable in a short viewport', async ({
   page,
   staff,
 }) => {
   await signIn(page, staff);
   await startTransaction(page, {description: 'Hall'});
-  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+  await page.setViewportSize(SHORT_VIEWPORT);
   await expect(getDescriptionInput(page)).toBeFocused();
 
   await expect(getButton(page, 'Submit')).toBeInViewport({ratio: 1});
@@ -35,7 +35,7 @@ for (const [decision, expectedStatus] of [
   ['Approve', 'Approved'],
   ['Reject', 'Rejected'],
 ] as const) {
-  test(`${decision} stays above the keyboard and responds to the first tap`, async ({
+  test(`${decision} stays visible and tappable in a short viewport`, async ({
     page,
     admin,
     staff,
@@ -44,7 +44,7 @@ for (const [decision, expectedStatus] of [
     await signIn(page, admin);
     await openTransaction(page, 'Rent');
     await getButton(page, decision).tap();
-    await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+    await page.setViewportSize(SHORT_VIEWPORT);
     await page.getByRole('textbox', {name: 'Note'}).fill('Checked');
 
     await expect(getSheetButton(page, decision)).toBeInViewport({ratio: 1});
