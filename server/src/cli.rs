@@ -9,8 +9,8 @@ use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 use tracing_subscriber::EnvFilter;
 
-use crate::accounts::{Role, operator};
 use crate::config::{Config, Environment};
+use crate::identity::{Role, operator};
 use crate::state::AppState;
 use crate::{database, openapi, server};
 

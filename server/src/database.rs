@@ -38,7 +38,7 @@ pub fn build_pool(options: PgConnectOptions) -> PgPool {
     PgPoolOptions::new()
         .max_connections(MAX_CONNECTIONS)
         .acquire_timeout(ACQUIRE_TIMEOUT)
-        // A ping costs a round trip, so a recently used connection is trusted without one.
+        // A ping costs a round trip, so a recently used connection skips it.
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {
             Box::pin(async move {
@@ -51,7 +51,7 @@ pub fn build_pool(options: PgConnectOptions) -> PgPool {
         .connect_lazy_with(options.options(PLANNER_SETTINGS))
 }
 
-/// Whether `error` comes from the database's condition, so that a retry may succeed.
+/// Returns whether `error` is an availability or concurrency failure, which a retry may resolve.
 pub fn is_transient_error(error: &sqlx::Error) -> bool {
     // Connection exception, transaction rollback, insufficient resources,
     // object not in prerequisite state, operator intervention.

@@ -132,15 +132,15 @@ impl ApiError {
         Self::Internal(cause.into())
     }
 
-    pub fn code(&self) -> ErrorCode {
-        self.status_and_code().1
+    pub fn get_code(&self) -> ErrorCode {
+        self.get_status_and_code().1
     }
 
-    pub fn status(&self) -> StatusCode {
-        self.status_and_code().0
+    pub fn get_status(&self) -> StatusCode {
+        self.get_status_and_code().0
     }
 
-    fn status_and_code(&self) -> (StatusCode, ErrorCode) {
+    fn get_status_and_code(&self) -> (StatusCode, ErrorCode) {
         use {ErrorCode as Code, StatusCode as Status};
         match self {
             Self::MalformedRequest(_) => (Status::BAD_REQUEST, Code::MalformedRequest),
@@ -180,7 +180,7 @@ impl From<sqlx::Error> for ApiError {
     }
 }
 
-/// A timeout of the server's own work.
+/// Maps a server-side timeout to 503.
 impl From<Elapsed> for ApiError {
     fn from(error: Elapsed) -> Self {
         Self::ServiceUnavailable(error.into())
@@ -189,7 +189,7 @@ impl From<Elapsed> for ApiError {
 
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
-        let (status, code) = self.status_and_code();
+        let (status, code) = self.get_status_and_code();
         let message = self.to_string();
         let field = match &self {
             Self::Validation { field, .. } => Some(field.clone()),

@@ -10,8 +10,14 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(check_health))
 }
 
-/// Succeeds when the database answers. Also accepts HEAD.
-#[utoipa::path(get, path = "/health", security(()), responses((status = NO_CONTENT)))]
+/// Succeeds when the database responds. Also accepts HEAD.
+#[utoipa::path(
+    get,
+    path = "/health",
+    tag = "health",
+    security(()),
+    responses((status = NO_CONTENT)),
+)]
 async fn check_health(State(state): State<AppState>) -> ApiResult<NoContent> {
     state.pool.acquire().await?.ping().await?;
     Ok(NoContent)

@@ -4,8 +4,8 @@ use std::time::Duration;
 
 use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
-use crate::accounts;
 use crate::files::storage::{MediaStorage, run_blocking};
+use crate::identity;
 use crate::state::AppState;
 
 const MAIL_RETRY_INTERVAL: Duration = Duration::from_secs(10);
@@ -31,7 +31,7 @@ async fn retry_mail(state: AppState) {
 }
 
 async fn delete_expired_rows(state: AppState) {
-    if let Err(error) = accounts::delete_expired_rows(&state.pool).await {
+    if let Err(error) = identity::delete_expired_rows(&state.pool).await {
         tracing::error!(%error, "cannot delete expired rows");
     }
 }

@@ -58,9 +58,10 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 #[utoipa::path(
     get,
     path = "/legal/privacy",
+    tag = "legal",
     security(()),
     params(PageQuery),
-    responses((status = OK, body = String, content_type = "text/html"))
+    responses((status = OK, body = String, content_type = "text/html")),
 )]
 async fn get_privacy_policy(
     State(state): State<AppState>,
@@ -73,9 +74,10 @@ async fn get_privacy_policy(
 #[utoipa::path(
     get,
     path = "/legal/terms",
+    tag = "legal",
     security(()),
     params(PageQuery),
-    responses((status = OK, body = String, content_type = "text/html"))
+    responses((status = OK, body = String, content_type = "text/html")),
 )]
 async fn get_terms_of_use(
     State(state): State<AppState>,

@@ -1,6 +1,5 @@
 //! The Ledgerline HTTP API.
 
-pub mod accounts;
 pub mod cli;
 pub mod config;
 pub mod database;
@@ -8,6 +7,7 @@ pub mod error;
 pub mod extract;
 pub mod files;
 mod health;
+pub mod identity;
 mod jobs;
 pub mod ledger;
 mod legal;

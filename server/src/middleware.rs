@@ -21,7 +21,7 @@ use crate::extract::read_body;
 
 const CORS_PREFLIGHT_MAX_AGE: Duration = Duration::from_hours(1);
 
-/// Defaults: a handler that sets one of these headers keeps its own value.
+/// Default values: a handler that sets one of these headers keeps its own value.
 const SECURITY_HEADERS: [(HeaderName, &str); 5] = [
     (header::CACHE_CONTROL, "no-store"),
     (
@@ -33,7 +33,7 @@ const SECURITY_HEADERS: [(HeaderName, &str); 5] = [
     (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
 ];
 
-/// Wraps `router` in the shared layers. The layer added last sees a request first.
+/// Wraps `router` in the shared layers. The layer added last runs first.
 pub fn add_shared_layers(router: Router, config: &Config) -> Router {
     let mut router = router.layer(CatchPanicLayer::custom(|_| {
         ApiError::Internal(anyhow!("the handler panicked")).into_response()
@@ -70,7 +70,7 @@ pub async fn enforce_request_timeout(
     Ok(tokio::time::timeout(timeout, next.run(request)).await?)
 }
 
-/// For routes that stream their body. Answers 408 if there is no response within `timeout`.
+/// For routes that stream their body. Returns 408 if there is no response within `timeout`.
 pub async fn enforce_transfer_timeout(
     State(timeout): State<Duration>,
     request: Request,

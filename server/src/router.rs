@@ -7,7 +7,7 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::error::ApiError;
 use crate::middleware::{add_shared_layers, enforce_request_timeout};
 use crate::state::AppState;
-use crate::{accounts, files, health, ledger, legal, live};
+use crate::{files, health, identity, ledger, legal, live};
 
 pub fn build_router(state: &AppState) -> Router {
     let router = Router::from(collect_routes(state.config.request_timeout))
@@ -20,7 +20,7 @@ pub fn build_router(state: &AppState) -> Router {
 /// Every route, with its OpenAPI description.
 pub(crate) fn collect_routes(request_timeout: Duration) -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .merge(accounts::build_router())
+        .merge(identity::build_router())
         .merge(health::build_router())
         .merge(ledger::build_router())
         .merge(legal::build_router())

@@ -6,8 +6,8 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 use webauthn_rs::Webauthn;
 
-use crate::accounts::{PasswordHasher, SigningKeys, build_relying_party};
 use crate::config::Config;
+use crate::identity::{PasswordHasher, SigningKeys, build_relying_party};
 use crate::live::LiveHub;
 use crate::mail::Mailer;
 
@@ -26,7 +26,7 @@ pub struct SharedState {
     pub live_hub: LiveHub,
     /// The WebSockets and background tasks that a graceful shutdown waits for.
     pub tasks: TaskTracker,
-    /// Cancelling it starts a graceful shutdown.
+    /// Cancelling this token starts a graceful shutdown.
     pub shutdown: CancellationToken,
 }
 

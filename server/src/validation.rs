@@ -23,7 +23,7 @@ pub fn parse_optional_text(
     Ok((!text.is_empty()).then(|| text.to_owned()))
 }
 
-/// Trims `value`, and refuses it if it is blank.
+/// Trims `value`, and rejects it if it is blank.
 pub fn parse_text(field: &str, value: &str, max_length: usize) -> ApiResult<String> {
     parse_optional_text(field, Some(value), max_length)?
         .ok_or_else(|| ApiError::invalid_value(field, format!("{field} must not be blank")))
@@ -57,7 +57,7 @@ mod tests {
     }
 
     #[test]
-    fn blank_required_text_is_refused() {
+    fn blank_required_text_is_rejected() {
         assert!(parse_text("name", " \t", 5).is_err());
     }
 
@@ -68,7 +68,7 @@ mod tests {
     }
 
     #[test]
-    fn nul_is_refused() {
+    fn nul_is_rejected() {
         assert!(parse_text("name", "a\0b", 5).is_err());
     }
 
@@ -86,7 +86,7 @@ mod tests {
     }
 
     #[test]
-    fn a_mistyped_email_is_refused() {
+    fn a_mistyped_email_is_rejected() {
         for email in [
             "ana",
             "ana@school",

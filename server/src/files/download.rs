@@ -8,7 +8,7 @@ use crate::error::{ApiError, ApiResult};
 
 const CHUNK_BYTES: usize = 64 * 1024;
 
-/// Streams `file` from its start. `file_name` enters a header, so it must hold no user input.
+/// Streams `file` from its start. `file_name` is sent in a header and must contain no user input.
 pub async fn build_download_response(
     file: File,
     mime: &str,

@@ -1,4 +1,4 @@
-//! Files that enter and leave the server: receipts and exports.
+//! File uploads and downloads: receipts and exports.
 
 mod attachments;
 mod download;
@@ -13,7 +13,7 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::middleware::enforce_transfer_timeout;
 use crate::state::AppState;
 
-/// Long enough for the largest receipt on a weak mobile connection.
+/// The timeout allows for the largest receipt on a slow mobile connection.
 const TRANSFER_TIMEOUT: Duration = Duration::from_mins(10);
 
 pub fn build_router() -> OpenApiRouter<AppState> {

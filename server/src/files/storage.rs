@@ -11,10 +11,10 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 
-/// Far longer than any transfer, so that no instance is still writing a file this old.
+/// Exceeds `TRANSFER_TIMEOUT`, so that no instance is still writing a file of this age.
 const MAX_TEMPORARY_FILE_AGE: Duration = Duration::from_hours(24);
 
-/// Its methods block; async code calls them through [`run_blocking`].
+/// The methods perform blocking I/O; async code calls them through [`run_blocking`].
 #[derive(Clone)]
 pub struct MediaStorage {
     receipts_directory: PathBuf,
@@ -33,7 +33,7 @@ impl MediaStorage {
         self.receipts_directory.join(media_public_id.to_string())
     }
 
-    pub fn ensure_temporary_directory(&self) -> io::Result<&Path> {
+    pub fn create_temporary_directory(&self) -> io::Result<&Path> {
         fs::create_dir_all(&self.temporary_directory)?;
         Ok(&self.temporary_directory)
     }
@@ -49,10 +49,10 @@ impl MediaStorage {
             .try_for_each(|directory| File::open(directory)?.sync_all())
     }
 
-    /// Removes the partial uploads that a killed process left behind.
+    /// Removes the partial uploads of a killed process.
     pub fn remove_old_temporary_files(&self) -> io::Result<()> {
         let cutoff = SystemTime::now() - MAX_TEMPORARY_FILE_AGE;
-        for entry in fs::read_dir(self.ensure_temporary_directory()?)? {
+        for entry in fs::read_dir(self.create_temporary_directory()?)? {
             match remove_if_older(&entry?.path(), cutoff) {
                 // An upload finished, or another instance removed the file.
                 Err(error) if error.kind() == io::ErrorKind::NotFound => {}

@@ -29,7 +29,7 @@ pub fn check_ledger_date(
     Ok(())
 }
 
-/// Checks a date that only selects rows. chrono also parses years that PostgreSQL refuses.
+/// Checks a date that only selects rows. chrono also parses years that PostgreSQL rejects.
 pub fn check_query_date(field: &'static str, date: NaiveDate) -> ApiResult<()> {
     if (1..=9999).contains(&date.year()) {
         return Ok(());

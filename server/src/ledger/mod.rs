@@ -1,4 +1,4 @@
-//! The school's books: transactions, their review, their totals and the settings that govern them.
+//! The ledger: transactions, reviews, totals and settings.
 
 mod approvals;
 pub mod categories;

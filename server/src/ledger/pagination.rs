@@ -42,7 +42,7 @@ pub struct Page<T> {
 }
 
 impl PageParameters {
-    pub fn validate(self) -> ApiResult<PageRequest> {
+    pub fn parse(self) -> ApiResult<PageRequest> {
         let limit = parse_limit(self.limit.unwrap_or(DEFAULT_LIMIT))?;
         let cursor = self.cursor.as_deref().map(Cursor::decode).transpose()?;
         Ok(PageRequest { cursor, limit })

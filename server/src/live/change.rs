@@ -3,11 +3,11 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::messages::LiveTopic;
-use crate::accounts::CurrentUser;
+use crate::identity::CurrentUser;
 
 pub const NOTIFICATION_CHANNEL: &str = "ledgerline_changes";
 
-/// What a database transaction changed.
+/// The data that a database transaction changed.
 #[derive(Clone, Copy, Debug, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Change {
@@ -44,7 +44,7 @@ impl Change {
     }
 }
 
-/// Announces `change` to every server instance when the connection's transaction commits.
+/// Publishes `change` to every server instance when the database transaction commits.
 pub async fn notify(connection: &mut PgConnection, change: Change) -> sqlx::Result<()> {
     let payload = serde_json::json!(change).to_string();
     sqlx::query!(

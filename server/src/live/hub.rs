@@ -9,7 +9,7 @@ use tokio::time::timeout;
 
 use super::change::{Change, NOTIFICATION_CHANNEL};
 use super::messages::LiveTopic;
-use crate::accounts::CurrentUser;
+use crate::identity::CurrentUser;
 use crate::state::AppState;
 
 const BROADCAST_CAPACITY: usize = 256;

@@ -1,5 +1,5 @@
-//! Live updates: a change travels through PostgreSQL's NOTIFY to every server instance,
-//! and from there to the WebSockets of the users who may read it.
+//! Live updates: PostgreSQL's NOTIFY delivers a change to every server instance,
+//! which forwards it to the WebSockets of the users who may read it.
 
 mod change;
 mod hub;

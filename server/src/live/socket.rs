@@ -13,8 +13,8 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::hub::LiveEvent;
 use super::messages::{LiveAuthentication, LiveMessage};
-use crate::accounts::CurrentUser;
 use crate::error::{ApiError, ApiResult};
+use crate::identity::CurrentUser;
 use crate::state::AppState;
 
 const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(10);
@@ -34,7 +34,7 @@ impl CloseCode {
 
 impl From<ApiError> for CloseCode {
     fn from(error: ApiError) -> Self {
-        if error.status().is_server_error() {
+        if error.get_status().is_server_error() {
             Self::TRY_AGAIN_LATER
         } else {
             Self::UNAUTHORIZED
@@ -48,10 +48,16 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 
 /// Opens a WebSocket that reports which data changed.
 ///
-/// The client first sends a `LiveAuthentication` frame, which keeps the token out of the URL,
-/// and then receives `LiveMessage` frames. Close code 4401 means that the token was refused or
+/// The client first sends a `LiveAuthentication` frame, so that the token is not in the URL,
+/// and then receives `LiveMessage` frames. Close code 4401 means that the token was rejected or
 /// the session ended.
-#[utoipa::path(get, path = "/live", security(()), responses((status = SWITCHING_PROTOCOLS)))]
+#[utoipa::path(
+    get,
+    path = "/live",
+    tag = "live updates",
+    security(()),
+    responses((status = SWITCHING_PROTOCOLS)),
+)]
 async fn open_live_socket(
     State(state): State<AppState>,
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
@@ -84,7 +90,7 @@ async fn forward_events(state: &AppState, socket: &mut WebSocket) -> Result<Infa
     let access_token = receive_access_token(socket)
         .await
         .ok_or(CloseCode::UNAUTHORIZED)?;
-    // Subscribing before the session is read means that no revocation falls between the two.
+    // Subscribing before the session is read ensures that no revocation is missed.
     let mut events = state.live_hub.subscribe();
     let mut viewer = CurrentUser::from_access_token(state, &access_token).await?;
     send_message(socket, LiveMessage::Ready).await?;

@@ -1,5 +1,5 @@
-//! Outgoing mail. A message is queued in the transaction that causes it, so an SMTP outage
-//! loses nothing. Call [`Mailer::wake_worker`] after the commit to send it at once.
+//! Outgoing mail. A message is queued in the database transaction that causes it, so it survives
+//! an SMTP outage. Call [`Mailer::wake_worker`] after the commit to send it at once.
 
 mod queue;
 mod worker;

@@ -41,7 +41,7 @@ pub async fn enqueue_mail(connection: &mut PgConnection, mail: NewMail) -> sqlx:
     Ok(())
 }
 
-/// Hides the next due message from other instances for `lease`. Unlike a row lock, a lease
+/// Claims the next due message for the duration of `lease`. Unlike a row lock, a lease
 /// holds no connection and blocks no request while the SMTP server is slow.
 pub async fn claim_next_mail(pool: &PgPool, lease: Duration) -> sqlx::Result<Option<QueuedMail>> {
     sqlx::query_as!(
@@ -71,16 +71,16 @@ pub async fn reschedule_mail(pool: &PgPool, id: Uuid, delay: Duration) -> sqlx::
 }
 
 pub async fn delete_sent_mail(pool: &PgPool, id: Uuid) -> sqlx::Result<()> {
-    let mut transaction = pool.begin().await?;
+    let mut db_transaction = pool.begin().await?;
     let user_id = sqlx::query_scalar!(
         "DELETE FROM queued_mail WHERE id = $1 RETURNING user_id",
         id
     )
-    .fetch_optional(&mut *transaction)
+    .fetch_optional(&mut *db_transaction)
     .await?;
     // The user's invitation state may have changed from queued to sent.
     if let Some(user_id) = user_id {
-        live::notify(&mut transaction, Change::User { user_id }).await?;
+        live::notify(&mut db_transaction, Change::User { user_id }).await?;
     }
-    transaction.commit().await
+    db_transaction.commit().await
 }

@@ -2,22 +2,22 @@ use ledgerline_server::live::{Change, notify};
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::accounts::create_app_with_smtp;
+use crate::identity::create_app_with_smtp;
 use crate::support::{LiveSocket, TestApp, TestUser};
 
-async fn announce_change(app: &TestApp, change: Change) {
+async fn publish_change(app: &TestApp, change: Change) {
     let mut connection = app.pool.acquire().await.unwrap();
     notify(&mut connection, change).await.unwrap();
 }
 
-async fn announce_transaction(app: &TestApp, creator: &TestUser) {
+async fn publish_transaction_change(app: &TestApp, creator: &TestUser) {
     let created_by = creator.id;
-    announce_change(app, Change::Transactions { created_by }).await;
+    publish_change(app, Change::Transactions { created_by }).await;
 }
 
 /// Messages arrive in order, so a marker that arrives first proves that none preceded it.
 async fn assert_no_pending_message(app: &TestApp, socket: &mut LiveSocket) {
-    announce_change(app, Change::Settings).await;
+    publish_change(app, Change::Settings).await;
     assert_eq!(socket.receive_topics().await, ["settings"]);
 }
 
@@ -47,7 +47,7 @@ async fn a_transaction_change_reaches_only_its_creator_and_admins(pool: PgPool) 
     let mut admin_socket = LiveSocket::connect(&server, &app.create_admin().await).await;
     let mut other_socket = LiveSocket::connect(&server, &app.create_staff().await).await;
 
-    announce_transaction(&app, &creator).await;
+    publish_transaction_change(&app, &creator).await;
 
     assert_eq!(creator_socket.receive_topics().await, ["transactions"]);
     assert_eq!(admin_socket.receive_topics().await, ["transactions"]);
@@ -71,7 +71,7 @@ async fn a_profile_change_reaches_only_that_user_and_admins(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_admin_is_told_when_an_invitation_is_queued_and_when_it_is_sent(pool: PgPool) {
+async fn an_admin_is_notified_when_an_invitation_is_queued_and_when_it_is_sent(pool: PgPool) {
     let (app, _smtp) = create_app_with_smtp(pool).await;
     let admin = app.create_admin().await;
     let mut socket = LiveSocket::connect(&app.start_server().await, &admin).await;
@@ -140,7 +140,7 @@ async fn a_demoted_admin_no_longer_receives_other_users_changes(pool: PgPool) {
 
     let path = format!("/users/{}", demoted_admin.id);
     admin.patch(&path, json!({"role": "staff"})).await;
-    announce_transaction(&app, &admin).await;
+    publish_transaction_change(&app, &admin).await;
 
     assert_eq!(socket.receive_topics().await, ["profile"]);
     assert_no_pending_message(&app, &mut socket).await;
@@ -163,7 +163,7 @@ async fn after_a_listener_reconnect_every_topic_is_sent_and_changes_resume(pool:
         "profile",
     ];
     assert_eq!(socket.receive_topics().await, all_topics);
-    announce_change(&app, Change::Categories).await;
+    publish_change(&app, Change::Categories).await;
     assert_eq!(socket.receive_topics().await, ["categories"]);
 }
 

@@ -2,7 +2,7 @@ use ledgerline_server::mail::send_due_mail;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::accounts::create_app_with_smtp;
+use crate::identity::create_app_with_smtp;
 use crate::support::{SmtpServer, TestApp, TestResponse, TestUser};
 
 async fn send_support_message(user: &TestUser, subject: &str) -> TestResponse {
@@ -50,7 +50,7 @@ async fn a_line_break_in_the_subject_adds_no_header(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn the_sixth_support_message_in_an_hour_is_refused(pool: PgPool) {
+async fn the_sixth_support_message_in_an_hour_is_rejected(pool: PgPool) {
     let app = TestApp::new(pool);
     let staff = app.create_staff().await;
     for _ in 0..5 {

@@ -1,8 +1,8 @@
 //! Integration tests, in one binary so that they link once. Each test has its own database.
 
-mod accounts;
 mod faults;
 mod files;
+mod identity;
 mod ledger;
 mod legal;
 mod live;

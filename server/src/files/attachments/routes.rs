@@ -2,18 +2,17 @@ use axum::extract::multipart::MultipartRejection;
 use axum::extract::{DefaultBodyLimit, Multipart, State};
 use axum::http::StatusCode;
 use axum::response::Response;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::models::{AttachmentUpload, build_file_name};
 use super::queries;
 use super::upload::{MAX_BODY_BYTES, receive_file};
-use crate::accounts::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::files::download::build_download_response;
 use crate::files::storage::{MediaStorage, run_blocking};
+use crate::identity::CurrentUser;
 use crate::ledger::transactions::detail::load_transaction_detail;
 use crate::ledger::transactions::filter::can_access_transaction;
 use crate::ledger::transactions::idempotency::IdempotencyKey;
@@ -32,7 +31,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(download_media))
 }
 
-/// Attach a file to the caller's draft or rejected transaction. A rejected one becomes a draft.
+/// Attaches a file to the caller's draft or rejected transaction. A rejected one becomes a draft.
 #[utoipa::path(
     post,
     path = "/transactions/{id}/attachments",
@@ -61,27 +60,27 @@ async fn upload_attachment(
         idempotency_key,
         ..WriteRequest::new(id, Action::Edit)
     };
-    let mut connection = state.pool.begin().await?;
-    let WriteStart::Permitted(transition) = begin_write(&mut connection, &user, write).await?
+    let mut db_transaction = state.pool.begin().await?;
+    let WriteStart::Permitted(transition) = begin_write(&mut db_transaction, &user, write).await?
     else {
         let attachment =
-            queries::load_upload_response(&mut connection, user.id, key.as_deref()).await?;
+            queries::load_upload_response(&mut db_transaction, user.id, key.as_deref()).await?;
         return Ok((StatusCode::OK, Json(attachment)));
     };
 
     let file = received_file?;
-    let attachment = queries::insert_attachment(&mut connection, id, &file).await?;
+    let attachment = queries::insert_attachment(&mut db_transaction, id, &file).await?;
     if let Some(key) = key {
-        queries::save_upload_response(&mut connection, user.id, &key, &attachment).await?;
+        queries::save_upload_response(&mut db_transaction, user.id, &key, &attachment).await?;
     }
-    apply_transition(&mut connection, transition).await?;
-    // The file is durable before its row is. It stays after a failed commit, whose outcome is unknown.
+    apply_transition(&mut db_transaction, transition).await?;
+    // The file is persisted before the commit, and kept if that fails with an unknown outcome.
     run_blocking(move || storage.persist_receipt(file.path, attachment.media_public_id)).await?;
-    connection.commit().await?;
+    db_transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(attachment)))
 }
 
-/// Delete an attachment and its file from the caller's draft or rejected transaction.
+/// Deletes an attachment and its file from the caller's draft or rejected transaction.
 #[utoipa::path(
     delete,
     path = "/transactions/{id}/attachments/{attachment_id}",
@@ -99,21 +98,21 @@ async fn delete_attachment(
         idempotency_key,
         ..WriteRequest::new(id, Action::Edit)
     };
-    let mut connection = state.pool.begin().await?;
-    let WriteStart::Permitted(transition) = begin_write(&mut connection, &user, write).await?
+    let mut db_transaction = state.pool.begin().await?;
+    let WriteStart::Permitted(transition) = begin_write(&mut db_transaction, &user, write).await?
     else {
-        return load_transaction_detail(&mut connection, &user, id)
+        return load_transaction_detail(&mut db_transaction, &user, id)
             .await
             .map(Json);
     };
-    let media_public_id = queries::delete_attachment(&mut connection, id, attachment_id)
+    let media_public_id = queries::delete_attachment(&mut db_transaction, id, attachment_id)
         .await?
         .ok_or(ApiError::NotFound)?;
-    apply_transition(&mut connection, transition).await?;
-    let detail = load_transaction_detail(&mut connection, &user, id).await?;
-    connection.commit().await?;
+    apply_transition(&mut db_transaction, transition).await?;
+    let detail = load_transaction_detail(&mut db_transaction, &user, id).await?;
+    db_transaction.commit().await?;
 
-    // The row is deleted first, so that no attachment is ever without its file.
+    // The row is deleted first, so that no attachment references a missing file.
     let path = MediaStorage::new(&state.config.media_directory).get_receipt_path(media_public_id);
     if let Err(error) = tokio::fs::remove_file(path).await {
         tracing::error!(%error, %media_public_id, "cannot remove a deleted attachment's file");
@@ -121,7 +120,7 @@ async fn delete_attachment(
     Ok(Json(detail))
 }
 
-/// Download an attachment's file, as its transaction's creator or an admin.
+/// Downloads an attachment's file, as its transaction's creator or an admin.
 #[utoipa::path(
     get,
     path = "/media/{media_public_id}",

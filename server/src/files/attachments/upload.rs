@@ -12,10 +12,10 @@ use crate::error::{ApiError, ApiResult};
 use crate::files::storage::{MediaStorage, run_blocking};
 
 const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
-/// The file plus the multipart boundaries and headers.
+/// The size limit of the file plus the multipart boundaries and headers.
 pub const MAX_BODY_BYTES: usize = MAX_FILE_BYTES + 64 * 1024;
 const FIELD_NAME: &str = "file";
-/// How much of a file's start determines its type.
+/// The number of leading bytes that determine a file's type.
 const SIGNATURE_BYTES: usize = 1024;
 
 /// A validated file on disk. Dropping it removes the file.
@@ -40,7 +40,7 @@ pub async fn receive_file(
 
 async fn write_field(storage: MediaStorage, mut field: Field<'_>) -> ApiResult<ReceivedFile> {
     let (file, path) =
-        run_blocking(move || NamedTempFile::new_in(storage.ensure_temporary_directory()?))
+        run_blocking(move || NamedTempFile::new_in(storage.create_temporary_directory()?))
             .await?
             .into_parts();
     let mut file = File::from_std(file);
@@ -58,7 +58,7 @@ async fn write_field(storage: MediaStorage, mut field: Field<'_>) -> ApiResult<R
             .await
             .map_err(ApiError::StorageUnavailable)?;
     }
-    // Checked after the whole body is read: a client that is refused while it still sends sees a
+    // Checked after the whole body is read: a client that is rejected during its upload gets a
     // network error instead of the status, and would retry.
     let mime = detect_mime(&signature)?;
 

@@ -6,7 +6,7 @@ use csv::{Terminator, WriterBuilder};
 use super::models::{ExportBatch, ReferenceData};
 use super::table::{COLUMNS, Cell, build_row};
 
-/// Without it, Excel reads the file in the system's legacy encoding.
+/// Without this mark, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
 /// A spreadsheet evaluates a field that starts with one of these.
 const FORMULA_PREFIXES: [char; 10] = ['=', '+', '-', '@', '\t', '\r', '＝', '＋', '－', '＠'];

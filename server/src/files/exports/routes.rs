@@ -6,24 +6,23 @@ use axum::extract::State;
 use axum::response::Response;
 use tokio::sync::{Semaphore, mpsc};
 use utoipa::OpenApi;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::archive::write_archive;
 use super::csv_file::write_csv;
 use super::models::{ExportBatch, ExportFormat, ExportParameters, ReferenceData};
 use super::reader::SnapshotReader;
 use super::workbook::WorkbookWriter;
-use crate::accounts::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::Query;
 use crate::files::download::build_download_response;
 use crate::files::storage::MediaStorage;
+use crate::identity::CurrentUser;
 use crate::ledger::transactions::filter::{FilterParameters, TransactionFilter};
 use crate::ledger::transactions::models::TransactionStatus;
 use crate::state::AppState;
 
-/// Further exports wait, which bounds the memory, threads and connections that exports take.
+/// Limits concurrent exports, which bounds their memory, threads and connections.
 static EXPORT_PERMITS: Semaphore = Semaphore::const_new(2);
 
 /// utoipa does not collect the schemas of query parameters.
@@ -35,7 +34,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ExportSchemas::openapi()).routes(routes!(export_transactions))
 }
 
-/// Export the transactions that the list would return. `status` defaults to `approved`.
+/// Exports the transactions that the list would return. `status` defaults to `approved`.
 #[utoipa::path(
     get,
     path = "/exports/transactions",
@@ -59,7 +58,7 @@ async fn export_transactions(
 ) -> ApiResult<Response> {
     parameters.status.get_or_insert(TransactionStatus::Approved);
     let filter = TransactionFilter::new(&user, parameters)?;
-    // The file is complete before the response starts, so a failure cannot look like a short export.
+    // The file is complete before the response starts, so a failure cannot truncate the export.
     let file = create_export_file(&state, &filter, format).await?;
     let file_name = format!("entries.{}", format.get_file_extension());
     build_download_response(file.into(), format.get_mime(), &file_name).await
@@ -94,7 +93,7 @@ fn write_export_file(
     batches: impl Iterator<Item = ExportBatch>,
 ) -> ApiResult<File> {
     let directory = storage
-        .ensure_temporary_directory()
+        .create_temporary_directory()
         .map_err(ApiError::StorageUnavailable)?;
     let mut file = tempfile::tempfile_in(directory).map_err(ApiError::StorageUnavailable)?;
     match format {

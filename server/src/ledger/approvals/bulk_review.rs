@@ -6,8 +6,8 @@ use uuid::Uuid;
 use super::models::{
     BulkReviewItem, BulkReviewRequest, BulkReviewResult, ReviewDecision, SkippedReview,
 };
-use crate::accounts::CurrentUser;
 use crate::error::{ApiError, ApiResult};
+use crate::identity::CurrentUser;
 use crate::ledger::settings::models::Settings;
 use crate::ledger::settings::queries::lock_settings_for_share;
 use crate::ledger::transactions::models::{LockedTransaction, TransactionStatus};
@@ -44,7 +44,7 @@ pub async fn review_transactions(
             }
             Err(error) => result.skipped.push(SkippedReview {
                 id: item.id,
-                code: error.code(),
+                code: error.get_code(),
             }),
         }
     }

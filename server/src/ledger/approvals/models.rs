@@ -62,7 +62,7 @@ pub struct BulkReviewRequest {
 #[derive(Serialize, ToSchema)]
 pub struct SkippedReview {
     pub id: Uuid,
-    /// The error that reviewing this transaction alone would have answered.
+    /// The error that reviewing this transaction alone would have returned.
     pub code: ErrorCode,
 }
 

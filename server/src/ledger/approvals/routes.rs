@@ -1,15 +1,14 @@
 use axum::extract::State;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::models::{
     ApprovalPage, ApprovalParameters, BulkReviewRequest, BulkReviewResult, PendingTransaction,
 };
 use super::{bulk_review, queries};
-use crate::accounts::AdminUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
+use crate::identity::AdminUser;
 use crate::ledger::pagination::{Cursor, PageParameters};
 use crate::ledger::transactions::queries::find_possible_duplicates;
 use crate::state::AppState;
@@ -20,7 +19,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(review_transactions))
 }
 
-/// List other users' pending transactions, oldest submission first.
+/// Lists other users' pending transactions, oldest submission first.
 #[utoipa::path(
     get,
     path = "/approvals",
@@ -35,7 +34,7 @@ async fn list_approvals(
     Query(parameters): Query<ApprovalParameters>,
     Query(page_parameters): Query<PageParameters>,
 ) -> ApiResult<Json<ApprovalPage>> {
-    let page_request = page_parameters.validate()?;
+    let page_request = page_parameters.parse()?;
     let mut connection = state.pool.acquire().await?;
     let page = queries::list_queue(
         &mut connection,
@@ -63,7 +62,7 @@ async fn list_approvals(
     }))
 }
 
-/// Approve or reject several transactions. Those that cannot be reviewed are skipped and named.
+/// Approves or rejects several transactions. `skipped` lists those that cannot be reviewed.
 #[utoipa::path(
     post,
     path = "/approvals/review",
@@ -76,8 +75,8 @@ async fn review_transactions(
     AdminUser(admin): AdminUser,
     Json(request): Json<BulkReviewRequest>,
 ) -> ApiResult<Json<BulkReviewResult>> {
-    let mut connection = state.pool.begin().await?;
-    let result = bulk_review::review_transactions(&mut connection, &admin, request).await?;
-    connection.commit().await?;
+    let mut db_transaction = state.pool.begin().await?;
+    let result = bulk_review::review_transactions(&mut db_transaction, &admin, request).await?;
+    db_transaction.commit().await?;
     Ok(Json(result))
 }

@@ -1,16 +1,15 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::models::{
     Category, CreateCategoryRequest, ReorderCategoriesRequest, UpdateCategoryRequest,
 };
 use super::queries;
-use crate::accounts::{AdminUser, CurrentUser};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Json, Path};
+use crate::identity::{AdminUser, CurrentUser};
 use crate::ledger::names::{map_name_conflict, parse_record_name};
 use crate::live::{self, Change};
 use crate::state::AppState;
@@ -22,7 +21,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(reorder_categories))
 }
 
-/// List every category, archived ones too, by type and sort order.
+/// Lists every category, archived ones too, by type and sort order.
 #[utoipa::path(
     get,
     path = "/categories",
@@ -36,7 +35,7 @@ async fn list_categories(
     Ok(Json(queries::list_categories(&state.pool).await?))
 }
 
-/// Add a category after the others of its type.
+/// Adds a category after the others of its type.
 #[utoipa::path(
     post,
     path = "/categories",
@@ -51,17 +50,17 @@ async fn create_category(
 ) -> ApiResult<(StatusCode, Json<Category>)> {
     request.name = parse_record_name(&request.name)?;
 
-    let mut connection = state.pool.begin().await?;
-    queries::lock_categories(&mut connection).await?;
-    let category = queries::insert_category(&mut connection, &request)
+    let mut db_transaction = state.pool.begin().await?;
+    queries::lock_categories(&mut db_transaction).await?;
+    let category = queries::insert_category(&mut db_transaction, &request)
         .await
         .map_err(map_name_conflict)?;
-    live::notify(&mut connection, Change::Categories).await?;
-    connection.commit().await?;
+    live::notify(&mut db_transaction, Change::Categories).await?;
+    db_transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(category)))
 }
 
-/// Rename, restyle, archive or restore a category.
+/// Renames, restyles, archives or restores a category.
 #[utoipa::path(
     patch,
     path = "/categories/{id}",
@@ -77,13 +76,13 @@ async fn update_category(
 ) -> ApiResult<Json<Category>> {
     request.name = request.name.as_deref().map(parse_record_name).transpose()?;
 
-    let mut connection = state.pool.begin().await?;
-    queries::lock_categories(&mut connection).await?;
-    let category = queries::update_category(&mut connection, id, &request)
+    let mut db_transaction = state.pool.begin().await?;
+    queries::lock_categories(&mut db_transaction).await?;
+    let category = queries::update_category(&mut db_transaction, id, &request)
         .await
         .map_err(map_name_conflict)?
         .ok_or(ApiError::NotFound)?;
-    if !queries::has_unarchived_category(&mut connection, category.r#type).await? {
+    if !queries::has_unarchived_category(&mut db_transaction, category.r#type).await? {
         let message = "at least one category of each type must stay unarchived";
         return Err(ApiError::validation(
             ErrorCode::LastCategory,
@@ -91,12 +90,12 @@ async fn update_category(
             message,
         ));
     }
-    live::notify(&mut connection, Change::Categories).await?;
-    connection.commit().await?;
+    live::notify(&mut db_transaction, Change::Categories).await?;
+    db_transaction.commit().await?;
     Ok(Json(category))
 }
 
-/// Reorder the categories of one type. The response lists every category.
+/// Reorders the categories of one type. The response lists every category.
 #[utoipa::path(
     put,
     path = "/categories/order",
@@ -109,17 +108,18 @@ async fn reorder_categories(
     _admin: AdminUser,
     Json(request): Json<ReorderCategoriesRequest>,
 ) -> ApiResult<Json<Vec<Category>>> {
-    let mut connection = state.pool.begin().await?;
-    queries::lock_categories(&mut connection).await?;
-    let transaction_type = queries::find_common_type(&mut connection, &request.category_ids)
+    let mut db_transaction = state.pool.begin().await?;
+    queries::lock_categories(&mut db_transaction).await?;
+    let transaction_type = queries::find_common_type(&mut db_transaction, &request.category_ids)
         .await?
         .ok_or_else(|| {
             let message = "category_ids must be distinct ids of categories of one type";
             ApiError::invalid_value("category_ids", message)
         })?;
-    queries::reorder_categories(&mut connection, transaction_type, &request.category_ids).await?;
-    let categories = queries::list_categories(&mut *connection).await?;
-    live::notify(&mut connection, Change::Categories).await?;
-    connection.commit().await?;
+    queries::reorder_categories(&mut db_transaction, transaction_type, &request.category_ids)
+        .await?;
+    let categories = queries::list_categories(&mut *db_transaction).await?;
+    live::notify(&mut db_transaction, Change::Categories).await?;
+    db_transaction.commit().await?;
     Ok(Json(categories))
 }

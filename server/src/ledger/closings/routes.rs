@@ -1,14 +1,13 @@
-//! Reads about closing. `PATCH /settings` closes and reopens a period.
+//! The read-only routes of period closings. `PATCH /settings` closes and reopens a period.
 
 use axum::extract::State;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::models::{ClosingEvent, ClosingPreview, ClosingPreviewParameters, CurrencyTotals};
 use super::queries::{self, CurrencySum};
-use crate::accounts::AdminUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
+use crate::identity::AdminUser;
 use crate::ledger::dates::{EARLIEST_DATE, check_query_date};
 use crate::ledger::periods::DateRange;
 use crate::ledger::settings::queries::load_settings;
@@ -21,7 +20,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(preview_closing))
 }
 
-/// List every closing and reopening, newest first.
+/// Lists every closing and reopening, newest first.
 #[utoipa::path(
     get,
     path = "/period-closings",
@@ -36,7 +35,7 @@ async fn list_closing_events(
     Ok(Json(queries::list_closing_events(&state.pool).await?))
 }
 
-/// Get the totals of the open dates that closing through a date would lock.
+/// Returns the totals of the open dates that closing through a date would lock.
 #[utoipa::path(
     get,
     path = "/period-closings/preview",

@@ -14,7 +14,7 @@ pub struct Dashboard {
     pub today: NaiveDate,
     pub currency: String,
     pub currency_exponent: i16,
-    /// The currencies of this month's approved transactions that the totals leave out.
+    /// The currencies of this month's approved transactions that the totals exclude.
     pub other_currencies: Vec<String>,
     /// The size of an admin's approval queue, or a staff member's own pending transactions.
     pub pending_count: i64,

@@ -4,7 +4,7 @@ use chrono::NaiveDate;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::accounts::CurrentUser;
+use crate::identity::CurrentUser;
 use crate::ledger::transactions::filter::get_creator_restriction;
 use crate::ledger::transactions::models::Transaction;
 use crate::ledger::transactions::queries::select_transactions;

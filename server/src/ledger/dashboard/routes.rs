@@ -1,12 +1,11 @@
 use axum::extract::State;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::models::Dashboard;
 use super::queries;
-use crate::accounts::CurrentUser;
 use crate::error::ApiResult;
 use crate::extract::Json;
+use crate::identity::CurrentUser;
 use crate::ledger::periods::ReportPeriod;
 use crate::ledger::settings::queries::load_settings;
 use crate::ledger::totals::{TotalsScope, find_exclusions, sum_totals};
@@ -17,7 +16,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_dashboard))
 }
 
-/// Get this month's totals, today's transactions and the most recent ones. Staff get their own.
+/// Returns this month's totals, today's transactions and the most recent ones. Staff get their own.
 #[utoipa::path(
     get,
     path = "/dashboard",

@@ -1,14 +1,13 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::models::{CreatePaymentMethodRequest, PaymentMethod, UpdatePaymentMethodRequest};
 use super::queries;
-use crate::accounts::{AdminUser, CurrentUser};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Json, Path};
+use crate::identity::{AdminUser, CurrentUser};
 use crate::ledger::names::{map_name_conflict, parse_record_name};
 use crate::live::{self, Change};
 use crate::state::AppState;
@@ -19,7 +18,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(update_payment_method))
 }
 
-/// List every payment method, archived ones too, in creation order.
+/// Lists every payment method, archived ones too, in creation order.
 #[utoipa::path(
     get,
     path = "/payment-methods",
@@ -33,7 +32,7 @@ async fn list_payment_methods(
     Ok(Json(queries::list_payment_methods(&state.pool).await?))
 }
 
-/// Add a payment method.
+/// Adds a payment method.
 #[utoipa::path(
     post,
     path = "/payment-methods",
@@ -48,16 +47,16 @@ async fn create_payment_method(
 ) -> ApiResult<(StatusCode, Json<PaymentMethod>)> {
     let name = parse_record_name(&request.name)?;
 
-    let mut connection = state.pool.begin().await?;
-    let payment_method = queries::insert_payment_method(&mut connection, &name)
+    let mut db_transaction = state.pool.begin().await?;
+    let payment_method = queries::insert_payment_method(&mut db_transaction, &name)
         .await
         .map_err(map_name_conflict)?;
-    live::notify(&mut connection, Change::PaymentMethods).await?;
-    connection.commit().await?;
+    live::notify(&mut db_transaction, Change::PaymentMethods).await?;
+    db_transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(payment_method)))
 }
 
-/// Rename, archive or restore a payment method.
+/// Renames, archives or restores a payment method.
 #[utoipa::path(
     patch,
     path = "/payment-methods/{id}",
@@ -73,13 +72,13 @@ async fn update_payment_method(
 ) -> ApiResult<Json<PaymentMethod>> {
     request.name = request.name.as_deref().map(parse_record_name).transpose()?;
 
-    let mut connection = state.pool.begin().await?;
-    queries::lock_payment_methods(&mut connection).await?;
-    let payment_method = queries::update_payment_method(&mut connection, id, &request)
+    let mut db_transaction = state.pool.begin().await?;
+    queries::lock_payment_methods(&mut db_transaction).await?;
+    let payment_method = queries::update_payment_method(&mut db_transaction, id, &request)
         .await
         .map_err(map_name_conflict)?
         .ok_or(ApiError::NotFound)?;
-    if !queries::has_unarchived_payment_method(&mut connection).await? {
+    if !queries::has_unarchived_payment_method(&mut db_transaction).await? {
         let message = "at least one payment method must stay unarchived";
         return Err(ApiError::validation(
             ErrorCode::LastPaymentMethod,
@@ -87,7 +86,7 @@ async fn update_payment_method(
             message,
         ));
     }
-    live::notify(&mut connection, Change::PaymentMethods).await?;
-    connection.commit().await?;
+    live::notify(&mut db_transaction, Change::PaymentMethods).await?;
+    db_transaction.commit().await?;
     Ok(Json(payment_method))
 }

@@ -52,16 +52,16 @@ pub struct Report {
     pub to: NaiveDate,
     pub currency: String,
     pub currency_exponent: i16,
-    /// The currencies of the period's approved transactions that the report leaves out.
+    /// The currencies of the period's approved transactions that the report excludes.
     pub other_currencies: Vec<String>,
     /// The totals of the preceding period.
     pub previous: Totals,
-    /// One for each day of the period, or for each month of a year, including empty ones.
+    /// One bucket for each day of the period, or for each month of a year, including empty ones.
     pub buckets: Vec<ReportBucket>,
-    /// Largest first.
+    /// Ordered by amount, descending.
     pub categories: Vec<CategoryTotal>,
-    /// Largest first.
+    /// Ordered by amount, descending.
     pub payment_methods: Vec<PaymentMethodTotal>,
-    /// The pending transactions dated in the period, which the report leaves out.
+    /// The pending transactions dated in the period, which the report excludes.
     pub pending_count: i64,
 }

@@ -49,7 +49,7 @@ mod tests {
     }
 
     #[test]
-    fn no_amounts_give_no_percentages() {
+    fn empty_input_returns_no_percentages() {
         assert!(calculate_percentages(&[]).is_empty());
     }
 

@@ -1,15 +1,14 @@
 use axum::extract::State;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::breakdowns::{
     build_buckets, build_category_totals, build_payment_method_totals, sum_buckets,
 };
 use super::models::{Report, ReportParameters};
 use super::queries;
-use crate::accounts::CurrentUser;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
+use crate::identity::CurrentUser;
 use crate::ledger::currencies::load_exponent;
 use crate::ledger::dates::check_query_date;
 use crate::ledger::settings::queries::load_settings;
@@ -21,7 +20,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_report))
 }
 
-/// Get a period's approved totals in one currency. Staff get those of their own transactions.
+/// Returns a period's approved totals in one currency. Staff get those of their own transactions.
 #[utoipa::path(
     get,
     path = "/reports",

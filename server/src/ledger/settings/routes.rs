@@ -2,14 +2,13 @@ use axum::extract::State;
 use chrono::Days;
 use chrono_tz::TZ_VARIANTS;
 use sqlx::PgConnection;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::models::{Settings, UpdateSettingsRequest};
 use super::queries;
-use crate::accounts::{AdminUser, CurrentUser};
 use crate::error::ApiResult;
 use crate::extract::Json;
+use crate::identity::{AdminUser, CurrentUser};
 use crate::ledger::closings::queries::insert_closing_event;
 use crate::ledger::currencies::{Currency, list_current_currencies, register_currency};
 use crate::ledger::dates::check_ledger_date;
@@ -41,7 +40,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(list_time_zones))
 }
 
-/// Get the school's settings.
+/// Returns the school's settings.
 #[utoipa::path(
     get,
     path = "/settings",
@@ -55,7 +54,7 @@ async fn get_settings(
     Ok(Json(queries::load_settings(&state.pool).await?))
 }
 
-/// Change the school's settings, or close or reopen a period.
+/// Changes the school's settings, or closes or reopens a period.
 #[utoipa::path(
     patch,
     path = "/settings",
@@ -68,23 +67,23 @@ async fn update_settings(
     AdminUser(admin): AdminUser,
     Json(request): Json<UpdateSettingsRequest>,
 ) -> ApiResult<Json<Settings>> {
-    let mut connection = state.pool.begin().await?;
-    let current_settings = queries::lock_settings_for_update(&mut connection).await?;
+    let mut db_transaction = state.pool.begin().await?;
+    let current_settings = queries::lock_settings_for_update(&mut db_transaction).await?;
     let previous_date = current_settings.closed_through_date;
-    let settings = apply_update(&mut connection, current_settings, request).await?;
+    let settings = apply_update(&mut db_transaction, current_settings, request).await?;
 
-    queries::save_settings(&mut connection, &settings).await?;
+    queries::save_settings(&mut db_transaction, &settings).await?;
     if settings.closed_through_date != previous_date {
         insert_closing_event(
-            &mut connection,
+            &mut db_transaction,
             admin.id,
             previous_date,
             settings.closed_through_date,
         )
         .await?;
     }
-    live::notify(&mut connection, Change::Settings).await?;
-    connection.commit().await?;
+    live::notify(&mut db_transaction, Change::Settings).await?;
+    db_transaction.commit().await?;
     Ok(Json(settings))
 }
 
@@ -114,7 +113,7 @@ async fn apply_update(
     Ok(settings)
 }
 
-/// List the currencies that a school can choose.
+/// Lists the currencies that a school can choose.
 #[utoipa::path(
     get,
     path = "/currencies",
@@ -125,7 +124,7 @@ async fn list_currencies(_user: CurrentUser) -> Json<Vec<Currency>> {
     Json(list_current_currencies())
 }
 
-/// List the time zones that a school can choose.
+/// Lists the time zones that a school can choose.
 #[utoipa::path(
     get,
     path = "/time-zones",

@@ -1,19 +1,18 @@
 use axum::extract::State;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::models::TransactionTemplate;
 use super::queries;
-use crate::accounts::CurrentUser;
 use crate::error::ApiResult;
 use crate::extract::Json;
+use crate::identity::CurrentUser;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(list_transaction_templates))
 }
 
-/// List up to six of the caller's most frequent recent transactions.
+/// Lists up to six of the caller's most frequent recent transactions.
 #[utoipa::path(
     get,
     path = "/transaction-templates",

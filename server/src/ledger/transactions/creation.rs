@@ -5,8 +5,8 @@ use super::models::{CreateTransactionRequest, TransactionStatus};
 use super::queries::{self, NewTransaction};
 use super::transitions::get_initial_status;
 use super::validation::validate_creation;
-use crate::accounts::CurrentUser;
 use crate::error::ApiResult;
+use crate::identity::CurrentUser;
 use crate::ledger::settings::queries::lock_settings_for_share;
 use crate::live::{self, Change};
 
@@ -39,9 +39,9 @@ async fn validate_and_insert(
     user: &CurrentUser,
     request: &CreateTransactionRequest,
 ) -> ApiResult<Option<Uuid>> {
-    let mut connection = connection.begin().await?;
-    let settings = lock_settings_for_share(&mut connection).await?;
-    let fields = validate_creation(&mut connection, &settings, request).await?;
+    let mut db_transaction = connection.begin().await?;
+    let settings = lock_settings_for_share(&mut db_transaction).await?;
+    let fields = validate_creation(&mut db_transaction, &settings, request).await?;
     let status = get_initial_status(user.role, request.is_draft);
     if status == TransactionStatus::Approved {
         settings.check_period_is_open(fields.date)?;
@@ -55,17 +55,17 @@ async fn validate_and_insert(
         currency_exponent: settings.currency_exponent,
         fields,
     };
-    let Some(id) = queries::insert_transaction(&mut connection, &transaction).await? else {
-        connection.rollback().await?;
+    let Some(id) = queries::insert_transaction(&mut db_transaction, &transaction).await? else {
+        db_transaction.rollback().await?;
         return Ok(None);
     };
     live::notify(
-        &mut connection,
+        &mut db_transaction,
         Change::Transactions {
             created_by: user.id,
         },
     )
     .await?;
-    connection.commit().await?;
+    db_transaction.commit().await?;
     Ok(Some(id))
 }

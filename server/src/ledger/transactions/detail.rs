@@ -4,8 +4,8 @@ use uuid::Uuid;
 use super::filter::can_access_transaction;
 use super::models::TransactionDetail;
 use super::queries;
-use crate::accounts::{CurrentUser, Role};
 use crate::error::{ApiError, ApiResult};
+use crate::identity::{CurrentUser, Role};
 
 /// Loads a transaction as `user` may see it. For staff, another user's id is `NotFound`.
 pub async fn load_transaction_detail(

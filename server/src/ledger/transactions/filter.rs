@@ -7,15 +7,15 @@ use uuid::Uuid;
 
 use super::models::{TransactionStatus, TransactionType};
 use super::search::{SearchTerm, parse_search_term};
-use crate::accounts::CurrentUser;
 use crate::error::ApiResult;
+use crate::identity::CurrentUser;
 use crate::ledger::currencies::parse_currency;
 use crate::ledger::dates::check_query_date;
 use crate::validation::parse_optional_text;
 
 const MAX_QUERY_LENGTH: usize = 200;
 
-/// Returns the only creator whose transactions `user` can reach, or `None` for an admin.
+/// Returns the only creator whose transactions `user` can access, or `None` for an admin.
 pub fn get_creator_restriction(user: &CurrentUser) -> Option<Uuid> {
     (!user.is_admin()).then_some(user.id)
 }

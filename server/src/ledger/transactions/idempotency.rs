@@ -13,7 +13,7 @@ const MAX_KEY_LENGTH: usize = 128;
 #[derive(Clone, Default, IntoParams)]
 #[into_params(parameter_in = Header)]
 pub struct IdempotencyKey {
-    /// A repeated request with the same key changes nothing and answers with the current record.
+    /// A repeated request with the same key changes nothing and returns the current record.
     #[param(
         rename = "Idempotency-Key",
         nullable = false,

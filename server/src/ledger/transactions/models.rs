@@ -97,7 +97,7 @@ pub struct TransactionDetail {
     #[serde(flatten)]
     pub transaction: Transaction,
     pub attachments: Vec<Attachment>,
-    /// Oldest first.
+    /// Ordered by time, ascending.
     pub status_events: Vec<StatusEvent>,
     /// Always `null` for staff.
     #[schema(required)]
@@ -144,7 +144,7 @@ pub struct UpdateTransactionRequest {
     #[serde(default, deserialize_with = "deserialize_nullable")]
     #[schema(max_length = 500)]
     pub description: Option<Option<String>>,
-    /// Any other current status answers 409.
+    /// Any other current status returns 409.
     #[schema(nullable = false)]
     pub expected_status: Option<TransactionStatus>,
 }
@@ -152,7 +152,7 @@ pub struct UpdateTransactionRequest {
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct DeleteTransactionParameters {
-    /// Any other current status answers 409.
+    /// Any other current status returns 409.
     pub expected_status: Option<TransactionStatus>,
 }
 
@@ -166,7 +166,7 @@ pub struct DeleteTransactionRequest {
 pub struct ReviewRequest {
     #[schema(nullable = false, max_length = 500)]
     pub note: Option<String>,
-    /// Any other current version answers 409.
+    /// Any other current version returns 409.
     #[schema(nullable = false)]
     pub expected_version: Option<i32>,
 }

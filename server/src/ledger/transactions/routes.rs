@@ -1,7 +1,6 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::creation::{Creation, create_or_replay};
@@ -15,9 +14,9 @@ use super::transitions::Action;
 use super::validation::validate_update;
 use super::writes::{WriteRequest, WriteStart, apply_transition, begin_write};
 use super::{queries, status_routes};
-use crate::accounts::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path, Query};
+use crate::identity::CurrentUser;
 use crate::ledger::pagination::{Cursor, PageParameters};
 use crate::ledger::settings::queries::load_settings;
 use crate::state::AppState;
@@ -29,7 +28,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(status_routes::build_router())
 }
 
-/// List transactions, latest date first. Staff get only their own.
+/// Lists transactions, latest date first. Staff get only their own.
 #[utoipa::path(
     get,
     path = "/transactions",
@@ -44,7 +43,7 @@ async fn list_transactions(
     Query(page_parameters): Query<PageParameters>,
 ) -> ApiResult<Json<TransactionPage>> {
     let filter = TransactionFilter::new(&user, filter_parameters)?;
-    let page_request = page_parameters.validate()?;
+    let page_request = page_parameters.parse()?;
     let mut connection = state.pool.acquire().await?;
     let page = queries::list_transactions(&mut connection, &filter, page_request).await?;
     Ok(Json(TransactionPage {
@@ -53,7 +52,7 @@ async fn list_transactions(
     }))
 }
 
-/// Create a transaction: pending for staff, approved for an admin, or a draft.
+/// Creates a transaction: pending for staff, approved for an admin, or a draft.
 #[utoipa::path(
     post,
     path = "/transactions",
@@ -77,7 +76,7 @@ async fn create_transaction(
     Ok((status_code, Json(detail)))
 }
 
-/// Get a transaction with its attachments and history.
+/// Returns a transaction with its attachments and history.
 #[utoipa::path(
     get,
     path = "/transactions/{id}",
@@ -94,7 +93,7 @@ async fn get_transaction(
     Ok(Json(detail))
 }
 
-/// Edit the caller's draft or rejected transaction. A rejected one becomes a draft.
+/// Edits the caller's draft or rejected transaction. A rejected one becomes a draft.
 #[utoipa::path(
     patch,
     path = "/transactions/{id}",
@@ -114,17 +113,19 @@ async fn update_transaction(
         expected_status: request.expected_status,
         ..WriteRequest::new(id, Action::Edit)
     };
-    let mut connection = state.pool.begin().await?;
-    if let WriteStart::Permitted(transition) = begin_write(&mut connection, &user, write).await? {
-        let settings = load_settings(&mut *connection).await?;
-        let current = queries::find_transaction(&mut connection, id)
+    let mut db_transaction = state.pool.begin().await?;
+    if let WriteStart::Permitted(transition) =
+        begin_write(&mut db_transaction, &user, write).await?
+    {
+        let settings = load_settings(&mut *db_transaction).await?;
+        let current = queries::find_transaction(&mut db_transaction, id)
             .await?
             .ok_or(ApiError::NotFound)?;
-        let fields = validate_update(&mut connection, &settings, current, request).await?;
-        queries::update_fields(&mut connection, id, &fields).await?;
-        apply_transition(&mut connection, transition).await?;
+        let fields = validate_update(&mut db_transaction, &settings, current, request).await?;
+        queries::update_fields(&mut db_transaction, id, &fields).await?;
+        apply_transition(&mut db_transaction, transition).await?;
     }
-    let detail = load_transaction_detail(&mut connection, &user, id).await?;
-    connection.commit().await?;
+    let detail = load_transaction_detail(&mut db_transaction, &user, id).await?;
+    db_transaction.commit().await?;
     Ok(Json(detail))
 }

@@ -2,8 +2,7 @@
 
 use axum::extract::State;
 use sqlx::PgPool;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::detail::load_transaction_detail;
@@ -14,9 +13,9 @@ use super::models::{
 use super::transitions::Action;
 use super::validation::parse_free_text;
 use super::writes::{WriteRequest, WriteStart, apply_transition, begin_write};
-use crate::accounts::{AdminUser, CurrentUser};
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
+use crate::identity::{AdminUser, CurrentUser};
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -28,7 +27,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(delete_transaction))
 }
 
-/// Submit the caller's draft. It becomes pending for staff and approved for an admin.
+/// Submits the caller's draft. It becomes pending for staff and approved for an admin.
 #[utoipa::path(
     post,
     path = "/transactions/{id}/submit",
@@ -49,7 +48,7 @@ async fn submit_transaction(
     change_status(&state.pool, &user, write).await
 }
 
-/// Return the caller's pending transaction to draft.
+/// Returns the caller's pending transaction to draft.
 #[utoipa::path(
     post,
     path = "/transactions/{id}/withdraw",
@@ -70,7 +69,7 @@ async fn withdraw_transaction(
     change_status(&state.pool, &user, write).await
 }
 
-/// Approve another user's pending transaction.
+/// Approves another user's pending transaction.
 #[utoipa::path(
     post,
     path = "/transactions/{id}/approve",
@@ -89,7 +88,7 @@ async fn approve_transaction(
     change_status(&state.pool, &admin, write).await
 }
 
-/// Reject another user's pending transaction.
+/// Rejects another user's pending transaction.
 #[utoipa::path(
     post,
     path = "/transactions/{id}/reject",
@@ -108,7 +107,7 @@ async fn reject_transaction(
     change_status(&state.pool, &admin, write).await
 }
 
-/// Move a transaction to the deleted status. Its history and attachments are kept.
+/// Moves a transaction to the deleted status. Its history and attachments are kept.
 ///
 /// The creator can delete a draft or a rejected transaction. An admin can delete an approved one,
 /// and the drafts and rejected transactions of an inactive user.
@@ -157,11 +156,12 @@ async fn change_status(
     write: WriteRequest,
 ) -> ApiResult<Json<TransactionDetail>> {
     let id = write.transaction_id;
-    let mut connection = pool.begin().await?;
-    if let WriteStart::Permitted(transition) = begin_write(&mut connection, user, write).await? {
-        apply_transition(&mut connection, transition).await?;
+    let mut db_transaction = pool.begin().await?;
+    if let WriteStart::Permitted(transition) = begin_write(&mut db_transaction, user, write).await?
+    {
+        apply_transition(&mut db_transaction, transition).await?;
     }
-    let detail = load_transaction_detail(&mut connection, user, id).await?;
-    connection.commit().await?;
+    let detail = load_transaction_detail(&mut db_transaction, user, id).await?;
+    db_transaction.commit().await?;
     Ok(Json(detail))
 }

@@ -1,8 +1,8 @@
 //! The status rules, as pure functions.
 
 use super::models::TransactionStatus::{self, Approved, Deleted, Draft, Pending, Rejected};
-use crate::accounts::Role;
 use crate::error::{ApiError, ApiResult};
+use crate::identity::Role;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum Action {
@@ -31,7 +31,7 @@ pub fn get_initial_status(creator_role: Role, is_draft: bool) -> TransactionStat
     }
 }
 
-/// Returns the status that `action` leads to, or the reason to refuse it.
+/// Returns the status that `action` leads to, or the reason to reject it.
 pub fn get_next_status(action: Action, context: TransitionContext) -> ApiResult<TransactionStatus> {
     check_permission(action, context)?;
     match (action, context.status) {

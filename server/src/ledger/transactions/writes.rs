@@ -9,8 +9,8 @@ use super::idempotency::{IdempotencyKey, claim_key};
 use super::models::{LockedTransaction, TransactionStatus};
 use super::queries;
 use super::transitions::{Action, TransitionContext, get_next_status};
-use crate::accounts::CurrentUser;
 use crate::error::{ApiError, ApiResult};
+use crate::identity::CurrentUser;
 use crate::ledger::settings::queries::lock_settings_for_share;
 use crate::live::{self, Change};
 

@@ -67,12 +67,12 @@ async fn assert_live_updates_recover(pool: PgPool, outage: LinkState) {
 }
 
 #[sqlx::test]
-async fn requests_answer_503_and_recover_after_closed_connections(pool: PgPool) {
+async fn requests_return_503_and_recover_after_closed_connections(pool: PgPool) {
     assert_requests_recover(pool, LinkState::Closed).await;
 }
 
 #[sqlx::test]
-async fn requests_answer_503_and_recover_after_silent_connections(pool: PgPool) {
+async fn requests_return_503_and_recover_after_silent_connections(pool: PgPool) {
     assert_requests_recover(pool, LinkState::Silent).await;
 }
 

@@ -1,4 +1,4 @@
-//! A loopback proxy in front of the test database, whose link a test can cut.
+//! A loopback proxy in front of the test database, whose connections a test can interrupt.
 
 use std::io;
 
@@ -13,7 +13,7 @@ pub enum LinkState {
     Connected,
     /// Connections are closed, as by a stopped database.
     Closed,
-    /// Connections stay open and carry nothing, as across a failed network.
+    /// Connections stay open and transfer no data, as in a network partition.
     Silent,
 }
 
@@ -53,7 +53,7 @@ impl DatabaseProxy {
     }
 }
 
-/// A connection that was cut never resumes.
+/// An interrupted connection never resumes.
 async fn serve_connection(
     mut client: TcpStream,
     upstream: PgConnectOptions,

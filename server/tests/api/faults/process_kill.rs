@@ -19,7 +19,7 @@ const DEFAULT_KILL_COUNT: u64 = 5;
 const CLIENT_COUNT: usize = 4;
 const RECEIPT_BYTES: usize = 300_000;
 
-/// A write that the server answered with success.
+/// A write that the server acknowledged with a 2xx status.
 enum AcknowledgedWrite {
     Creation {
         transaction: Value,
@@ -41,7 +41,7 @@ struct Workload<'a> {
 }
 
 impl Workload<'_> {
-    /// Creates, uploads and submits until the server stops answering.
+    /// Creates, uploads and submits until the server stops responding.
     async fn run_client(&self) -> Vec<AcknowledgedWrite> {
         let mut writes = Vec::new();
         while self.submit_with_receipt(&mut writes).await.is_ok() {
@@ -141,7 +141,7 @@ async fn assert_present_once(school: &TestSchool, write: &AcknowledgedWrite) {
     }
 }
 
-async fn assert_files_are_whole(school: &TestSchool) {
+async fn assert_files_are_intact(school: &TestSchool) {
     let media_ids: Vec<Uuid> = sqlx::query_scalar("SELECT media_public_id FROM attachments")
         .fetch_all(&school.app.pool)
         .await
@@ -183,6 +183,6 @@ async fn a_killed_server_loses_no_acknowledged_write(pool: PgPool) {
     for write in &writes {
         assert_present_once(&school, write).await;
     }
-    assert_files_are_whole(&school).await;
+    assert_files_are_intact(&school).await;
     assert_statuses_match_events(&pool).await;
 }

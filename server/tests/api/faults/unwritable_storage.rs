@@ -8,7 +8,7 @@ use crate::files::fixtures::{
 };
 use crate::ledger::fixtures::TestSchool;
 
-/// Puts a file where a subdirectory belongs. Unlike permissions, this also stops a superuser.
+/// Creates a file at a subdirectory's path. Unlike permissions, this also blocks a superuser.
 fn block_directory(school: &TestSchool, name: &str) -> PathBuf {
     let path = school.app.state.config.media_directory.join(name);
     fs::write(&path, "").unwrap();
@@ -51,7 +51,7 @@ async fn a_retry_with_the_same_key_succeeds_once_storage_is_writable(pool: PgPoo
 }
 
 #[sqlx::test]
-async fn an_export_names_the_cause(pool: PgPool) {
+async fn an_export_returns_storage_unavailable(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     block_directory(&school, "temporary");
 

@@ -22,23 +22,23 @@ async fn list_exported_numbers(user: &TestUser, query: &str) -> Vec<u32> {
 
 /// Parses `csv` with PostgreSQL's own reader into the table `imported`, and runs `query` on it.
 async fn query_csv(pool: &PgPool, csv: &str, query: &'static str) -> Vec<String> {
-    let mut connection = pool.begin().await.unwrap();
+    let mut db_transaction = pool.begin().await.unwrap();
     sqlx::query(
         "CREATE TABLE imported (number integer PRIMARY KEY, date date, type text, category text,
             payment_method text, description text, amount numeric, currency text, status text,
             added_by text, reviewed_by text, review_note text, receipts integer)",
     )
-    .execute(&mut *connection)
+    .execute(&mut *db_transaction)
     .await
     .unwrap();
-    let mut copy = connection
+    let mut copy = db_transaction
         .copy_in_raw("COPY imported FROM STDIN (FORMAT csv, HEADER)")
         .await
         .unwrap();
     copy.send(csv.as_bytes()).await.unwrap();
     copy.finish().await.unwrap();
     sqlx::query_scalar(query)
-        .fetch_all(&mut *connection)
+        .fetch_all(&mut *db_transaction)
         .await
         .unwrap()
 }

@@ -22,7 +22,7 @@ pub async fn upload_file(user: &TestUser, transaction: &Value, content: &[u8]) -
     upload_file_with_key(user, transaction, content, &key).await
 }
 
-/// The part claims to be a JPEG with a path for a name, whatever `content` is.
+/// The part declares a JPEG type and a relative path as its file name, regardless of `content`.
 pub async fn upload_file_with_key(
     user: &TestUser,
     transaction: &Value,
@@ -44,7 +44,7 @@ pub fn get_media_path(attachment: &Value) -> String {
     format!("/media/{}", attachment["media_public_id"].as_str().unwrap())
 }
 
-/// Counts receipts and temporary files alike.
+/// Counts both receipts and temporary files.
 pub fn count_stored_files(school: &TestSchool) -> usize {
     fs::read_dir(&school.app.state.config.media_directory)
         .unwrap()

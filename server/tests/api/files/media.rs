@@ -62,7 +62,7 @@ fn set_file_age(path: &Path, age: Duration) {
 fn cleanup_removes_only_old_temporary_files() {
     let media_directory = TempDir::new().unwrap();
     let storage = MediaStorage::new(media_directory.path());
-    let directory = storage.ensure_temporary_directory().unwrap();
+    let directory = storage.create_temporary_directory().unwrap();
     let upload = NamedTempFile::new_in(directory).unwrap().into_temp_path();
     storage.persist_receipt(upload, Uuid::nil()).unwrap();
     let old_receipt = storage.get_receipt_path(Uuid::nil());

@@ -26,7 +26,7 @@ async fn the_content_determines_the_type(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn other_content_is_refused_and_not_stored(pool: PgPool) {
+async fn other_content_is_rejected_and_not_stored(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let draft = school.create_draft().await;
 
@@ -49,7 +49,7 @@ async fn a_file_at_the_size_limit_is_accepted(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_file_over_the_size_limit_is_refused_and_not_stored(pool: PgPool) {
+async fn a_file_over_the_size_limit_is_rejected_and_not_stored(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let draft = school.create_draft().await;
 
@@ -68,11 +68,11 @@ async fn concurrent_uploads_stop_at_five_attachments(pool: PgPool) {
 
     let responses = join_all((0..8).map(|_| upload_file(&school.staff, &draft, JPEG))).await;
 
-    let (accepted, refused): (Vec<_>, Vec<_>) = responses
+    let (accepted, rejected): (Vec<_>, Vec<_>) = responses
         .iter()
         .partition(|response| response.status.is_success());
     assert_eq!((accepted.len(), count_stored_files(&school)), (5, 5));
-    for response in refused {
+    for response in rejected {
         response.assert_invalid_field("too_many_attachments", "file");
     }
 }
@@ -104,7 +104,7 @@ async fn a_replay_succeeds_after_the_transaction_was_submitted(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_pending_transaction_refuses_an_upload(pool: PgPool) {
+async fn a_pending_transaction_rejects_an_upload(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let pending = school.create_pending(json!({})).await;
 

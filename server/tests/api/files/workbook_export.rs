@@ -182,7 +182,7 @@ async fn the_archive_names_receipts_by_transaction_number(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn the_archive_holds_the_workbook(pool: PgPool) {
+async fn the_archive_contains_the_workbook(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     school.create_approved(json!({})).await;
 

@@ -21,7 +21,7 @@ async fn the_queue_is_paged_in_order_of_submission(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn the_queue_holds_only_pending_transactions(pool: PgPool) {
+async fn the_queue_contains_only_pending_transactions(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     school.create_draft().await;
     for action in ["approve", "reject"] {

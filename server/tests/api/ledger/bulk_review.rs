@@ -51,7 +51,7 @@ async fn the_decision_and_note_apply_to_every_item(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_item_that_changed_meanwhile_stays_pending_and_is_named(pool: PgPool) {
+async fn an_item_with_a_stale_version_is_skipped(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let transactions = create_queue(&school, 2).await;
     let (changed, unchanged) = (&transactions[0], &transactions[1]);
@@ -123,7 +123,7 @@ async fn overlapping_bulk_reviews_review_each_item_once(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_request_holds_at_most_two_hundred_items(pool: PgPool) {
+async fn a_request_accepts_at_most_two_hundred_items(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let transactions: Vec<Value> = (0..201).map(|_| build_unknown_transaction()).collect();
 
@@ -135,7 +135,7 @@ async fn a_request_holds_at_most_two_hundred_items(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_repeated_id_is_refused(pool: PgPool) {
+async fn a_repeated_id_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let transaction = school.create_pending(json!({})).await;
 

@@ -38,17 +38,29 @@ async fn put_order(school: &TestSchool, names: &[&str]) -> TestResponse {
 async fn a_new_category_is_listed_after_the_others_of_its_type(pool: PgPool) {
     let school = TestSchool::new(pool).await;
 
-    let category = post_category(&school, " Exam  fees ", "income")
-        .await
-        .json();
+    let category = post_category(&school, "Exams", "income").await.json();
 
-    assert_fields(
-        &category,
-        json!({"name": "Exam fees", "icon": "dots", "color": "gray"}),
-    );
     let categories = school.staff.get("/categories").await.json();
     assert_eq!(collect_field(&categories, "name")[..5], INCOME_NAMES);
     assert_eq!(categories[5], category);
+}
+
+#[sqlx::test]
+async fn a_new_category_has_the_default_icon_and_color(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+
+    let category = post_category(&school, "Exams", "income").await.json();
+
+    assert_fields(&category, json!({"icon": "dots", "color": "gray"}));
+}
+
+#[sqlx::test]
+async fn whitespace_in_a_name_is_normalized(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+
+    let response = post_category(&school, " Exam  fees ", "income").await;
+
+    assert_eq!(response.json()["name"], "Exam fees");
 }
 
 #[sqlx::test]
@@ -74,7 +86,7 @@ async fn the_other_type_can_use_the_same_name(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_blank_or_long_name_is_refused(pool: PgPool) {
+async fn a_blank_or_long_name_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     for name in [" ", &"a".repeat(41)] {
         let response = post_category(&school, name, "income").await;
@@ -140,7 +152,7 @@ async fn categories_omitted_from_a_new_order_follow_it(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_empty_mixed_or_repeating_order_is_refused(pool: PgPool) {
+async fn an_empty_mixed_or_repeating_order_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     for names in [&[][..], &["Rent", "Events"], &["Rent", "Rent"]] {
         let response = put_order(&school, names).await;

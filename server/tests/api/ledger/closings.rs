@@ -80,7 +80,7 @@ async fn only_a_past_date_can_be_closed(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn writes_that_start_during_a_closing_are_refused(pool: PgPool) {
+async fn writes_that_start_during_a_closing_are_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let pending = school.create_pending(json!({})).await;
     let closing_blocker = school.hold_locks("LOCK TABLE closing_events").await;

@@ -70,7 +70,7 @@ async fn the_totals_cover_this_month(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn another_currency_is_named_but_not_added(pool: PgPool) {
+async fn another_currency_is_listed_but_not_summed(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let today = school.pin_today().await;
     school.create_approved(json!({"date": today})).await;
@@ -86,7 +86,7 @@ async fn another_currency_is_named_but_not_added(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_deleted_transaction_counts_nowhere(pool: PgPool) {
+async fn a_deleted_transaction_is_excluded(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let today = school.pin_today().await;
     let before = get_dashboard(&school.admin).await;
@@ -102,7 +102,7 @@ async fn a_deleted_transaction_counts_nowhere(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn recent_transactions_are_the_last_ten_created_whatever_their_date(pool: PgPool) {
+async fn recent_transactions_are_the_last_ten_created_regardless_of_date(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     for day in (10..=21).rev() {
         school

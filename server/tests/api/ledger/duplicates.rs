@@ -28,7 +28,7 @@ async fn an_equal_transaction_by_any_user_is_marked_for_admins(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn staff_are_not_told_about_duplicates(pool: PgPool) {
+async fn possible_duplicate_is_null_for_staff(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     school.create_approved(json!({"description": "Hall"})).await;
 

@@ -3,7 +3,7 @@
 use std::time::Duration;
 
 use chrono::{NaiveDate, Timelike, Utc};
-use ledgerline_server::accounts::Role;
+use ledgerline_server::identity::Role;
 use serde_json::{Value, json};
 use sqlx::{PgPool, PgTransaction};
 use uuid::Uuid;
@@ -138,12 +138,12 @@ impl TestSchool {
 
     /// Runs `statement` in an open database transaction, which keeps its locks until it ends.
     pub async fn hold_locks(&self, statement: &'static str) -> PgTransaction<'static> {
-        let mut transaction = self.app.pool.begin().await.unwrap();
+        let mut db_transaction = self.app.pool.begin().await.unwrap();
         sqlx::query(statement)
-            .execute(&mut *transaction)
+            .execute(&mut *db_transaction)
             .await
             .unwrap();
-        transaction
+        db_transaction
     }
 }
 

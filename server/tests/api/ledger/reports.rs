@@ -210,7 +210,7 @@ async fn sums_can_exceed_32_bits(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_start_outside_the_supported_years_is_refused(pool: PgPool) {
+async fn a_start_outside_the_supported_years_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     for start in ["-262143-01-01", "%2B262142-12-31"] {
         let response = school
@@ -222,7 +222,7 @@ async fn a_start_outside_the_supported_years_is_refused(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn the_first_and_last_supported_dates_give_an_empty_report(pool: PgPool) {
+async fn the_first_and_last_supported_dates_return_an_empty_report(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     for start in ["0001-01-01", "9999-12-31"] {
         let report = get_report(&school, &format!("period=week&start={start}")).await;

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use crate::ledger::fixtures::{TestSchool, assert_fields, collect_field};
 
 #[sqlx::test]
-async fn a_new_school_uses_dollars_and_utc_and_awaits_set_up(pool: PgPool) {
+async fn a_new_school_has_the_default_settings(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     assert_eq!(
         school.staff.get("/settings").await.json(),
@@ -44,7 +44,7 @@ async fn an_update_keeps_the_fields_that_it_omits(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_invalid_setting_is_refused_by_name(pool: PgPool) {
+async fn an_invalid_setting_is_rejected_with_its_field(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     for (field, value) in [
         ("school_name", " "),

@@ -30,7 +30,7 @@ fn only_the_expected_routes_are_public() {
 }
 
 #[sqlx::test]
-async fn exactly_the_non_public_routes_refuse_an_anonymous_caller(pool: PgPool) {
+async fn exactly_the_non_public_routes_reject_an_anonymous_caller(pool: PgPool) {
     let school = TestSchool::new(pool).await;
 
     for operation in list_operations() {
@@ -39,14 +39,14 @@ async fn exactly_the_non_public_routes_refuse_an_anonymous_caller(pool: PgPool) 
 
         let response = request.send().await;
 
-        let is_refused = response.status == 401 && response.parse_body()["code"] == "unauthorized";
+        let is_rejected = response.status == 401 && response.parse_body()["code"] == "unauthorized";
         let is_protected = operation.get_access() != Access::Public;
-        assert_eq!(is_refused, is_protected, "{operation}: {response:?}");
+        assert_eq!(is_rejected, is_protected, "{operation}: {response:?}");
     }
 }
 
 #[sqlx::test]
-async fn exactly_the_admin_routes_refuse_staff(pool: PgPool) {
+async fn exactly_the_admin_routes_reject_staff(pool: PgPool) {
     let school = TestSchool::new(pool).await;
 
     for operation in list_operations() {

@@ -67,6 +67,10 @@ impl Operation {
             .collect()
     }
 
+    pub fn has_tag(&self) -> bool {
+        self.definition["tags"][0].is_string()
+    }
+
     pub fn has_body(&self) -> bool {
         self.definition["requestBody"].is_object()
     }

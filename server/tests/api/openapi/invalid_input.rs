@@ -74,17 +74,17 @@ fn assert_all(outcomes: Outcomes, is_expected: fn(&TestResponse) -> bool) {
     assert!(failures.is_empty(), "{failures:#?}");
 }
 
-fn is_refusal(response: &TestResponse) -> bool {
+fn is_client_error(response: &TestResponse) -> bool {
     let body: Value = serde_json::from_slice(&response.body).unwrap_or_default();
     response.status.is_client_error() && body["code"].is_string() && body["message"].is_string()
 }
 
-fn is_success_or_refusal(response: &TestResponse) -> bool {
-    response.status.is_success() || is_refusal(response)
+fn is_success_or_client_error(response: &TestResponse) -> bool {
+    response.status.is_success() || is_client_error(response)
 }
 
 #[sqlx::test]
-async fn every_route_refuses_malformed_json(pool: PgPool) {
+async fn every_route_rejects_malformed_json(pool: PgPool) {
     let school = TestSchool::new(pool).await;
 
     for body in [
@@ -95,34 +95,34 @@ async fn every_route_refuses_malformed_json(pool: PgPool) {
         r#"{"a": "\ud800"}"#,
         &r#"{"a":"#.repeat(5000),
     ] {
-        assert_all(send_as_each_body(&school, body).await, is_refusal);
+        assert_all(send_as_each_body(&school, body).await, is_client_error);
     }
 }
 
 #[sqlx::test]
-async fn every_json_route_refuses_a_body_over_64_kib(pool: PgPool) {
+async fn every_json_route_rejects_a_body_over_64_kib(pool: PgPool) {
     let school = TestSchool::new(pool).await;
 
     let outcomes = send_in_each_body_field(&school, json!("x".repeat(64 * 1024))).await;
 
     assert_all(outcomes, |response| {
-        response.status == 413 && is_refusal(response)
+        response.status == 413 && is_client_error(response)
     });
 }
 
 #[sqlx::test]
-async fn every_body_field_refuses_a_wrong_type(pool: PgPool) {
+async fn every_body_field_rejects_a_wrong_type(pool: PgPool) {
     let school = TestSchool::new(pool).await;
 
     let outcomes = send_in_each_body_field(&school, json!(1.5)).await;
 
     assert_all(outcomes, |response| {
-        response.status == 422 && is_refusal(response)
+        response.status == 422 && is_client_error(response)
     });
 }
 
 #[sqlx::test]
-async fn every_input_refuses_a_nul_character(pool: PgPool) {
+async fn every_input_rejects_a_nul_character(pool: PgPool) {
     let school = TestSchool::new(pool).await;
 
     let mut outcomes = send_in_each_body_field(&school, json!("a\0b")).await;
@@ -130,7 +130,7 @@ async fn every_input_refuses_a_nul_character(pool: PgPool) {
 
     // Logout succeeds for every unknown token.
     outcomes.retain(|(description, _)| !description.starts_with("POST /auth/logout"));
-    assert_all(outcomes, is_refusal);
+    assert_all(outcomes, is_client_error);
 }
 
 #[sqlx::test]
@@ -146,7 +146,7 @@ async fn no_extreme_body_field_causes_a_server_error(pool: PgPool) {
         .chain(others)
     {
         let outcomes = send_in_each_body_field(&school, value).await;
-        assert_all(outcomes, is_success_or_refusal);
+        assert_all(outcomes, is_success_or_client_error);
     }
 }
 
@@ -156,12 +156,12 @@ async fn no_extreme_query_parameter_causes_a_server_error(pool: PgPool) {
 
     for value in EXTREME_TEXTS {
         let outcomes = send_in_each_query_parameter(&school, value).await;
-        assert_all(outcomes, is_success_or_refusal);
+        assert_all(outcomes, is_success_or_client_error);
     }
 }
 
 #[sqlx::test]
-async fn every_path_parameter_refuses_a_malformed_id(pool: PgPool) {
+async fn every_path_parameter_rejects_a_malformed_id(pool: PgPool) {
     let school = TestSchool::new(pool).await;
 
     let mut outcomes = Vec::new();
@@ -174,5 +174,5 @@ async fn every_path_parameter_refuses_a_malformed_id(pool: PgPool) {
         }
     }
 
-    assert_all(outcomes, is_refusal);
+    assert_all(outcomes, is_client_error);
 }

@@ -18,3 +18,10 @@ fn the_committed_document_matches_the_code() {
         "openapi.json is stale: run `npm run generate:api`"
     );
 }
+
+#[test]
+fn every_operation_has_a_tag() {
+    for operation in document::list_operations() {
+        assert!(operation.has_tag(), "{operation}");
+    }
+}

@@ -8,7 +8,7 @@ use super::document::{Access, Operation, resolve_schema};
 use crate::ledger::fixtures::TestSchool;
 use crate::support::{PASSWORD, TestClient, TestResponse};
 
-/// A plausible request for an operation. It names existing records, so that a test which
+/// A sample request for an operation. It references existing records, so that a test which
 /// replaces one input reaches the code that uses that input.
 pub struct SampleRequest<'a> {
     operation: &'a Operation,

@@ -69,7 +69,7 @@ async fn create_user_migrates_an_empty_database_and_adds_the_user(pool: PgPool) 
 }
 
 #[sqlx::test]
-async fn create_user_explains_a_refused_password(pool: PgPool) {
+async fn create_user_reports_an_invalid_password(pool: PgPool) {
     let app = TestApp::new(pool);
 
     let output = run_command(&app, &CREATE_OWNER, "short\n").await;
@@ -80,7 +80,20 @@ async fn create_user_explains_a_refused_password(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn reset_password_replaces_the_password_and_revokes_sessions(pool: PgPool) {
+async fn reset_password_replaces_the_password(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let admin = app.create_admin().await;
+
+    let arguments = ["reset-password", "--email", &admin.email];
+    run_command(&app, &arguments, "piped password").await;
+
+    app.log_in(&admin.email, "piped password")
+        .await
+        .assert_success();
+}
+
+#[sqlx::test]
+async fn reset_password_revokes_sessions(pool: PgPool) {
     let app = TestApp::new(pool);
     let admin = app.create_admin().await;
 
@@ -88,9 +101,6 @@ async fn reset_password_replaces_the_password_and_revokes_sessions(pool: PgPool)
     run_command(&app, &arguments, "piped password").await;
 
     admin.get("/me").await.assert_error(401, "session_revoked");
-    app.log_in(&admin.email, "piped password")
-        .await
-        .assert_success();
 }
 
 #[sqlx::test]

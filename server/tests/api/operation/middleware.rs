@@ -18,7 +18,7 @@ async fn send_preflight(app: &TestApp, origin: &str) -> TestResponse {
 }
 
 #[sqlx::test]
-async fn health_answers_get_and_head(pool: PgPool) {
+async fn health_accepts_get_and_head(pool: PgPool) {
     let app = TestApp::new(pool);
 
     for method in [Method::GET, Method::HEAD] {
@@ -28,14 +28,21 @@ async fn health_answers_get_and_head(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_unknown_route_or_method_answers_in_the_error_shape(pool: PgPool) {
-    let client = &TestApp::new(pool).anonymous;
+async fn an_unknown_route_returns_404(pool: PgPool) {
+    let app = TestApp::new(pool);
 
-    client.get("/unknown").await.assert_error(404, "not_found");
-    client
-        .delete("/me")
-        .await
-        .assert_error(405, "method_not_allowed");
+    let response = app.anonymous.get("/unknown").await;
+
+    response.assert_error(404, "not_found");
+}
+
+#[sqlx::test]
+async fn an_unsupported_method_returns_405(pool: PgPool) {
+    let app = TestApp::new(pool);
+
+    let response = app.anonymous.delete("/me").await;
+
+    response.assert_error(405, "method_not_allowed");
 }
 
 #[sqlx::test]
@@ -86,17 +93,17 @@ async fn only_a_configured_origin_is_allowed(pool: PgPool) {
     let app = TestApp::with_variables(pool, &[("CORS_ALLOWED_ORIGINS", "http://localhost:5173/")]);
 
     let allowed = send_preflight(&app, "http://localhost:5173").await.headers;
-    let refused = send_preflight(&app, "http://localhost:5174").await.headers;
+    let rejected = send_preflight(&app, "http://localhost:5174").await.headers;
 
     assert_eq!(
         allowed["access-control-allow-origin"],
         "http://localhost:5173"
     );
-    assert_eq!(refused.get("access-control-allow-origin"), None);
+    assert_eq!(rejected.get("access-control-allow-origin"), None);
 }
 
 #[sqlx::test]
-async fn a_handler_that_exceeds_the_request_timeout_answers_503(pool: PgPool) {
+async fn a_handler_that_exceeds_the_request_timeout_returns_503(pool: PgPool) {
     let app = TestApp::with_variables(pool, &[("REQUEST_TIMEOUT_SECONDS", "1")]);
     let _lock = app
         .pool
@@ -110,7 +117,7 @@ async fn a_handler_that_exceeds_the_request_timeout_answers_503(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_body_that_never_arrives_answers_408(pool: PgPool) {
+async fn a_stalled_request_body_returns_408(pool: PgPool) {
     let app = TestApp::with_variables(pool, &[("REQUEST_TIMEOUT_SECONDS", "1")]);
     let body = Body::from_stream(stream::pending::<Result<Bytes, Infallible>>());
 

@@ -1,4 +1,4 @@
-//! What an operator relies on: configuration, commands, logs, headers and shutdown.
+//! Server operation: configuration, commands, logs, headers and shutdown.
 
 mod command_line;
 mod configuration;

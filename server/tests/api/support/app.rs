@@ -3,10 +3,10 @@ use std::ops::Deref;
 use std::path::Path;
 
 use argon2::{Argon2, Params, PasswordHasher};
-use ledgerline_server::accounts::Role;
-use ledgerline_server::accounts::sessions::models::NewSession;
-use ledgerline_server::accounts::sessions::queries::insert_session;
 use ledgerline_server::config::{Config, Environment};
+use ledgerline_server::identity::Role;
+use ledgerline_server::identity::sessions::models::NewSession;
+use ledgerline_server::identity::sessions::queries::insert_session;
 use ledgerline_server::router::build_router;
 use ledgerline_server::server::serve;
 use ledgerline_server::state::AppState;

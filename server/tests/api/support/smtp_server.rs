@@ -83,12 +83,12 @@ async fn accept_connections(
 ) {
     while let Ok((stream, _)) = listener.accept().await {
         if is_available.load(Ordering::SeqCst) {
-            tokio::spawn(answer_commands(BufReader::new(stream), sender.clone()));
+            tokio::spawn(handle_commands(BufReader::new(stream), sender.clone()));
         }
     }
 }
 
-async fn answer_commands(
+async fn handle_commands(
     mut stream: BufReader<TcpStream>,
     sender: UnboundedSender<ReceivedMail>,
 ) -> anyhow::Result<()> {

@@ -67,7 +67,7 @@ async fn values_at_the_limits_are_accepted(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_invalid_value_is_refused_with_its_field_and_cause(pool: PgPool) {
+async fn an_invalid_value_is_rejected_with_its_field_and_cause(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let day_after_tomorrow = school.pin_today().await + Days::new(2);
     let income_category_id = school.get_category_id("Admission");
@@ -100,7 +100,7 @@ async fn an_invalid_value_is_refused_with_its_field_and_cause(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_archived_category_is_refused(pool: PgPool) {
+async fn an_archived_category_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     school.archive_category("Rent").await.assert_success();
 
@@ -110,7 +110,7 @@ async fn an_archived_category_is_refused(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_archived_payment_method_is_refused(pool: PgPool) {
+async fn an_archived_payment_method_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     school.archive_payment_method("Cash").await.assert_success();
 
@@ -127,12 +127,12 @@ async fn a_blank_description_is_stored_as_null(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_refused_creation_uses_no_number(pool: PgPool) {
+async fn a_failed_creation_uses_no_number(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let refused = school
+    let rejected = school
         .post_transaction(&school.staff, json!({"amount_minor": 0}))
         .await;
-    assert_eq!(refused.status, 422);
+    assert_eq!(rejected.status, 422);
 
     assert_eq!(school.create_draft().await["number"], 1);
 }

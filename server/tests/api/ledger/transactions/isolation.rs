@@ -10,14 +10,14 @@ async fn another_users_transaction_is_indistinguishable_from_a_missing_one(pool:
     let school = TestSchool::new(pool).await;
     let transaction = school.create_approved(json!({})).await;
 
-    let foreign = school.staff.get(&get_path(&transaction)).await;
+    let inaccessible = school.staff.get(&get_path(&transaction)).await;
     let missing = school
         .staff
         .get(&format!("/transactions/{}", uuid::Uuid::new_v4()))
         .await;
 
-    foreign.assert_error(404, "not_found");
-    assert_eq!(foreign.body, missing.body);
+    inaccessible.assert_error(404, "not_found");
+    assert_eq!(inaccessible.body, missing.body);
 }
 
 #[sqlx::test]

@@ -105,7 +105,7 @@ async fn a_deleted_transaction_is_listed_only_for_an_admin_who_filters_by_it(poo
 }
 
 #[sqlx::test]
-async fn an_invalid_parameter_is_refused_by_name(pool: PgPool) {
+async fn an_invalid_parameter_is_rejected_with_its_field(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let id = school.staff.id;
     let extreme_cursor = format!(r#"["2026-01-01","-200000-01-01T00:00:00Z","{id}"]"#);

@@ -173,7 +173,7 @@ async fn a_replayed_deletion_succeeds(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_refused_write_does_not_store_its_key(pool: PgPool) {
+async fn a_failed_write_does_not_store_its_key(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let transaction = school.create_pending(json!({})).await;
     assert_eq!(
@@ -206,7 +206,7 @@ async fn a_key_is_scoped_to_its_user(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_key_reused_for_another_transaction_is_refused(pool: PgPool) {
+async fn a_key_reused_for_another_transaction_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     submit_with_key(&school.staff, &school.create_draft().await)
         .await
@@ -218,7 +218,7 @@ async fn a_key_reused_for_another_transaction_is_refused(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_key_over_the_limit_is_refused(pool: PgPool) {
+async fn a_key_over_the_limit_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let request = school
         .staff

@@ -22,7 +22,7 @@ async fn an_approval_records_the_reviewer_and_the_note(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_note_over_the_limit_is_refused(pool: PgPool) {
+async fn a_note_over_the_limit_is_rejected(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let path = get_action_path(&school.create_pending(json!({})).await, "reject");
 

@@ -72,7 +72,7 @@ async fn a_blank_query_matches_every_transaction(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_amount_matches_however_it_is_typed(pool: PgPool) {
+async fn an_amount_matches_in_each_supported_format(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     for amount_minor in [4550, 455, 14_550] {
         school

@@ -125,7 +125,7 @@ async fn assert_outcomes(
             let outcome = if response.status.is_success() {
                 after["status"].as_str().unwrap().to_owned()
             } else {
-                assert_eq!(after, before, "refused {action} on {status}");
+                assert_eq!(after, before, "failed {action} on {status}");
                 let error = response.parse_body();
                 format!(
                     "{} {}",

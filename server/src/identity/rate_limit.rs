@@ -1,0 +1,112 @@
+//! Limits per email address, counted in the database so that all instances share them.
+//! They apply to unknown addresses too, so a 429 does not reveal that an account exists.
+
+use chrono::{TimeDelta, Utc};
+use sha2::{Digest, Sha256};
+use sqlx::PgExecutor;
+
+use crate::error::{ApiError, ApiResult};
+
+/// At most `max_attempts` in a `window` that starts with the first attempt.
+pub struct RateLimit {
+    action: &'static str,
+    max_attempts: i32,
+    window: TimeDelta,
+}
+
+pub const SIGN_IN_LIMIT: RateLimit = RateLimit {
+    action: "sign_in",
+    max_attempts: 10,
+    window: TimeDelta::minutes(15),
+};
+
+pub const PASSWORD_RESET_LIMIT: RateLimit = RateLimit {
+    action: "password_reset",
+    max_attempts: 5,
+    window: TimeDelta::hours(1),
+};
+
+pub const SUPPORT_MESSAGE_LIMIT: RateLimit = RateLimit {
+    action: "support_message",
+    max_attempts: 5,
+    window: TimeDelta::hours(1),
+};
+
+impl RateLimit {
+    /// Counts one attempt, or rejects it if the limit has been reached.
+    pub async fn record_attempt(
+        &self,
+        executor: impl PgExecutor<'_>,
+        email: &str,
+    ) -> ApiResult<()> {
+        let result = sqlx::query!(
+            "INSERT INTO rate_limits AS stored (action, email_hash, attempt_count, expires_at)
+             VALUES ($1, $2, 1, $3)
+             ON CONFLICT (action, email_hash) DO UPDATE SET
+                 attempt_count =
+                     CASE WHEN stored.expires_at <= now() THEN 1 ELSE stored.attempt_count + 1 END,
+                 expires_at =
+                     CASE WHEN stored.expires_at <= now() THEN $3 ELSE stored.expires_at END
+             WHERE stored.expires_at <= now() OR stored.attempt_count < $4",
+            self.action,
+            hash_email(email),
+            Utc::now() + self.window,
+            self.max_attempts,
+        )
+        .execute(executor)
+        .await?;
+
+        if result.rows_affected() == 0 {
+            return Err(self.build_error());
+        }
+        Ok(())
+    }
+
+    pub async fn check_not_reached(
+        &self,
+        executor: impl PgExecutor<'_>,
+        email: &str,
+    ) -> ApiResult<()> {
+        let attempt_count = sqlx::query_scalar!(
+            "SELECT attempt_count FROM rate_limits
+             WHERE action = $1 AND email_hash = $2 AND expires_at > now()",
+            self.action,
+            hash_email(email),
+        )
+        .fetch_optional(executor)
+        .await?;
+
+        if attempt_count.unwrap_or(0) >= self.max_attempts {
+            return Err(self.build_error());
+        }
+        Ok(())
+    }
+
+    pub async fn clear_attempts(
+        &self,
+        executor: impl PgExecutor<'_>,
+        email: &str,
+    ) -> sqlx::Result<()> {
+        sqlx::query!(
+            "DELETE FROM rate_limits WHERE action = $1 AND email_hash = $2",
+            self.action,
+            hash_email(email),
+        )
+        .execute(executor)
+        .await?;
+        Ok(())
+    }
+
+    fn build_error(&self) -> ApiError {
+        ApiError::RateLimited(format!(
+            "{} is limited to {} attempts per email in {} minutes",
+            self.action,
+            self.max_attempts,
+            self.window.num_minutes(),
+        ))
+    }
+}
+
+fn hash_email(email: &str) -> Vec<u8> {
+    Sha256::digest(email).to_vec()
+}
