@@ -1,6 +1,7 @@
 //! The command line.
 
 use std::io::{IsTerminal, stdin};
+use std::sync::Arc;
 
 use anyhow::{Context, ensure};
 use clap::Parser;
@@ -9,6 +10,7 @@ use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 use tracing_subscriber::EnvFilter;
 
+use crate::clock::{Clock, SystemClock};
 use crate::config::{Config, Environment};
 use crate::identity::{Role, operator};
 use crate::state::AppState;
@@ -55,7 +57,8 @@ impl Command {
             }
             Self::ResetPassword { email } => {
                 let pool = database::connect_and_migrate(&environment).await?;
-                operator::reset_password(&pool, &email, read_password()?).await?;
+                operator::reset_password(&pool, &email, read_password()?, SystemClock.now())
+                    .await?;
                 println!("Changed the password of {email}");
             }
             Self::PrintOpenapi => println!("{}", openapi::build_document().to_pretty_json()?),
@@ -69,7 +72,7 @@ async fn run_server(environment: &Environment) -> anyhow::Result<()> {
     let config = Config::from_environment(environment)?;
     std::fs::create_dir_all(&config.media_directory).context("cannot create MEDIA_DIRECTORY")?;
     let pool = database::connect_and_migrate(environment).await?;
-    let state = AppState::new(pool, config)?;
+    let state = AppState::new(pool, config, Arc::new(SystemClock))?;
     cancel_on_termination_signal(state.shutdown.clone())?;
     let listener = TcpListener::bind(state.config.listen_address)
         .await

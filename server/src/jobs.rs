@@ -31,7 +31,7 @@ async fn retry_mail(state: AppState) {
 }
 
 async fn delete_expired_rows(state: AppState) {
-    if let Err(error) = identity::delete_expired_rows(&state.pool).await {
+    if let Err(error) = identity::delete_expired_rows(&state.pool, state.clock.now()).await {
         tracing::error!(%error, "cannot delete expired rows");
     }
 }

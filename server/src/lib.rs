@@ -1,6 +1,7 @@
 //! The Ledgerline HTTP API.
 
 pub mod cli;
+pub mod clock;
 pub mod config;
 pub mod database;
 pub mod error;

@@ -6,6 +6,7 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 use webauthn_rs::Webauthn;
 
+use crate::clock::Clock;
 use crate::config::Config;
 use crate::identity::{PasswordHasher, SigningKeys, build_relying_party};
 use crate::live::LiveHub;
@@ -18,6 +19,7 @@ pub struct AppState(Arc<SharedState>);
 pub struct SharedState {
     pub pool: PgPool,
     pub config: Config,
+    pub clock: Arc<dyn Clock>,
     pub signing_keys: SigningKeys,
     pub password_hasher: PasswordHasher,
     /// `None` if `PUBLIC_URL` has no domain name, which passkeys require.
@@ -31,7 +33,7 @@ pub struct SharedState {
 }
 
 impl AppState {
-    pub fn new(pool: PgPool, config: Config) -> anyhow::Result<Self> {
+    pub fn new(pool: PgPool, config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(SharedState {
             signing_keys: SigningKeys::new(&config.jwt_secret)?,
             password_hasher: PasswordHasher::default(),
@@ -42,6 +44,7 @@ impl AppState {
             shutdown: CancellationToken::new(),
             pool,
             config,
+            clock,
         })))
     }
 }

@@ -29,7 +29,9 @@ impl CurrentUser {
     }
 
     pub async fn from_access_token(state: &AppState, access_token: &str) -> ApiResult<Self> {
-        let session_id = state.signing_keys.verify_access_token(access_token)?;
+        let session_id = state
+            .signing_keys
+            .verify_access_token(access_token, state.clock.now())?;
         Self::from_session(state, session_id).await
     }
 
@@ -37,10 +39,11 @@ impl CurrentUser {
         let query = sqlx::query!(
             r#"SELECT user_id, role AS "role: Role", active,
                       revoked_at IS NOT NULL AS "is_revoked!",
-                      expires_at <= now() AS "is_expired!"
+                      expires_at <= $2 AS "is_expired!"
                FROM sessions JOIN users ON users.id = sessions.user_id
                WHERE sessions.id = $1"#,
             session_id,
+            state.clock.now(),
         );
         // File transfers and WebSockets are outside the timeout that covers other requests.
         let session = timeout(

@@ -12,6 +12,7 @@ mod signing_keys;
 mod support;
 mod users;
 
+use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use utoipa_axum::router::OpenApiRouter;
 
@@ -35,12 +36,13 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 }
 
 /// Deletes expired sessions, challenges, rate-limit counters, and codes with their unsent mail.
-pub async fn delete_expired_rows(pool: &PgPool) -> sqlx::Result<()> {
+pub async fn delete_expired_rows(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
     sqlx::query!(
-        "WITH expired_sessions AS (DELETE FROM sessions WHERE expires_at <= now()),
-              expired_challenges AS (DELETE FROM passkey_challenges WHERE expires_at <= now()),
-              expired_limits AS (DELETE FROM rate_limits WHERE expires_at <= now())
-         DELETE FROM verification_codes WHERE expires_at <= now()"
+        "WITH expired_sessions AS (DELETE FROM sessions WHERE expires_at <= $1),
+              expired_challenges AS (DELETE FROM passkey_challenges WHERE expires_at <= $1),
+              expired_limits AS (DELETE FROM rate_limits WHERE expires_at <= $1)
+         DELETE FROM verification_codes WHERE expires_at <= $1",
+        now,
     )
     .execute(pool)
     .await?;

@@ -1,7 +1,7 @@
 //! Limits per email address, counted in the database so that all instances share them.
 //! They apply to unknown addresses too, so a 429 does not reveal that an account exists.
 
-use chrono::{TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use sha2::{Digest, Sha256};
 use sqlx::PgExecutor;
 
@@ -38,20 +38,22 @@ impl RateLimit {
         &self,
         executor: impl PgExecutor<'_>,
         email: &str,
+        now: DateTime<Utc>,
     ) -> ApiResult<()> {
         let result = sqlx::query!(
             "INSERT INTO rate_limits AS stored (action, email_hash, attempt_count, expires_at)
              VALUES ($1, $2, 1, $3)
              ON CONFLICT (action, email_hash) DO UPDATE SET
                  attempt_count =
-                     CASE WHEN stored.expires_at <= now() THEN 1 ELSE stored.attempt_count + 1 END,
+                     CASE WHEN stored.expires_at <= $5 THEN 1 ELSE stored.attempt_count + 1 END,
                  expires_at =
-                     CASE WHEN stored.expires_at <= now() THEN $3 ELSE stored.expires_at END
-             WHERE stored.expires_at <= now() OR stored.attempt_count < $4",
+                     CASE WHEN stored.expires_at <= $5 THEN $3 ELSE stored.expires_at END
+             WHERE stored.expires_at <= $5 OR stored.attempt_count < $4",
             self.action,
             hash_email(email),
-            Utc::now() + self.window,
+            now + self.window,
             self.max_attempts,
+            now,
         )
         .execute(executor)
         .await?;
@@ -66,12 +68,14 @@ impl RateLimit {
         &self,
         executor: impl PgExecutor<'_>,
         email: &str,
+        now: DateTime<Utc>,
     ) -> ApiResult<()> {
         let attempt_count = sqlx::query_scalar!(
             "SELECT attempt_count FROM rate_limits
-             WHERE action = $1 AND email_hash = $2 AND expires_at > now()",
+             WHERE action = $1 AND email_hash = $2 AND expires_at > $3",
             self.action,
             hash_email(email),
+            now,
         )
         .fetch_optional(executor)
         .await?;

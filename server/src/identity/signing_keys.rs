@@ -1,7 +1,6 @@
 //! The uses of `JWT_SECRET`: access tokens and keyed hashes.
 
-use std::time::Duration;
-
+use chrono::{DateTime, TimeDelta, Utc};
 use hmac::{Hmac, KeyInit, Mac};
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use serde::{Deserialize, Serialize};
@@ -10,7 +9,7 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 
-const ACCESS_TOKEN_LIFETIME: Duration = Duration::from_mins(15);
+const ACCESS_TOKEN_LIFETIME: TimeDelta = TimeDelta::minutes(15);
 const ALGORITHM: Algorithm = Algorithm::HS256;
 
 #[derive(Serialize, Deserialize)]
@@ -18,7 +17,7 @@ struct Claims {
     /// The session id.
     sid: Uuid,
     /// The expiry, in seconds since the Unix epoch.
-    exp: u64,
+    exp: i64,
 }
 
 pub struct SigningKeys {
@@ -31,7 +30,8 @@ pub struct SigningKeys {
 impl SigningKeys {
     pub fn new(secret: &str) -> anyhow::Result<Self> {
         let mut validation = Validation::new(ALGORITHM);
-        validation.leeway = 0;
+        // The library would compare `exp` with the system time instead of the injected clock.
+        validation.validate_exp = false;
         // A distinct key, so that a stored hash is never a valid token signature.
         let hash_key = format!("keyed-hash:{secret}");
         Ok(Self {
@@ -42,20 +42,22 @@ impl SigningKeys {
         })
     }
 
-    pub fn sign_access_token(&self, session_id: Uuid) -> ApiResult<String> {
+    pub fn sign_access_token(&self, session_id: Uuid, now: DateTime<Utc>) -> ApiResult<String> {
         let claims = Claims {
             sid: session_id,
-            exp: jsonwebtoken::get_current_timestamp() + ACCESS_TOKEN_LIFETIME.as_secs(),
+            exp: (now + ACCESS_TOKEN_LIFETIME).timestamp(),
         };
         jsonwebtoken::encode(&Header::new(ALGORITHM), &claims, &self.encoding_key)
             .map_err(ApiError::internal)
     }
 
     /// Returns the id of the token's session.
-    pub fn verify_access_token(&self, token: &str) -> ApiResult<Uuid> {
+    pub fn verify_access_token(&self, token: &str, now: DateTime<Utc>) -> ApiResult<Uuid> {
         jsonwebtoken::decode::<Claims>(token, &self.decoding_key, &self.validation)
+            .ok()
+            .filter(|token| token.claims.exp >= now.timestamp())
             .map(|token| token.claims.sid)
-            .map_err(|_| ApiError::Unauthorized)
+            .ok_or(ApiError::Unauthorized)
     }
 
     /// Hashes a low-entropy value, which brute force would recover from an unkeyed hash.

@@ -51,13 +51,14 @@ async fn send_support_message(
     user: CurrentUser,
     Json(request): Json<SupportMessageRequest>,
 ) -> ApiResult<NoContent> {
+    let now = state.clock.now();
     let subject = parse_name("subject", &request.subject, MAX_SUBJECT_LENGTH)?;
     let message = parse_text("message", &request.message, MAX_MESSAGE_LENGTH)?;
 
     let mut db_transaction = state.pool.begin().await?;
-    let profile = lock_user(&mut db_transaction, user.id).await?;
+    let profile = lock_user(&mut db_transaction, user.id, now).await?;
     SUPPORT_MESSAGE_LIMIT
-        .record_attempt(&mut *db_transaction, &profile.email)
+        .record_attempt(&mut *db_transaction, &profile.email, now)
         .await?;
     let school_name = load_settings(&mut *db_transaction).await?.school_name;
     let template = SupportMail {
@@ -73,7 +74,7 @@ async fn send_support_message(
         subject: format!("[Ledgerline] {subject}"),
         body: template.render().map_err(ApiError::internal)?,
     };
-    enqueue_mail(&mut db_transaction, mail).await?;
+    enqueue_mail(&mut db_transaction, mail, now).await?;
     db_transaction.commit().await?;
     state.mailer.wake_worker();
     Ok(NoContent)

@@ -1,5 +1,6 @@
 use std::time::Duration;
 
+use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
@@ -25,16 +26,23 @@ pub struct QueuedMail {
     pub attempt_count: i32,
 }
 
-pub async fn enqueue_mail(connection: &mut PgConnection, mail: NewMail) -> sqlx::Result<()> {
+pub async fn enqueue_mail(
+    connection: &mut PgConnection,
+    mail: NewMail,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO queued_mail (user_id, verification_code_id, recipient, reply_to, subject, body)
-         VALUES ($1, $2, $3, $4, $5, $6)",
+        "INSERT INTO queued_mail (
+             user_id, verification_code_id, recipient, reply_to, subject, body, next_attempt_at
+         )
+         VALUES ($1, $2, $3, $4, $5, $6, $7)",
         mail.user_id,
         mail.verification_code_id,
         mail.recipient,
         mail.reply_to,
         mail.subject,
         mail.body,
+        now,
     )
     .execute(connection)
     .await?;
@@ -43,27 +51,36 @@ pub async fn enqueue_mail(connection: &mut PgConnection, mail: NewMail) -> sqlx:
 
 /// Claims the next due message for the duration of `lease`. Unlike a row lock, a lease
 /// holds no connection and blocks no request while the SMTP server is slow.
-pub async fn claim_next_mail(pool: &PgPool, lease: Duration) -> sqlx::Result<Option<QueuedMail>> {
+pub async fn claim_next_mail(
+    pool: &PgPool,
+    lease: Duration,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Option<QueuedMail>> {
     sqlx::query_as!(
         QueuedMail,
         "UPDATE queued_mail
-         SET attempt_count = attempt_count + 1, next_attempt_at = now() + make_interval(secs => $1)
+         SET attempt_count = attempt_count + 1, next_attempt_at = $1
          WHERE id = (
-             SELECT id FROM queued_mail WHERE next_attempt_at <= now()
+             SELECT id FROM queued_mail WHERE next_attempt_at <= $2
              ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED
          )
          RETURNING id, recipient, reply_to, subject, body, attempt_count",
-        lease.as_secs_f64(),
+        now + lease,
+        now,
     )
     .fetch_optional(pool)
     .await
 }
 
-pub async fn reschedule_mail(pool: &PgPool, id: Uuid, delay: Duration) -> sqlx::Result<()> {
+pub async fn reschedule_mail(
+    pool: &PgPool,
+    id: Uuid,
+    next_attempt_at: DateTime<Utc>,
+) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE queued_mail SET next_attempt_at = now() + make_interval(secs => $2) WHERE id = $1",
+        "UPDATE queued_mail SET next_attempt_at = $2 WHERE id = $1",
         id,
-        delay.as_secs_f64(),
+        next_attempt_at,
     )
     .execute(pool)
     .await?;

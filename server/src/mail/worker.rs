@@ -76,14 +76,16 @@ pub async fn run_worker(state: AppState) {
 /// Attempts each due message once, and reschedules those that fail.
 pub async fn send_due_mail(state: &AppState) -> sqlx::Result<()> {
     while !state.shutdown.is_cancelled()
-        && let Some(mail) = queue::claim_next_mail(&state.pool, CLAIM_LEASE).await?
+        && let Some(mail) =
+            queue::claim_next_mail(&state.pool, CLAIM_LEASE, state.clock.now()).await?
     {
         match state.mailer.send_mail(&mail).await {
             Ok(()) => queue::delete_sent_mail(&state.pool, mail.id).await?,
             Err(error) => {
                 tracing::warn!(%mail.id, mail.attempt_count, %error, "cannot send mail");
                 let delay = RETRY_DELAY_PER_ATTEMPT * mail.attempt_count.unsigned_abs();
-                queue::reschedule_mail(&state.pool, mail.id, delay.min(MAX_RETRY_DELAY)).await?;
+                let next_attempt_at = state.clock.now() + delay.min(MAX_RETRY_DELAY);
+                queue::reschedule_mail(&state.pool, mail.id, next_attempt_at).await?;
             }
         }
     }

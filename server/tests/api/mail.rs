@@ -1,3 +1,6 @@
+use std::time::Duration;
+
+use chrono::TimeDelta;
 use ledgerline_server::mail::send_due_mail;
 use serde_json::json;
 use sqlx::PgPool;
@@ -76,11 +79,11 @@ async fn a_failed_message_stays_queued_until_its_retry_is_due(pool: PgPool) {
 #[sqlx::test]
 async fn the_scheduled_job_delivers_a_message_after_an_smtp_outage(pool: PgPool) {
     let (app, mut smtp) = fail_first_attempt(pool).await;
-    // Not yet due at start-up, but due at the job's first run.
-    app.execute_sql("UPDATE queued_mail SET next_attempt_at = now() + interval '3 seconds'")
-        .await;
-
     app.start_server().await;
+
+    // The retry becomes due after the worker's start-up run and before the job's first run.
+    tokio::time::sleep(Duration::from_secs(3)).await;
+    app.clock.advance_time(TimeDelta::seconds(10));
 
     assert_eq!(smtp.receive_mail().await.subject, "[Ledgerline] Help");
 }

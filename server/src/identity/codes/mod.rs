@@ -3,7 +3,7 @@
 pub mod queries;
 
 use askama::Template;
-use chrono::{TimeDelta, Utc};
+use chrono::TimeDelta;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -52,9 +52,10 @@ pub async fn issue_code(
     user: &User,
     purpose: CodePurpose,
 ) -> ApiResult<()> {
+    let now = state.clock.now();
     let code = format!("{:08}", rand::random_range(0..100_000_000));
     let code_hash = hash_code(state, user.id, &code);
-    let expires_at = Utc::now() + purpose.get_lifetime();
+    let expires_at = now + purpose.get_lifetime();
     let code_id =
         queries::replace_code(connection, user.id, purpose, &code_hash, expires_at).await?;
 
@@ -73,7 +74,7 @@ pub async fn issue_code(
         subject: purpose.format_subject(&school_name),
         body: template.render().map_err(ApiError::internal)?,
     };
-    Ok(enqueue_mail(connection, mail).await?)
+    Ok(enqueue_mail(connection, mail, now).await?)
 }
 
 /// Uses one attempt and returns whether `typed_code` is valid. The caller must commit either way.
@@ -85,7 +86,13 @@ pub async fn verify_code(
 ) -> sqlx::Result<bool> {
     // A typed or pasted code often contains spaces or a hyphen.
     let code: String = typed_code.matches(char::is_alphanumeric).collect();
-    queries::consume_attempt(connection, user_id, &hash_code(state, user_id, &code)).await
+    queries::consume_attempt(
+        connection,
+        user_id,
+        &hash_code(state, user_id, &code),
+        state.clock.now(),
+    )
+    .await
 }
 
 fn hash_code(state: &AppState, user_id: Uuid, code: &str) -> Vec<u8> {

@@ -40,13 +40,15 @@ pub async fn consume_attempt(
     connection: &mut PgConnection,
     user_id: Uuid,
     code_hash: &[u8],
+    now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
     let matches = sqlx::query_scalar!(
         r#"UPDATE verification_codes SET remaining_attempts = remaining_attempts - 1
-           WHERE user_id = $1 AND remaining_attempts > 0 AND expires_at > now()
+           WHERE user_id = $1 AND remaining_attempts > 0 AND expires_at > $3
            RETURNING code_hash = $2 AS "is_match!""#,
         user_id,
         code_hash,
+        now,
     )
     .fetch_all(connection)
     .await?;

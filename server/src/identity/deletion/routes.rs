@@ -33,8 +33,9 @@ async fn request_deletion(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<DeletionRequest>> {
+    let now = state.clock.now();
     let mut db_transaction = state.pool.begin().await?;
-    lock_user(&mut db_transaction, user.id).await?;
+    lock_user(&mut db_transaction, user.id, now).await?;
     let request_id = queries::upsert_request(&mut db_transaction, user.id).await?;
     revoke_user_sessions(&mut db_transaction, user.id, None).await?;
     live::notify(&mut db_transaction, Change::User { user_id: user.id }).await?;
@@ -54,8 +55,9 @@ async fn cancel_deletion_request(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<NoContent> {
+    let now = state.clock.now();
     let mut db_transaction = state.pool.begin().await?;
-    lock_user(&mut db_transaction, user.id).await?;
+    lock_user(&mut db_transaction, user.id, now).await?;
     queries::delete_open_request(&mut db_transaction, user.id).await?;
     live::notify(&mut db_transaction, Change::User { user_id: user.id }).await?;
     db_transaction.commit().await?;
@@ -90,6 +92,7 @@ async fn complete_deletion_request(
     _admin: AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<DeletionRequest>> {
+    let now = state.clock.now();
     let mut db_transaction = state.pool.begin().await?;
     let request = queries::load_request(&mut db_transaction, id).await?;
     if matches!(request.state, DeletionState::Done) {
@@ -98,7 +101,7 @@ async fn complete_deletion_request(
 
     let user_id = request.user_id;
     check_not_last_admin(&mut db_transaction, user_id, "id").await?;
-    lock_user(&mut db_transaction, user_id).await?;
+    lock_user(&mut db_transaction, user_id, now).await?;
     queries::anonymize_user(&mut db_transaction, user_id).await?;
     for change in [
         Change::User { user_id },

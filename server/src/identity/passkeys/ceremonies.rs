@@ -17,8 +17,9 @@ use crate::validation::parse_name;
 const MAX_PASSKEY_NAME_LENGTH: usize = 200;
 
 pub async fn start_registration(state: &AppState, user_id: Uuid) -> ApiResult<PasskeyChallenge> {
+    let now = state.clock.now();
     let pool = &state.pool;
-    let user = load_user(pool, user_id).await?;
+    let user = load_user(pool, user_id, now).await?;
     let auth_subject = queries::load_auth_subject(pool, user_id).await?;
     let registered_ids = queries::list_credential_ids(pool, user_id).await?;
     // Despite its name, this method supports every platform: it requests a discoverable credential on
@@ -32,7 +33,8 @@ pub async fn start_registration(state: &AppState, user_id: Uuid) -> ApiResult<Pa
         )
         .map_err(ApiError::internal)?;
     Ok(PasskeyChallenge {
-        challenge_id: queries::insert_challenge(pool, Some(user_id), json!(ceremony_state)).await?,
+        challenge_id: queries::insert_challenge(pool, Some(user_id), json!(ceremony_state), now)
+            .await?,
         options: json!(challenge.public_key),
     })
 }
@@ -42,16 +44,20 @@ pub async fn finish_registration(
     user_id: Uuid,
     request: RegisterPasskeyRequest,
 ) -> ApiResult<Passkey> {
+    let now = state.clock.now();
     let name = parse_name("name", &request.name, MAX_PASSKEY_NAME_LENGTH)?;
-    let ceremony_state = queries::take_challenge(&state.pool, request.challenge_id, Some(user_id))
-        .await?
-        .ok_or_else(|| build_passkey_error("the challenge is unknown, expired or already used"))?;
+    let ceremony_state =
+        queries::take_challenge(&state.pool, request.challenge_id, Some(user_id), now)
+            .await?
+            .ok_or_else(|| {
+                build_passkey_error("the challenge is unknown, expired or already used")
+            })?;
     let credential = get_relying_party(state)?
         .finish_passkey_registration(&request.credential, &ceremony_state)
         .map_err(|error| build_passkey_error(&error.to_string()))?;
 
     let mut db_transaction = state.pool.begin().await?;
-    lock_user(&mut db_transaction, user_id).await?;
+    lock_user(&mut db_transaction, user_id, now).await?;
     let passkey = queries::insert_passkey(&mut db_transaction, user_id, &name, &credential)
         .await?
         .ok_or_else(|| build_passkey_error("the credential is already registered"))?;
@@ -60,11 +66,13 @@ pub async fn finish_registration(
 }
 
 pub async fn start_authentication(state: &AppState) -> ApiResult<PasskeyChallenge> {
+    let now = state.clock.now();
     let (challenge, ceremony_state) = get_relying_party(state)?
         .start_discoverable_authentication()
         .map_err(ApiError::internal)?;
     Ok(PasskeyChallenge {
-        challenge_id: queries::insert_challenge(&state.pool, None, json!(ceremony_state)).await?,
+        challenge_id: queries::insert_challenge(&state.pool, None, json!(ceremony_state), now)
+            .await?,
         options: json!(challenge.public_key),
     })
 }
@@ -75,8 +83,9 @@ pub async fn finish_authentication(
     challenge_id: Uuid,
     assertion: &PublicKeyCredential,
 ) -> ApiResult<(User, PgTransaction<'static>)> {
+    let now = state.clock.now();
     let relying_party = get_relying_party(state)?;
-    let ceremony_state = queries::take_challenge(&state.pool, challenge_id, None)
+    let ceremony_state = queries::take_challenge(&state.pool, challenge_id, None, now)
         .await?
         .ok_or(ApiError::InvalidCredentials)?;
     let (auth_subject, credential_id) = relying_party
@@ -87,7 +96,7 @@ pub async fn finish_authentication(
         .ok_or(ApiError::InvalidCredentials)?;
 
     let mut db_transaction = state.pool.begin().await?;
-    let user = lock_user(&mut db_transaction, user_id).await?;
+    let user = lock_user(&mut db_transaction, user_id, now).await?;
     let mut credential = queries::find_credential(&mut db_transaction, user_id, credential_id)
         .await?
         .ok_or(ApiError::InvalidCredentials)?;

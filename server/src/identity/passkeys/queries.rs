@@ -1,4 +1,4 @@
-use chrono::Utc;
+use chrono::{DateTime, Utc};
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 use sqlx::types::Json;
@@ -15,13 +15,14 @@ pub async fn insert_challenge(
     pool: &PgPool,
     user_id: Option<Uuid>,
     ceremony_state: Value,
+    now: DateTime<Utc>,
 ) -> sqlx::Result<Uuid> {
     sqlx::query_scalar!(
         "INSERT INTO passkey_challenges (user_id, ceremony_state, expires_at) VALUES ($1, $2, $3)
          RETURNING id",
         user_id,
         ceremony_state,
-        Utc::now() + CHALLENGE_LIFETIME,
+        now + CHALLENGE_LIFETIME,
     )
     .fetch_one(pool)
     .await
@@ -32,13 +33,15 @@ pub async fn take_challenge<T: DeserializeOwned>(
     pool: &PgPool,
     id: Uuid,
     user_id: Option<Uuid>,
+    now: DateTime<Utc>,
 ) -> ApiResult<Option<T>> {
     let ceremony_state = sqlx::query_scalar!(
         "DELETE FROM passkey_challenges
-         WHERE id = $1 AND user_id IS NOT DISTINCT FROM $2 AND expires_at > now()
+         WHERE id = $1 AND user_id IS NOT DISTINCT FROM $2 AND expires_at > $3
          RETURNING ceremony_state",
         id,
         user_id,
+        now,
     )
     .fetch_optional(pool)
     .await?;

@@ -53,13 +53,14 @@ async fn request_password_reset(
     State(state): State<AppState>,
     Json(request): Json<PasswordResetRequest>,
 ) -> ApiResult<NoContent> {
+    let now = state.clock.now();
     let email = parse_email(&request.email)?;
     let mut db_transaction = state.pool.begin().await?;
     PASSWORD_RESET_LIMIT
-        .record_attempt(&mut *db_transaction, &email)
+        .record_attempt(&mut *db_transaction, &email, now)
         .await?;
     // Only an admin can renew an expired invitation.
-    if let Some(user) = lock_user_by_email(&mut db_transaction, &email).await?
+    if let Some(user) = lock_user_by_email(&mut db_transaction, &email, now).await?
         && user.active
         && user.invitation_state != InvitationState::Expired
     {
@@ -88,6 +89,7 @@ async fn set_password(
     State(state): State<AppState>,
     Json(request): Json<SetPasswordRequest>,
 ) -> ApiResult<NoContent> {
+    let now = state.clock.now();
     let email = parse_email(&request.email)?;
     let hasher = &state.password_hasher;
     let password_hash = hasher
@@ -95,7 +97,7 @@ async fn set_password(
         .await?;
 
     let mut db_transaction = state.pool.begin().await?;
-    if let Some(user) = lock_user_by_email(&mut db_transaction, &email).await?
+    if let Some(user) = lock_user_by_email(&mut db_transaction, &email, now).await?
         && codes::verify_code(&state, &mut db_transaction, user.id, &request.code).await?
     {
         replace_password(&mut db_transaction, &user, &password_hash, None).await?;
@@ -124,11 +126,12 @@ async fn change_password(
     user: CurrentUser,
     Json(request): Json<ChangePasswordRequest>,
 ) -> ApiResult<NoContent> {
+    let now = state.clock.now();
     let hasher = &state.password_hasher;
     let password_hash = hasher
         .hash_new_password("new_password", request.new_password)
         .await?;
-    let email = load_user(&state.pool, user.id).await?.email;
+    let email = load_user(&state.pool, user.id, now).await?.email;
 
     let (profile, mut db_transaction) =
         verify_and_lock_user(&state, &email, request.current_password)

@@ -16,23 +16,28 @@ pub async fn verify_and_lock_user(
     email: &str,
     password: String,
 ) -> ApiResult<Option<(User, PgTransaction<'static>)>> {
-    SIGN_IN_LIMIT.check_not_reached(&state.pool, email).await?;
+    let now = state.clock.now();
+    SIGN_IN_LIMIT
+        .check_not_reached(&state.pool, email, now)
+        .await?;
     let stored_hash = find_password_hash(&state.pool, email).await?;
     let hasher = &state.password_hasher;
     if !hasher
         .verify_password(password, stored_hash.clone())
         .await?
     {
-        SIGN_IN_LIMIT.record_attempt(&state.pool, email).await?;
+        SIGN_IN_LIMIT
+            .record_attempt(&state.pool, email, now)
+            .await?;
         return Ok(None);
     }
 
     // While the hash was being computed, concurrent guesses may have reached the limit,
     // or a reset may have replaced the password.
     let mut db_transaction = state.pool.begin().await?;
-    let user = lock_user_by_email(&mut db_transaction, email).await?;
+    let user = lock_user_by_email(&mut db_transaction, email, now).await?;
     SIGN_IN_LIMIT
-        .check_not_reached(&mut *db_transaction, email)
+        .check_not_reached(&mut *db_transaction, email, now)
         .await?;
     if find_password_hash(&mut *db_transaction, email).await? != stored_hash {
         return Ok(None);

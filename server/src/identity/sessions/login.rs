@@ -13,8 +13,9 @@ pub async fn log_in_with_password(
     state: &AppState,
     login: PasswordLogin,
 ) -> ApiResult<SessionTokens> {
+    let now = state.clock.now();
     let email = parse_email(&login.email)?;
-    let session = NewSession::new(login.remember_me, login.device_name.as_deref())?;
+    let session = NewSession::new(login.remember_me, login.device_name.as_deref(), now)?;
     let (user, db_transaction) = verify_and_lock_user(state, &email, login.password)
         .await?
         .ok_or(ApiError::InvalidCredentials)?;
@@ -25,7 +26,8 @@ pub async fn log_in_with_passkey(
     state: &AppState,
     login: PasskeyLogin,
 ) -> ApiResult<SessionTokens> {
-    let session = NewSession::new(login.remember_me, login.device_name.as_deref())?;
+    let now = state.clock.now();
+    let session = NewSession::new(login.remember_me, login.device_name.as_deref(), now)?;
     let (user, db_transaction) =
         finish_authentication(state, login.challenge_id, &login.credential).await?;
     start_session(state, db_transaction, user, session).await
@@ -38,13 +40,14 @@ async fn start_session(
     user: User,
     session: NewSession,
 ) -> ApiResult<SessionTokens> {
+    let now = state.clock.now();
     if !user.active {
         return Err(ApiError::Deactivated);
     }
     let session_id = queries::insert_session(&mut *db_transaction, user.id, &session).await?;
     db_transaction.commit().await?;
     Ok(SessionTokens {
-        access_token: state.signing_keys.sign_access_token(session_id)?,
+        access_token: state.signing_keys.sign_access_token(session_id, now)?,
         refresh_token: session.refresh_token,
         user,
     })

@@ -75,7 +75,11 @@ pub struct NewSession {
 }
 
 impl NewSession {
-    pub fn new(remember_me: bool, device_name: Option<&str>) -> ApiResult<Self> {
+    pub fn new(
+        remember_me: bool,
+        device_name: Option<&str>,
+        now: DateTime<Utc>,
+    ) -> ApiResult<Self> {
         let lifetime = if remember_me {
             REMEMBERED_SESSION_LIFETIME
         } else {
@@ -84,7 +88,7 @@ impl NewSession {
         Ok(Self {
             refresh_token: hex::encode(rand::random::<[u8; 32]>()),
             device_name: parse_optional_text("device_name", device_name, MAX_DEVICE_NAME_LENGTH)?,
-            expires_at: Utc::now() + lifetime,
+            expires_at: now + lifetime,
         })
     }
 }

@@ -1,3 +1,4 @@
+use chrono::{DateTime, Utc};
 use sha2::{Digest, Sha256};
 use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
@@ -45,15 +46,17 @@ pub async fn touch_session(pool: &PgPool, refresh_token: &str) -> sqlx::Result<O
 pub async fn list_device_sessions(
     pool: &PgPool,
     user: CurrentUser,
+    now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<DeviceSession>> {
     sqlx::query_as!(
         DeviceSession,
         r#"SELECT id, device_name, id = $2 AS "is_current!", created_at, last_used_at
            FROM sessions
-           WHERE user_id = $1 AND revoked_at IS NULL AND expires_at > now()
+           WHERE user_id = $1 AND revoked_at IS NULL AND expires_at > $3
            ORDER BY id = $2 DESC, last_used_at DESC"#,
         user.id,
         user.session_id,
+        now,
     )
     .fetch_all(pool)
     .await

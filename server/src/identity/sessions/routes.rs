@@ -50,14 +50,15 @@ async fn refresh_session(
     State(state): State<AppState>,
     Json(request): Json<RefreshTokenRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
+    let now = state.clock.now();
     let session = queries::touch_session(&state.pool, &request.refresh_token)
         .await?
         .ok_or(ApiError::SessionExpired)?;
     let user = CurrentUser::from_session(&state, session.id).await?;
     Ok(Json(SessionTokens {
-        access_token: state.signing_keys.sign_access_token(session.id)?,
+        access_token: state.signing_keys.sign_access_token(session.id, now)?,
         refresh_token: request.refresh_token,
-        user: users::queries::load_user(&state.pool, user.id).await?,
+        user: users::queries::load_user(&state.pool, user.id, now).await?,
     }))
 }
 
@@ -91,7 +92,7 @@ async fn list_sessions(
     user: CurrentUser,
 ) -> ApiResult<Json<Vec<DeviceSession>>> {
     Ok(Json(
-        queries::list_device_sessions(&state.pool, user).await?,
+        queries::list_device_sessions(&state.pool, user, state.clock.now()).await?,
     ))
 }
 

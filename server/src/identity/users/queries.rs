@@ -3,6 +3,7 @@
 //! A database transaction that changes a user's sessions, codes, passkeys or deletion request locks
 //! the user's row first, which serializes it with deactivation and anonymization.
 
+use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
@@ -14,6 +15,7 @@ use crate::live::{self, Change};
 pub async fn list_users(
     executor: impl PgExecutor<'_>,
     user_id: Option<Uuid>,
+    now: DateTime<Utc>,
 ) -> sqlx::Result<Vec<User>> {
     sqlx::query_as!(
         User,
@@ -30,30 +32,40 @@ pub async fn list_users(
            FROM users
            LEFT JOIN verification_codes code
                ON code.user_id = users.id AND code.purpose = 'invitation'
-               AND code.expires_at > now() AND code.remaining_attempts > 0
+               AND code.expires_at > $2 AND code.remaining_attempts > 0
            WHERE anonymized_at IS NULL AND ($1::uuid IS NULL OR users.id = $1)
            ORDER BY lower(display_name), users.id"#,
         user_id,
+        now,
     )
     .fetch_all(executor)
     .await
 }
 
-pub async fn load_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> ApiResult<User> {
-    let mut users = list_users(executor, Some(user_id)).await?;
+pub async fn load_user(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<User> {
+    let mut users = list_users(executor, Some(user_id), now).await?;
     users.pop().ok_or(ApiError::NotFound)
 }
 
-pub async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<User> {
+pub async fn lock_user(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<User> {
     sqlx::query!("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", user_id)
         .execute(&mut *connection)
         .await?;
-    load_user(connection, user_id).await
+    load_user(connection, user_id, now).await
 }
 
 pub async fn lock_user_by_email(
     connection: &mut PgConnection,
     email: &str,
+    now: DateTime<Utc>,
 ) -> ApiResult<Option<User>> {
     let user_id = sqlx::query_scalar!(
         "SELECT id FROM users WHERE email = $1 FOR NO KEY UPDATE",
@@ -62,7 +74,7 @@ pub async fn lock_user_by_email(
     .fetch_optional(&mut *connection)
     .await?;
     match user_id {
-        Some(user_id) => load_user(connection, user_id).await.map(Some),
+        Some(user_id) => load_user(connection, user_id, now).await.map(Some),
         None => Ok(None),
     }
 }

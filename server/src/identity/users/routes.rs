@@ -31,7 +31,9 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     responses((status = OK, body = User)),
 )]
 async fn get_profile(State(state): State<AppState>, user: CurrentUser) -> ApiResult<Json<User>> {
-    Ok(Json(queries::load_user(&state.pool, user.id).await?))
+    Ok(Json(
+        queries::load_user(&state.pool, user.id, state.clock.now()).await?,
+    ))
 }
 
 /// Renames the caller.
@@ -46,8 +48,9 @@ async fn update_profile(
     user: CurrentUser,
     Json(request): Json<UpdateProfileRequest>,
 ) -> ApiResult<Json<User>> {
+    let now = state.clock.now();
     let mut db_transaction = state.pool.begin().await?;
-    let mut profile = queries::lock_user(&mut db_transaction, user.id).await?;
+    let mut profile = queries::lock_user(&mut db_transaction, user.id, now).await?;
     profile.display_name = parse_display_name(&request.display_name)?;
     queries::save_user(&mut db_transaction, &profile).await?;
     // Transactions carry their creator's name.
@@ -69,7 +72,9 @@ async fn list_users(
     State(state): State<AppState>,
     _admin: AdminUser,
 ) -> ApiResult<Json<Vec<User>>> {
-    Ok(Json(queries::list_users(&state.pool, None).await?))
+    Ok(Json(
+        queries::list_users(&state.pool, None, state.clock.now()).await?,
+    ))
 }
 
 /// Creates a user and mails them an invitation code.
@@ -115,7 +120,8 @@ async fn commit_invitation(
     mut db_transaction: PgTransaction<'_>,
     user_id: Uuid,
 ) -> ApiResult<User> {
-    let mut user = queries::lock_user(&mut db_transaction, user_id).await?;
+    let now = state.clock.now();
+    let mut user = queries::lock_user(&mut db_transaction, user_id, now).await?;
     if !user.active || user.invitation_state == InvitationState::Accepted {
         let message = "the user is deactivated or has already accepted an invitation";
         return Err(ApiError::invalid_value("id", message));
@@ -141,6 +147,7 @@ async fn update_user(
     Path(id): Path<Uuid>,
     Json(request): Json<UpdateUserRequest>,
 ) -> ApiResult<Json<User>> {
+    let now = state.clock.now();
     let mut db_transaction = state.pool.begin().await?;
     if request.role == Some(Role::Staff) {
         queries::check_not_last_admin(&mut db_transaction, id, "role").await?;
@@ -149,7 +156,7 @@ async fn update_user(
         queries::check_not_last_admin(&mut db_transaction, id, "active").await?;
     }
 
-    let mut user = queries::lock_user(&mut db_transaction, id).await?;
+    let mut user = queries::lock_user(&mut db_transaction, id, now).await?;
     user.role = request.role.unwrap_or(user.role);
     user.active = request.active.unwrap_or(user.active);
     queries::save_user(&mut db_transaction, &user).await?;
@@ -159,7 +166,7 @@ async fn update_user(
         codes::queries::delete_user_codes(&mut db_transaction, id).await?;
     }
 
-    let updated_user = queries::load_user(&mut *db_transaction, id).await?;
+    let updated_user = queries::load_user(&mut *db_transaction, id, now).await?;
     db_transaction.commit().await?;
     Ok(Json(updated_user))
 }

@@ -28,7 +28,7 @@ async fn get_dashboard(
     user: CurrentUser,
 ) -> ApiResult<Json<Dashboard>> {
     let settings = load_settings(&state.pool).await?;
-    let today = settings.get_today();
+    let today = settings.get_today(state.clock.now());
     let created_by = get_creator_restriction(&user);
     let month = TotalsScope {
         range: ReportPeriod::Month.get_range(today),

@@ -34,7 +34,9 @@ async fn get_report(
     Query(parameters): Query<ReportParameters>,
 ) -> ApiResult<Json<Report>> {
     let settings = load_settings(&state.pool).await?;
-    let start = parameters.start.unwrap_or_else(|| settings.get_today());
+    let start = parameters
+        .start
+        .unwrap_or_else(|| settings.get_today(state.clock.now()));
     check_query_date("start", start)?;
     let (currency, currency_exponent) = match &parameters.currency {
         Some(code) => (code, load_exponent(&state.pool, code).await?),

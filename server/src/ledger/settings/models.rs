@@ -1,4 +1,4 @@
-use chrono::{NaiveDate, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -30,8 +30,8 @@ pub struct Settings {
 
 impl Settings {
     /// Returns the current date in the school's time zone.
-    pub fn get_today(&self) -> NaiveDate {
-        Utc::now().with_timezone(&self.time_zone).date_naive()
+    pub fn get_today(&self, now: DateTime<Utc>) -> NaiveDate {
+        now.with_timezone(&self.time_zone).date_naive()
     }
 
     pub fn check_period_is_open(&self, date: NaiveDate) -> ApiResult<()> {

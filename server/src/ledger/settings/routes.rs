@@ -1,5 +1,5 @@
 use axum::extract::State;
-use chrono::Days;
+use chrono::{DateTime, Days, Utc};
 use chrono_tz::TZ_VARIANTS;
 use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -70,7 +70,13 @@ async fn update_settings(
     let mut db_transaction = state.pool.begin().await?;
     let current_settings = queries::lock_settings_for_update(&mut db_transaction).await?;
     let previous_date = current_settings.closed_through_date;
-    let settings = apply_update(&mut db_transaction, current_settings, request).await?;
+    let settings = apply_update(
+        &mut db_transaction,
+        current_settings,
+        request,
+        state.clock.now(),
+    )
+    .await?;
 
     queries::save_settings(&mut db_transaction, &settings).await?;
     if settings.closed_through_date != previous_date {
@@ -91,6 +97,7 @@ async fn apply_update(
     connection: &mut PgConnection,
     mut settings: Settings,
     request: UpdateSettingsRequest,
+    now: DateTime<Utc>,
 ) -> ApiResult<Settings> {
     if let Some(school_name) = request.school_name {
         settings.school_name = parse_name("school_name", &school_name, MAX_SCHOOL_NAME_LENGTH)?;
@@ -105,7 +112,7 @@ async fn apply_update(
     }
     if let Some(closed_through_date) = request.closed_through_date {
         if let Some(date) = closed_through_date {
-            let yesterday = settings.get_today() - Days::new(1);
+            let yesterday = settings.get_today(now) - Days::new(1);
             check_ledger_date("closed_through_date", date, yesterday)?;
         }
         settings.closed_through_date = closed_through_date;

@@ -1,3 +1,4 @@
+use chrono::{DateTime, Utc};
 use sqlx::{Connection, PgConnection};
 use uuid::Uuid;
 
@@ -22,11 +23,12 @@ pub async fn create_or_replay(
     connection: &mut PgConnection,
     user: &CurrentUser,
     request: &CreateTransactionRequest,
+    now: DateTime<Utc>,
 ) -> ApiResult<Creation> {
     if let Some(id) = queries::find_id_by_client_id(connection, user.id, request.client_id).await? {
         return Ok(Creation::Replayed(id));
     }
-    if let Some(id) = validate_and_insert(connection, user, request).await? {
+    if let Some(id) = validate_and_insert(connection, user, request, now).await? {
         return Ok(Creation::Inserted(id));
     }
     // A concurrent duplicate committed between the lookup and the insertion.
@@ -38,10 +40,11 @@ async fn validate_and_insert(
     connection: &mut PgConnection,
     user: &CurrentUser,
     request: &CreateTransactionRequest,
+    now: DateTime<Utc>,
 ) -> ApiResult<Option<Uuid>> {
     let mut db_transaction = connection.begin().await?;
     let settings = lock_settings_for_share(&mut db_transaction).await?;
-    let fields = validate_creation(&mut db_transaction, &settings, request).await?;
+    let fields = validate_creation(&mut db_transaction, &settings, request, now).await?;
     let status = get_initial_status(user.role, request.is_draft);
     if status == TransactionStatus::Approved {
         settings.check_period_is_open(fields.date)?;

@@ -68,10 +68,11 @@ async fn create_transaction(
     Json(request): Json<CreateTransactionRequest>,
 ) -> ApiResult<(StatusCode, Json<TransactionDetail>)> {
     let mut connection = state.pool.acquire().await?;
-    let (status_code, id) = match create_or_replay(&mut connection, &user, &request).await? {
-        Creation::Inserted(id) => (StatusCode::CREATED, id),
-        Creation::Replayed(id) => (StatusCode::OK, id),
-    };
+    let (status_code, id) =
+        match create_or_replay(&mut connection, &user, &request, state.clock.now()).await? {
+            Creation::Inserted(id) => (StatusCode::CREATED, id),
+            Creation::Replayed(id) => (StatusCode::OK, id),
+        };
     let detail = load_transaction_detail(&mut connection, &user, id).await?;
     Ok((status_code, Json(detail)))
 }
@@ -121,7 +122,14 @@ async fn update_transaction(
         let current = queries::find_transaction(&mut db_transaction, id)
             .await?
             .ok_or(ApiError::NotFound)?;
-        let fields = validate_update(&mut db_transaction, &settings, current, request).await?;
+        let fields = validate_update(
+            &mut db_transaction,
+            &settings,
+            current,
+            request,
+            state.clock.now(),
+        )
+        .await?;
         queries::update_fields(&mut db_transaction, id, &fields).await?;
         apply_transition(&mut db_transaction, transition).await?;
     }

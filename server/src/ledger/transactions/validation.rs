@@ -1,4 +1,4 @@
-use chrono::{Days, NaiveDate};
+use chrono::{DateTime, Days, NaiveDate, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -20,6 +20,7 @@ pub(super) async fn validate_creation(
     connection: &mut PgConnection,
     settings: &Settings,
     request: &CreateTransactionRequest,
+    now: DateTime<Utc>,
 ) -> ApiResult<TransactionFields> {
     if request.currency != settings.currency {
         let message = format!("currency must be the school's, {}", settings.currency);
@@ -37,7 +38,7 @@ pub(super) async fn validate_creation(
         payment_method_id: request.payment_method_id,
         description: parse_free_text("description", request.description.as_deref())?,
     };
-    check_date(settings, fields.date)?;
+    check_date(settings, fields.date, now)?;
     check_category(connection, fields.category_id, fields.r#type).await?;
     check_payment_method(connection, fields.payment_method_id).await?;
     Ok(fields)
@@ -49,6 +50,7 @@ pub(super) async fn validate_update(
     settings: &Settings,
     current: Transaction,
     request: UpdateTransactionRequest,
+    now: DateTime<Utc>,
 ) -> ApiResult<TransactionFields> {
     let description = request.description.unwrap_or(current.description);
     let fields = TransactionFields {
@@ -62,7 +64,7 @@ pub(super) async fn validate_update(
         description: parse_free_text("description", description.as_deref())?,
     };
     if fields.date != current.date {
-        check_date(settings, fields.date)?;
+        check_date(settings, fields.date, now)?;
     }
     if fields.category_id != current.category_id || fields.r#type != current.r#type {
         check_category(connection, fields.category_id, fields.r#type).await?;
@@ -89,8 +91,8 @@ fn parse_amount(amount_minor: i64) -> ApiResult<i32> {
         })
 }
 
-fn check_date(settings: &Settings, date: NaiveDate) -> ApiResult<()> {
-    let tomorrow = settings.get_today() + Days::new(1);
+fn check_date(settings: &Settings, date: NaiveDate, now: DateTime<Utc>) -> ApiResult<()> {
+    let tomorrow = settings.get_today(now) + Days::new(1);
     check_ledger_date("date", date, tomorrow)
 }
 

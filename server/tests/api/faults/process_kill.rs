@@ -2,6 +2,7 @@
 
 use std::time::Duration;
 
+use chrono::Utc;
 use futures_util::future::join_all;
 use reqwest::multipart::{Form, Part};
 use reqwest::{Client, RequestBuilder};
@@ -169,7 +170,8 @@ async fn assert_statuses_match_events(pool: &PgPool) {
 async fn a_killed_server_loses_no_acknowledged_write(pool: PgPool) {
     let kill_count =
         std::env::var("KILL_COUNT").map_or(DEFAULT_KILL_COUNT, |count| count.parse().unwrap());
-    let school = TestSchool::new(pool.clone()).await;
+    // The server process checks access tokens against the system clock.
+    let school = TestSchool::with_time(pool.clone(), Utc::now()).await;
     let client = Client::builder().no_proxy().build().unwrap();
 
     let mut writes = Vec::new();

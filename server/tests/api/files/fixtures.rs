@@ -4,7 +4,7 @@ use axum::http::Method;
 use serde_json::Value;
 
 use crate::ledger::fixtures::{TestSchool, get_action_path};
-use crate::support::{TestResponse, TestUser};
+use crate::support::{TestClient, TestResponse};
 
 pub const JPEG: &[u8] = b"\xff\xd8\xff\xe0 image data";
 pub const PNG: &[u8] = b"\x89PNG\r\n\x1a\n image data";
@@ -17,14 +17,14 @@ pub fn build_jpeg(byte_count: usize) -> Vec<u8> {
     content
 }
 
-pub async fn upload_file(user: &TestUser, transaction: &Value, content: &[u8]) -> TestResponse {
+pub async fn upload_file(user: &TestClient, transaction: &Value, content: &[u8]) -> TestResponse {
     let key = uuid::Uuid::new_v4().to_string();
     upload_file_with_key(user, transaction, content, &key).await
 }
 
 /// The part declares a JPEG type and a relative path as its file name, regardless of `content`.
 pub async fn upload_file_with_key(
-    user: &TestUser,
+    user: &TestClient,
     transaction: &Value,
     content: &[u8],
     key: &str,

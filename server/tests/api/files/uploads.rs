@@ -134,8 +134,9 @@ async fn an_upload_returns_a_rejected_transaction_to_draft(pool: PgPool) {
 async fn only_the_creator_can_upload(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let draft = school.create_draft().await;
+    let other_staff = school.add_staff().await;
 
-    upload_file(&school.add_staff().await, &draft, JPEG)
+    upload_file(&other_staff, &draft, JPEG)
         .await
         .assert_error(404, "not_found");
     upload_file(&school.admin, &draft, JPEG)

@@ -1,3 +1,4 @@
+use chrono::TimeDelta;
 use ledgerline_server::identity::delete_expired_rows;
 use ledgerline_server::mail::send_due_mail;
 use serde_json::{Value, json};
@@ -20,11 +21,6 @@ async fn get_invitation_state(admin: &TestUser) -> Value {
     let users = admin.get("/users").await.json();
     assert_eq!(users[1]["email"], INVITED_EMAIL);
     users[1]["invitation_state"].clone()
-}
-
-async fn age_codes_by_seven_days(app: &TestApp) {
-    let sql = "UPDATE verification_codes SET expires_at = expires_at - interval '168 hours'";
-    app.execute_sql(sql).await;
 }
 
 #[sqlx::test]
@@ -95,8 +91,9 @@ async fn an_invitation_expires_after_seven_days(pool: PgPool) {
     let (admin, _) = create_invitation(&app).await;
     let code = receive_code(&app, &mut smtp).await;
 
-    age_codes_by_seven_days(&app).await;
+    app.clock.advance_time(TimeDelta::days(7));
 
+    let admin = app.add_session(&admin).await;
     assert_eq!(get_invitation_state(&admin).await, "expired");
     let response = set_password(&app, INVITED_EMAIL, &code).await;
     response.assert_invalid_field("invalid_code", "code");
@@ -106,9 +103,11 @@ async fn an_invitation_expires_after_seven_days(pool: PgPool) {
 async fn the_expiry_job_deletes_the_unsent_mail_of_an_expired_code(pool: PgPool) {
     let app = TestApp::new(pool);
     create_invitation(&app).await;
-    age_codes_by_seven_days(&app).await;
+    app.clock.advance_time(TimeDelta::days(7));
 
-    delete_expired_rows(&app.pool).await.unwrap();
+    delete_expired_rows(&app.pool, app.state.clock.now())
+        .await
+        .unwrap();
 
     assert_eq!(app.count_rows("queued_mail").await, 0);
 }
@@ -118,7 +117,7 @@ async fn a_password_reset_does_not_renew_an_expired_invitation(pool: PgPool) {
     let (app, mut smtp) = create_app_with_smtp(pool).await;
     create_invitation(&app).await;
     receive_code(&app, &mut smtp).await;
-    age_codes_by_seven_days(&app).await;
+    app.clock.advance_time(TimeDelta::days(7));
 
     request_reset(&app, INVITED_EMAIL).await.assert_success();
 

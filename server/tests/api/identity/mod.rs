@@ -39,7 +39,12 @@ async fn request_reset(app: &TestApp, email: &str) -> TestResponse {
     app.anonymous.post("/auth/password-reset", body).await
 }
 
-async fn set_password(app: &TestApp, email: &str, code: &str) -> TestResponse {
+pub async fn refresh_session(app: &TestApp, refresh_token: &str) -> TestResponse {
+    let body = json!({"refresh_token": refresh_token});
+    app.anonymous.post("/auth/refresh", body).await
+}
+
+pub async fn set_password(app: &TestApp, email: &str, code: &str) -> TestResponse {
     let body = json!({"email": email, "code": code, "password": NEW_PASSWORD});
     app.anonymous.post("/auth/set-password", body).await
 }

@@ -1,3 +1,4 @@
+use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -82,8 +83,7 @@ async fn a_challenge_expires_after_five_minutes(pool: PgPool) {
     let (_, mut authenticator) = create_staff_with_passkey(&app).await;
     let login = authenticator.build_login(&app).await;
 
-    let sql = "UPDATE passkey_challenges SET expires_at = expires_at - interval '5 minutes'";
-    app.execute_sql(sql).await;
+    app.clock.advance_time(TimeDelta::minutes(5));
 
     let response = app.anonymous.post("/auth/login", login).await;
     response.assert_error(401, "invalid_credentials");

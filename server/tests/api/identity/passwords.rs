@@ -1,3 +1,4 @@
+use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
@@ -102,8 +103,7 @@ async fn five_concurrent_failures_invalidate_a_code(pool: PgPool) {
 async fn a_reset_code_expires_after_30_minutes(pool: PgPool) {
     let (app, staff, code) = start_reset(pool).await;
 
-    let sql = "UPDATE verification_codes SET expires_at = expires_at - interval '30 minutes'";
-    app.execute_sql(sql).await;
+    app.clock.advance_time(TimeDelta::minutes(30));
 
     let response = set_password(&app, &staff.email, &code).await;
     response.assert_error(422, "invalid_code");

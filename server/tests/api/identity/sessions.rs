@@ -1,45 +1,32 @@
-use jsonwebtoken::{EncodingKey, Header, get_current_timestamp};
+use chrono::TimeDelta;
 use ledgerline_server::identity::delete_expired_rows;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{PASSWORD, TestApp, TestResponse, TestUser};
-
-async fn refresh_session(app: &TestApp, refresh_token: &str) -> TestResponse {
-    let body = json!({"refresh_token": refresh_token});
-    app.anonymous.post("/auth/refresh", body).await
-}
-
-async fn get_profile_with_new_token(user: &TestUser, secret: &str, expiry: u64) -> TestResponse {
-    let claims = json!({"sid": user.session_id, "exp": expiry});
-    let key = EncodingKey::from_secret(secret.as_bytes()).unwrap();
-    let token = jsonwebtoken::encode(&Header::default(), &claims, &key).unwrap();
-    user.with_access_token(&token).get("/me").await
-}
+use super::refresh_session;
+use crate::support::{PASSWORD, TestApp};
 
 #[sqlx::test]
-async fn an_access_token_is_rejected_after_its_expiry(pool: PgPool) {
+async fn an_access_token_expires_after_15_minutes(pool: PgPool) {
     let app = TestApp::new(pool);
     let staff = app.create_staff().await;
-    let secret = &app.state.config.jwt_secret;
-    let now = get_current_timestamp();
 
-    let unexpired = get_profile_with_new_token(&staff, secret, now + 600).await;
-    let expired = get_profile_with_new_token(&staff, secret, now - 1).await;
+    app.clock.advance_time(TimeDelta::minutes(15));
+    staff.get("/me").await.assert_success();
 
-    unexpired.assert_success();
-    expired.assert_error(401, "unauthorized");
+    app.clock.advance_time(TimeDelta::seconds(1));
+    staff.get("/me").await.assert_error(401, "unauthorized");
 }
 
 #[sqlx::test]
 async fn an_access_token_signed_with_another_secret_is_rejected(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let staff = app.create_staff().await;
+    let app = TestApp::new(pool.clone());
+    let other_app = TestApp::with_variables(pool, &[("JWT_SECRET", &"x".repeat(32))]);
+    let staff = other_app.create_staff().await;
 
-    let expiry = get_current_timestamp() + 600;
-    let response = get_profile_with_new_token(&staff, &"x".repeat(32), expiry).await;
+    let client = app.anonymous.with_access_token(&staff.access_token);
 
-    response.assert_error(401, "unauthorized");
+    client.get("/me").await.assert_error(401, "unauthorized");
 }
 
 #[sqlx::test]
@@ -77,10 +64,14 @@ async fn both_tokens_of_an_expired_session_are_rejected(pool: PgPool) {
     let app = TestApp::new(pool);
     let staff = app.create_staff().await;
 
-    app.execute_sql("UPDATE sessions SET expires_at = now()")
-        .await;
+    app.clock
+        .advance_time(TimeDelta::hours(24) - TimeDelta::minutes(1));
+    let tokens = refresh_session(&app, &staff.refresh_token).await.json();
+    let client = staff.with_access_token(tokens["access_token"].as_str().unwrap());
 
-    staff.get("/me").await.assert_error(401, "session_expired");
+    app.clock.advance_time(TimeDelta::minutes(1));
+
+    client.get("/me").await.assert_error(401, "session_expired");
     let response = refresh_session(&app, &staff.refresh_token).await;
     response.assert_error(401, "session_expired");
 }
@@ -163,11 +154,12 @@ async fn another_users_session_cannot_be_revoked(pool: PgPool) {
 async fn the_expiry_job_deletes_only_expired_sessions(pool: PgPool) {
     let app = TestApp::new(pool);
     app.create_staff().await;
-    app.execute_sql("UPDATE sessions SET expires_at = now()")
-        .await;
+    app.clock.advance_time(TimeDelta::hours(24));
     let admin = app.create_admin().await;
 
-    delete_expired_rows(&app.pool).await.unwrap();
+    delete_expired_rows(&app.pool, app.state.clock.now())
+        .await
+        .unwrap();
 
     assert_eq!(app.count_rows("sessions").await, 1);
     admin.get("/me").await.assert_success();

@@ -1,8 +1,9 @@
+use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::count_status;
+use super::{count_status, refresh_session};
 use crate::support::{PASSWORD, TestApp};
 
 async fn fail_sign_ins(app: &TestApp, email: &str, attempt_count: usize) {
@@ -65,15 +66,16 @@ async fn a_session_lasts_30_days_with_remember_me_and_24_hours_without(pool: PgP
 
     for (remember_me, expected_hours) in [(true, 30 * 24), (false, 24)] {
         let body = json!({"email": staff.email, "password": PASSWORD, "remember_me": remember_me});
-        app.anonymous
-            .post("/auth/login", body)
-            .await
-            .assert_success();
+        let tokens = app.anonymous.post("/auth/login", body).await.json();
+        let refresh_token = tokens["refresh_token"].as_str().unwrap();
 
-        let sql = "SELECT (extract(epoch FROM expires_at - created_at) / 3600)::integer
-                   FROM sessions ORDER BY created_at DESC LIMIT 1";
-        let hours: i32 = sqlx::query_scalar(sql).fetch_one(&app.pool).await.unwrap();
-        assert_eq!(hours, expected_hours);
+        app.clock
+            .advance_time(TimeDelta::hours(expected_hours) - TimeDelta::seconds(1));
+        refresh_session(&app, refresh_token).await.assert_success();
+
+        app.clock.advance_time(TimeDelta::seconds(1));
+        let response = refresh_session(&app, refresh_token).await;
+        response.assert_error(401, "session_expired");
     }
 }
 
@@ -96,8 +98,7 @@ async fn the_failure_count_restarts_after_15_minutes(pool: PgPool) {
     let staff = app.create_staff().await;
     fail_sign_ins(&app, &staff.email, 10).await;
 
-    app.execute_sql("UPDATE rate_limits SET expires_at = expires_at - interval '15 minutes'")
-        .await;
+    app.clock.advance_time(TimeDelta::minutes(15));
 
     fail_sign_ins(&app, &staff.email, 9).await;
     app.log_in(&staff.email, PASSWORD).await.assert_success();

@@ -2,6 +2,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use crate::ledger::fixtures::{TestSchool, assert_fields, collect_field, get_path, post_action};
+use crate::support::TODAY;
 
 /// Closes through the date of the fixture's transactions.
 async fn close_period(school: &TestSchool) {
@@ -72,7 +73,7 @@ async fn reopening_permits_the_approval(pool: PgPool) {
 #[sqlx::test]
 async fn only_a_past_date_can_be_closed(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let changes = json!({"closed_through_date": school.pin_today().await});
+    let changes = json!({"closed_through_date": TODAY});
 
     let response = school.admin.patch("/settings", changes).await;
 

@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::ledger::fixtures::{TestSchool, assert_fields, collect_field, get_path, post_action};
-use crate::support::TestUser;
+use crate::support::{TODAY, TestUser};
 
 async fn get_dashboard(user: &TestUser) -> Value {
     user.get("/dashboard").await.json()
@@ -12,12 +12,11 @@ async fn get_dashboard(user: &TestUser) -> Value {
 #[sqlx::test]
 async fn a_new_school_has_zero_totals_and_no_transactions(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let today = school.pin_today().await;
 
     assert_eq!(
         get_dashboard(&school.staff).await,
         json!({
-            "today": today, "currency": "USD", "currency_exponent": 2, "other_currencies": [],
+            "today": TODAY, "currency": "USD", "currency_exponent": 2, "other_currencies": [],
             "income_minor": 0, "expense_minor": 0, "net_minor": 0, "pending_count": 0,
             "today_count": 0, "today_transactions": [], "recent_transactions": [],
         }),
@@ -27,9 +26,7 @@ async fn a_new_school_has_zero_totals_and_no_transactions(pool: PgPool) {
 #[sqlx::test]
 async fn a_submission_counts_as_pending_until_it_is_approved(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let transaction = school
-        .create_pending(json!({"date": school.pin_today().await}))
-        .await;
+    let transaction = school.create_pending(json!({"date": TODAY})).await;
     for user in [&school.staff, &school.admin] {
         assert_fields(
             &get_dashboard(user).await,
@@ -52,7 +49,7 @@ async fn a_submission_counts_as_pending_until_it_is_approved(pool: PgPool) {
 #[sqlx::test]
 async fn the_totals_cover_this_month(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let first_day = school.pin_today().await.with_day(1).unwrap();
+    let first_day = TODAY.with_day(1).unwrap();
     school
         .create_approved(json!({"date": first_day - Days::new(1)}))
         .await;
@@ -72,11 +69,10 @@ async fn the_totals_cover_this_month(pool: PgPool) {
 #[sqlx::test]
 async fn another_currency_is_listed_but_not_summed(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let today = school.pin_today().await;
-    school.create_approved(json!({"date": today})).await;
+    school.create_approved(json!({"date": TODAY})).await;
     school.update_settings(json!({"currency": "JPY"})).await;
     school
-        .create_approved(json!({"date": today, "currency": "JPY", "amount_minor": 8000}))
+        .create_approved(json!({"date": TODAY, "currency": "JPY", "amount_minor": 8000}))
         .await;
 
     assert_fields(
@@ -88,9 +84,8 @@ async fn another_currency_is_listed_but_not_summed(pool: PgPool) {
 #[sqlx::test]
 async fn a_deleted_transaction_is_excluded(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let today = school.pin_today().await;
     let before = get_dashboard(&school.admin).await;
-    let transaction = school.create_approved(json!({"date": today})).await;
+    let transaction = school.create_approved(json!({"date": TODAY})).await;
 
     school
         .admin
@@ -119,12 +114,11 @@ async fn recent_transactions_are_the_last_ten_created_regardless_of_date(pool: P
 #[sqlx::test]
 async fn todays_transactions_are_the_newest_fifty_of_the_count(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let today = school.pin_today().await;
     for _ in 0..51 {
-        school.create_pending(json!({"date": today})).await;
+        school.create_pending(json!({"date": TODAY})).await;
     }
     school
-        .create_pending(json!({"date": today - Days::new(1)}))
+        .create_pending(json!({"date": TODAY - Days::new(1)}))
         .await;
 
     let dashboard = get_dashboard(&school.staff).await;

@@ -2,13 +2,13 @@
 
 use std::time::Duration;
 
-use chrono::{NaiveDate, Timelike, Utc};
+use chrono::{DateTime, Utc};
 use ledgerline_server::identity::Role;
 use serde_json::{Value, json};
 use sqlx::{PgPool, PgTransaction};
 use uuid::Uuid;
 
-use crate::support::{TestApp, TestResponse, TestUser};
+use crate::support::{TestApp, TestClient, TestResponse, TestUser};
 
 /// A school with the seeded categories and payment methods, one staff member and one admin.
 pub struct TestSchool {
@@ -21,7 +21,16 @@ pub struct TestSchool {
 
 impl TestSchool {
     pub async fn new(pool: PgPool) -> Self {
+        Self::from_app(TestApp::new(pool)).await
+    }
+
+    pub async fn with_time(pool: PgPool, time: DateTime<Utc>) -> Self {
         let app = TestApp::new(pool);
+        app.clock.set_time(time);
+        Self::from_app(app).await
+    }
+
+    async fn from_app(app: TestApp) -> Self {
         let staff = app.create_staff().await;
         Self {
             admin: app.create_admin().await,
@@ -107,16 +116,6 @@ impl TestSchool {
         self.admin.patch(&path, json!({"archived": true})).await
     }
 
-    /// Moves the school to a time zone where it is about noon, so that the date cannot change
-    /// during the test, and returns that date.
-    pub async fn pin_today(&self) -> NaiveDate {
-        let now = Utc::now();
-        let hours_behind_utc = i64::from(now.hour()) - 12;
-        let time_zone = format!("Etc/GMT{hours_behind_utc:+}");
-        self.update_settings(json!({"time_zone": time_zone})).await;
-        now.date_naive()
-    }
-
     /// Waits until `expected_count` database sessions are blocked by a lock.
     pub async fn wait_for_blocked_sessions(&self, expected_count: i64) {
         let query = "SELECT count(*) FROM pg_stat_activity
@@ -173,7 +172,7 @@ pub fn collect_field(records: &Value, field: &str) -> Vec<Value> {
 }
 
 /// Returns the numbers of the transactions that `GET /transactions?{query}` lists for `user`.
-pub async fn list_numbers(user: &TestUser, query: &str) -> Vec<Value> {
+pub async fn list_numbers(user: &TestClient, query: &str) -> Vec<Value> {
     let page = user.get(&format!("/transactions?{query}")).await.json();
     collect_field(&page["items"], "number")
 }

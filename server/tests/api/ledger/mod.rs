@@ -3,6 +3,7 @@ mod bulk_review;
 mod categories;
 mod closings;
 mod dashboard;
+mod date_boundaries;
 mod duplicates;
 pub mod fixtures;
 mod payment_methods;

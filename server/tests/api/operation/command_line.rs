@@ -1,5 +1,6 @@
 use std::process::{Output, Stdio};
 
+use chrono::Utc;
 use serde_json::{Value, json};
 use sqlx::{ConnectOptions, PgPool};
 use tokio::io::{AsyncBufReadExt, AsyncReadExt, AsyncWriteExt, BufReader};
@@ -106,6 +107,8 @@ async fn reset_password_revokes_sessions(pool: PgPool) {
 #[sqlx::test]
 async fn the_log_identifies_a_request_without_credentials_or_user_text(pool: PgPool) {
     let app = TestApp::new(pool);
+    // The server process checks access tokens against the system clock.
+    app.clock.set_time(Utc::now());
     let staff = app.create_staff().await;
     let mut server = spawn_command(&app, &["serve"]);
     let mut stdout = BufReader::new(server.stdout.take().unwrap());

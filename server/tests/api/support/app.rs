@@ -1,6 +1,7 @@
 use std::net::SocketAddr;
 use std::ops::Deref;
 use std::path::Path;
+use std::sync::Arc;
 
 use argon2::{Argon2, Params, PasswordHasher};
 use ledgerline_server::config::{Config, Environment};
@@ -17,7 +18,7 @@ use tokio::net::TcpListener;
 use tokio::task::JoinHandle;
 use uuid::Uuid;
 
-use super::{TestClient, TestResponse};
+use super::{TestClient, TestClock, TestResponse};
 
 /// The password of every user that [`TestApp`] creates.
 pub const PASSWORD: &str = "correct horse battery";
@@ -26,6 +27,7 @@ pub const PASSWORD: &str = "correct horse battery";
 pub struct TestApp {
     pub pool: PgPool,
     pub state: AppState,
+    pub clock: Arc<TestClock>,
     pub anonymous: TestClient,
     _media_directory: TempDir,
 }
@@ -77,11 +79,13 @@ impl TestApp {
         let media_directory = TempDir::new().unwrap();
         let environment = build_environment(media_directory.path(), variables);
         let config = Config::from_environment(&environment).unwrap();
-        let state = AppState::new(pool.clone(), config).unwrap();
+        let clock = Arc::new(TestClock::default());
+        let state = AppState::new(pool.clone(), config, clock.clone()).unwrap();
         Self {
             anonymous: TestClient::new(build_router(&state)),
             pool,
             state,
+            clock,
             _media_directory: media_directory,
         }
     }
@@ -139,12 +143,13 @@ impl TestApp {
     }
 
     async fn start_session(&self, user_id: Uuid, email: String) -> TestUser {
-        let session = NewSession::new(false, None).unwrap();
+        let now = self.state.clock.now();
+        let session = NewSession::new(false, None, now).unwrap();
         let session_id = insert_session(&self.pool, user_id, &session).await.unwrap();
         let access_token = self
             .state
             .signing_keys
-            .sign_access_token(session_id)
+            .sign_access_token(session_id, now)
             .unwrap();
         TestUser {
             client: self.anonymous.with_access_token(&access_token),

@@ -2,6 +2,7 @@
 
 mod app;
 mod client;
+mod clock;
 mod live_socket;
 mod response;
 mod smtp_server;
@@ -10,6 +11,7 @@ use std::time::Duration;
 
 pub use app::{PASSWORD, TestApp, TestServer, TestUser, build_environment};
 pub use client::TestClient;
+pub use clock::{TODAY, TestClock};
 pub use live_socket::LiveSocket;
 pub use response::TestResponse;
 pub use smtp_server::SmtpServer;

@@ -4,6 +4,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::ledger::fixtures::{TestSchool, assert_fields, collect_field};
+use crate::support::TODAY;
 
 #[sqlx::test]
 async fn a_staff_transaction_starts_pending_with_the_values_sent(pool: PgPool) {
@@ -59,7 +60,7 @@ async fn values_at_the_limits_are_accepted(pool: PgPool) {
         json!({"amount_minor": 1}),
         json!({"amount_minor": 100_000_000}),
         json!({"date": "2000-01-01"}),
-        json!({"date": school.pin_today().await + Days::new(1)}),
+        json!({"date": TODAY + Days::new(1)}),
         json!({"description": "🎻".repeat(500)}),
     ] {
         assert_fields(&school.create_pending(values.clone()).await, values);
@@ -69,7 +70,7 @@ async fn values_at_the_limits_are_accepted(pool: PgPool) {
 #[sqlx::test]
 async fn an_invalid_value_is_rejected_with_its_field_and_cause(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let day_after_tomorrow = school.pin_today().await + Days::new(2);
+    let day_after_tomorrow = TODAY + Days::new(2);
     let income_category_id = school.get_category_id("Admission");
     let unknown_id = uuid::Uuid::new_v4();
     for (field, value, expected_code) in [

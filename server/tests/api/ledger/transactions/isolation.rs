@@ -4,6 +4,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use crate::ledger::fixtures::{TestSchool, get_path, list_numbers};
+use crate::support::TODAY;
 
 #[sqlx::test]
 async fn another_users_transaction_is_indistinguishable_from_a_missing_one(pool: PgPool) {
@@ -56,12 +57,11 @@ async fn no_filter_widens_the_access_of_staff(pool: PgPool) {
 #[sqlx::test]
 async fn the_staff_dashboard_ignores_other_users(pool: PgPool) {
     let school = TestSchool::new(pool).await;
-    let today = school.pin_today().await;
     let before = school.staff.get("/dashboard").await.json();
 
     for user in [&school.admin, &school.add_staff().await] {
         school
-            .post_transaction(user, json!({"date": today}))
+            .post_transaction(user, json!({"date": TODAY}))
             .await
             .assert_success();
     }
