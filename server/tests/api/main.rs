@@ -9,4 +9,5 @@ mod live;
 mod mail;
 mod openapi;
 mod operation;
+mod released_data;
 mod support;

@@ -1,0 +1,6 @@
+//! Opens the data that release 1.0.0 wrote, after the current migrations.
+//! `tests/released/README.md` describes that data.
+
+mod fixtures;
+mod identity;
+mod ledger;
