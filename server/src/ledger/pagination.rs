@@ -4,6 +4,7 @@ use base64::Engine;
 use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Deserialize;
+use sqlx::{Postgres, QueryBuilder};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
@@ -23,7 +24,7 @@ pub struct PageParameters {
     limit: Option<i64>,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
+#[derive(Clone, Copy, Debug)]
 pub struct Cursor {
     pub date: NaiveDate,
     pub timestamp: DateTime<Utc>,
@@ -60,9 +61,11 @@ fn parse_limit(limit: i64) -> ApiResult<u16> {
 }
 
 impl PageRequest {
-    /// Returns the SQL `LIMIT`. The extra row shows whether another page follows.
-    pub fn get_row_limit(self) -> i64 {
-        i64::from(self.limit) + 1
+    /// Appends the `LIMIT` clause. The extra row shows whether another page follows.
+    ///
+    /// The count is a literal, because PostgreSQL would plan each execution of a bound one.
+    pub fn push_limit(self, query: &mut QueryBuilder<Postgres>) {
+        query.push(" LIMIT ").push(self.limit + 1);
     }
 
     pub fn build_page<T>(self, mut rows: Vec<T>, get_cursor: impl Fn(&T) -> Cursor) -> Page<T> {

@@ -1,11 +1,16 @@
 //! Sums of approved transactions. Amounts in different currencies are never added.
 
 use serde::Serialize;
-use sqlx::PgExecutor;
+use sqlx::{FromRow, PgExecutor, QueryBuilder};
 use utoipa::ToSchema;
-use uuid::Uuid;
 
-use super::periods::DateRange;
+use super::transactions::filter::TransactionFilter;
+use super::transactions::models::TransactionStatus::{Approved, Pending};
+
+/// The select list of the sums `income_minor` and `expense_minor`.
+pub const SUM_COLUMNS: &str = "
+    coalesce(sum(amount_minor) FILTER (WHERE type = 'income'), 0) AS income_minor,
+    coalesce(sum(amount_minor) FILTER (WHERE type = 'expense'), 0) AS expense_minor";
 
 #[derive(Clone, Copy, Default, Serialize, ToSchema)]
 pub struct Totals {
@@ -24,66 +29,43 @@ impl Totals {
     }
 }
 
-/// The transactions that a total covers.
-#[derive(Clone, Copy)]
-pub struct TotalsScope<'a> {
-    pub range: DateRange,
-    pub currency: &'a str,
-    /// `None` covers every user.
-    pub created_by: Option<Uuid>,
+/// Narrows `filter` to the transactions that count in a total in `currency`.
+pub fn build_totals_filter(filter: &TransactionFilter, currency: &str) -> TransactionFilter {
+    filter.clone().with_status(Approved).with_currency(currency)
 }
 
 pub async fn sum_totals(
     executor: impl PgExecutor<'_>,
-    scope: TotalsScope<'_>,
+    filter: &TransactionFilter,
+    currency: &str,
 ) -> sqlx::Result<Totals> {
-    let row = sqlx::query!(
-        r#"SELECT coalesce(sum(amount_minor) FILTER (WHERE type = 'income'), 0) AS "income_minor!",
-            coalesce(sum(amount_minor) FILTER (WHERE type = 'expense'), 0) AS "expense_minor!"
-        FROM transactions
-        WHERE status = 'approved' AND date BETWEEN $1 AND $2 AND currency = $3
-            AND ($4::uuid IS NULL OR created_by = $4)"#,
-        scope.range.from,
-        scope.range.to,
-        scope.currency,
-        scope.created_by,
-    )
-    .fetch_one(executor)
-    .await?;
-    Ok(Totals::new(row.income_minor, row.expense_minor))
+    let mut query = QueryBuilder::new(format!("SELECT {SUM_COLUMNS} FROM transactions"));
+    build_totals_filter(filter, currency).push_where_clause(&mut query);
+    let (income_minor, expense_minor) = query.build_query_as().fetch_one(executor).await?;
+    Ok(Totals::new(income_minor, expense_minor))
 }
 
-/// What the totals of a scope leave out.
+/// The transactions that match a filter but are excluded from its totals in one currency.
+#[derive(FromRow)]
 pub struct Exclusions {
-    /// Ordered by code.
+    /// The currencies of the other approved transactions, ordered by code.
     pub other_currencies: Vec<String>,
-    /// In every currency.
+    /// The number of pending transactions, in every currency.
     pub pending_count: i64,
 }
 
 pub async fn find_exclusions(
     executor: impl PgExecutor<'_>,
-    scope: TotalsScope<'_>,
+    filter: &TransactionFilter,
+    currency: &str,
 ) -> sqlx::Result<Exclusions> {
-    sqlx::query_as!(
-        Exclusions,
-        r#"WITH in_range AS NOT MATERIALIZED (
-            SELECT status, currency
-            FROM transactions
-            WHERE date BETWEEN $1 AND $2 AND ($4::uuid IS NULL OR created_by = $4)
-        )
-        SELECT (SELECT count(*) FROM in_range WHERE status = 'pending') AS "pending_count!",
-            ARRAY(
-                SELECT DISTINCT currency
-                FROM in_range
-                WHERE status = 'approved' AND currency <> $3
-                ORDER BY currency
-            ) AS "other_currencies!""#,
-        scope.range.from,
-        scope.range.to,
-        scope.currency,
-        scope.created_by,
-    )
-    .fetch_one(executor)
-    .await
+    let pending_filter = filter.clone().with_status(Pending);
+    let approved_filter = filter.clone().with_status(Approved);
+    let mut query = QueryBuilder::new("SELECT (SELECT count(*) FROM transactions");
+    pending_filter.push_where_clause(&mut query);
+    query.push(") AS pending_count, ARRAY(SELECT DISTINCT currency FROM transactions");
+    approved_filter.push_where_clause(&mut query);
+    query.push(" AND currency <> ").push_bind(currency);
+    query.push(" ORDER BY currency) AS other_currencies");
+    query.build_query_as().fetch_one(executor).await
 }

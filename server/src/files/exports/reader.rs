@@ -56,7 +56,7 @@ impl SnapshotReader {
                 cursor,
                 limit: BATCH_SIZE,
             };
-            let page = list_transactions(&mut self.snapshot, filter, request).await?;
+            let page = list_transactions(&mut *self.snapshot, filter, request).await?;
             let receipts = match format {
                 ExportFormat::Zip => list_receipts(&mut self.snapshot, &page.items).await?,
                 ExportFormat::Csv | ExportFormat::Xlsx => Vec::new(),

@@ -57,7 +57,7 @@ async fn export_transactions(
     Query(mut parameters): Query<FilterParameters>,
 ) -> ApiResult<Response> {
     parameters.status.get_or_insert(TransactionStatus::Approved);
-    let filter = TransactionFilter::new(&user, parameters)?;
+    let filter = TransactionFilter::parse(&user, parameters)?;
     // The file is complete before the response starts, so a failure cannot truncate the export.
     let file = create_export_file(&state, &filter, format).await?;
     let file_name = format!("entries.{}", format.get_file_extension());

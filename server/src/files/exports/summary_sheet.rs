@@ -36,6 +36,7 @@ impl Summary {
             return;
         }
         let month = transaction
+            .values
             .date
             .with_day(1)
             .expect("every month has a day 1");
@@ -44,9 +45,9 @@ impl Summary {
         sums.months.insert(month);
         let sums_by_month = sums
             .by_category_and_month
-            .entry(transaction.category_id)
+            .entry(transaction.values.category_id)
             .or_default();
-        *sums_by_month.entry(month).or_default() += i64::from(transaction.amount_minor);
+        *sums_by_month.entry(month).or_default() += transaction.values.amount_minor;
     }
 
     pub fn build_sheet(&self, references: &ReferenceData) -> Result<Worksheet, XlsxError> {

@@ -49,18 +49,19 @@ pub fn build_row<'a>(
     transaction: &'a Transaction,
     references: &'a ReferenceData,
 ) -> [Cell<'a>; COLUMN_COUNT] {
+    let values = &transaction.values;
     let reviewer_name = transaction
         .reviewed_by
         .map(|id| references.user_names[&id].as_str());
     [
         Cell::Integer(transaction.number),
-        Cell::Date(transaction.date),
-        Cell::Text(get_type_label(transaction.r#type)),
-        Cell::Text(&references.categories[&transaction.category_id].name),
-        Cell::Text(&references.payment_method_names[&transaction.payment_method_id]),
-        Cell::Text(transaction.description.as_deref().unwrap_or_default()),
+        Cell::Date(values.date),
+        Cell::Text(get_type_label(values.r#type)),
+        Cell::Text(&references.categories[&values.category_id].name),
+        Cell::Text(&references.payment_method_names[&values.payment_method_id]),
+        Cell::Text(values.description.as_deref().unwrap_or_default()),
         Cell::Amount(Amount {
-            minor_units: transaction.amount_minor.into(),
+            minor_units: values.amount_minor,
             exponent: transaction.currency_exponent,
         }),
         Cell::Text(&transaction.currency),

@@ -8,14 +8,9 @@ use super::models::{
 };
 use crate::error::{ApiError, ApiResult};
 use crate::identity::CurrentUser;
-use crate::ledger::settings::models::Settings;
-use crate::ledger::settings::queries::lock_settings_for_share;
-use crate::ledger::transactions::models::{LockedTransaction, TransactionStatus};
-use crate::ledger::transactions::queries::{lock_transactions, update_status};
 use crate::ledger::transactions::transitions::Action;
 use crate::ledger::transactions::validation::parse_free_text;
-use crate::ledger::transactions::writes::{WriteRequest, check_write};
-use crate::live::{self, Change};
+use crate::ledger::transactions::writes::{WriteRequest, apply_writes};
 
 const MAX_ITEM_COUNT: usize = 200;
 
@@ -25,70 +20,37 @@ pub async fn review_transactions(
     reviewer: &CurrentUser,
     request: BulkReviewRequest,
 ) -> ApiResult<BulkReviewResult> {
-    let ids = collect_ids(&request.items)?;
+    check_items(&request.items)?;
     let note = parse_free_text("note", request.note.as_deref())?;
-    let (action, status) = match request.decision {
-        ReviewDecision::Approve => (Action::Approve, TransactionStatus::Approved),
-        ReviewDecision::Reject => (Action::Reject, TransactionStatus::Rejected),
+    let action = match request.decision {
+        ReviewDecision::Approve => Action::Approve,
+        ReviewDecision::Reject => Action::Reject,
     };
-    let transactions = lock_transactions(connection, &ids).await?;
-    let settings = lock_settings_for_share(connection).await?;
+    let writes = request.items.iter().map(|item| WriteRequest {
+        expected_version: Some(item.expected_version),
+        note: note.clone(),
+        ..WriteRequest::new(item.id, action)
+    });
+    let outcomes = apply_writes(connection, reviewer, writes.collect()).await?;
 
     let mut result = BulkReviewResult::default();
-    let mut creator_ids = HashSet::new();
-    for item in &request.items {
-        match check_item(reviewer, action, item, &transactions, &settings) {
-            Ok(transaction) => {
-                result.reviewed_ids.push(item.id);
-                creator_ids.insert(transaction.created_by);
-            }
+    for (item, outcome) in request.items.iter().zip(outcomes) {
+        match outcome {
+            Ok(()) => result.reviewed_ids.push(item.id),
             Err(error) => result.skipped.push(SkippedReview {
                 id: item.id,
                 code: error.get_code(),
             }),
         }
     }
-
-    update_status(
-        connection,
-        &result.reviewed_ids,
-        status,
-        reviewer.id,
-        note.as_deref(),
-    )
-    .await?;
-    for created_by in creator_ids {
-        live::notify(connection, Change::Transactions { created_by }).await?;
-    }
     Ok(result)
 }
 
-fn collect_ids(items: &[BulkReviewItem]) -> ApiResult<Vec<Uuid>> {
+fn check_items(items: &[BulkReviewItem]) -> ApiResult<()> {
     let ids: HashSet<Uuid> = items.iter().map(|item| item.id).collect();
     if ids.len() != items.len() || !(1..=MAX_ITEM_COUNT).contains(&ids.len()) {
         let message = format!("items must have 1 to {MAX_ITEM_COUNT} elements with distinct ids");
         return Err(ApiError::invalid_value("items", message));
     }
-    Ok(ids.into_iter().collect())
-}
-
-fn check_item<'a>(
-    reviewer: &CurrentUser,
-    action: Action,
-    item: &BulkReviewItem,
-    transactions: &'a [LockedTransaction],
-    settings: &Settings,
-) -> ApiResult<&'a LockedTransaction> {
-    let transaction = transactions
-        .iter()
-        .find(|transaction| transaction.id == item.id)
-        .ok_or(ApiError::NotFound)?;
-    let write = WriteRequest {
-        expected_version: Some(item.expected_version),
-        ..WriteRequest::new(item.id, action)
-    };
-    if check_write(reviewer, transaction, &write)? == TransactionStatus::Approved {
-        settings.check_period_is_open(transaction.date)?;
-    }
-    Ok(transaction)
+    Ok(())
 }

@@ -19,7 +19,7 @@ pub struct PendingTransaction {
     pub possible_duplicate: Option<PossibleDuplicate>,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Serialize, ToSchema, sqlx::FromRow)]
 pub struct PendingCreator {
     pub id: Uuid,
     pub display_name: String,

@@ -1,35 +1,40 @@
-//! A reviewer's queue holds the pending transactions of every other user.
-
-use sqlx::PgConnection;
+use sqlx::{PgConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::models::PendingCreator;
+use crate::identity::CurrentUser;
 use crate::ledger::pagination::{Cursor, Page, PageRequest};
-use crate::ledger::transactions::models::Transaction;
-use crate::ledger::transactions::queries::select_transactions;
+use crate::ledger::transactions::filter::TransactionFilter;
+use crate::ledger::transactions::models::{Transaction, TransactionStatus};
+use crate::ledger::transactions::queries::build_select_query;
+
+/// Selects the pending transactions of every user except `reviewer`.
+pub fn build_queue_filter(reviewer: &CurrentUser) -> TransactionFilter {
+    TransactionFilter::new(reviewer)
+        .with_status(TransactionStatus::Pending)
+        .without_creator(reviewer.id)
+}
 
 pub async fn list_queue(
     connection: &mut PgConnection,
-    reviewer_id: Uuid,
+    reviewer: &CurrentUser,
     created_by: Option<Uuid>,
     page: PageRequest,
 ) -> sqlx::Result<Page<Transaction>> {
-    let rows = select_transactions!(
-        "WHERE status = 'pending' AND created_by <> $1
-            AND ($2::uuid IS NULL OR created_by = $2)
-            AND ($3::timestamptz IS NULL OR (submitted_at, id) > ($3, $4))
-        ORDER BY submitted_at, id
-        LIMIT $5",
-        reviewer_id,
-        created_by,
-        page.cursor.map(|cursor| cursor.timestamp),
-        page.cursor.map(|cursor| cursor.id),
-        page.get_row_limit(),
-    )
-    .fetch_all(connection)
-    .await?;
+    let filter = build_queue_filter(reviewer).with_creator(created_by);
+    let mut query = build_select_query();
+    filter.push_where_clause(&mut query);
+    if let Some(cursor) = page.cursor {
+        query.push(" AND (submitted_at, id) > (");
+        query.push_bind(cursor.timestamp).push(", ");
+        query.push_bind(cursor.id).push(")");
+    }
+    query.push(" ORDER BY submitted_at, id");
+    page.push_limit(&mut query);
+
+    let rows: Vec<Transaction> = query.build_query_as().fetch_all(connection).await?;
     Ok(page.build_page(rows, |transaction| Cursor {
-        date: transaction.date,
+        date: transaction.values.date,
         // The pending_is_submitted constraint guarantees a value.
         timestamp: transaction.submitted_at.unwrap_or_default(),
         id: transaction.id,
@@ -38,21 +43,17 @@ pub async fn list_queue(
 
 pub async fn list_pending_creators(
     connection: &mut PgConnection,
-    reviewer_id: Uuid,
+    reviewer: &CurrentUser,
 ) -> sqlx::Result<Vec<PendingCreator>> {
-    sqlx::query_as!(
-        PendingCreator,
-        r#"SELECT users.id, users.display_name, queue.pending_count AS "pending_count!"
-        FROM (
-            SELECT created_by, count(*) AS pending_count
-            FROM transactions
-            WHERE status = 'pending' AND created_by <> $1
-            GROUP BY created_by
-        ) AS queue
-        JOIN users ON users.id = queue.created_by
-        ORDER BY users.display_name COLLATE "und-x-icu", users.id"#,
-        reviewer_id,
-    )
-    .fetch_all(connection)
-    .await
+    let mut query = QueryBuilder::new(
+        "WITH queue AS (SELECT created_by, count(*) AS pending_count FROM transactions",
+    );
+    build_queue_filter(reviewer).push_where_clause(&mut query);
+    query.push(
+        r#" GROUP BY created_by)
+        SELECT id, display_name, pending_count
+        FROM queue JOIN users ON users.id = queue.created_by
+        ORDER BY display_name COLLATE "und-x-icu", id"#,
+    );
+    query.build_query_as().fetch_all(connection).await
 }

@@ -36,14 +36,9 @@ async fn list_approvals(
 ) -> ApiResult<Json<ApprovalPage>> {
     let page_request = page_parameters.parse()?;
     let mut connection = state.pool.acquire().await?;
-    let page = queries::list_queue(
-        &mut connection,
-        admin.id,
-        parameters.created_by,
-        page_request,
-    )
-    .await?;
-    let creators = queries::list_pending_creators(&mut connection, admin.id).await?;
+    let page =
+        queries::list_queue(&mut connection, &admin, parameters.created_by, page_request).await?;
+    let creators = queries::list_pending_creators(&mut connection, &admin).await?;
     let ids: Vec<Uuid> = page.items.iter().map(|item| item.id).collect();
     let mut duplicates = find_possible_duplicates(&mut connection, &ids).await?;
 

@@ -1,10 +1,13 @@
 use chrono::NaiveDate;
-use sqlx::{PgConnection, PgPool};
+use sqlx::{FromRow, PgConnection, PgPool, QueryBuilder};
 use uuid::Uuid;
 
 use super::models::ClosingEvent;
-use crate::ledger::periods::DateRange;
+use crate::ledger::totals::SUM_COLUMNS;
+use crate::ledger::transactions::filter::TransactionFilter;
+use crate::ledger::transactions::models::TransactionStatus;
 
+#[derive(FromRow)]
 pub struct CurrencySum {
     pub currency: String,
     pub currency_exponent: i16,
@@ -13,28 +16,22 @@ pub struct CurrencySum {
     pub transaction_count: i64,
 }
 
-/// Sums every user's approved transactions for each currency, with `first_currency` first.
+/// Sums the approved transactions of `filter` for each currency, with `first_currency` first.
 pub async fn sum_by_currency(
     connection: &mut PgConnection,
-    range: DateRange,
+    filter: &TransactionFilter,
     first_currency: &str,
 ) -> sqlx::Result<Vec<CurrencySum>> {
-    sqlx::query_as!(
-        CurrencySum,
-        r#"SELECT currency, count(*) AS "transaction_count!",
-            (SELECT exponent FROM currencies WHERE code = currency) AS "currency_exponent!",
-            coalesce(sum(amount_minor) FILTER (WHERE type = 'income'), 0) AS "income_minor!",
-            coalesce(sum(amount_minor) FILTER (WHERE type = 'expense'), 0) AS "expense_minor!"
-        FROM transactions
-        WHERE status = 'approved' AND date BETWEEN $1 AND $2
-        GROUP BY currency
-        ORDER BY currency <> $3, currency"#,
-        range.from,
-        range.to,
-        first_currency,
-    )
-    .fetch_all(connection)
-    .await
+    let mut query = QueryBuilder::new(format!(
+        "SELECT currency, count(*) AS transaction_count, {SUM_COLUMNS},
+            (SELECT exponent FROM currencies WHERE code = currency) AS currency_exponent
+        FROM transactions"
+    ));
+    let approved_filter = filter.clone().with_status(TransactionStatus::Approved);
+    approved_filter.push_where_clause(&mut query);
+    query.push(" GROUP BY currency ORDER BY currency <> ");
+    query.push_bind(first_currency).push(", currency");
+    query.build_query_as().fetch_all(connection).await
 }
 
 pub async fn list_closing_events(pool: &PgPool) -> sqlx::Result<Vec<ClosingEvent>> {

@@ -11,7 +11,8 @@ use crate::identity::AdminUser;
 use crate::ledger::dates::{EARLIEST_DATE, check_query_date};
 use crate::ledger::periods::DateRange;
 use crate::ledger::settings::queries::load_settings;
-use crate::ledger::totals::{Totals, TotalsScope, find_exclusions};
+use crate::ledger::totals::{Totals, find_exclusions};
+use crate::ledger::transactions::filter::TransactionFilter;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -46,7 +47,7 @@ async fn list_closing_events(
 )]
 async fn preview_closing(
     State(state): State<AppState>,
-    _admin: AdminUser,
+    AdminUser(admin): AdminUser,
     Query(parameters): Query<ClosingPreviewParameters>,
 ) -> ApiResult<Json<ClosingPreview>> {
     let through = parameters.through;
@@ -60,14 +61,10 @@ async fn preview_closing(
         from: from.unwrap_or(EARLIEST_DATE),
         to: through,
     };
-    let scope = TotalsScope {
-        range,
-        currency: &settings.currency,
-        created_by: None,
-    };
+    let filter = TransactionFilter::new(&admin).with_date_range(range);
 
-    let sums = queries::sum_by_currency(&mut connection, range, &settings.currency).await?;
-    let exclusions = find_exclusions(&mut *connection, scope).await?;
+    let sums = queries::sum_by_currency(&mut connection, &filter, &settings.currency).await?;
+    let exclusions = find_exclusions(&mut *connection, &filter, &settings.currency).await?;
     Ok(Json(ClosingPreview {
         from,
         through,

@@ -1,14 +1,14 @@
-//! In each query, `created_by: None` covers every user.
-
-use chrono::NaiveDate;
-use sqlx::PgPool;
-use uuid::Uuid;
+use sqlx::{FromRow, PgPool, QueryBuilder};
 
 use crate::identity::CurrentUser;
-use crate::ledger::transactions::filter::get_creator_restriction;
-use crate::ledger::transactions::models::Transaction;
-use crate::ledger::transactions::queries::select_transactions;
+use crate::ledger::approvals::queries::build_queue_filter;
+use crate::ledger::transactions::filter::TransactionFilter;
+use crate::ledger::transactions::models::{Transaction, TransactionStatus};
+use crate::ledger::transactions::queries::build_select_query;
 
+const RECENT_TRANSACTION_COUNT: u16 = 10;
+
+#[derive(FromRow)]
 pub struct DashboardCounts {
     pub pending_count: i64,
     pub today_count: i64,
@@ -17,59 +17,34 @@ pub struct DashboardCounts {
 pub async fn count_transactions(
     pool: &PgPool,
     user: &CurrentUser,
-    today: NaiveDate,
+    today_filter: &TransactionFilter,
 ) -> sqlx::Result<DashboardCounts> {
-    sqlx::query_as!(
-        DashboardCounts,
-        r#"SELECT
-            (SELECT count(*) FROM transactions
-                WHERE status = 'pending' AND (created_by = $1 OR ($1 IS NULL AND created_by <> $2))
-            ) AS "pending_count!",
-            (SELECT count(*) FROM transactions
-                WHERE date = $3 AND status <> 'deleted' AND ($1 IS NULL OR created_by = $1)
-            ) AS "today_count!""#,
-        get_creator_restriction(user),
-        user.id,
-        today,
-    )
-    .fetch_one(pool)
-    .await
-}
-
-pub async fn list_transactions_on_date(
-    pool: &PgPool,
-    date: NaiveDate,
-    created_by: Option<Uuid>,
-) -> sqlx::Result<Vec<Transaction>> {
-    select_transactions!(
-        "WHERE date = $1 AND status <> 'deleted' AND ($2::uuid IS NULL OR created_by = $2)
-        ORDER BY created_at DESC, id DESC
-        LIMIT 50",
-        date,
-        created_by,
-    )
-    .fetch_all(pool)
-    .await
+    let pending_filter = if user.is_admin() {
+        build_queue_filter(user)
+    } else {
+        TransactionFilter::new(user).with_status(TransactionStatus::Pending)
+    };
+    let mut query = QueryBuilder::new("SELECT (SELECT count(*) FROM transactions");
+    pending_filter.push_where_clause(&mut query);
+    query.push(") AS pending_count, (SELECT count(*) FROM transactions");
+    today_filter.push_where_clause(&mut query);
+    query.push(") AS today_count");
+    query.build_query_as().fetch_one(pool).await
 }
 
 pub async fn list_recent_transactions(
     pool: &PgPool,
-    created_by: Option<Uuid>,
+    user: &CurrentUser,
 ) -> sqlx::Result<Vec<Transaction>> {
-    // Both orders are the order of creation. Each has exactly one index that can provide it.
-    match created_by {
-        Some(creator_id) => {
-            select_transactions!(
-                "WHERE created_by = $1 AND status <> 'deleted' ORDER BY created_at DESC LIMIT 10",
-                creator_id
-            )
-            .fetch_all(pool)
-            .await
-        }
-        None => {
-            select_transactions!("WHERE status <> 'deleted' ORDER BY number DESC LIMIT 10",)
-                .fetch_all(pool)
-                .await
-        }
-    }
+    // Both columns are in order of creation, and each has an index for that role's filter.
+    let column = if user.is_admin() {
+        "number"
+    } else {
+        "created_at"
+    };
+    let mut query = build_select_query();
+    TransactionFilter::new(user).push_where_clause(&mut query);
+    query.push(" ORDER BY ").push(column);
+    query.push(" DESC LIMIT ").push(RECENT_TRANSACTION_COUNT);
+    query.build_query_as().fetch_all(pool).await
 }

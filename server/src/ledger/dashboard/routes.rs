@@ -6,11 +6,18 @@ use super::queries;
 use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::identity::CurrentUser;
+use crate::ledger::pagination::PageRequest;
 use crate::ledger::periods::ReportPeriod;
 use crate::ledger::settings::queries::load_settings;
-use crate::ledger::totals::{TotalsScope, find_exclusions, sum_totals};
-use crate::ledger::transactions::filter::get_creator_restriction;
+use crate::ledger::totals::{find_exclusions, sum_totals};
+use crate::ledger::transactions::filter::TransactionFilter;
+use crate::ledger::transactions::queries::list_transactions;
 use crate::state::AppState;
+
+const TODAY_PAGE: PageRequest = PageRequest {
+    cursor: None,
+    limit: 50,
+};
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_dashboard))
@@ -29,19 +36,18 @@ async fn get_dashboard(
 ) -> ApiResult<Json<Dashboard>> {
     let settings = load_settings(&state.pool).await?;
     let today = settings.get_today(state.clock.now());
-    let created_by = get_creator_restriction(&user);
-    let month = TotalsScope {
-        range: ReportPeriod::Month.get_range(today),
-        currency: &settings.currency,
-        created_by,
+    let build_filter = |period: ReportPeriod| {
+        TransactionFilter::new(&user).with_date_range(period.get_range(today))
     };
+    let month_filter = build_filter(ReportPeriod::Month);
+    let today_filter = build_filter(ReportPeriod::Day);
 
-    let (totals, exclusions, counts, today_transactions, recent_transactions) = tokio::try_join!(
-        sum_totals(&state.pool, month),
-        find_exclusions(&state.pool, month),
-        queries::count_transactions(&state.pool, &user, today),
-        queries::list_transactions_on_date(&state.pool, today, created_by),
-        queries::list_recent_transactions(&state.pool, created_by),
+    let (totals, exclusions, counts, today_page, recent_transactions) = tokio::try_join!(
+        sum_totals(&state.pool, &month_filter, &settings.currency),
+        find_exclusions(&state.pool, &month_filter, &settings.currency),
+        queries::count_transactions(&state.pool, &user, &today_filter),
+        list_transactions(&state.pool, &today_filter, TODAY_PAGE),
+        queries::list_recent_transactions(&state.pool, &user),
     )?;
 
     Ok(Json(Dashboard {
@@ -52,7 +58,7 @@ async fn get_dashboard(
         currency_exponent: settings.currency_exponent,
         pending_count: counts.pending_count,
         today_count: counts.today_count,
-        today_transactions,
+        today_transactions: today_page.items,
         recent_transactions,
     }))
 }

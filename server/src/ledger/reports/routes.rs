@@ -12,8 +12,8 @@ use crate::identity::CurrentUser;
 use crate::ledger::currencies::load_exponent;
 use crate::ledger::dates::check_query_date;
 use crate::ledger::settings::queries::load_settings;
-use crate::ledger::totals::{TotalsScope, find_exclusions, sum_totals};
-use crate::ledger::transactions::filter::get_creator_restriction;
+use crate::ledger::totals::{find_exclusions, sum_totals};
+use crate::ledger::transactions::filter::TransactionFilter;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -44,20 +44,14 @@ async fn get_report(
     };
     let period = parameters.period;
     let range = period.get_range(start);
-    let scope = TotalsScope {
-        range,
-        currency,
-        created_by: get_creator_restriction(&user),
-    };
-    let previous_scope = TotalsScope {
-        range: period.get_previous_range(start),
-        ..scope
-    };
+    let filter = TransactionFilter::new(&user).with_date_range(range);
+    let previous_range = period.get_previous_range(start);
+    let previous_filter = TransactionFilter::new(&user).with_date_range(previous_range);
 
     let (sums, previous, exclusions) = tokio::try_join!(
-        queries::sum_by_group(&state.pool, scope),
-        sum_totals(&state.pool, previous_scope),
-        find_exclusions(&state.pool, scope),
+        queries::sum_by_group(&state.pool, &filter, currency),
+        sum_totals(&state.pool, &previous_filter, currency),
+        find_exclusions(&state.pool, &filter, currency),
     )?;
     let buckets = build_buckets(&sums, range, period.get_bucket_period());
 

@@ -1,7 +1,8 @@
-//! The filters that the list and the export share, and the access rule for reads.
+//! The filter that lists, totals and exports share, and the access rule for reads.
 
 use chrono::NaiveDate;
 use serde::Deserialize;
+use sqlx::{Encode, Postgres, QueryBuilder, Type};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
@@ -11,6 +12,7 @@ use crate::error::ApiResult;
 use crate::identity::CurrentUser;
 use crate::ledger::currencies::parse_currency;
 use crate::ledger::dates::check_query_date;
+use crate::ledger::periods::DateRange;
 use crate::validation::parse_optional_text;
 
 const MAX_QUERY_LENGTH: usize = 200;
@@ -24,7 +26,7 @@ pub fn can_access_transaction(user: &CurrentUser, created_by: Uuid) -> bool {
     get_creator_restriction(user).is_none_or(|creator_id| creator_id == created_by)
 }
 
-#[derive(Clone, Default, Deserialize, IntoParams)]
+#[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct FilterParameters {
     /// Matches part of a description (ignoring case and accents), an amount, or `#` and a number.
@@ -43,16 +45,37 @@ pub struct FilterParameters {
     pub currency: Option<String>,
 }
 
-/// Validated parameters, limited to the transactions that one user can read.
+/// A selection among the transactions that one user can read.
 #[derive(Clone)]
 pub struct TransactionFilter {
-    pub(super) parameters: FilterParameters,
-    pub(super) search_term: SearchTerm,
-    pub(super) creator_restriction: Option<Uuid>,
+    conditions: Conditions,
+    creator_restriction: Option<Uuid>,
+}
+
+#[derive(Clone, Default)]
+struct Conditions {
+    status: Option<TransactionStatus>,
+    from: Option<NaiveDate>,
+    to: Option<NaiveDate>,
+    r#type: Option<TransactionType>,
+    category_id: Option<Uuid>,
+    payment_method_id: Option<Uuid>,
+    currency: Option<String>,
+    created_by: Option<Uuid>,
+    excluded_creator: Option<Uuid>,
+    search_term: Option<SearchTerm>,
 }
 
 impl TransactionFilter {
-    pub fn new(user: &CurrentUser, parameters: FilterParameters) -> ApiResult<Self> {
+    /// Selects every transaction that `user` can read, except the deleted ones.
+    pub fn new(user: &CurrentUser) -> Self {
+        Self {
+            conditions: Conditions::default(),
+            creator_restriction: get_creator_restriction(user),
+        }
+    }
+
+    pub fn parse(user: &CurrentUser, parameters: FilterParameters) -> ApiResult<Self> {
         if let Some(from) = parameters.from {
             check_query_date("from", from)?;
         }
@@ -63,10 +86,96 @@ impl TransactionFilter {
             parse_currency(code)?;
         }
         let query = parse_optional_text("q", parameters.q.as_deref(), MAX_QUERY_LENGTH)?;
+        let conditions = Conditions {
+            status: parameters.status,
+            from: parameters.from,
+            to: parameters.to,
+            r#type: parameters.r#type,
+            category_id: parameters.category,
+            payment_method_id: parameters.payment_method,
+            currency: parameters.currency,
+            created_by: parameters.created_by,
+            excluded_creator: None,
+            search_term: query.as_deref().map(parse_search_term),
+        };
         Ok(Self {
-            parameters,
-            search_term: query.as_deref().map(parse_search_term).unwrap_or_default(),
-            creator_restriction: get_creator_restriction(user),
+            conditions,
+            ..Self::new(user)
         })
+    }
+
+    pub fn with_status(mut self, status: TransactionStatus) -> Self {
+        self.conditions.status = Some(status);
+        self
+    }
+
+    pub fn with_date_range(mut self, range: DateRange) -> Self {
+        self.conditions.from = Some(range.from);
+        self.conditions.to = Some(range.to);
+        self
+    }
+
+    pub fn with_currency(mut self, currency: &str) -> Self {
+        self.conditions.currency = Some(currency.to_owned());
+        self
+    }
+
+    pub fn with_creator(mut self, created_by: Option<Uuid>) -> Self {
+        self.conditions.created_by = created_by;
+        self
+    }
+
+    pub fn without_creator(mut self, user_id: Uuid) -> Self {
+        self.conditions.excluded_creator = Some(user_id);
+        self
+    }
+
+    pub fn get_search_term(&self) -> Option<&SearchTerm> {
+        self.conditions.search_term.as_ref()
+    }
+
+    /// Appends a `WHERE` clause on `transactions` that contains only the conditions in use.
+    pub fn push_where_clause(&self, query: &mut QueryBuilder<Postgres>) {
+        let conditions = &self.conditions;
+        query.push(" WHERE ");
+        query.push(get_status_condition(conditions.status));
+        if let Some(user_id) = self.creator_restriction {
+            query.push(" AND status <> 'deleted'");
+            query.push(" AND created_by = ").push_bind(user_id);
+        }
+        push_condition(query, "date >=", conditions.from);
+        push_condition(query, "date <=", conditions.to);
+        push_condition(query, "type =", conditions.r#type);
+        push_condition(query, "category_id =", conditions.category_id);
+        push_condition(query, "payment_method_id =", conditions.payment_method_id);
+        push_condition(query, "currency =", conditions.currency.as_ref());
+        push_condition(query, "created_by =", conditions.created_by);
+        push_condition(query, "created_by <>", conditions.excluded_creator);
+        if let Some(search_term) = &conditions.search_term {
+            search_term.push_condition(query);
+        }
+    }
+}
+
+/// The status is a literal, because a reusable plan cannot match a parameter to a partial index.
+fn get_status_condition(status: Option<TransactionStatus>) -> &'static str {
+    match status {
+        None => "status <> 'deleted'",
+        Some(TransactionStatus::Draft) => "status = 'draft'",
+        Some(TransactionStatus::Pending) => "status = 'pending'",
+        Some(TransactionStatus::Approved) => "status = 'approved'",
+        Some(TransactionStatus::Rejected) => "status = 'rejected'",
+        Some(TransactionStatus::Deleted) => "status = 'deleted'",
+    }
+}
+
+fn push_condition<'a>(
+    query: &mut QueryBuilder<Postgres>,
+    comparison: &'static str,
+    value: Option<impl Encode<'a, Postgres> + Type<Postgres>>,
+) {
+    if let Some(value) = value {
+        query.push(format_args!(" AND {comparison} "));
+        query.push_bind(value);
     }
 }

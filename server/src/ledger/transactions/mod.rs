@@ -9,4 +9,6 @@ mod search;
 mod status_routes;
 pub mod transitions;
 pub mod validation;
+mod values;
+mod values_macro;
 pub mod writes;

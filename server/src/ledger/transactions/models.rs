@@ -3,7 +3,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use crate::ledger::partial_update::deserialize_nullable;
+use super::values::TransactionValues;
 
 #[derive(
     Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
@@ -26,21 +26,18 @@ pub enum TransactionStatus {
     Deleted,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Serialize, ToSchema, sqlx::FromRow)]
 pub struct Transaction {
     pub id: Uuid,
     /// Sequential in order of creation, without gaps.
     pub number: i32,
     pub client_id: Uuid,
-    pub r#type: TransactionType,
-    pub amount_minor: i32,
+    #[serde(flatten)]
+    #[sqlx(flatten)]
+    #[schema(inline)]
+    pub values: TransactionValues,
     pub currency: String,
     pub currency_exponent: i16,
-    pub date: NaiveDate,
-    pub category_id: Uuid,
-    pub payment_method_id: Uuid,
-    #[schema(required)]
-    pub description: Option<String>,
     pub status: TransactionStatus,
     /// Incremented by every change.
     pub version: i32,
@@ -111,44 +108,6 @@ pub struct TransactionPage {
     pub next_cursor: Option<String>,
 }
 
-#[derive(Deserialize, ToSchema)]
-pub struct CreateTransactionRequest {
-    /// Chosen by the client. A repeat by the same user returns the existing transaction.
-    pub client_id: Uuid,
-    pub r#type: TransactionType,
-    #[schema(minimum = 1, maximum = 100000000)]
-    pub amount_minor: i64,
-    /// Must be the school's current currency.
-    pub currency: String,
-    pub date: NaiveDate,
-    pub category_id: Uuid,
-    pub payment_method_id: Uuid,
-    #[schema(max_length = 500)]
-    pub description: Option<String>,
-    #[serde(default)]
-    pub is_draft: bool,
-}
-
-#[derive(Deserialize, ToSchema)]
-pub struct UpdateTransactionRequest {
-    #[schema(nullable = false)]
-    pub r#type: Option<TransactionType>,
-    #[schema(nullable = false, minimum = 1, maximum = 100000000)]
-    pub amount_minor: Option<i64>,
-    #[schema(nullable = false)]
-    pub date: Option<NaiveDate>,
-    #[schema(nullable = false)]
-    pub category_id: Option<Uuid>,
-    #[schema(nullable = false)]
-    pub payment_method_id: Option<Uuid>,
-    #[serde(default, deserialize_with = "deserialize_nullable")]
-    #[schema(max_length = 500)]
-    pub description: Option<Option<String>>,
-    /// Any other current status returns 409.
-    #[schema(nullable = false)]
-    pub expected_status: Option<TransactionStatus>,
-}
-
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct DeleteTransactionParameters {
@@ -169,16 +128,6 @@ pub struct ReviewRequest {
     /// Any other current version returns 409.
     #[schema(nullable = false)]
     pub expected_version: Option<i32>,
-}
-
-/// The values that a transaction's creator enters and can edit.
-pub struct TransactionFields {
-    pub r#type: TransactionType,
-    pub amount_minor: i32,
-    pub date: NaiveDate,
-    pub category_id: Uuid,
-    pub payment_method_id: Uuid,
-    pub description: Option<String>,
 }
 
 /// The state that decides whether a write is permitted, read under a row lock.

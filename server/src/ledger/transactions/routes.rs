@@ -7,11 +7,10 @@ use super::creation::{Creation, create_or_replay};
 use super::detail::load_transaction_detail;
 use super::filter::{FilterParameters, TransactionFilter};
 use super::idempotency::IdempotencyKey;
-use super::models::{
-    CreateTransactionRequest, TransactionDetail, TransactionPage, UpdateTransactionRequest,
-};
+use super::models::{TransactionDetail, TransactionPage};
 use super::transitions::Action;
 use super::validation::validate_update;
+use super::values::{CreateTransactionRequest, UpdateTransactionRequest};
 use super::writes::{WriteRequest, WriteStart, apply_transition, begin_write};
 use super::{queries, status_routes};
 use crate::error::{ApiError, ApiResult};
@@ -42,10 +41,9 @@ async fn list_transactions(
     Query(filter_parameters): Query<FilterParameters>,
     Query(page_parameters): Query<PageParameters>,
 ) -> ApiResult<Json<TransactionPage>> {
-    let filter = TransactionFilter::new(&user, filter_parameters)?;
+    let filter = TransactionFilter::parse(&user, filter_parameters)?;
     let page_request = page_parameters.parse()?;
-    let mut connection = state.pool.acquire().await?;
-    let page = queries::list_transactions(&mut connection, &filter, page_request).await?;
+    let page = queries::list_transactions(&state.pool, &filter, page_request).await?;
     Ok(Json(TransactionPage {
         items: page.items,
         next_cursor: page.next_cursor.map(Cursor::encode),
@@ -68,11 +66,11 @@ async fn create_transaction(
     Json(request): Json<CreateTransactionRequest>,
 ) -> ApiResult<(StatusCode, Json<TransactionDetail>)> {
     let mut connection = state.pool.acquire().await?;
-    let (status_code, id) =
-        match create_or_replay(&mut connection, &user, &request, state.clock.now()).await? {
-            Creation::Inserted(id) => (StatusCode::CREATED, id),
-            Creation::Replayed(id) => (StatusCode::OK, id),
-        };
+    let now = state.clock.now();
+    let (status_code, id) = match create_or_replay(&mut connection, &user, request, now).await? {
+        Creation::Inserted(id) => (StatusCode::CREATED, id),
+        Creation::Replayed(id) => (StatusCode::OK, id),
+    };
     let detail = load_transaction_detail(&mut connection, &user, id).await?;
     Ok((status_code, Json(detail)))
 }
@@ -122,15 +120,16 @@ async fn update_transaction(
         let current = queries::find_transaction(&mut db_transaction, id)
             .await?
             .ok_or(ApiError::NotFound)?;
-        let fields = validate_update(
+        let now = state.clock.now();
+        let values = validate_update(
             &mut db_transaction,
             &settings,
-            current,
+            &current.values,
             request,
-            state.clock.now(),
+            now,
         )
         .await?;
-        queries::update_fields(&mut db_transaction, id, &fields).await?;
+        queries::update_values(&mut db_transaction, id, &values).await?;
         apply_transition(&mut db_transaction, transition).await?;
     }
     let detail = load_transaction_detail(&mut db_transaction, &user, id).await?;

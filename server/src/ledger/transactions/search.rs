@@ -1,5 +1,8 @@
 //! Interprets the `q` parameter, which can match a description, an amount and a number at once.
 
+use sqlx::{Postgres, QueryBuilder};
+
+const TRIGRAM_LENGTH: usize = 3;
 const DECIMAL_SEPARATORS: [char; 3] = ['.', ',', '٫'];
 const GROUP_SEPARATORS: [char; 8] = ['.', ',', '٬', '\'', '’', ' ', '\u{a0}', '\u{202f}'];
 /// The zero of the ASCII, Arabic-Indic, Persian, Devanagari, Bengali, Thai and full-width digits.
@@ -7,18 +10,38 @@ const ZERO_DIGITS: [char; 7] = ['0', '٠', '۰', '०', '০', '๐', '０'];
 /// Signs and currency symbols that may surround an amount.
 const AMOUNT_AFFIXES: &str = "+-−$€£¥￥₹₩₪₫₦₱₴₺₽฿";
 
-#[derive(Clone, Debug, Default)]
+#[derive(Clone, Debug)]
 pub struct SearchTerm {
-    pub text: Option<String>,
-    pub number: Option<i32>,
+    text: String,
+    number: Option<i32>,
     /// In hundredths of the major unit, whatever the currency's exponent.
-    pub amount_hundredths: Option<i64>,
+    amount_hundredths: Option<i64>,
+}
+
+impl SearchTerm {
+    pub fn push_condition(&self, query: &mut QueryBuilder<Postgres>) {
+        if self.text.chars().count() >= TRIGRAM_LENGTH {
+            query.push(" AND (search_text LIKE build_search_pattern(");
+            query.push_bind(&self.text).push(")");
+        } else {
+            // The trigram index that serves `LIKE` cannot look up a shorter term.
+            query.push(" AND (strpos(search_text, nullif(normalize_search_text(");
+            query.push_bind(&self.text).push("), '')) > 0");
+        }
+        if let Some(number) = self.number {
+            query.push(" OR number = ").push_bind(number);
+        }
+        if let Some(amount) = self.amount_hundredths {
+            query.push(" OR amount_hundredths = ").push_bind(amount);
+        }
+        query.push(")");
+    }
 }
 
 pub fn parse_search_term(query: &str) -> SearchTerm {
     let ascii_query: String = query.chars().map(convert_digit_to_ascii).collect();
     SearchTerm {
-        text: Some(query.to_owned()),
+        text: query.to_owned(),
         number: parse_transaction_number(&ascii_query),
         amount_hundredths: parse_amount_hundredths(&ascii_query),
     }

@@ -2,10 +2,8 @@ use chrono::{DateTime, Days, NaiveDate, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::{
-    CreateTransactionRequest, Transaction, TransactionFields, TransactionType,
-    UpdateTransactionRequest,
-};
+use super::models::TransactionType;
+use super::values::{CreateTransactionRequest, TransactionValues, UpdateTransactionRequest};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::ledger::categories::queries::find_category;
 use crate::ledger::dates::check_ledger_date;
@@ -13,15 +11,15 @@ use crate::ledger::payment_methods::queries::find_payment_method;
 use crate::ledger::settings::models::Settings;
 use crate::validation::parse_optional_text;
 
-const MAX_AMOUNT_MINOR: i32 = 100_000_000;
+const MAX_AMOUNT_MINOR: i64 = 100_000_000;
 const MAX_TEXT_LENGTH: usize = 500;
 
 pub(super) async fn validate_creation(
     connection: &mut PgConnection,
     settings: &Settings,
-    request: &CreateTransactionRequest,
+    request: CreateTransactionRequest,
     now: DateTime<Utc>,
-) -> ApiResult<TransactionFields> {
+) -> ApiResult<TransactionValues> {
     if request.currency != settings.currency {
         let message = format!("currency must be the school's, {}", settings.currency);
         return Err(ApiError::validation(
@@ -30,49 +28,32 @@ pub(super) async fn validate_creation(
             message,
         ));
     }
-    let fields = TransactionFields {
-        r#type: request.r#type,
-        amount_minor: parse_amount(request.amount_minor)?,
-        date: request.date,
-        category_id: request.category_id,
-        payment_method_id: request.payment_method_id,
-        description: parse_free_text("description", request.description.as_deref())?,
-    };
-    check_date(settings, fields.date, now)?;
-    check_category(connection, fields.category_id, fields.r#type).await?;
-    check_payment_method(connection, fields.payment_method_id).await?;
-    Ok(fields)
+    let values = parse_values(request.into_values())?;
+    check_date(settings, values.date, now)?;
+    check_category(connection, values.category_id, values.r#type).await?;
+    check_payment_method(connection, values.payment_method_id).await?;
+    Ok(values)
 }
 
 /// Checks only the values that change, so an edit can keep an archived category or payment method.
 pub(super) async fn validate_update(
     connection: &mut PgConnection,
     settings: &Settings,
-    current: Transaction,
+    current: &TransactionValues,
     request: UpdateTransactionRequest,
     now: DateTime<Utc>,
-) -> ApiResult<TransactionFields> {
-    let description = request.description.unwrap_or(current.description);
-    let fields = TransactionFields {
-        r#type: request.r#type.unwrap_or(current.r#type),
-        amount_minor: parse_amount(request.amount_minor.unwrap_or(current.amount_minor.into()))?,
-        date: request.date.unwrap_or(current.date),
-        category_id: request.category_id.unwrap_or(current.category_id),
-        payment_method_id: request
-            .payment_method_id
-            .unwrap_or(current.payment_method_id),
-        description: parse_free_text("description", description.as_deref())?,
-    };
-    if fields.date != current.date {
-        check_date(settings, fields.date, now)?;
+) -> ApiResult<TransactionValues> {
+    let values = parse_values(request.into_values(current))?;
+    if values.date != current.date {
+        check_date(settings, values.date, now)?;
     }
-    if fields.category_id != current.category_id || fields.r#type != current.r#type {
-        check_category(connection, fields.category_id, fields.r#type).await?;
+    if values.category_id != current.category_id || values.r#type != current.r#type {
+        check_category(connection, values.category_id, values.r#type).await?;
     }
-    if fields.payment_method_id != current.payment_method_id {
-        check_payment_method(connection, fields.payment_method_id).await?;
+    if values.payment_method_id != current.payment_method_id {
+        check_payment_method(connection, values.payment_method_id).await?;
     }
-    Ok(fields)
+    Ok(values)
 }
 
 /// Trims a description, a review note or a deletion reason. Blank text becomes `None`.
@@ -80,15 +61,23 @@ pub fn parse_free_text(field: &'static str, text: Option<&str>) -> ApiResult<Opt
     parse_optional_text(field, text, MAX_TEXT_LENGTH)
 }
 
-fn parse_amount(amount_minor: i64) -> ApiResult<i32> {
-    i32::try_from(amount_minor)
-        .ok()
-        .filter(|amount| (1..=MAX_AMOUNT_MINOR).contains(amount))
-        .ok_or_else(|| {
-            let message =
-                format!("amount_minor must be from 1 to {MAX_AMOUNT_MINOR}, got {amount_minor}");
-            ApiError::validation(ErrorCode::AmountOutOfRange, "amount_minor", message)
-        })
+/// Applies the rules that depend on neither the database nor the clock.
+fn parse_values(mut values: TransactionValues) -> ApiResult<TransactionValues> {
+    check_amount(values.amount_minor)?;
+    values.description = parse_free_text("description", values.description.as_deref())?;
+    Ok(values)
+}
+
+fn check_amount(amount_minor: i64) -> ApiResult<()> {
+    if (1..=MAX_AMOUNT_MINOR).contains(&amount_minor) {
+        return Ok(());
+    }
+    let message = format!("amount_minor must be from 1 to {MAX_AMOUNT_MINOR}, got {amount_minor}");
+    Err(ApiError::validation(
+        ErrorCode::AmountOutOfRange,
+        "amount_minor",
+        message,
+    ))
 }
 
 fn check_date(settings: &Settings, date: NaiveDate, now: DateTime<Utc>) -> ApiResult<()> {

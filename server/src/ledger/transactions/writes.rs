@@ -1,6 +1,10 @@
 //! The steps that every change to an existing transaction takes, inside one database transaction:
 //! `begin_write`, then the caller's own statements, then `apply_transition`.
+//! `apply_writes` takes the same steps for a batch of status changes.
 
+use std::collections::HashSet;
+
+use chrono::NaiveDate;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -11,6 +15,7 @@ use super::queries;
 use super::transitions::{Action, TransitionContext, get_next_status};
 use crate::error::{ApiError, ApiResult};
 use crate::identity::CurrentUser;
+use crate::ledger::settings::models::Settings;
 use crate::ledger::settings::queries::lock_settings_for_share;
 use crate::live::{self, Change};
 
@@ -43,6 +48,8 @@ pub struct Transition {
     transaction_id: Uuid,
     created_by: Uuid,
     next_status: TransactionStatus,
+    /// The date whose approved totals change, which must be in an open period.
+    totals_date: Option<NaiveDate>,
     actor_id: Uuid,
     note: Option<String>,
 }
@@ -59,31 +66,20 @@ pub async fn begin_write(
     user: &CurrentUser,
     request: WriteRequest,
 ) -> ApiResult<WriteStart> {
-    let transaction = queries::lock_transactions(connection, &[request.transaction_id])
-        .await?
-        .pop()
-        .filter(|transaction| can_access_transaction(user, transaction.created_by))
-        .ok_or(ApiError::NotFound)?;
+    let transactions = queries::lock_transactions(connection, &[request.transaction_id]).await?;
+    let transaction = get_accessible_transaction(user, &transactions, request.transaction_id)?;
     if let Some(key) = &request.idempotency_key.value
         && !claim_key(connection, user.id, key, transaction.id).await?
     {
         return Ok(WriteStart::Replay);
     }
 
-    let next_status = check_write(user, &transaction, &request)?;
-    let changes_totals = [transaction.status, next_status].contains(&TransactionStatus::Approved);
-    if changes_totals {
-        lock_settings_for_share(connection)
-            .await?
-            .check_period_is_open(transaction.date)?;
+    let transition = check_write(user, transaction, request)?;
+    if let Some(date) = transition.totals_date {
+        let settings = lock_settings_for_share(connection).await?;
+        settings.check_period_is_open(date)?;
     }
-    Ok(WriteStart::Permitted(Transition {
-        transaction_id: transaction.id,
-        created_by: transaction.created_by,
-        next_status,
-        actor_id: user.id,
-        note: request.note,
-    }))
+    Ok(WriteStart::Permitted(transition))
 }
 
 /// Sets the status, increments the version, records a status change and notifies live clients.
@@ -91,31 +87,83 @@ pub async fn apply_transition(
     connection: &mut PgConnection,
     transition: Transition,
 ) -> ApiResult<()> {
-    let Transition {
-        transaction_id,
-        created_by,
-        next_status,
-        actor_id,
-        note,
-    } = transition;
-    queries::update_status(
-        connection,
-        &[transaction_id],
-        next_status,
-        actor_id,
-        note.as_deref(),
-    )
-    .await?;
-    live::notify(connection, Change::Transactions { created_by }).await?;
+    apply_transitions(connection, &[transition]).await
+}
+
+/// Applies the permitted ones among `requests`, and returns each request's outcome in order.
+///
+/// The requests must have distinct transaction ids and no idempotency keys.
+pub async fn apply_writes(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    requests: Vec<WriteRequest>,
+) -> ApiResult<Vec<ApiResult<()>>> {
+    let ids: Vec<Uuid> = requests.iter().map(|write| write.transaction_id).collect();
+    let transactions = queries::lock_transactions(connection, &ids).await?;
+    let settings = lock_settings_for_share(connection).await?;
+
+    let mut transitions = Vec::new();
+    let mut outcomes = Vec::new();
+    for request in requests {
+        let result = check_batched_write(user, &transactions, &settings, request);
+        outcomes.push(result.map(|transition| transitions.push(transition)));
+    }
+    apply_transitions(connection, &transitions).await?;
+    Ok(outcomes)
+}
+
+fn check_batched_write(
+    user: &CurrentUser,
+    transactions: &[LockedTransaction],
+    settings: &Settings,
+    request: WriteRequest,
+) -> ApiResult<Transition> {
+    let transaction = get_accessible_transaction(user, transactions, request.transaction_id)?;
+    let transition = check_write(user, transaction, request)?;
+    if let Some(date) = transition.totals_date {
+        settings.check_period_is_open(date)?;
+    }
+    Ok(transition)
+}
+
+/// Applies one actor's transitions. Adjacent ones with the same status and note share a statement.
+async fn apply_transitions(
+    connection: &mut PgConnection,
+    transitions: &[Transition],
+) -> ApiResult<()> {
+    let batches = transitions
+        .chunk_by(|left, right| left.next_status == right.next_status && left.note == right.note);
+    for batch in batches {
+        let ids: Vec<Uuid> = batch.iter().map(|item| item.transaction_id).collect();
+        let first = &batch[0];
+        let note = first.note.as_deref();
+        queries::update_status(connection, &ids, first.next_status, first.actor_id, note).await?;
+    }
+    let creator_ids: HashSet<Uuid> = transitions.iter().map(|item| item.created_by).collect();
+    for created_by in creator_ids {
+        live::notify(connection, Change::Transactions { created_by }).await?;
+    }
     Ok(())
 }
 
-/// Applies the status rules and the request's preconditions, and returns the next status.
-pub fn check_write(
+fn get_accessible_transaction<'a>(
+    user: &CurrentUser,
+    transactions: &'a [LockedTransaction],
+    id: Uuid,
+) -> ApiResult<&'a LockedTransaction> {
+    transactions
+        .iter()
+        .find(|transaction| transaction.id == id)
+        .filter(|transaction| can_access_transaction(user, transaction.created_by))
+        .ok_or(ApiError::NotFound)
+}
+
+/// Applies the status rules and the request's preconditions.
+fn check_write(
     user: &CurrentUser,
     transaction: &LockedTransaction,
-    request: &WriteRequest,
-) -> ApiResult<TransactionStatus> {
+    request: WriteRequest,
+) -> ApiResult<Transition> {
     if request
         .expected_status
         .is_some_and(|expected| expected != transaction.status)
@@ -135,5 +183,13 @@ pub fn check_write(
     {
         return Err(ApiError::VersionConflict);
     }
-    Ok(next_status)
+    let changes_totals = [transaction.status, next_status].contains(&TransactionStatus::Approved);
+    Ok(Transition {
+        transaction_id: transaction.id,
+        created_by: transaction.created_by,
+        next_status,
+        totals_date: changes_totals.then_some(transaction.date),
+        actor_id: user.id,
+        note: request.note,
+    })
 }

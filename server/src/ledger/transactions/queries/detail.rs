@@ -3,7 +3,7 @@ use std::collections::HashMap;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::select_transactions;
+use super::build_select_query;
 use crate::ledger::transactions::models::{
     Attachment, PossibleDuplicate, StatusEvent, Transaction, TransactionStatus,
 };
@@ -12,9 +12,9 @@ pub async fn find_transaction(
     connection: &mut PgConnection,
     id: Uuid,
 ) -> sqlx::Result<Option<Transaction>> {
-    select_transactions!("WHERE id = $1", id)
-        .fetch_optional(connection)
-        .await
+    let mut query = build_select_query();
+    query.push(" WHERE id = ").push_bind(id);
+    query.build_query_as().fetch_optional(connection).await
 }
 
 pub async fn find_id_by_client_id(

@@ -1,9 +1,8 @@
-use sqlx::PgConnection;
+use sqlx::{PgConnection, QueryBuilder};
 use uuid::Uuid;
 
-use crate::ledger::transactions::models::{
-    LockedTransaction, TransactionFields, TransactionStatus,
-};
+use crate::ledger::transactions::models::{LockedTransaction, TransactionStatus};
+use crate::ledger::transactions::values::TransactionValues;
 
 pub struct NewTransaction {
     pub created_by: Uuid,
@@ -11,7 +10,7 @@ pub struct NewTransaction {
     pub status: TransactionStatus,
     pub currency: String,
     pub currency_exponent: i16,
-    pub fields: TransactionFields,
+    pub values: TransactionValues,
 }
 
 /// Inserts a transaction with the next number and its first event.
@@ -21,61 +20,49 @@ pub async fn insert_transaction(
     connection: &mut PgConnection,
     transaction: &NewTransaction,
 ) -> sqlx::Result<Option<Uuid>> {
-    let fields = &transaction.fields;
-    sqlx::query_scalar!(
+    let columns = TransactionValues::format_columns();
+    let mut query = QueryBuilder::new(format!(
         "WITH counter AS (
             UPDATE transaction_counter SET last_number = last_number + 1 RETURNING last_number
         ), inserted AS (
             INSERT INTO transactions (
-                number, created_by, client_id, status, currency, currency_exponent, type,
-                amount_minor, date, category_id, payment_method_id, description, submitted_at
+                {columns}, created_by, client_id, status, currency, currency_exponent,
+                submitted_at, number
             )
-            VALUES (
-                (SELECT last_number FROM counter), $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11,
-                CASE WHEN $3::transaction_status <> 'draft' THEN now() END
-            )
+            VALUES ("
+    ));
+    transaction.values.push_binds(&mut query);
+    query.push(", ").push_bind(transaction.created_by);
+    query.push(", ").push_bind(transaction.client_id);
+    query.push(", ").push_bind(transaction.status);
+    query.push(", ").push_bind(&transaction.currency);
+    query.push(", ").push_bind(transaction.currency_exponent);
+    query.push(match transaction.status {
+        TransactionStatus::Draft => ", NULL",
+        _ => ", now()",
+    });
+    query.push(
+        ", (SELECT last_number FROM counter))
             ON CONFLICT (created_by, client_id) DO NOTHING
-            RETURNING id
+            RETURNING id, status, created_by
         )
         INSERT INTO status_events (transaction_id, to_status, actor_id)
-        SELECT id, $3, $1 FROM inserted
+        SELECT id, status, created_by FROM inserted
         RETURNING transaction_id",
-        transaction.created_by,
-        transaction.client_id,
-        transaction.status as _,
-        transaction.currency,
-        transaction.currency_exponent,
-        fields.r#type as _,
-        fields.amount_minor,
-        fields.date,
-        fields.category_id,
-        fields.payment_method_id,
-        fields.description,
-    )
-    .fetch_optional(connection)
-    .await
+    );
+    query.build_query_scalar().fetch_optional(connection).await
 }
 
-pub async fn update_fields(
+pub async fn update_values(
     connection: &mut PgConnection,
     id: Uuid,
-    fields: &TransactionFields,
+    values: &TransactionValues,
 ) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE transactions
-        SET type = $2, amount_minor = $3, date = $4, category_id = $5, payment_method_id = $6,
-            description = $7
-        WHERE id = $1",
-        id,
-        fields.r#type as _,
-        fields.amount_minor,
-        fields.date,
-        fields.category_id,
-        fields.payment_method_id,
-        fields.description,
-    )
-    .execute(connection)
-    .await?;
+    let columns = TransactionValues::format_columns();
+    let mut query = QueryBuilder::new(format!("UPDATE transactions SET ({columns}) = ("));
+    values.push_binds(&mut query);
+    query.push(") WHERE id = ").push_bind(id);
+    query.build().execute(connection).await?;
     Ok(())
 }
 

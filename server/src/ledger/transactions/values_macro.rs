@@ -1,0 +1,91 @@
+/// Declares every type and SQL fragment that lists a transaction's values.
+///
+/// The requests repeat the fields instead of using `#[serde(flatten)]`, whose errors do not name
+/// the invalid field. An update keeps an absent value, and clears an optional one that is `null`.
+macro_rules! declare_transaction_values {
+    (
+        required { $($(#[schema $schema:tt])? $(#[sqlx $sqlx:tt])? $name:ident: $type:ty,)* }
+        optional { $($(#[schema $optional_schema:tt])? $optional_name:ident: $optional_type:ty,)* }
+    ) => {
+        #[derive(Serialize, ToSchema, FromRow)]
+        pub struct TransactionValues {
+            $(
+                $(#[sqlx $sqlx])?
+                pub $name: $type,
+            )*
+            $(
+                #[schema(required)]
+                pub $optional_name: Option<$optional_type>,
+            )*
+        }
+
+        #[derive(Deserialize, ToSchema)]
+        pub struct CreateTransactionRequest {
+            /// Chosen by the client. A repeat by the same user returns the existing transaction.
+            pub client_id: Uuid,
+            $(
+                $(#[schema $schema])?
+                $name: $type,
+            )*
+            $(
+                $(#[schema $optional_schema])?
+                $optional_name: Option<$optional_type>,
+            )*
+            /// Must be the school's current currency.
+            pub currency: String,
+            #[serde(default)]
+            pub is_draft: bool,
+        }
+
+        #[derive(Deserialize, ToSchema)]
+        pub struct UpdateTransactionRequest {
+            $(
+                #[schema(nullable = false)]
+                $(#[schema $schema])?
+                $name: Option<$type>,
+            )*
+            $(
+                #[serde(default, deserialize_with = "deserialize_nullable")]
+                $(#[schema $optional_schema])?
+                $optional_name: Option<Option<$optional_type>>,
+            )*
+            /// Any other current status returns 409.
+            #[schema(nullable = false)]
+            pub expected_status: Option<TransactionStatus>,
+        }
+
+        impl CreateTransactionRequest {
+            pub fn into_values(self) -> TransactionValues {
+                TransactionValues {
+                    $($name: self.$name,)*
+                    $($optional_name: self.$optional_name,)*
+                }
+            }
+        }
+
+        impl UpdateTransactionRequest {
+            pub fn into_values(self, current: &TransactionValues) -> TransactionValues {
+                TransactionValues {
+                    $($name: self.$name.unwrap_or(current.$name),)*
+                    $($optional_name: self.$optional_name.unwrap_or(current.$optional_name.clone()),)*
+                }
+            }
+        }
+
+        impl TransactionValues {
+            /// Returns the column names, separated by commas.
+            pub fn format_columns() -> String {
+                stringify!($($name),*, $($optional_name),*).replace("r#", "")
+            }
+
+            /// Binds the values, separated by commas, in the order of `format_columns`.
+            pub fn push_binds(&self, query: &mut QueryBuilder<Postgres>) {
+                let mut binds = query.separated(", ");
+                $(binds.push_bind(&self.$name);)*
+                $(binds.push_bind(&self.$optional_name);)*
+            }
+        }
+    };
+}
+
+pub(super) use declare_transaction_values;
