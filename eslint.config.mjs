@@ -38,7 +38,7 @@ const ALLOWED_LAYERS = {
   containers: ['screens', 'components', 'hooks', 'store'],
   screens: ['components'],
   components: [],
-  hooks: ['store', 'services'],
+  hooks: ['components', 'store', 'services'],
   store: ['services'],
   services: [],
 };
@@ -62,7 +62,7 @@ function restrictLayer(directory, allowedLayers) {
       DEVELOPMENT_CODE,
       {
         regex: `\\.\\./(${forbiddenLayers.join('|')})/`,
-        allowTypeImports: true,
+        allowTypeImports: directory !== 'domain',
         message: `src/${directory} must not depend on this layer.`,
       },
     ],
@@ -105,6 +105,19 @@ export default defineConfig(
       '@typescript-eslint/restrict-template-expressions': [
         'error',
         {allowNumber: true},
+      ],
+    },
+  },
+  {
+    files: ['src/containers/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExportNamedDeclaration > FunctionDeclaration[id.name=/^use[A-Z]/]',
+          message: 'Export this hook from src/hooks/<area>/.',
+        },
       ],
     },
   },

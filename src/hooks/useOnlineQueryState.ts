@@ -1,11 +1,12 @@
 import {createLocalFailure} from '../domain/failure';
+import type {QueryResult} from '../store/baseApi';
 import {usePlatform} from './usePlatform';
 import {useQueryState, type QueryState} from './useQueryState';
 import {useIsOnline} from './useIsOnline';
 
 /** Like `useQueryState`, but withholds cached `data` while offline and reports a network error. */
 export function useOnlineQueryState<Data>(
-  query: Parameters<typeof useQueryState>[0],
+  query: QueryResult,
   data: Data | undefined,
 ): QueryState<Data> {
   const state = useQueryState(query, data);

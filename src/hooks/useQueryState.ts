@@ -1,6 +1,7 @@
 import {useCallback} from 'react';
 import {toApiFailure} from '../domain/failure';
 import type {ApiFailure} from '../domain/failure';
+import type {QueryResult} from '../store/baseApi';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -11,13 +12,6 @@ export interface QueryState<Data> {
   isFetching: boolean;
   /** Never rejects. */
   refetch: () => Promise<void>;
-}
-
-interface QueryResult {
-  error?: unknown;
-  isFetching: boolean;
-  isUninitialized: boolean;
-  refetch: () => PromiseLike<unknown>;
 }
 
 /** Combines the request state of `query` with `data`, which may come from the offline cache. */

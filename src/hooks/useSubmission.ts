@@ -1,4 +1,4 @@
-import {useCallback, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {toApiFailure, type ApiFailure} from '../domain/failure';
 
 /** Tracks the request behind a form or a confirmation, and ignores a second one while it runs. */
@@ -7,7 +7,7 @@ export function useSubmission() {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failure, setFailure] = useState<ApiFailure | null>(null);
 
-  const submitRequest = useCallback((sendRequest: () => Promise<unknown>) => {
+  function submitRequest(sendRequest: () => Promise<unknown>) {
     if (isRunning.current) {
       return;
     }
@@ -20,7 +20,7 @@ export function useSubmission() {
         isRunning.current = false;
         setIsSubmitting(false);
       });
-  }, []);
+  }
 
   return {submitRequest, isSubmitting, failure};
 }

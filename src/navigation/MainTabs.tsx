@@ -9,9 +9,10 @@ import {ReportsContainer} from '../containers/reports/ReportsContainer';
 import {SettingsContainer} from '../containers/settings/SettingsContainer';
 import {TransactionListContainer} from '../containers/transactionList/TransactionListContainer';
 import {useCurrentUser} from '../hooks/auth/useCurrentUser';
-import {useAppSelector} from '../hooks/useAppStore';
+import {useOfflineQuery} from '../hooks/useOfflineQuery';
 import {usePlatform} from '../hooks/usePlatform';
 import type {TabParams} from './routes';
+import {useFormRestoration} from './useFormRestoration';
 import {useTabScreenOptions} from './useTabScreenOptions';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -20,10 +21,7 @@ const MAX_BADGE_COUNT = 99;
 
 function useApprovalsTabOptions(): BottomTabNavigationOptions {
   const {t} = useTranslation();
-  // Selecting only the number keeps the tabs from re-rendering with every Dashboard change.
-  const count = useAppSelector(
-    state => state.offlineCache.dashboard?.pending_count ?? 0,
-  );
+  const count = useOfflineQuery('dashboard').data?.pending_count ?? 0;
   if (count === 0) {
     return {};
   }
@@ -41,6 +39,7 @@ export function MainTabs() {
   const approvalsOptions = useApprovalsTabOptions();
   const {detachInactiveScreens} = usePlatform();
   const screenOptions = useTabScreenOptions();
+  useFormRestoration();
   return (
     <Tabs.Navigator
       backBehavior="history"

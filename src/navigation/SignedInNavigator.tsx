@@ -1,6 +1,6 @@
 import {LegalContainer} from '../containers/auth/LegalContainer';
-import {useRoleChangeToast} from '../containers/users/useRoleChangeToast';
-import {useSettings} from '../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../hooks/useOfflineQuery';
+import {useRoleChangeToast} from '../hooks/users/useRoleChangeToast';
 import {useCurrentUser} from '../hooks/auth/useCurrentUser';
 import {LaunchScreen} from '../screens/auth/LaunchScreen';
 import {MainTabs} from './MainTabs';
@@ -12,7 +12,8 @@ import {transactionRoutes} from './transactionRoutes';
 export function SignedInNavigator() {
   const navigatorProps = useStackNavigatorProps();
   const {role} = useCurrentUser();
-  const {data: settings, isLoading: areSettingsLoading} = useSettings();
+  const {data: settings, isLoading: areSettingsLoading} =
+    useOfflineQuery('settings');
   const isAdmin = role === 'admin';
   useRoleChangeToast(role);
 

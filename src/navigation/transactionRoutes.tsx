@@ -3,8 +3,8 @@ import {
   type StackNavigationOptions,
 } from '@react-navigation/stack';
 import {AttachmentViewerContainer} from '../containers/attachments/AttachmentViewerContainer';
-import {TransactionDetailContainer} from '../containers/transactionDetail/TransactionDetailContainer';
-import {TransactionFormContainer} from '../containers/transactionForm/TransactionFormContainer';
+import {TransactionDetailLoader} from '../containers/transactionDetail/TransactionDetailLoader';
+import {TransactionFormLoader} from '../containers/transactionForm/TransactionFormLoader';
 import type {AttachmentView} from '../domain/attachments/attachments';
 import type {FormSource} from '../domain/transactionForm/formSource';
 import type {TransactionReference} from '../domain/transactions/transactionView';
@@ -28,12 +28,12 @@ export const transactionRoutes = (
   <>
     <AppStack.Screen
       name="TransactionDetail"
-      component={TransactionDetailContainer}
+      component={TransactionDetailLoader}
     />
     <AppStack.Group screenOptions={FULL_SCREEN_MODAL_OPTIONS}>
       <AppStack.Screen
         name="TransactionForm"
-        component={TransactionFormContainer}
+        component={TransactionFormLoader}
       />
       <AppStack.Screen
         name="AttachmentViewer"

@@ -46,3 +46,11 @@ export type ApiThunk<Result = void> = ThunkAction<
   unknown,
   UnknownAction
 >;
+
+/** The request state that every query hook returns. */
+export interface QueryResult {
+  error?: unknown;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch: () => PromiseLike<unknown>;
+}

@@ -1,4 +1,8 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Middleware,
+} from '@reduxjs/toolkit';
 import {FLUSH, PERSIST, persistStore, REHYDRATE} from 'redux-persist';
 import type {Persistor} from 'redux-persist';
 import type {AppPlatform} from '../platform/platform';
@@ -9,8 +13,12 @@ import {startLifecycleListeners} from './lifecycleListeners';
 import {createRootReducer} from './rootReducer';
 import {closeActiveSession} from './auth/activeSession';
 import {launchApp} from './auth/launch';
+import type {RootState} from './rootReducer';
 
-function createReduxStore(services: AppServices) {
+function createReduxStore(
+  services: AppServices,
+  listenerMiddleware: Middleware,
+) {
   return configureStore({
     reducer: createRootReducer(services.platform.keyValueStore),
     middleware: getDefaultMiddleware =>
@@ -22,8 +30,10 @@ function createReduxStore(services: AppServices) {
           ignoreState: true,
           ignoredActions: [FLUSH, PERSIST, REHYDRATE],
         },
-      }).concat(baseApi.middleware),
-    // The default waits for an animation frame, and the background work subscribes too.
+      })
+        .prepend(listenerMiddleware)
+        .concat(baseApi.middleware),
+    // The default delays each notification until an animation frame.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers({autoBatch: {type: 'tick'}}),
   });
@@ -34,14 +44,19 @@ export type AppStore = ReturnType<typeof createReduxStore>;
 export function createAppStore(platform: AppPlatform) {
   let persistor: Persistor;
   const services = createAppServices(platform, () => persistor.flush());
-  const store = createReduxStore(services);
+  const {middleware, startListening} = createListenerMiddleware<RootState>();
+  const store = createReduxStore(services, middleware);
   const cacheLoaded = new Promise<void>(resolve => {
     persistor = persistStore(store, null, resolve);
   });
 
   /** Restores the session and starts the lifecycle listeners. Returns the stop function. */
   function startApp(): () => void {
-    const stopLifecycleListeners = startLifecycleListeners(store, services);
+    const stopLifecycleListeners = startLifecycleListeners(
+      store,
+      services,
+      startListening,
+    );
     void services.enqueueSessionTask(async () => {
       await cacheLoaded;
       await store.dispatch(launchApp());

@@ -1,38 +1,26 @@
+import {isAnyOf, type TypedStartListening} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
 import {startLiveUpdates} from '../services/liveUpdates';
 import {DOWNLOAD_DIRECTORY} from '../services/storage/fileLocations';
-import {authApi} from './auth/authApi';
 import {ALL_TAGS, baseApi} from './baseApi';
-import {schoolApi} from './school/schoolApi';
-import {transactionsApi} from './transactions/transactionsApi';
-import type {ActiveSession, AppServices} from './appServices';
+import type {AppServices} from './appServices';
 import type {AppStore} from './createAppStore';
 import {detectBiometryType, deviceChanged} from './deviceSlice';
 import {cacheOwnerChanged} from './offlineCacheSlice';
-import type {AppDispatch} from './rootReducer';
+import {OFFLINE_QUERIES} from './offlineQueries';
+import type {AppDispatch, RootState} from './rootReducer';
 import {endSessionIfExpired} from './auth/launch';
 import {updateRememberedUser} from './auth/rememberedSession';
-import {relockTimeoutElapsed} from './auth/sessionSlice';
+import {
+  relockTimeoutElapsed,
+  sessionEnded,
+  sessionOpened,
+} from './auth/sessionSlice';
+import {profileApi} from './settings/profileApi';
 
 const RELOCK_TIMEOUT_MS = 5 * 60_000;
 
 type Stop = () => void;
-
-/** Calls `onChange` after each action that changes the result of `getValue`. */
-function observeValue<Value>(
-  store: AppStore,
-  getValue: () => Value,
-  onChange: (value: Value) => void,
-): Stop {
-  let value = getValue();
-  return store.subscribe(() => {
-    const previousValue = value;
-    value = getValue();
-    if (value !== previousValue) {
-      onChange(value);
-    }
-  });
-}
 
 /** iOS is `inactive` during a system prompt, which is not time in the background. */
 function observeReturnToForeground(
@@ -52,19 +40,17 @@ function observeReturnToForeground(
 
 /** Keeps the profile and the offline cache current on every screen, until `resetApiState`. */
 function subscribeToSessionQueries(dispatch: AppDispatch) {
-  void dispatch(transactionsApi.endpoints.getDashboard.initiate());
-  void dispatch(schoolApi.endpoints.getSettings.initiate());
-  void dispatch(schoolApi.endpoints.listCategories.initiate());
-  void dispatch(schoolApi.endpoints.listPaymentMethods.initiate());
-  void dispatch(authApi.endpoints.getProfile.initiate());
-  void dispatch(transactionsApi.endpoints.listTemplates.initiate());
-  void dispatch(transactionsApi.endpoints.listTransactions.initiate({}));
+  for (const {subscribe} of Object.values(OFFLINE_QUERIES)) {
+    dispatch(subscribe());
+  }
+  void dispatch(profileApi.endpoints.getProfile.initiate());
 }
 
 /** Reacts to the session, the connection and the app's lifecycle. Returns the stop function. */
 export function startLifecycleListeners(
   store: AppStore,
   services: AppServices,
+  startListening: TypedStartListening<RootState>,
 ): Stop {
   const {dispatch} = store;
   const {platform} = services;
@@ -83,9 +69,9 @@ export function startLifecycleListeners(
     void session?.replayScheduler.replayWithoutBackoff();
   }
 
-  function handleSessionChange(session: ActiveSession | null) {
+  function handleSessionChange() {
     resumeSync();
-    if (session) {
+    if (services.activeSession) {
       subscribeToSessionQueries(dispatch);
     }
   }
@@ -132,8 +118,15 @@ export function startLifecycleListeners(
   }
 
   const stopFunctions = [
-    observeValue(store, () => services.activeSession, handleSessionChange),
-    observeValue(store, () => store.getState().session.user, handleUserChange),
+    startListening({
+      matcher: isAnyOf(sessionOpened, sessionEnded),
+      effect: handleSessionChange,
+    }),
+    startListening({
+      predicate: (_action, state, previousState) =>
+        state.session.user !== previousState.session.user,
+      effect: handleUserChange,
+    }),
     platform.connectivityMonitor.subscribe(handleConnectivityReport),
     observeReturnToForeground(handleReturnToForeground),
   ];

@@ -1,23 +1,14 @@
-import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
 import {toApiFailure} from '../domain/failure';
-import {isUnfiltered} from '../domain/transactionList/transactionFilters';
 import {
   applyToDashboard,
   applyToPages,
 } from '../domain/transactions/transactionLists';
-import type {
-  Category,
-  Dashboard,
-  PaymentMethod,
-  Settings,
-  TransactionDetail,
-  TransactionPage,
-  TransactionTemplate,
-  User,
-} from '../types/api.generated';
-import {schoolApi} from './school/schoolApi';
+import type {TransactionDetail, User} from '../types/api.generated';
+import {OFFLINE_QUERIES, OFFLINE_QUERY_NAMES} from './offlineQueries';
+import type {OfflineData} from './offlineQueries';
 import {
   transactionsApi,
   transactionWritten,
@@ -27,32 +18,16 @@ import {sessionEnded} from './auth/sessionSlice';
 export const MAX_CACHED_DETAILS = 50;
 
 /**
- * The last responses that the app needs offline. RTK Query's own entries cannot serve: an
- * invalidation removes those that no screen is showing.
+ * The last responses that the app needs offline. RTK Query's cache is unsuitable, because an
+ * invalidation removes the entries that have no subscriber.
  */
-interface OfflineCache {
+interface OfflineCache extends OfflineData {
   owner?: Pick<User, 'id' | 'role'>;
-  settings?: Settings;
-  categories?: Category[];
-  paymentMethods?: PaymentMethod[];
-  templates?: TransactionTemplate[];
-  dashboard?: Dashboard;
-  /** Of the unfiltered transaction list. */
-  firstPage?: TransactionPage;
   /** Most recently received first. */
   details: TransactionDetail[];
 }
 
 const initialState: OfflineCache = {details: []};
-
-/** Keeps the identity of unchanged objects, so that a refetch neither re-renders nor rewrites them. */
-function mergeChanges(
-  draft: OfflineCache,
-  changes: Partial<OfflineCache>,
-): OfflineCache {
-  const cache = original(draft);
-  return copyWithStructuralSharing(cache, {...cache, ...changes});
-}
 
 function addDetail(
   details: TransactionDetail[],
@@ -64,8 +39,7 @@ function addDetail(
   );
 }
 
-const school = schoolApi.endpoints;
-const transactions = transactionsApi.endpoints;
+const {getTransaction} = transactionsApi.endpoints;
 
 const offlineCacheSlice = createSlice({
   name: 'offlineCache',
@@ -73,17 +47,20 @@ const offlineCacheSlice = createSlice({
   reducers: {
     /** Drops whatever was fetched by another user or with another role's permissions. */
     cacheOwnerChanged(state, {payload: {id, role}}: PayloadAction<User>) {
-      const emptyCache = {...initialState, owner: {id, role}};
+      const owner = {id, role};
       if (state.owner?.id !== id) {
-        return emptyCache;
+        return {...initialState, owner};
       }
-      const {settings, categories, paymentMethods} = state;
-      return state.owner.role === role
-        ? state
-        : {...emptyCache, settings, categories, paymentMethods};
+      if (state.owner.role === role) {
+        return state;
+      }
+      const keptData = OFFLINE_QUERY_NAMES.filter(
+        name => !OFFLINE_QUERIES[name].dependsOnRole,
+      ).map(name => [name, state[name]] as const);
+      return {...initialState, ...Object.fromEntries(keptData), owner};
     },
   },
-  extraReducers: builder =>
+  extraReducers: builder => {
     builder
       .addCase(sessionEnded, () => initialState)
       .addCase(transactionWritten, (draft, {payload}) => {
@@ -97,51 +74,32 @@ const offlineCacheSlice = createSlice({
             cache.firstPage && applyToPages([cache.firstPage], payload, {})[0],
         };
       })
-      .addMatcher(
-        isAnyOf(
-          school.getSettings.matchFulfilled,
-          school.updateSettings.matchFulfilled,
-        ),
-        (state, {payload}) => mergeChanges(state, {settings: payload}),
-      )
-      .addMatcher(school.listCategories.matchFulfilled, (state, {payload}) =>
-        mergeChanges(state, {categories: payload}),
-      )
-      .addMatcher(
-        school.listPaymentMethods.matchFulfilled,
-        (state, {payload}) => mergeChanges(state, {paymentMethods: payload}),
-      )
-      .addMatcher(
-        transactions.listTemplates.matchFulfilled,
-        (state, {payload}) => mergeChanges(state, {templates: payload}),
-      )
-      .addMatcher(
-        transactions.getDashboard.matchFulfilled,
-        (state, {payload}) => mergeChanges(state, {dashboard: payload}),
-      )
-      .addMatcher(
-        transactions.listTransactions.matchFulfilled,
-        (state, {payload, meta}) =>
-          isUnfiltered(meta.arg.originalArgs)
-            ? mergeChanges(state, {firstPage: payload.pages[0]})
-            : state,
-      )
-      .addMatcher(
-        transactions.getTransaction.matchFulfilled,
-        (state, {payload}) => {
-          state.details = addDetail(original(state).details, payload);
+
+      .addMatcher(getTransaction.matchFulfilled, (state, {payload}) => {
+        state.details = addDetail(original(state).details, payload);
+      })
+      .addMatcher(getTransaction.matchRejected, (state, {payload, meta}) => {
+        if (toApiFailure(payload).code === 'not_found') {
+          state.details = state.details.filter(
+            ({id}) => id !== meta.arg.originalArgs,
+          );
+        }
+      });
+    for (const name of OFFLINE_QUERY_NAMES) {
+      const {getData} = OFFLINE_QUERIES[name];
+      builder.addMatcher(
+        action => getData(action) !== undefined,
+        (draft, action) => {
+          // Unchanged objects keep their identity, so a refetch neither re-renders nor rewrites them.
+          const cache = original(draft);
+          return copyWithStructuralSharing(cache, {
+            ...cache,
+            [name]: getData(action),
+          });
         },
-      )
-      .addMatcher(
-        transactions.getTransaction.matchRejected,
-        (state, {payload, meta}) => {
-          if (toApiFailure(payload).code === 'not_found') {
-            state.details = state.details.filter(
-              ({id}) => id !== meta.arg.originalArgs,
-            );
-          }
-        },
-      ),
+      );
+    }
+  },
 });
 
 export const offlineCacheReducer = offlineCacheSlice.reducer;

@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import type {Category} from '../../types/api.generated';
 import {radii} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
@@ -15,7 +14,7 @@ interface CategoryTileProps {
   onSelect: (categoryId: string) => void;
 }
 
-export const CategoryTile = memo(function CategoryTile({
+export function CategoryTile({
   category,
   width,
   isSelected,
@@ -42,7 +41,7 @@ export const CategoryTile = memo(function CategoryTile({
       </AppText>
     </Touchable>
   );
-});
+}
 
 const useStyles = createThemedStyles(({colors}) => ({
   tile: {

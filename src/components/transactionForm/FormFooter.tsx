@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ApiFailure} from '../../domain/failure';
@@ -21,7 +20,7 @@ interface FormFooterProps {
   onSave: (options: {isDraft: boolean}) => void;
 }
 
-export const FormFooter = memo(function FormFooter({
+export function FormFooter({
   control,
   role,
   currencyExponent,
@@ -61,4 +60,4 @@ export const FormFooter = memo(function FormFooter({
       </ButtonRow>
     </ScreenFooter>
   );
-});
+}

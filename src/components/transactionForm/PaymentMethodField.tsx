@@ -1,33 +1,10 @@
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {PaymentMethod} from '../../types/api.generated';
 import {Chip, ChipRow} from '../forms/Chip';
 import {ChoiceField, formatChoiceName} from './ChoiceField';
 import type {FormControl} from './formControl';
-
-interface MethodChipProps {
-  method: PaymentMethod;
-  isSelected: boolean;
-  onSelect: (methodId: string) => void;
-}
-
-const MethodChip = memo(function MethodChip({
-  method,
-  isSelected,
-  onSelect,
-}: MethodChipProps) {
-  return (
-    <Chip
-      role="radio"
-      aria-checked={isSelected}
-      label={formatChoiceName(method)}
-      isSelected={isSelected}
-      leadingIcon={isSelected ? 'check' : undefined}
-      onPress={() => onSelect(method.id)}
-    />
-  );
-});
 
 interface PaymentMethodFieldProps {
   control: FormControl;
@@ -57,11 +34,14 @@ export function PaymentMethodField({
       error={invalid ? t('transactionForm.paymentMethodRequired') : undefined}>
       <ChipRow role="radiogroup" aria-label={label}>
         {orderedMethods.map(method => (
-          <MethodChip
+          <Chip
             key={method.id}
-            method={method}
+            role="radio"
+            aria-checked={method.id === value}
+            label={formatChoiceName(method)}
             isSelected={method.id === value}
-            onSelect={onChange}
+            leadingIcon={method.id === value ? 'check' : undefined}
+            onPress={() => onChange(method.id)}
           />
         ))}
       </ChipRow>

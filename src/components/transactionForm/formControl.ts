@@ -8,5 +8,4 @@ export type TransactionForm = UseFormReturn<
   TransactionValues
 >;
 
-/** Each field subscribes to its own value, so a change re-renders only that field. */
 export type FormControl = Control<FormInputs, unknown, TransactionValues>;

@@ -1,18 +1,18 @@
 import {useCallback, useState, useTransition} from 'react';
 import {showFailureToast} from '../../components/feedback/toast';
 import {MAX_SELECTION_SIZE} from '../../domain/approvals/selection';
-import {useSettings} from '../../hooks/school/useSchoolData';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {ApprovalsScreen} from '../../screens/approvals/ApprovalsScreen';
 import type {
   PendingTransaction,
   ReviewDecision,
 } from '../../types/api.generated';
-import {useOpenTransaction} from '../transactions/useOpenTransaction';
+import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
 import {BulkReviewContainer, type BulkReview} from './BulkReviewContainer';
 import {ReviewSheetContainer} from './ReviewSheetContainer';
-import {useApprovalQueue} from './useApprovalQueue';
-import {useSelection} from './useSelection';
+import {useApprovalQueue} from '../../hooks/approvals/useApprovalQueue';
+import {useSelection} from '../../hooks/approvals/useSelection';
 
 interface Review {
   transaction: PendingTransaction;
@@ -21,7 +21,8 @@ interface Review {
 
 export function ApprovalsContainer() {
   const rowContext = useRowContext();
-  const closedThroughDate = useSettings().data?.closed_through_date ?? null;
+  const closedThroughDate =
+    useOfflineQuery('settings').data?.closed_through_date ?? null;
   const openTransaction = useOpenTransaction();
   const {selection, creatorId, ...selectionActions} = useSelection();
   const {loadOldest, ...queueProps} = useApprovalQueue(creatorId);

@@ -13,7 +13,7 @@ import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {BulkReviewResult, ReviewDecision} from '../../types/api.generated';
 import {useReviewTransactionsMutation} from '../../store/approvals/approvalsApi';
-import {useOpenTransaction} from '../transactions/useOpenTransaction';
+import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
 
 export interface BulkReview {
   selection: Selection;

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {EARLIEST_DATE, shiftDate} from '../../domain/dates';
-import {useSettings} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useSubmission} from '../../hooks/useSubmission';
 import {useFormatters} from '../../i18n/formatters';
 import {useUpdateSettingsMutation} from '../../store/school/schoolApi';
@@ -22,7 +22,7 @@ export function ReopenPeriodSheetContainer({
 }: ReopenPeriodSheetContainerProps) {
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
-  const settings = useSettings();
+  const settings = useOfflineQuery('settings');
   const [updateSettings] = useUpdateSettingsMutation();
   const {submitRequest, isSubmitting, failure} = useSubmission();
   const textValues = {date: formatShortDate(date)};

@@ -8,7 +8,7 @@ import {
 import {toApiFailure, type FailureCode} from '../../domain/failure';
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
-import {useSettings} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {ReviewDecision} from '../../types/api.generated';
 import {useReviewTransactionMutation} from '../../store/approvals/approvalsApi';
@@ -36,7 +36,7 @@ export function ReviewSheetContainer(props: ReviewSheetContainerProps) {
   // A live update must not replace the version that the admin decided on.
   const [transaction] = useState(props.transaction);
   const [isRedating, setIsRedating] = useState(false);
-  const settings = useSettings();
+  const settings = useOfflineQuery('settings');
   const [reviewTransaction] = useReviewTransactionMutation();
   const {submitRequest, isSubmitting, failure} = useSubmission();
   const decision = isRedating ? 'reject' : props.decision;

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {normalizeCode} from '../../domain/auth/credentials';
-import {useSessionActions} from '../../hooks/auth/useSessionActions';
+import {useAppDispatch} from '../../hooks/useAppStore';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AuthRouteProps} from '../../navigation/routes';
 import {
@@ -9,6 +9,7 @@ import {
   type SetPasswordValues,
 } from '../../screens/auth/SetPasswordScreen';
 import {useSetPasswordMutation} from '../../store/auth/authApi';
+import {signInWithPassword} from '../../store/auth/authentication';
 
 export function SetPasswordContainer({
   navigation,
@@ -16,7 +17,7 @@ export function SetPasswordContainer({
 }: AuthRouteProps<'SetPassword'>) {
   const {t} = useTranslation();
   const [setPassword] = useSetPasswordMutation();
-  const {signInWithPassword} = useSessionActions();
+  const dispatch = useAppDispatch();
   const {submitRequest, ...submission} = useSubmission();
 
   async function setPasswordAndSignIn({
@@ -27,7 +28,7 @@ export function SetPasswordContainer({
   }: SetPasswordValues) {
     await setPassword({email, code: normalizeCode(code), password}).unwrap();
     try {
-      await signInWithPassword({email, password, rememberMe});
+      await dispatch(signInWithPassword({email, password, rememberMe}));
     } catch {
       // The code is consumed, so submitting this form again would fail.
       showSuccessToast(

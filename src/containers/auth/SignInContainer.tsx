@@ -1,16 +1,20 @@
 import {useState} from 'react';
 import {useSession} from '../../hooks/auth/useSession';
-import {useSessionActions} from '../../hooks/auth/useSessionActions';
+import {useAppDispatch} from '../../hooks/useAppStore';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AuthRouteProps} from '../../navigation/routes';
 import {SignInScreen, type SignInMethod} from '../../screens/auth/SignInScreen';
-import {useBiometricUnlock} from './useBiometricUnlock';
+import {useBiometricUnlock} from '../../hooks/auth/useBiometricUnlock';
+import {
+  signInWithPasskey,
+  signInWithPassword,
+} from '../../store/auth/authentication';
 
 export function SignInContainer({navigation}: AuthRouteProps<'SignIn'>) {
   const {passkeyClient} = usePlatform();
   const {status, user, endReason, biometryType} = useSession();
-  const {signInWithPassword, signInWithPasskey} = useSessionActions();
+  const dispatch = useAppDispatch();
   const unlockWithBiometrics = useBiometricUnlock();
   const {submitRequest, isSubmitting, failure} = useSubmission();
   const [method, setMethod] = useState<SignInMethod>('password');
@@ -25,11 +29,11 @@ export function SignInContainer({navigation}: AuthRouteProps<'SignIn'>) {
       biometryType={status === 'signed_out' ? null : biometryType}
       onSubmit={values => {
         setMethod('password');
-        submitRequest(() => signInWithPassword(values));
+        submitRequest(() => dispatch(signInWithPassword(values)));
       }}
       onUsePasskey={rememberMe => {
         setMethod('passkey');
-        submitRequest(() => signInWithPasskey({rememberMe}));
+        submitRequest(() => dispatch(signInWithPasskey({rememberMe})));
       }}
       onUnlock={() => void unlockWithBiometrics()}
       onForgotPassword={email => navigation.navigate('ForgotPassword', {email})}

@@ -3,11 +3,11 @@ import {useCallback, useEffect} from 'react';
 import {BackHandler, Keyboard} from 'react-native';
 import {interceptBackButton} from '../../components/feedback/interceptBackButton';
 import {getFirstName} from '../../domain/users/displayNames';
-import {useSettings} from '../../hooks/school/useSchoolData';
 import {useSession} from '../../hooks/auth/useSession';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AuthRouteProps} from '../../navigation/routes';
 import {UnlockScreen} from '../../screens/auth/UnlockScreen';
-import {useBiometricUnlock} from './useBiometricUnlock';
+import {useBiometricUnlock} from '../../hooks/auth/useBiometricUnlock';
 
 /** Otherwise Android's back button would operate the app behind the lock. */
 function exitOnBackButton() {
@@ -16,7 +16,7 @@ function exitOnBackButton() {
 
 export function UnlockContainer({navigation}: AuthRouteProps<'Unlock'>) {
   const {user, biometryType} = useSession();
-  const settings = useSettings();
+  const settings = useOfflineQuery('settings');
   const unlockWithBiometrics = useBiometricUnlock();
   useFocusEffect(exitOnBackButton);
 

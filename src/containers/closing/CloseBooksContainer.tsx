@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {getDeviceToday} from '../../domain/dates';
 import {getClosableRange, getClosingDate} from '../../domain/closing/closing';
 import {useDashboard} from '../../hooks/dashboard/useDashboard';
-import {useSettings} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {AppRouteProps} from '../../navigation/routes';
@@ -12,7 +12,7 @@ import {CloseBooksScreen} from '../../screens/closing/CloseBooksScreen';
 import {
   useGetClosingPreviewQuery,
   useListClosingEventsQuery,
-} from '../../store/school/schoolApi';
+} from '../../store/closing/closingApi';
 import {CloseBooksSheet, ReopenBooksSheet} from './closingSheets';
 import {PendingSectionContainer} from './PendingSectionContainer';
 
@@ -27,7 +27,7 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
 
   // The server accepts only dates that are past in the school's time zone.
   const today = useDashboard().data?.today ?? getDeviceToday();
-  const settingsQuery = useSettings();
+  const settingsQuery = useOfflineQuery('settings');
   const closedThroughDate = settingsQuery.data?.closed_through_date ?? null;
   const closableRange = getClosableRange(closedThroughDate, today);
   const closingDate = getClosingDate(chosenDate, closedThroughDate, today);

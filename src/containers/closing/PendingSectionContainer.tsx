@@ -6,7 +6,7 @@ import {useTransactionList} from '../../hooks/transactionList/useTransactionList
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {AppNavigation} from '../../navigation/routes';
 import type {ClosingPreview} from '../../types/api.generated';
-import {useOpenTransaction} from '../transactions/useOpenTransaction';
+import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
 
 export function PendingSectionContainer({preview}: {preview: ClosingPreview}) {
   const {from, through, pending_count: pendingCount} = preview;

@@ -1,32 +1,29 @@
-import {useCallback} from 'react';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {useDashboard} from '../../hooks/dashboard/useDashboard';
-import {useSettings} from '../../hooks/school/useSchoolData';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {TabRouteProps} from '../../navigation/routes';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
 import {AddButtonContainer} from '../transactions/AddButtonContainer';
-import {useOpenTransaction} from '../transactions/useOpenTransaction';
+import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
 
 export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
   const query = useDashboard();
-  const settings = useSettings();
+  const settings = useOfflineQuery('settings');
   const rowContext = useRowContext();
   const openTransaction = useOpenTransaction();
 
-  const openList = useCallback(
-    (filters: TransactionFilters) =>
-      navigation.navigate('Transactions', {filters}),
-    [navigation],
-  );
+  function openList(filters: TransactionFilters) {
+    navigation.navigate('Transactions', {filters});
+  }
 
-  const openPendingTransactions = useCallback(() => {
+  function openPendingTransactions() {
     if (rowContext.viewerRole === 'admin') {
       navigation.navigate('Approvals');
     } else {
       openList({status: 'pending'});
     }
-  }, [navigation, openList, rowContext.viewerRole]);
+  }
 
   return (
     <DashboardScreen

@@ -13,7 +13,7 @@ import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {ExportFormat} from '../../types/api.generated';
-import {useFilterOptions} from '../transactionList/useFilterOptions';
+import {useFilterOptions} from '../../hooks/transactionList/useFilterOptions';
 
 interface ExportSheetContainerProps {
   fixedFilters?: TransactionFilters;

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {getDeviceToday} from '../../domain/dates';
 import {getPeriodRange} from '../../domain/periods';
 import type {PeriodSelection} from '../../domain/reports/periodSelection';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
-import {useSettings} from '../../hooks/school/useSchoolData';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';
 import {ReportsScreen} from '../../screens/reports/ReportsScreen';
@@ -11,7 +11,7 @@ import {useGetReportQuery} from '../../store/reports/reportsApi';
 import {ExportSheetContainer} from '../exports/ExportSheetContainer';
 
 export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
-  const {data: settings} = useSettings();
+  const {data: settings} = useOfflineQuery('settings');
   const rowContext = useRowContext();
   const [selection, setSelection] = useState<PeriodSelection>(() => ({
     period: 'month',

@@ -1,4 +1,4 @@
-import {useCategories} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CategoriesScreen} from '../../screens/school/CategoriesScreen';
@@ -10,7 +10,7 @@ import {
 export function CategoriesContainer({navigation}: AppRouteProps<'Categories'>) {
   const query = useOnlineQueryState(
     schoolApi.useListCategoriesQuery(),
-    useCategories().data,
+    useOfflineQuery('categories').data,
   );
   const [updateCategory] = useUpdateCategoryMutation();
   return (

@@ -1,20 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import type {CategoryFormValues} from '../../components/school/CategoryStyleFields';
-import {useCategories} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CategoryFormScreen} from '../../screens/school/CategoryFormScreen';
 import {
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
 } from '../../store/school/schoolApi';
-import {useFormRoute} from '../settings/useFormRoute';
+import {useFormRoute} from '../../hooks/settings/useFormRoute';
 import {ArchiveRowContainer} from './ArchiveRowContainer';
 
 export function CategoryFormContainer({route}: AppRouteProps<'CategoryForm'>) {
   const {type, categoryId} = route.params;
   const {t} = useTranslation();
-  const category = useCategories().data?.find(({id}) => id === categoryId);
+  const category = useOfflineQuery('categories').data?.find(
+    ({id}) => id === categoryId,
+  );
   const [createCategory] = useCreateCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();
 

@@ -1,19 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {useCategories} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AppRouteProps} from '../../navigation/routes';
 import {
   CategoryOrderScreen,
   type CategoryOrder,
 } from '../../screens/school/CategoryOrderScreen';
 import {useReorderCategoriesMutation} from '../../store/school/schoolApi';
-import {useFormRoute} from '../settings/useFormRoute';
+import {useFormRoute} from '../../hooks/settings/useFormRoute';
 
 export function CategoryOrderContainer({
   route,
 }: AppRouteProps<'CategoryOrder'>) {
   const {t} = useTranslation();
-  const {data: allCategories = []} = useCategories();
+  const {data: allCategories = []} = useOfflineQuery('categories');
   const [reorderCategories] = useReorderCategoriesMutation();
   const {formProps} = useFormRoute(async ({categories}: CategoryOrder) => {
     const categoryIds = categories.map(category => category.id);

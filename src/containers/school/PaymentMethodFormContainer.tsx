@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
-import {usePaymentMethods} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AppRouteProps} from '../../navigation/routes';
 import {PaymentMethodFormScreen} from '../../screens/school/PaymentMethodFormScreen';
 import type {CreatePaymentMethodRequest} from '../../types/api.generated';
@@ -8,7 +8,7 @@ import {
   useCreatePaymentMethodMutation,
   useUpdatePaymentMethodMutation,
 } from '../../store/school/schoolApi';
-import {useFormRoute} from '../settings/useFormRoute';
+import {useFormRoute} from '../../hooks/settings/useFormRoute';
 import {ArchiveRowContainer} from './ArchiveRowContainer';
 
 export function PaymentMethodFormContainer({
@@ -16,7 +16,7 @@ export function PaymentMethodFormContainer({
 }: AppRouteProps<'PaymentMethodForm'>) {
   const {paymentMethodId} = route.params;
   const {t} = useTranslation();
-  const paymentMethod = usePaymentMethods().data?.find(
+  const paymentMethod = useOfflineQuery('paymentMethods').data?.find(
     ({id}) => id === paymentMethodId,
   );
   const [createPaymentMethod] = useCreatePaymentMethodMutation();

@@ -1,4 +1,4 @@
-import {usePaymentMethods} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {PaymentMethodsScreen} from '../../screens/school/PaymentMethodsScreen';
@@ -12,7 +12,7 @@ export function PaymentMethodsContainer({
 }: AppRouteProps<'PaymentMethods'>) {
   const query = useOnlineQueryState(
     schoolApi.useListPaymentMethodsQuery(),
-    usePaymentMethods().data,
+    useOfflineQuery('paymentMethods').data,
   );
   const [updatePaymentMethod] = useUpdatePaymentMethodMutation();
   return (

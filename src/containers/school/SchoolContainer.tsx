@@ -2,16 +2,16 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import type {SchoolFormValues} from '../../components/school/SchoolFields';
-import {useSettings} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AppRouteProps} from '../../navigation/routes';
 import {SchoolScreen} from '../../screens/school/SchoolScreen';
 import type {Settings} from '../../types/api.generated';
-import {useFormRoute} from '../settings/useFormRoute';
-import {useSchoolForm} from './useSchoolForm';
+import {useFormRoute} from '../../hooks/settings/useFormRoute';
+import {useSchoolForm} from '../../hooks/school/useSchoolForm';
 
 export function SchoolContainer({navigation}: AppRouteProps<'School'>) {
   const {t} = useTranslation();
-  const query = useSettings();
+  const query = useOfflineQuery('settings');
   return query.data ? (
     <SchoolFormContainer settings={query.data} />
   ) : (

@@ -14,7 +14,7 @@ import {
   useListTimeZonesQuery,
 } from '../../store/school/schoolApi';
 import {SignOutSheet} from '../settings/accountSheets';
-import {useSchoolForm} from './useSchoolForm';
+import {useSchoolForm} from '../../hooks/school/useSchoolForm';
 
 export function SchoolSetupContainer({settings}: {settings: Settings}) {
   const {t} = useTranslation();

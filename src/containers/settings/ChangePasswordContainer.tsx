@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {ChangePasswordScreen} from '../../screens/settings/ChangePasswordScreen';
+import {useChangePasswordMutation} from '../../store/settings/profileApi';
 import type {ChangePasswordRequest} from '../../types/api.generated';
-import {useChangePasswordMutation} from '../../store/auth/authApi';
-import {useFormRoute} from './useFormRoute';
+import {useFormRoute} from '../../hooks/settings/useFormRoute';
 
 export function ChangePasswordContainer() {
   const {t} = useTranslation();

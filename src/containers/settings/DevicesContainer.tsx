@@ -9,7 +9,7 @@ import {
 import {
   useListDeviceSessionsQuery,
   useRevokeDeviceSessionMutation,
-} from '../../store/auth/authApi';
+} from '../../store/settings/profileApi';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 export function DevicesContainer({navigation}: AppRouteProps<'Devices'>) {

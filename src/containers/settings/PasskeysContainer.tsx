@@ -11,12 +11,12 @@ import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppRouteProps} from '../../navigation/routes';
 import {PasskeysScreen} from '../../screens/settings/PasskeysScreen';
-import type {Passkey} from '../../types/api.generated';
 import {
   useAddPasskeyMutation,
   useListPasskeysQuery,
   useRemovePasskeyMutation,
-} from '../../store/auth/authApi';
+} from '../../store/settings/profileApi';
+import type {Passkey} from '../../types/api.generated';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 export function PasskeysContainer({navigation}: AppRouteProps<'Passkeys'>) {

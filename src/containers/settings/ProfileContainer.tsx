@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {ProfileScreen} from '../../screens/settings/ProfileScreen';
+import {useUpdateProfileMutation} from '../../store/settings/profileApi';
 import type {UpdateProfileRequest} from '../../types/api.generated';
-import {useUpdateProfileMutation} from '../../store/auth/authApi';
-import {useFormRoute} from './useFormRoute';
+import {useFormRoute} from '../../hooks/settings/useFormRoute';
 
 export function ProfileContainer() {
   const {t} = useTranslation();

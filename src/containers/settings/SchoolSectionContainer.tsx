@@ -1,11 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {SchoolSection} from '../../components/settings/SchoolSection';
 import {countDeletionRequests} from '../../domain/users/users';
-import {
-  useCategories,
-  usePaymentMethods,
-  useSettings,
-} from '../../hooks/school/useSchoolData';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AppNavigation} from '../../navigation/routes';
 import {useListUsersQuery} from '../../store/users/usersApi';
 
@@ -15,10 +11,10 @@ function countUnarchived(items: {archived: boolean}[] | undefined) {
 
 export function SchoolSectionContainer() {
   const navigation = useNavigation<AppNavigation>();
-  const {data: settings} = useSettings();
+  const {data: settings} = useOfflineQuery('settings');
   const {data: users} = useListUsersQuery();
-  const {data: categories} = useCategories();
-  const {data: paymentMethods} = usePaymentMethods();
+  const {data: categories} = useOfflineQuery('categories');
+  const {data: paymentMethods} = useOfflineQuery('paymentMethods');
   return (
     <SchoolSection
       settings={settings}

@@ -6,16 +6,17 @@ import {
 } from '../../components/feedback/toast';
 import {SecuritySection} from '../../components/settings/SecuritySection';
 import {useSession} from '../../hooks/auth/useSession';
-import {useSessionActions} from '../../hooks/auth/useSessionActions';
+import {useAppDispatch} from '../../hooks/useAppStore';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppNavigation} from '../../navigation/routes';
-import {useListPasskeysQuery} from '../../store/auth/authApi';
+import {setBiometricEnabled} from '../../store/auth/biometrics';
+import {useListPasskeysQuery} from '../../store/settings/profileApi';
 
 export function SecuritySectionContainer() {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const {isRemembered, isBiometricEnabled, biometryType} = useSession();
-  const {setBiometricEnabled} = useSessionActions();
+  const dispatch = useAppDispatch();
   const {data: passkeys} = useListPasskeysQuery();
   const {submitRequest} = useSubmission();
 
@@ -24,10 +25,12 @@ export function SecuritySectionContainer() {
     isBiometricEnabled || (isRemembered && biometryType !== null);
 
   async function toggleBiometrics() {
-    const isChanged = await setBiometricEnabled(!isBiometricEnabled, {
-      title: t('settings.biometrics.promptTitle'),
-      cancelLabel: t('common.cancel'),
-    });
+    const isChanged = await dispatch(
+      setBiometricEnabled(!isBiometricEnabled, {
+        title: t('settings.biometrics.promptTitle'),
+        cancelLabel: t('common.cancel'),
+      }),
+    );
     if (!isChanged) {
       showErrorToast(t('settings.biometrics.denied'));
     }

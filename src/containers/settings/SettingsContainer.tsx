@@ -1,9 +1,10 @@
 import {useState} from 'react';
-import {useAppearance} from '../../hooks/settings/useAppearance';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {TabRouteProps} from '../../navigation/routes';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
+import {setAppearance} from '../../store/deviceSlice';
 import {
   CancelDeletionSheet,
   RequestDeletionSheet,
@@ -17,7 +18,8 @@ type AccountSheet = 'sign_out' | 'request_deletion' | 'cancel_deletion';
 export function SettingsContainer({navigation}: TabRouteProps<'Settings'>) {
   const user = useCurrentUser();
   const {appVersion} = usePlatform();
-  const {appearance, setAppearance} = useAppearance();
+  const dispatch = useAppDispatch();
+  const appearance = useAppSelector(state => state.device.appearance);
   const [openSheet, setOpenSheet] = useState<AccountSheet | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -30,7 +32,7 @@ export function SettingsContainer({navigation}: TabRouteProps<'Settings'>) {
         schoolSection={user.role === 'admin' && <SchoolSectionContainer />}
         securitySection={<SecuritySectionContainer />}
         onOpenProfile={() => navigation.navigate('Profile')}
-        onChangeAppearance={setAppearance}
+        onChangeAppearance={value => void dispatch(setAppearance(value))}
         onOpenLegalDocument={document =>
           navigation.navigate('Legal', {document})
         }

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {SupportScreen} from '../../screens/settings/SupportScreen';
+import {useSendSupportMessageMutation} from '../../store/settings/profileApi';
 import type {SupportMessageRequest} from '../../types/api.generated';
-import {useSendSupportMessageMutation} from '../../store/auth/authApi';
-import {useFormRoute} from './useFormRoute';
+import {useFormRoute} from '../../hooks/settings/useFormRoute';
 
 export function SupportContainer() {
   const {t} = useTranslation();

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/feedback/Notice';
 import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
-import {useSessionActions} from '../../hooks/auth/useSessionActions';
-import {useCancelDeletionRequestMutation} from '../../store/auth/authApi';
+import {useAppDispatch} from '../../hooks/useAppStore';
+import {requestAccountDeletion, signOut} from '../../store/auth/authentication';
+import {useCancelDeletionRequestMutation} from '../../store/settings/profileApi';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 interface AccountSheetProps {
@@ -26,14 +27,14 @@ function UnsentTransactionsNotice() {
 
 export function SignOutSheet({onDismiss}: AccountSheetProps) {
   const {t} = useTranslation();
-  const {signOut} = useSessionActions();
+  const dispatch = useAppDispatch();
   return (
     <ConfirmRequestSheet
       icon="logout"
       title={t('signOut.title')}
       message={t('signOut.message')}
       confirmLabel={t('signOut.action')}
-      sendRequest={signOut}
+      sendRequest={() => dispatch(signOut())}
       onDismiss={onDismiss}>
       <UnsentTransactionsNotice />
     </ConfirmRequestSheet>
@@ -42,7 +43,7 @@ export function SignOutSheet({onDismiss}: AccountSheetProps) {
 
 export function RequestDeletionSheet({onDismiss}: AccountSheetProps) {
   const {t} = useTranslation();
-  const {requestAccountDeletion} = useSessionActions();
+  const dispatch = useAppDispatch();
   return (
     <ConfirmRequestSheet
       icon="account-remove-outline"
@@ -50,7 +51,7 @@ export function RequestDeletionSheet({onDismiss}: AccountSheetProps) {
       message={t('accountDeletion.requestMessage')}
       confirmLabel={t('accountDeletion.requestConfirm')}
       isDestructive
-      sendRequest={requestAccountDeletion}
+      sendRequest={() => dispatch(requestAccountDeletion())}
       onDismiss={onDismiss}>
       <UnsentTransactionsNotice />
     </ConfirmRequestSheet>

@@ -13,9 +13,15 @@ import {
   isDestructiveAction,
 } from '../../components/transactionDetail/actionAppearance';
 import type {TransactionView} from '../../domain/transactions/transactionView';
-import {useTransactionWrites} from '../../hooks/transactions/useTransactionWrites';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useAppDispatch} from '../../hooks/useAppStore';
 import {useSubmission} from '../../hooks/useSubmission';
+import {
+  deleteTransaction,
+  discardChanges,
+  submitTransaction,
+  withdrawTransaction,
+} from '../../store/outbox/transactionWrites';
 import {SheetSummaryContainer} from '../approvals/SheetSummaryContainer';
 
 export type ConfirmedAction =
@@ -36,21 +42,21 @@ export function ConfirmActionContainer({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {role} = useCurrentUser();
-  const writes = useTransactionWrites();
+  const dispatch = useAppDispatch();
   const {submitRequest, isSubmitting, failure} = useSubmission();
   const [expectedStatus] = useState(transaction.status);
 
   async function writeChange(deletionReason: string | undefined) {
     switch (action) {
       case 'save':
-        return writes.submitTransaction(transaction);
+        return dispatch(submitTransaction(transaction));
       case 'withdraw':
-        return writes.withdrawTransaction(transaction);
+        return dispatch(withdrawTransaction(transaction));
       case 'discard_changes':
-        return writes.discardChanges(transaction);
+        return dispatch(discardChanges(transaction));
       case 'delete':
       case 'discard':
-        await writes.deleteTransaction(transaction, deletionReason);
+        await dispatch(deleteTransaction(transaction, deletionReason));
         navigation.goBack();
     }
   }

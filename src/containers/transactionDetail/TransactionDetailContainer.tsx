@@ -1,26 +1,131 @@
-import {useTransactionDetail} from '../../hooks/transactionDetail/useTransactionDetail';
-import type {AppRouteProps} from '../../navigation/routes';
-import {TransactionDetailPlaceholder} from '../../screens/transactionDetail/TransactionDetailPlaceholder';
-import {LoadedDetailContainer} from './LoadedDetailContainer';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {showFailureToast} from '../../components/feedback/toast';
+import {
+  arrangeDetailActions,
+  type DetailAction,
+} from '../../domain/transactionDetail/detailActions';
+import type {ApiFailure} from '../../domain/failure';
+import {createPrefilledSource} from '../../domain/transactionForm/formSource';
+import type {TransactionDetailView} from '../../domain/transactions/transactionView';
+import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useRowContext} from '../../hooks/transactions/useRowContext';
+import {useAppDispatch} from '../../hooks/useAppStore';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
+import {useSubmission} from '../../hooks/useSubmission';
+import type {AppNavigation} from '../../navigation/routes';
+import {TransactionDetailScreen} from '../../screens/transactionDetail/TransactionDetailScreen';
+import {
+  retryTransaction,
+  submitTransaction,
+} from '../../store/outbox/transactionWrites';
+import type {ReviewDecision} from '../../types/api.generated';
+import {ReviewSheetContainer} from '../approvals/ReviewSheetContainer';
+import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
+import {
+  ConfirmActionContainer,
+  type ConfirmedAction,
+} from './ConfirmActionContainer';
+import {usePermittedActions} from '../../hooks/transactionDetail/usePermittedActions';
+
+interface TransactionDetailContainerProps {
+  transaction: TransactionDetailView;
+  failure: ApiFailure | null;
+  onRefresh: () => Promise<void>;
+}
 
 export function TransactionDetailContainer({
-  navigation,
-  route: {params: reference},
-}: AppRouteProps<'TransactionDetail'>) {
-  const {data: transaction, failure, refetch} = useTransactionDetail(reference);
-  return transaction ? (
-    // After "Add again", this route shows the new transaction.
-    <LoadedDetailContainer
-      key={reference.client_id}
-      transaction={transaction}
-      failure={failure}
-      onRefresh={refetch}
-    />
-  ) : (
-    <TransactionDetailPlaceholder
-      failure={failure}
-      onRetry={refetch}
-      onBack={() => navigation.goBack()}
-    />
+  transaction,
+  ...screenProps
+}: TransactionDetailContainerProps) {
+  const navigation = useNavigation<AppNavigation>();
+  const user = useCurrentUser();
+  const rowContext = useRowContext();
+  const {data: settings} = useOfflineQuery('settings');
+  const {isOnline, isRetrying} = useSyncStatus();
+  const dispatch = useAppDispatch();
+  const {submitRequest} = useSubmission();
+  const [reviewDecision, setReviewDecision] = useState<ReviewDecision | null>(
+    null,
+  );
+  const [actionToConfirm, setActionToConfirm] =
+    useState<ConfirmedAction | null>(null);
+  const closedThroughDate = settings?.closed_through_date ?? null;
+  const permittedActions = usePermittedActions(transaction, closedThroughDate);
+  const isSending = isOnline && !isRetrying;
+
+  function startAction(action: DetailAction) {
+    switch (action) {
+      case 'edit':
+      case 'fix':
+        navigation.navigate('TransactionForm', {
+          kind: 'edit',
+          original: transaction,
+        });
+        break;
+      case 'add_again':
+        navigation.navigate(
+          'TransactionForm',
+          createPrefilledSource(transaction, settings?.currency),
+        );
+        break;
+      case 'submit':
+        submitRequest(() =>
+          dispatch(submitTransaction(transaction)).catch(showFailureToast),
+        );
+        break;
+      case 'retry':
+        submitRequest(() =>
+          dispatch(retryTransaction(transaction)).catch(showFailureToast),
+        );
+        break;
+      case 'approve':
+      case 'reject':
+        setReviewDecision(action);
+        break;
+      default:
+        setActionToConfirm(action);
+    }
+  }
+
+  return (
+    <>
+      <TransactionDetailScreen
+        {...screenProps}
+        transaction={transaction}
+        actions={arrangeDetailActions(transaction, permittedActions, {
+          role: user.role,
+          isSending,
+        })}
+        rowContext={rowContext}
+        closedThroughDate={closedThroughDate}
+        isOwn={transaction.created_by === user.id}
+        isOnline={isOnline}
+        isSending={isSending}
+        attachmentGrid={
+          <AttachmentGridContainer attachments={transaction.attachments} />
+        }
+        onAction={startAction}
+        onOpenDuplicate={({id, client_id}) =>
+          navigation.push('TransactionDetail', {id, client_id})
+        }
+        onBack={() => navigation.goBack()}
+      />
+      {reviewDecision && transaction.id !== null && (
+        <ReviewSheetContainer
+          transaction={{...transaction, id: transaction.id}}
+          decision={reviewDecision}
+          onClose={() => setReviewDecision(null)}
+        />
+      )}
+      {actionToConfirm && (
+        <ConfirmActionContainer
+          transaction={transaction}
+          action={actionToConfirm}
+          onClose={() => setActionToConfirm(null)}
+        />
+      )}
+    </>
   );
 }

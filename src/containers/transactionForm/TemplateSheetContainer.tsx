@@ -3,11 +3,8 @@ import {
   createPrefilledSource,
   type FormSource,
 } from '../../domain/transactionForm/formSource';
-import {
-  useSettings,
-  useTransactionTemplates,
-} from '../../hooks/school/useSchoolData';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
+import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 
 interface TemplateSheetContainerProps {
   onOpenForm: (source?: FormSource) => void;
@@ -18,8 +15,8 @@ export function TemplateSheetContainer({
   onOpenForm,
   onDismiss,
 }: TemplateSheetContainerProps) {
-  const query = useTransactionTemplates();
-  const {data: settings} = useSettings();
+  const query = useOfflineQuery('templates');
+  const {data: settings} = useOfflineQuery('settings');
   const rowContext = useRowContext();
   const templates =
     settings &&

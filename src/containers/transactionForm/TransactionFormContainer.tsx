@@ -1,55 +1,96 @@
-import {useState} from 'react';
-import {v4 as generateUuid} from 'uuid';
-import {getDeviceToday} from '../../domain/dates';
-import {createOpenForm} from '../../domain/transactionForm/formSource';
-import {useFormDefaults} from '../../hooks/transactionForm/useFormDefaults';
-import {
-  useCategories,
-  usePaymentMethods,
-  useSettings,
-} from '../../hooks/school/useSchoolData';
-import type {AppRouteProps} from '../../navigation/routes';
-import {TransactionFormPlaceholder} from '../../screens/transactionForm/TransactionFormPlaceholder';
-import {LoadedFormContainer} from './LoadedFormContainer';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
+import {DiscardGuard} from '../../components/forms/DiscardGuard';
+import {FormFooter} from '../../components/transactionForm/FormFooter';
+import type {FormChoices} from '../../domain/transactionForm/formChoices';
+import type {OpenForm} from '../../domain/transactionForm/transactionForm';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useFormSubmission} from '../../hooks/transactionForm/useFormSubmission';
+import {useTransactionForm} from '../../hooks/transactionForm/useTransactionForm';
+import {useAppDispatch} from '../../hooks/useAppStore';
+import {usePlatform} from '../../hooks/usePlatform';
+import {TransactionFormScreen} from '../../screens/transactionForm/TransactionFormScreen';
+import {discardOpenForm} from '../../store/transactionForm/openForm';
+import {AttachmentsFieldContainer} from '../attachments/AttachmentsFieldContainer';
+
+interface TransactionFormContainerProps {
+  initialForm: OpenForm;
+  isRestored: boolean;
+  choices: FormChoices;
+  closedThroughDate: string | null;
+}
 
 export function TransactionFormContainer({
-  navigation,
-  route: {params: source},
-}: AppRouteProps<'TransactionForm'>) {
-  const settings = useSettings();
-  const categories = useCategories();
-  const paymentMethods = usePaymentMethods();
-  const lastChoices = useFormDefaults();
-  const [initialForm] = useState(() =>
-    createOpenForm(source, {
-      ...lastChoices,
-      formId: generateUuid(),
-      today: getDeviceToday(),
-    }),
+  initialForm,
+  isRestored,
+  choices,
+  closedThroughDate,
+}: TransactionFormContainerProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const {role} = useCurrentUser();
+  const {DatePicker} = usePlatform();
+  const scrollRef = useRef<ScrollView>(null);
+  // The system's picker closes before its files are imported, and a save would omit them.
+  const [isPicking, setIsPicking] = useState(false);
+  const {form, storeForm} = useTransactionForm(initialForm, choices);
+  const {submitForm, isSubmitting, isSaved, failure} = useFormSubmission(
+    form,
+    initialForm,
   );
+  const hasInput = form.formState.isDirty || isRestored;
+  const currencyExponent = choices.currencyUnit.currency_exponent;
 
-  if (settings.data && categories.data && paymentMethods.data) {
-    return (
-      <LoadedFormContainer
-        initialForm={initialForm}
-        isRestored={source?.kind === 'restored'}
-        settings={settings.data}
-        categories={categories.data}
-        paymentMethods={paymentMethods.data}
-      />
-    );
-  }
+  // A form whose changes were reverted closes without a confirmation, but still has a stored copy.
+  useEffect(() => {
+    if (!hasInput) {
+      return navigation.addListener(
+        'beforeRemove',
+        () => void dispatch(discardOpenForm()),
+      );
+    }
+  }, [navigation, hasInput, dispatch]);
+
   return (
-    <TransactionFormPlaceholder
-      failure={settings.failure ?? categories.failure ?? paymentMethods.failure}
-      onRetry={() =>
-        Promise.all([
-          settings.refetch(),
-          categories.refetch(),
-          paymentMethods.refetch(),
-        ])
-      }
-      onClose={() => navigation.goBack()}
-    />
+    <>
+      <TransactionFormScreen
+        control={form.control}
+        initialForm={initialForm}
+        choices={choices}
+        role={role}
+        closedThroughDate={closedThroughDate}
+        DatePicker={DatePicker}
+        scrollRef={scrollRef}
+        attachmentsField={
+          <AttachmentsFieldContainer
+            form={form}
+            original={initialForm.original}
+            storeForm={storeForm}
+            onPickingChange={setIsPicking}
+          />
+        }
+        footer={
+          <FormFooter
+            // Revalidates the amount if the school's currency changes while the form is open.
+            key={currencyExponent}
+            control={form.control}
+            role={role}
+            currencyExponent={currencyExponent}
+            closedThroughDate={closedThroughDate}
+            failure={failure}
+            isBusy={isPicking || isSubmitting || isSaved}
+            onSave={({isDraft}) =>
+              submitForm(isDraft, () => scrollRef.current?.scrollTo({y: 0}))
+            }
+          />
+        }
+        onClose={() => navigation.goBack()}
+      />
+      <DiscardGuard
+        hasUnsavedInput={hasInput && !isSaved}
+        onDiscard={() => void dispatch(discardOpenForm())}
+      />
+    </>
   );
 }

@@ -6,9 +6,9 @@ import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';
 import {TransactionListScreen} from '../../screens/transactionList/TransactionListScreen';
 import {ExportSheetContainer} from '../exports/ExportSheetContainer';
-import {useOpenTransaction} from '../transactions/useOpenTransaction';
-import {useFilterOptions} from './useFilterOptions';
-import {useTransactionFilters} from './useTransactionFilters';
+import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
+import {useFilterOptions} from '../../hooks/transactionList/useFilterOptions';
+import {useTransactionFilters} from '../../hooks/transactionList/useTransactionFilters';
 
 export function TransactionListContainer({
   navigation,

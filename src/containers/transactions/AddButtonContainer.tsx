@@ -1,15 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import {AddButton} from '../../components/transactions/AddButton';
 import type {FormSource} from '../../domain/transactionForm/formSource';
 import type {AppNavigation} from '../../navigation/routes';
 import {TemplateSheetContainer} from '../transactionForm/TemplateSheetContainer';
-import {useFormRestoration} from '../transactionForm/useFormRestoration';
 
-export const AddButtonContainer = memo(function AddButtonContainer() {
+export function AddButtonContainer() {
   const navigation = useNavigation<AppNavigation>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  useFormRestoration();
 
   function openForm(source?: FormSource) {
     setIsSheetOpen(false);
@@ -30,4 +28,4 @@ export const AddButtonContainer = memo(function AddButtonContainer() {
       )}
     </>
   );
-});
+}

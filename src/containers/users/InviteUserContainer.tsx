@@ -3,7 +3,7 @@ import {showSuccessToast} from '../../components/feedback/toast';
 import {InviteUserScreen} from '../../screens/users/InviteUserScreen';
 import type {InviteUserRequest} from '../../types/api.generated';
 import {useInviteUserMutation} from '../../store/users/usersApi';
-import {useFormRoute} from '../settings/useFormRoute';
+import {useFormRoute} from '../../hooks/settings/useFormRoute';
 
 export function InviteUserContainer() {
   const {t} = useTranslation();

@@ -1,11 +1,11 @@
-import {transactionsApi} from '../../store/transactions/transactionsApi';
+import {dashboardApi} from '../../store/dashboard/dashboardApi';
 import {selectDashboardView} from '../../store/transactions/transactionSelectors';
 import {useAppSelector} from '../useAppStore';
 import {useQueryState} from '../useQueryState';
 
 export function useDashboard() {
   return useQueryState(
-    transactionsApi.useGetDashboardQuery(),
+    dashboardApi.useGetDashboardQuery(),
     useAppSelector(selectDashboardView),
   );
 }

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {RowContext} from '../../domain/transactions/rowContext';
-import {useCategories, usePaymentMethods} from '../school/useSchoolData';
 import {useCurrentUser} from '../auth/useCurrentUser';
+import {useOfflineQuery} from '../useOfflineQuery';
 
 function indexById<Item extends {id: string}>(items: Item[] = []) {
   return new Map(items.map(item => [item.id, item]));
@@ -9,8 +9,8 @@ function indexById<Item extends {id: string}>(items: Item[] = []) {
 
 export function useRowContext(): RowContext {
   const {role} = useCurrentUser();
-  const {data: categories} = useCategories();
-  const {data: paymentMethods} = usePaymentMethods();
+  const {data: categories} = useOfflineQuery('categories');
+  const {data: paymentMethods} = useOfflineQuery('paymentMethods');
   return useMemo(
     () => ({
       viewerRole: role,

@@ -3,7 +3,7 @@ import type {PayloadAction} from '@reduxjs/toolkit';
 import type {SessionEndReason, SessionStatus} from '../../domain/auth/session';
 import type {FormDefaults} from '../../domain/transactionForm/formFields';
 import type {User} from '../../types/api.generated';
-import {authApi} from './authApi';
+import {profileApi} from '../settings/profileApi';
 
 /** Tokens are not Redux state: see `ApiSession`. */
 interface SessionState {
@@ -89,8 +89,8 @@ const sessionSlice = createSlice({
     builder.addMatcher(
       isAnyOf(
         userReceived,
-        authApi.endpoints.getProfile.matchFulfilled,
-        authApi.endpoints.updateProfile.matchFulfilled,
+        profileApi.endpoints.getProfile.matchFulfilled,
+        profileApi.endpoints.updateProfile.matchFulfilled,
       ),
       (state, {payload}) => {
         if (state.user?.id === payload.id) {

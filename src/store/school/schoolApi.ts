@@ -1,7 +1,5 @@
 import type {
   Category,
-  ClosingEvent,
-  ClosingPreview,
   CreateCategoryRequest,
   CreatePaymentMethodRequest,
   Currency,
@@ -79,18 +77,6 @@ export const schoolApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['payment_methods'],
     }),
-    getClosingPreview: build.query<ClosingPreview, string>({
-      query: through => ({
-        method: 'get',
-        url: '/period-closings/preview',
-        params: {through},
-      }),
-      providesTags: ['transactions', 'settings'],
-    }),
-    listClosingEvents: build.query<ClosingEvent[], void>({
-      query: () => ({method: 'get', url: '/period-closings'}),
-      providesTags: ['settings'],
-    }),
   }),
 });
 
@@ -103,6 +89,4 @@ export const {
   useReorderCategoriesMutation,
   useCreatePaymentMethodMutation,
   useUpdatePaymentMethodMutation,
-  useGetClosingPreviewQuery,
-  useListClosingEventsQuery,
 } = schoolApi;

@@ -100,9 +100,6 @@ export function selectCachedRow(
   state: RootState,
   id: string | null,
 ): Transaction | undefined {
-  if (id === null) {
-    return undefined;
-  }
   return listCachedRows(state)
     .filter(row => row.id === id)
     .sort((left, right) => right.version - left.version)[0];

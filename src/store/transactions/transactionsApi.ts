@@ -2,7 +2,6 @@ import {createAction, original} from '@reduxjs/toolkit';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {applyToPages} from '../../domain/transactions/transactionLists';
 import type {
-  Dashboard,
   TransactionDetail,
   TransactionPage,
   TransactionTemplate,
@@ -15,10 +14,6 @@ import type {Cursor} from '../pagination';
 // Writes to the user's own transactions go through the outbox, so they have no endpoint.
 export const transactionsApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getDashboard: build.query<Dashboard, void>({
-      query: () => ({method: 'get', url: '/dashboard'}),
-      providesTags: ['transactions', 'settings'],
-    }),
     listTransactions: build.infiniteQuery<
       TransactionPage,
       TransactionFilters,

@@ -7,7 +7,8 @@ import type {
   FormInputs,
 } from '../../domain/transactionForm/transactionForm';
 import type {TransactionValues} from '../../domain/transactions/transactionValues';
-import {useOpenForm} from '../../hooks/transactionForm/useOpenForm';
+import {storeOpenForm} from '../../store/transactionForm/openForm';
+import {useAppDispatch} from '../useAppStore';
 
 function validateInputs(
   inputs: FormInputs,
@@ -27,7 +28,7 @@ export function useTransactionForm(
   initialForm: OpenForm,
   choices: FormChoices,
 ) {
-  const {storeOpenForm} = useOpenForm();
+  const dispatch = useAppDispatch();
   const {fields, addedAttachments, removedAttachmentIds} = initialForm;
   const paymentMethodId =
     fields.paymentMethodId ?? choices.paymentMethods[0]?.id ?? null;
@@ -42,8 +43,8 @@ export function useTransactionForm(
   const {getValues, subscribe} = form;
 
   const storeForm = useCallback(
-    () => storeOpenForm({...initialForm, ...getValues()}),
-    [storeOpenForm, initialForm, getValues],
+    () => dispatch(storeOpenForm({...initialForm, ...getValues()})),
+    [dispatch, initialForm, getValues],
   );
   useEffect(
     () =>

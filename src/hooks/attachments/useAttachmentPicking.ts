@@ -2,8 +2,10 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {PickError} from '../../components/attachments/AttachmentsField';
 import type {LocalAttachment} from '../../domain/attachments/attachments';
-import {useAttachmentPicker} from '../../hooks/attachments/useAttachmentPicker';
 import type {AttachmentSource} from '../../platform/attachments';
+import {pickAttachments} from '../../store/transactionForm/openForm';
+import {useAppDispatch} from '../useAppStore';
+import {usePlatform} from '../usePlatform';
 
 interface PickingOptions {
   maxCount: number;
@@ -20,7 +22,8 @@ export function useAttachmentPicking({
   onPickingChange,
   onPicked,
 }: PickingOptions) {
-  const picker = useAttachmentPicker();
+  const dispatch = useAppDispatch();
+  const {attachmentPicker} = usePlatform();
   const [activeSource, setActiveSource] = useState<AttachmentSource | null>(
     null,
   );
@@ -28,14 +31,14 @@ export function useAttachmentPicking({
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const dismissCameraDenial = () => setIsCameraDenied(false);
 
-  async function pickAttachments(source: AttachmentSource) {
+  async function openPicker(source: AttachmentSource) {
     Keyboard.dismiss();
     dismissCameraDenial();
     setPickErrors([]);
     setActiveSource(source);
     onPickingChange(true);
     await storeForm();
-    const result = await picker.pickAttachments(source, maxCount);
+    const result = await dispatch(pickAttachments(source, maxCount));
     setActiveSource(null);
     onPickingChange(false);
     if (result.status === 'picked') {
@@ -51,14 +54,14 @@ export function useAttachmentPicking({
   async function openSystemSettings() {
     dismissCameraDenial();
     await storeForm();
-    await picker.openSystemSettings();
+    await attachmentPicker.openSystemSettings();
   }
 
   return {
     activeSource,
     pickErrors,
     isCameraDenied,
-    pickAttachments,
+    openPicker,
     openSystemSettings,
     dismissCameraDenial,
   };

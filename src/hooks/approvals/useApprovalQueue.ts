@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
-import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
-import {useAppDispatch} from '../../hooks/useAppStore';
+import {useOnlineQueryState} from '../useOnlineQueryState';
+import {useAppDispatch} from '../useAppStore';
 import {
   listUniqueApprovals,
   loadApprovals,

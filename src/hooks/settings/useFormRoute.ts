@@ -2,8 +2,8 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {FormRouteProps} from '../../components/forms/GuardedFormScreen';
 import {createLocalFailure} from '../../domain/failure';
-import {useIsOnline} from '../../hooks/useIsOnline';
-import {useSubmission} from '../../hooks/useSubmission';
+import {useIsOnline} from '../useIsOnline';
+import {useSubmission} from '../useSubmission';
 
 /** Connects a pushed form to `saveValues`, and goes back once that resolves. */
 export function useFormRoute<Values>(

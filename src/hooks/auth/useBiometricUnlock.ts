@@ -1,21 +1,24 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showFailureToast} from '../../components/feedback/toast';
-import {useSessionActions} from '../../hooks/auth/useSessionActions';
+import {unlockSession} from '../../store/auth/biometrics';
+import {useAppDispatch} from '../useAppStore';
 
 /** Returns a function that shows the biometric prompt and resolves with whether it passed. */
 export function useBiometricUnlock(): () => Promise<boolean> {
   const {t} = useTranslation();
-  const {unlockSession} = useSessionActions();
+  const dispatch = useAppDispatch();
   return useCallback(async () => {
     try {
-      return await unlockSession({
-        title: t('auth.unlock.promptTitle'),
-        cancelLabel: t('auth.unlock.usePassword'),
-      });
+      return await dispatch(
+        unlockSession({
+          title: t('auth.unlock.promptTitle'),
+          cancelLabel: t('auth.unlock.usePassword'),
+        }),
+      );
     } catch (error) {
       showFailureToast(error);
       return false;
     }
-  }, [t, unlockSession]);
+  }, [t, dispatch]);
 }

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {buildFilterOptions} from '../../components/transactionList/filterOptions';
-import {useRowContext} from '../../hooks/transactions/useRowContext';
+import {useRowContext} from '../transactions/useRowContext';
 import {useListUsersQuery} from '../../store/users/usersApi';
 
 /** Only an admin gets options for `created_by`. */

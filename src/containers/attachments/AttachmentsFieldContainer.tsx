@@ -9,8 +9,8 @@ import type {TransactionForm} from '../../components/transactionForm/formControl
 import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments/attachments';
 import {listFormAttachments} from '../../domain/transactionForm/transactionForm';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
-import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
-import {useAttachmentPicking} from './useAttachmentPicking';
+import {AttachmentGridContainer} from './AttachmentGridContainer';
+import {useAttachmentPicking} from '../../hooks/attachments/useAttachmentPicking';
 
 interface AttachmentsFieldContainerProps {
   form: TransactionForm;
@@ -70,7 +70,7 @@ export function AttachmentsFieldContainer({
           {attachmentCount < MAX_ATTACHMENT_COUNT && (
             <SourceButtons
               activeSource={picking.activeSource}
-              onPick={source => void picking.pickAttachments(source)}
+              onPick={source => void picking.openPicker(source)}
             />
           )}
         </AttachmentGridContainer>
@@ -86,9 +86,7 @@ export function AttachmentsFieldContainer({
           onOpenSettings={() =>
             void picking.openSystemSettings().catch(showFailureToast)
           }
-          onUsePhotoLibrary={() =>
-            void picking.pickAttachments('photo_library')
-          }
+          onUsePhotoLibrary={() => void picking.openPicker('photo_library')}
           onDismiss={picking.dismissCameraDenial}
         />
       )}

@@ -3,7 +3,7 @@ import {
   type PermittedActions,
 } from '../../domain/transactions/transactionActions';
 import type {TransactionView} from '../../domain/transactions/transactionView';
-import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useCurrentUser} from '../auth/useCurrentUser';
 import {useListUsersQuery} from '../../store/users/usersApi';
 
 export function usePermittedActions(

@@ -1,0 +1,14 @@
+import {OFFLINE_QUERIES} from '../store/offlineQueries';
+import type {OfflineQueryName} from '../store/offlineQueries';
+import {useAppSelector} from './useAppStore';
+import {useQueryState} from './useQueryState';
+
+/** Returns the stored data of the query `name`, with the state of its last request. */
+export function useOfflineQuery<
+  Name extends Exclude<OfflineQueryName, 'firstPage'>,
+>(name: Name) {
+  return useQueryState(
+    OFFLINE_QUERIES[name].useQuery(),
+    useAppSelector(state => state.offlineCache[name]),
+  );
+}
