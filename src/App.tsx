@@ -29,7 +29,7 @@ export function App({platform}: {platform: AppPlatform}) {
             <FormattersContext value={formatters}>
               <ThemeContainer>
                 <KeyboardAvoidingRoot>
-                  <ErrorBoundary>
+                  <ErrorBoundary logger={platform.logger}>
                     <RootNavigator />
                   </ErrorBoundary>
                   <ToastHost />

@@ -11,6 +11,7 @@ import {createFakeKeyValueStore} from './fakes/keyValueStore';
 import {createFakeNetwork} from './fakes/network';
 import {FakeDatePicker, FakePdfViewer, FakeWebPage} from './fakes/views';
 import {FakeWebSocket} from './fakes/webSocket';
+import {recordError} from './loggedErrors';
 
 export type TestPlatform = ReturnType<typeof createTestPlatform>;
 
@@ -36,6 +37,7 @@ export function createTestPlatform(server: MemoryServer) {
     serverUrl: 'https://ledgerline.test',
     appVersion: '1.0.0',
     device: {name: 'iPhone', timeZone: 'UTC', currency: 'USD', locale: 'en-US'},
+    logger: {logError: recordError, logWarning: jest.fn()},
     keyValueStore: createFakeKeyValueStore(),
     fileStore,
     credentialStore: createFakeCredentialStore(),

@@ -10,7 +10,9 @@ type LocalFailureCode =
   /** The file of a queued attachment is no longer on the device. */
   | 'file_missing'
   /** The device's storage, keychain or another adapter threw an exception. */
-  | 'device_error';
+  | 'device_error'
+  /** The app's own code threw an exception. */
+  | 'unexpected_error';
 
 export type FailureCode = ErrorCode | LocalFailureCode;
 
@@ -30,7 +32,10 @@ export function createLocalFailure(code: FailureCode): ApiFailure {
   return {code, status: null};
 }
 
-function isApiFailure(error: unknown): error is ApiFailure {
+/** The rejection of a platform adapter. */
+export class DeviceError extends Error {}
+
+export function isApiFailure(error: unknown): error is ApiFailure {
   return (
     typeof error === 'object' &&
     error !== null &&
@@ -41,7 +46,12 @@ function isApiFailure(error: unknown): error is ApiFailure {
 
 /** Converts a caught exception or a query's `error` to an `ApiFailure`. */
 export function toApiFailure(error: unknown): ApiFailure {
-  return isApiFailure(error) ? error : createLocalFailure('device_error');
+  if (isApiFailure(error)) {
+    return error;
+  }
+  return createLocalFailure(
+    error instanceof DeviceError ? 'device_error' : 'unexpected_error',
+  );
 }
 
 /** An `ApiFailure` as an exception. */

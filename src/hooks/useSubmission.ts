@@ -1,8 +1,10 @@
 import {useRef, useState} from 'react';
-import {toApiFailure, type ApiFailure} from '../domain/failure';
+import {type ApiFailure} from '../domain/failure';
+import {useErrorReporter} from './useErrorReporter';
 
 /** Tracks the request behind a form or a confirmation, and ignores a second one while it runs. */
-export function useSubmission() {
+export function useSubmission(onFailure?: (failure: ApiFailure) => void) {
+  const reportError = useErrorReporter('submitRequest');
   const isRunning = useRef(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failure, setFailure] = useState<ApiFailure | null>(null);
@@ -15,7 +17,11 @@ export function useSubmission() {
     setIsSubmitting(true);
     setFailure(null);
     sendRequest()
-      .catch((error: unknown) => setFailure(toApiFailure(error)))
+      .catch((error: unknown) => {
+        const requestFailure = reportError(error);
+        setFailure(requestFailure);
+        onFailure?.(requestFailure);
+      })
       .finally(() => {
         isRunning.current = false;
         setIsSubmitting(false);

@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import type {AttachmentPicker} from './attachments';
 import type {CredentialStore, PasskeyClient} from './credentials';
 import type {ConnectivityMonitor, DeviceInfo, ShareSheet} from './device';
+import type {Logger} from './logger';
 import type {FileStore, KeyValueStore} from './storage';
 import type {DatePickerProps, PdfViewerProps, WebPageProps} from './views';
 
@@ -12,6 +13,7 @@ export interface AppPlatform {
   serverUrl: string;
   appVersion: string;
   device: DeviceInfo;
+  logger: Logger;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
   credentialStore: CredentialStore;

@@ -65,9 +65,11 @@ export class ApiSession {
     request: ApiRequest,
   ): Promise<ApiResult<Data>> {
     this.expectsRevocation = true;
-    const result = await this.sendRequest<Data>(request);
-    this.expectsRevocation = false;
-    return result;
+    try {
+      return await this.sendRequest<Data>(request);
+    } finally {
+      this.expectsRevocation = false;
+    }
   }
 
   /** Runs `call`, and once more with a new access token if the server rejects the first. */

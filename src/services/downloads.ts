@@ -39,7 +39,7 @@ export interface ExportOptions extends Omit<DownloadOptions, 'destination'> {
 
 /** Streams the response to `options.destination`. Never rejects. */
 export function downloadFile(
-  {serverUrl, fileStore}: AppPlatform,
+  {serverUrl, fileStore, logger}: AppPlatform,
   apiSession: ApiSession,
   request: ApiRequest,
   options: DownloadOptions,
@@ -64,7 +64,8 @@ export function downloadFile(
               status,
             },
           };
-    } catch {
+    } catch (error) {
+      logger.logWarning(`The download of ${request.url} failed`, error);
       return {error: createLocalFailure('network_error')};
     }
   });

@@ -10,7 +10,7 @@ import type {ErrorBody} from '../types/api.generated';
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_IDLE_TIMEOUT_MS = 30_000;
 
-/** Never rejects. */
+/** Resolves with every HTTP and network failure. Rejects only on a programming error. */
 export type SendRequest = <Data>(
   request: ApiRequest,
 ) => Promise<ApiResult<Data>>;
@@ -87,8 +87,11 @@ export function createHttpClient(platform: AppPlatform): SendRequest {
           ? sendUpload<Data>(client, config)
           : client.request<Data>(config)),
       );
-    } catch {
-      return {error: createLocalFailure('network_error')};
+    } catch (error) {
+      if (axios.isAxiosError(error)) {
+        return {error: createLocalFailure('network_error')};
+      }
+      throw error;
     }
   };
 }

@@ -6,6 +6,7 @@ import type {
   LiveTopic,
 } from '../types/api.generated';
 import {getBackoffDelayMs} from './backoff';
+import {logRejections} from './errorReporting';
 
 export const LIVE_TOPICS = [
   'transactions',
@@ -55,7 +56,7 @@ export function startLiveUpdates(
     }
     failureCount += 1;
     reconnectTimer = setTimeout(
-      () => void connectSocket(rejectedToken),
+      () => startConnecting(rejectedToken),
       getBackoffDelayMs(failureCount),
     );
     void platform.connectivityMonitor.checkConnection();
@@ -85,7 +86,13 @@ export function startLiveUpdates(
     }
   }
 
-  void connectSocket(null);
+  function startConnecting(rejectedToken: string | null) {
+    void logRejections(platform.logger, 'connectSocket', [
+      connectSocket(rejectedToken),
+    ]);
+  }
+
+  startConnecting(null);
   return () => {
     isStopped = true;
     clearTimeout(reconnectTimer);

@@ -1,5 +1,6 @@
 import {createLocalFailure, ApiError} from '../domain/failure';
 import type {OpenForm} from '../domain/transactionForm/transactionForm';
+import type {Logger} from '../platform/logger';
 import type {AppPlatform} from '../platform/platform';
 import type {ApiSession} from '../services/apiSession';
 import {createHttpClient} from '../services/httpClient';
@@ -28,6 +29,7 @@ export interface ActiveSession {
 /** The extra argument of every thunk. */
 export interface AppServices {
   platform: AppPlatform;
+  logger: Logger;
   deviceStorage: DeviceStorage;
   sendPublicRequest: SendRequest;
   /** Serialises launch, sign-in, unlock and sign-out, which share the keychain. */
@@ -45,7 +47,8 @@ export function createAppServices(
 ): AppServices {
   return {
     platform,
-    deviceStorage: createDeviceStorage(platform.keyValueStore),
+    logger: platform.logger,
+    deviceStorage: createDeviceStorage(platform),
     sendPublicRequest: createHttpClient(platform),
     enqueueSessionTask: createTaskQueue(),
     enqueueStorageTask: createTaskQueue(),

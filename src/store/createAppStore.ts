@@ -6,9 +6,12 @@ import {
 import {FLUSH, PERSIST, persistStore, REHYDRATE} from 'redux-persist';
 import type {Persistor} from 'redux-persist';
 import type {AppPlatform} from '../platform/platform';
+import {wrapDeviceAdapters} from '../services/deviceErrors';
+import {logRejections, reportError} from '../services/errorReporting';
 import {baseApi} from './baseApi';
 import {createAppServices} from './appServices';
 import type {AppServices} from './appServices';
+import {startErrorListeners} from './errorListeners';
 import {startLifecycleListeners} from './lifecycleListeners';
 import {createRootReducer} from './rootReducer';
 import {closeActiveSession} from './auth/activeSession';
@@ -20,7 +23,7 @@ function createReduxStore(
   listenerMiddleware: Middleware,
 ) {
   return configureStore({
-    reducer: createRootReducer(services.platform.keyValueStore),
+    reducer: createRootReducer(services.platform),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: services},
@@ -42,9 +45,15 @@ function createReduxStore(
 export type AppStore = ReturnType<typeof createReduxStore>;
 
 export function createAppStore(platform: AppPlatform) {
+  const {logger} = platform;
   let persistor: Persistor;
-  const services = createAppServices(platform, () => persistor.flush());
-  const {middleware, startListening} = createListenerMiddleware<RootState>();
+  const services = createAppServices(wrapDeviceAdapters(platform), () =>
+    persistor.flush(),
+  );
+  const {middleware, startListening} = createListenerMiddleware<RootState>({
+    onError: error => reportError(logger, 'A store listener', error),
+  });
+  startErrorListeners(startListening, logger);
   const store = createReduxStore(services, middleware);
   const cacheLoaded = new Promise<void>(resolve => {
     persistor = persistStore(store, null, resolve);
@@ -59,7 +68,7 @@ export function createAppStore(platform: AppPlatform) {
     );
     void services.enqueueSessionTask(async () => {
       await cacheLoaded;
-      await store.dispatch(launchApp());
+      await logRejections(logger, 'launchApp', [store.dispatch(launchApp())]);
     });
     return () => {
       stopLifecycleListeners();

@@ -2,6 +2,7 @@ import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import type {Appearance} from '../domain/settings/preferences';
 import type {BiometryType} from '../platform/credentials';
+import {logRejections, reportError} from '../services/errorReporting';
 import type {AppThunk} from './rootReducer';
 
 interface DeviceState {
@@ -33,17 +34,22 @@ export const {deviceChanged} = deviceSlice.actions;
 
 /** Never rejects: if storage fails, `appearance` applies until the next launch. */
 export function setAppearance(appearance: Appearance): AppThunk {
-  return async (dispatch, _getState, {deviceStorage}) => {
+  return async (dispatch, _getState, {deviceStorage, logger}) => {
     dispatch(deviceChanged({appearance}));
-    await Promise.allSettled([deviceStorage.appearance.write(appearance)]);
+    await logRejections(logger, 'setAppearance', [
+      deviceStorage.appearance.write(appearance),
+    ]);
   };
 }
 
 export function detectBiometryType(): AppThunk {
-  return async (dispatch, _getState, {platform}) => {
+  return async (dispatch, _getState, {platform, logger}) => {
     const biometryType = await platform.credentialStore
       .getBiometryType()
-      .catch(() => null);
+      .catch((error: unknown) => {
+        reportError(logger, 'getBiometryType', error);
+        return null;
+      });
     dispatch(deviceChanged({biometryType}));
   };
 }

@@ -1,5 +1,6 @@
 import {isAnyOf, type TypedStartListening} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
+import {logRejections} from '../services/errorReporting';
 import {startLiveUpdates} from '../services/liveUpdates';
 import {DOWNLOAD_DIRECTORY} from '../services/storage/fileLocations';
 import {ALL_TAGS, baseApi} from './baseApi';
@@ -53,7 +54,7 @@ export function startLifecycleListeners(
   startListening: TypedStartListening<RootState>,
 ): Stop {
   const {dispatch} = store;
-  const {platform} = services;
+  const {platform, logger} = services;
   let stopLiveUpdates: Stop | null = null;
 
   /** The previous socket may have disconnected without a close event, so it is always replaced. */
@@ -85,7 +86,7 @@ export function startLifecycleListeners(
       dispatch(cacheOwnerChanged(session.user));
       dispatch(baseApi.util.resetApiState());
       subscribeToSessionQueries(dispatch);
-      void Promise.allSettled([
+      void logRejections(logger, 'Removing the downloads', [
         platform.fileStore.removePath(DOWNLOAD_DIRECTORY),
       ]);
     }
@@ -111,9 +112,11 @@ export function startLifecycleListeners(
     if (elapsedMs >= RELOCK_TIMEOUT_MS || elapsedMs < 0) {
       dispatch(relockTimeoutElapsed());
     }
-    void dispatch(endSessionIfExpired());
-    void dispatch(detectBiometryType());
-    void platform.connectivityMonitor.checkConnection();
+    void logRejections(logger, 'handleReturnToForeground', [
+      dispatch(endSessionIfExpired()),
+      dispatch(detectBiometryType()),
+      platform.connectivityMonitor.checkConnection(),
+    ]);
     resumeSync();
   }
 

@@ -1,7 +1,8 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import {createMigrate, persistReducer} from 'redux-persist';
-import type {KeyValueStore} from '../platform/storage';
+import type {AppPlatform} from '../platform/platform';
+import {reportError} from '../services/errorReporting';
 import {CACHE_MIGRATIONS} from '../services/storage/migrations';
 import {baseApi} from './baseApi';
 import type {AppServices} from './appServices';
@@ -10,7 +11,7 @@ import {deviceReducer} from './deviceSlice';
 import {outboxReducer} from './outbox/outboxSlice';
 import {sessionReducer} from './auth/sessionSlice';
 
-export function createRootReducer(storage: KeyValueStore) {
+export function createRootReducer({keyValueStore, logger}: AppPlatform) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
     device: deviceReducer,
@@ -19,7 +20,9 @@ export function createRootReducer(storage: KeyValueStore) {
     offlineCache: persistReducer(
       {
         key: 'offline-cache',
-        storage,
+        storage: keyValueStore,
+        writeFailHandler: error =>
+          reportError(logger, 'Writing the offline cache', error),
         version: Object.keys(CACHE_MIGRATIONS).length + 1,
         migrate: createMigrate(CACHE_MIGRATIONS),
         // After its default timeout, redux-persist would overwrite a cache that is slow to load.

@@ -4,6 +4,7 @@ import {
   type AttachmentSource,
   type PickedFile,
 } from '../../../src/platform/attachments';
+import {logger} from '../../../src/platform/native/logger';
 import {getSettingStorageKey, readPreviewSetting} from '../previewSettings';
 
 const JPEG_QUALITY = 0.8;
@@ -78,7 +79,8 @@ export const attachmentPicker: AttachmentPicker = {
         status: 'picked',
         files: await Promise.all(files.map(resizeImage)),
       };
-    } catch {
+    } catch (error) {
+      logger.logError('pickFiles failed', error);
       return {status: 'failed'};
     }
   },

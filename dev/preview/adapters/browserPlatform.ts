@@ -1,4 +1,5 @@
 import {version} from '../../../package.json';
+import {logger} from '../../../src/platform/native/logger';
 import type {AppPlatform} from '../../../src/platform/platform';
 import {readPreviewSetting} from '../previewSettings';
 import {attachmentPicker} from './attachmentPicker';
@@ -24,6 +25,7 @@ export function createBrowserPlatform(): AppPlatform {
       currency: null,
       locale: navigator.language,
     },
+    logger,
     keyValueStore,
     fileStore,
     credentialStore,

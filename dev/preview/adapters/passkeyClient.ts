@@ -2,6 +2,7 @@ import type {
   PasskeyClient,
   PasskeyResult,
 } from '../../../src/platform/credentials';
+import {logger} from '../../../src/platform/native/logger';
 
 async function runCeremony(
   requestCredential: () => Promise<Credential | null>,
@@ -12,6 +13,8 @@ async function runCeremony(
       ? {status: 'completed', credential: credential.toJSON()}
       : {status: 'failed'};
   } catch (error) {
+    logger.logWarning('The passkey prompt did not complete', error);
+
     const isCancelled =
       error instanceof DOMException && error.name === 'NotAllowedError';
     return {status: isCancelled ? 'cancelled' : 'failed'};

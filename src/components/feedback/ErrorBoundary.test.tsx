@@ -1,29 +1,44 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import type {ReactNode} from 'react';
 import {Text} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
+import {expectLoggedError} from '../../../dev/testing/loggedErrors';
 import '../../i18n/i18n';
 import {lightTheme} from '../../styles/theme';
 import {ErrorBoundary} from './ErrorBoundary';
 
-it('remounts its children after a rendering error', () => {
-  // React logs every error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  let shouldThrow = true;
-  function Content() {
-    if (shouldThrow) {
-      throw new Error('Simulated rendering error');
-    }
-    return <Text>Recovered</Text>;
-  }
+const RENDERING_ERROR = new Error('Simulated rendering error');
+
+function renderFailingContent() {
+  const logger = {logError: jest.fn(), logWarning: jest.fn()};
+  const Content = jest.fn((): ReactNode => {
+    throw RENDERING_ERROR;
+  });
   render(
     <PaperProvider theme={lightTheme}>
-      <ErrorBoundary>
+      <ErrorBoundary logger={logger}>
         <Content />
       </ErrorBoundary>
     </PaperProvider>,
   );
+  // React logs every error that a boundary catches.
+  expectLoggedError(RENDERING_ERROR.message);
+  return {logger, Content};
+}
 
-  shouldThrow = false;
+it('logs a rendering error', () => {
+  const {logger} = renderFailingContent();
+
+  expect(logger.logError).toHaveBeenCalledWith(
+    'Rendering failed',
+    RENDERING_ERROR,
+  );
+});
+
+it('remounts its children after a rendering error', () => {
+  const {Content} = renderFailingContent();
+
+  Content.mockImplementation(() => <Text>Recovered</Text>);
   fireEvent.press(screen.getByRole('button', {name: 'Back to start'}));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import {Component, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Logger} from '../../platform/logger';
 import {Screen} from '../layout/Screen';
 import {EmptyState} from './EmptyState';
 
@@ -19,13 +20,17 @@ function CrashMessage({onRestart}: {onRestart: () => void}) {
 
 /** Replaces a tree that failed to render, and mounts it again from its first screen on request. */
 export class ErrorBoundary extends Component<
-  {children: ReactNode},
+  {children: ReactNode; logger: Logger},
   {hasError: boolean}
 > {
   override state = {hasError: false};
 
   static getDerivedStateFromError() {
     return {hasError: true};
+  }
+
+  override componentDidCatch(error: Error) {
+    this.props.logger.logError('Rendering failed', error);
   }
 
   override render() {

@@ -2,6 +2,7 @@ import {useCallback, useState, useTransition} from 'react';
 import {showFailureToast} from '../../components/feedback/toast';
 import {MAX_SELECTION_SIZE} from '../../domain/approvals/selection';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
+import {useErrorReporter} from '../../hooks/useErrorReporter';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {ApprovalsScreen} from '../../screens/approvals/ApprovalsScreen';
 import type {
@@ -21,6 +22,7 @@ interface Review {
 
 export function ApprovalsContainer() {
   const rowContext = useRowContext();
+  const reportError = useErrorReporter('selectAll');
   const closedThroughDate =
     useOfflineQuery('settings').data?.closed_through_date ?? null;
   const openTransaction = useOpenTransaction();
@@ -42,7 +44,7 @@ export function ApprovalsContainer() {
     startSelectingAll(() =>
       loadOldest(MAX_SELECTION_SIZE).then(
         selectionActions.addTransactions,
-        showFailureToast,
+        (error: unknown) => showFailureToast(reportError(error)),
       ),
     );
   }

@@ -9,6 +9,7 @@ import type {TransactionForm} from '../../components/transactionForm/formControl
 import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments/attachments';
 import {listFormAttachments} from '../../domain/transactionForm/transactionForm';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
+import {useSubmission} from '../../hooks/useSubmission';
 import {AttachmentGridContainer} from './AttachmentGridContainer';
 import {useAttachmentPicking} from '../../hooks/attachments/useAttachmentPicking';
 
@@ -30,6 +31,7 @@ export function AttachmentsFieldContainer({
   const {
     field: {value: removedAttachmentIds, onChange: setRemovedAttachmentIds},
   } = useController({control, name: 'removedAttachmentIds'});
+  const {submitRequest} = useSubmission(showFailureToast);
   const [idToRemove, setIdToRemove] = useState<string | null>(null);
   const attachments = listFormAttachments({
     original,
@@ -83,9 +85,7 @@ export function AttachmentsFieldContainer({
       )}
       {picking.isCameraDenied && (
         <CameraDeniedSheet
-          onOpenSettings={() =>
-            void picking.openSystemSettings().catch(showFailureToast)
-          }
+          onOpenSettings={() => submitRequest(picking.openSystemSettings)}
           onUsePhotoLibrary={() => void picking.openPicker('photo_library')}
           onDismiss={picking.dismissCameraDenial}
         />

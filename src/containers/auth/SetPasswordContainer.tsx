@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {normalizeCode} from '../../domain/auth/credentials';
 import {useAppDispatch} from '../../hooks/useAppStore';
+import {useErrorReporter} from '../../hooks/useErrorReporter';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AuthRouteProps} from '../../navigation/routes';
 import {
@@ -18,6 +19,7 @@ export function SetPasswordContainer({
   const {t} = useTranslation();
   const [setPassword] = useSetPasswordMutation();
   const dispatch = useAppDispatch();
+  const reportError = useErrorReporter('signInWithPassword');
   const {submitRequest, ...submission} = useSubmission();
 
   async function setPasswordAndSignIn({
@@ -29,7 +31,9 @@ export function SetPasswordContainer({
     await setPassword({email, code: normalizeCode(code), password}).unwrap();
     try {
       await dispatch(signInWithPassword({email, password, rememberMe}));
-    } catch {
+    } catch (error) {
+      reportError(error);
+
       // The code is consumed, so submitting this form again would fail.
       showSuccessToast(
         t('auth.setPassword.passwordSaved'),

@@ -18,7 +18,7 @@ export function SecuritySectionContainer() {
   const {isRemembered, isBiometricEnabled, biometryType} = useSession();
   const dispatch = useAppDispatch();
   const {data: passkeys} = useListPasskeysQuery();
-  const {submitRequest} = useSubmission();
+  const {submitRequest} = useSubmission(showFailureToast);
 
   // Enabling needs a stored token and enrolled biometrics. Disabling needs neither.
   const isSwitchShown =
@@ -41,9 +41,7 @@ export function SecuritySectionContainer() {
       biometryType={isSwitchShown ? (biometryType ?? 'other') : null}
       isBiometricEnabled={isBiometricEnabled}
       passkeyCount={passkeys?.length}
-      onToggleBiometrics={() =>
-        submitRequest(() => toggleBiometrics().catch(showFailureToast))
-      }
+      onToggleBiometrics={() => submitRequest(() => toggleBiometrics())}
       onOpen={route => navigation.navigate(route)}
     />
   );

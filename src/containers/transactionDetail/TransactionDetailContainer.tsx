@@ -45,7 +45,7 @@ export function TransactionDetailContainer({
   const {data: settings} = useOfflineQuery('settings');
   const {isOnline, isRetrying} = useSyncStatus();
   const dispatch = useAppDispatch();
-  const {submitRequest} = useSubmission();
+  const {submitRequest} = useSubmission(showFailureToast);
   const [reviewDecision, setReviewDecision] = useState<ReviewDecision | null>(
     null,
   );
@@ -71,14 +71,10 @@ export function TransactionDetailContainer({
         );
         break;
       case 'submit':
-        submitRequest(() =>
-          dispatch(submitTransaction(transaction)).catch(showFailureToast),
-        );
+        submitRequest(() => dispatch(submitTransaction(transaction)));
         break;
       case 'retry':
-        submitRequest(() =>
-          dispatch(retryTransaction(transaction)).catch(showFailureToast),
-        );
+        submitRequest(() => dispatch(retryTransaction(transaction)));
         break;
       case 'approve':
       case 'reject':

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestServer} from '../../../dev/testing/createTestServer';
+import {expectLoggedError} from '../../../dev/testing/loggedErrors';
 import {renderSignedInApp, restartApp} from '../../../dev/testing/renderApp';
 import type {Role} from '../../types/api.generated';
 
@@ -51,6 +52,21 @@ test('a save that cannot be written to disk is reported and keeps the input', as
 
   expect(await screen.findByText(/Check its free space/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('45');
+  expectLoggedError('No space left');
+});
+
+test('a TypeError during a save is logged and not reported as a full disk', async () => {
+  const {platform} = await openForm();
+  fireEvent.press(getChoice('Rent'));
+  jest
+    .spyOn(platform.keyValueStore, 'getItem')
+    .mockRejectedValueOnce(new TypeError('Simulated bug'));
+  fireEvent.press(getButton('Submit'));
+
+  expect(
+    await screen.findByText(/Something went wrong in the app/),
+  ).toBeOnTheScreen();
+  expectLoggedError('TypeError: Simulated bug');
 });
 
 test('staff can submit into a closed period after a warning', async () => {

@@ -159,3 +159,10 @@ export function rejectAttempt(
     : {code, attachmentId};
   return putItem(outbox, {...item, attempt: null, error});
 }
+
+/** Suspends the item after a programming error. Its attempt is kept, since it may have committed. */
+export function suspendItem(outbox: Outbox, clientId: string): Outbox {
+  const item = outbox.entries[clientId];
+  const error = {code: 'unexpected_error', attachmentId: null} as const;
+  return item ? putItem(outbox, {...item, error}) : outbox;
+}

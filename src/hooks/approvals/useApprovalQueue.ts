@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {useErrorReporter} from '../useErrorReporter';
 import {useOnlineQueryState} from '../useOnlineQueryState';
 import {useAppDispatch} from '../useAppStore';
 import {
@@ -10,6 +11,7 @@ import {useListApprovalsInfiniteQuery} from '../../store/approvals/approvalsApi'
 /** The pending transactions of `creatorId`, or of everyone, oldest first. */
 export function useApprovalQueue(creatorId: string | undefined) {
   const dispatch = useAppDispatch();
+  const reportError = useErrorReporter('loadApprovals');
   const filter = {created_by: creatorId};
   const pagesQuery = useListApprovalsInfiniteQuery(filter);
   const {currentData, hasNextPage} = pagesQuery;
@@ -30,7 +32,7 @@ export function useApprovalQueue(creatorId: string | undefined) {
   function fetchNextPage() {
     if (hasNextPage) {
       // The list's footer reports a failure, from the query's state.
-      loadOldest((transactions?.length ?? 0) + 1).catch(() => undefined);
+      loadOldest((transactions?.length ?? 0) + 1).catch(reportError);
     }
   }
 

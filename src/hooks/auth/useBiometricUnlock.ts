@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {showFailureToast} from '../../components/feedback/toast';
 import {unlockSession} from '../../store/auth/biometrics';
 import {useAppDispatch} from '../useAppStore';
+import {useErrorReporter} from '../useErrorReporter';
 
 /** Returns a function that shows the biometric prompt and resolves with whether it passed. */
 export function useBiometricUnlock(): () => Promise<boolean> {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const reportError = useErrorReporter('unlockSession');
   return useCallback(async () => {
     try {
       return await dispatch(
@@ -17,8 +19,8 @@ export function useBiometricUnlock(): () => Promise<boolean> {
         }),
       );
     } catch (error) {
-      showFailureToast(error);
+      showFailureToast(reportError(error));
       return false;
     }
-  }, [t, dispatch]);
+  }, [t, dispatch, reportError]);
 }

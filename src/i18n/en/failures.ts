@@ -10,6 +10,8 @@ export const failures: Record<FailureCode, string> = {
     'The school’s server didn’t answer. If you’re on Wi-Fi, it may need you to log in.',
   device_error:
     'This phone couldn’t complete that. Check its free space and try again.',
+  unexpected_error:
+    'Something went wrong in the app. Try again, or update Ledgerline.',
   file_missing:
     'This receipt is no longer on the phone. Remove it and add it again.',
   malformed_request: UPDATE_APP,

@@ -8,6 +8,7 @@ import {passkeyClient} from './credentials/passkeyClient';
 import {createConnectivityMonitor} from './device/connectivityMonitor';
 import {getDeviceInfo} from './device/deviceInfo';
 import {shareSheet} from './device/shareSheet';
+import {logger} from './logger';
 import {fileStore} from './storage/fileStore';
 import {AndroidDatePicker} from './views/AndroidDatePicker';
 import {IosDatePicker} from './views/IosDatePicker';
@@ -28,6 +29,7 @@ export function createNativePlatform(): AppPlatform {
     serverUrl,
     appVersion: version,
     device: getDeviceInfo(),
+    logger,
     keyValueStore,
     fileStore,
     credentialStore: createCredentialStore(keyValueStore),

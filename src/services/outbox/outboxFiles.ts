@@ -10,7 +10,9 @@ import type {
 import {listLocalAttachments} from '../../domain/outbox/outbox';
 import type {Outbox} from '../../domain/outbox/outbox';
 import type {PickedFile} from '../../platform/attachments';
+import type {AppPlatform} from '../../platform/platform';
 import type {FileStore} from '../../platform/storage';
+import {logRejections} from '../errorReporting';
 import {
   getMediaLocation,
   getOutboxDirectory,
@@ -51,7 +53,7 @@ export async function importPickedFiles(
  * media cache, which avoids its download. Never rejects: `removeOrphanedFiles` finds any remainder.
  */
 export async function releaseUnusedFiles(
-  fileStore: FileStore,
+  {fileStore, logger}: AppPlatform,
   userId: string,
   previous: Outbox,
   current: Outbox,
@@ -60,7 +62,9 @@ export async function releaseUnusedFiles(
   const unusedAttachments = listLocalAttachments(previous).filter(
     ({id}) => !usedIds.has(id),
   );
-  await Promise.allSettled(
+  await logRejections(
+    logger,
+    'releaseUnusedFiles',
     unusedAttachments.map(async attachment => {
       const location = getOutboxFileLocation(userId, attachment);
       const uploaded = current.uploadedAttachments[attachment.id];

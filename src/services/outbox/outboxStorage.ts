@@ -2,6 +2,7 @@ import {isPlainObject} from '@reduxjs/toolkit';
 import {EMPTY_OUTBOX, listLocalAttachments} from '../../domain/outbox/outbox';
 import type {Outbox} from '../../domain/outbox/outbox';
 import type {AppPlatform} from '../../platform/platform';
+import {reportError} from '../errorReporting';
 import {getUserKey} from '../storage/deviceStorage';
 import {OUTBOX_MIGRATIONS} from '../storage/migrations';
 import {parseVersioned, serializeVersioned} from '../storage/storedValue';
@@ -24,22 +25,22 @@ export interface OutboxStorage {
   removeUnusedFiles(): Promise<void>;
 }
 
-function parseOutbox(text: string): Outbox | null {
-  try {
-    const outbox = parseVersioned(text, OUTBOX_MIGRATIONS) as Outbox;
-    return isPlainObject(outbox.entries) ? outbox : null;
-  } catch {
-    return null;
+function parseOutbox(text: string): Outbox {
+  const outbox = parseVersioned(text, OUTBOX_MIGRATIONS) as Outbox;
+  if (!isPlainObject(outbox.entries)) {
+    throw new Error('outbox.entries is not an object');
   }
+  return outbox;
 }
 
 export function createOutboxStorage({
-  platform: {keyValueStore, fileStore},
+  platform,
   userId,
   enqueueTask,
   onStored,
   onUnreadable,
 }: OutboxStorageOptions): OutboxStorage {
+  const {keyValueStore, fileStore, logger} = platform;
   const outboxKey = getUserKey(userId, 'outbox');
   const backupKey = getUserKey(userId, 'outbox-unreadable');
 
@@ -56,11 +57,13 @@ export function createOutboxStorage({
     if (text === null) {
       return EMPTY_OUTBOX;
     }
-    const outbox = parseOutbox(text);
-    if (outbox === null) {
+    try {
+      return parseOutbox(text);
+    } catch (error) {
+      reportError(logger, 'parseOutbox', error);
       await moveToBackup(text);
+      return EMPTY_OUTBOX;
     }
-    return outbox ?? EMPTY_OUTBOX;
   }
 
   return {
@@ -73,7 +76,7 @@ export function createOutboxStorage({
             outboxKey,
             serializeVersioned(current, OUTBOX_MIGRATIONS),
           );
-          await releaseUnusedFiles(fileStore, userId, previous, current);
+          await releaseUnusedFiles(platform, userId, previous, current);
         }
         onStored(current);
         return current;

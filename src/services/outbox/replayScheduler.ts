@@ -10,9 +10,11 @@ export interface ReplayStatus {
 interface ReplaySchedulerOptions {
   /** Returns the `client_id` of each item that can be sent now, oldest first. */
   listSendableIds: () => string[];
-  /** Sends the item's next write. Resolves with false, or rejects, if it must be repeated. */
+  /** Sends the item's next write. Resolves with false if it must be repeated. */
   sendNextWrite: (clientId: string) => Promise<boolean>;
   onStatusChanged: (status: ReplayStatus) => void;
+  /** Receives a rejection of `sendNextWrite`, which halts the replay without scheduling a retry. */
+  onError: (error: unknown) => void;
 }
 
 /** The promises resolve when nothing more can be sent, and never reject. */
@@ -30,6 +32,7 @@ export function createReplayScheduler({
   listSendableIds,
   sendNextWrite,
   onStatusChanged,
+  onError,
 }: ReplaySchedulerOptions): ReplayScheduler {
   const enqueueTask = createTaskQueue();
   const failureCounts = new Map<string, number>();
@@ -71,7 +74,7 @@ export function createReplayScheduler({
       if (clientId === undefined) {
         return;
       }
-      if (await sendNextWrite(clientId).catch(() => false)) {
+      if (await sendNextWrite(clientId)) {
         failureCounts.delete(clientId);
       } else {
         scheduleRetry(clientId);
@@ -80,7 +83,12 @@ export function createReplayScheduler({
   }
 
   function replayDueItems() {
-    return enqueueTask(sendDueWrites);
+    return enqueueTask(sendDueWrites).catch((error: unknown) => {
+      onError(error);
+      if (!isStopped) {
+        onStatusChanged({isSyncing: false, isRetrying: true});
+      }
+    });
   }
 
   return {

@@ -1,7 +1,7 @@
 import type {Appearance} from '../../domain/settings/preferences';
 import type {FormDefaults} from '../../domain/transactionForm/formFields';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
-import type {KeyValueStore} from '../../platform/storage';
+import type {AppPlatform} from '../../platform/platform';
 import type {User} from '../../types/api.generated';
 import {OPEN_FORM_MIGRATIONS} from './migrations';
 import {createStoredValue} from './storedValue';
@@ -10,25 +10,28 @@ export function getUserKey(userId: string, name: string): string {
   return `users/${userId}/${name}`;
 }
 
-export function createDeviceStorage(store: KeyValueStore) {
+export function createDeviceStorage(platform: AppPlatform) {
   return {
-    appearance: createStoredValue<Appearance>(store, 'appearance'),
+    appearance: createStoredValue<Appearance>(platform, 'appearance'),
     /** The owner of the keychain's token. Without it the token is ignored, as after a reinstall. */
-    rememberedUser: createStoredValue<User>(store, 'remembered-user'),
+    rememberedUser: createStoredValue<User>(platform, 'remembered-user'),
     /** The expiry time of the remembered session, in milliseconds since the epoch. */
-    sessionExpiryTime: createStoredValue<number>(store, 'session-expiry-time'),
+    sessionExpiryTime: createStoredValue<number>(
+      platform,
+      'session-expiry-time',
+    ),
     /** These values outlive the user's sessions. */
     getUserStorage: (userId: string) => ({
       isBiometricEnabled: createStoredValue<boolean>(
-        store,
+        platform,
         getUserKey(userId, 'biometric-enabled'),
       ),
       formDefaults: createStoredValue<FormDefaults>(
-        store,
+        platform,
         getUserKey(userId, 'form-defaults'),
       ),
       openForm: createStoredValue<OpenForm>(
-        store,
+        platform,
         getUserKey(userId, 'open-form'),
         OPEN_FORM_MIGRATIONS,
       ),

@@ -1,4 +1,5 @@
-import type {KeyValueStore} from '../../platform/storage';
+import type {AppPlatform} from '../../platform/platform';
+import {reportError} from '../errorReporting';
 
 /** The migration at index `n` converts version `n + 1` to version `n + 2`. */
 export type Migration = (value: unknown) => unknown;
@@ -36,7 +37,7 @@ export function parseVersioned(text: string, migrations: Migration[]): unknown {
 
 /** For values that the app can start without. The outbox has stricter rules. */
 export function createStoredValue<Value>(
-  keyValueStore: KeyValueStore,
+  {keyValueStore, logger}: AppPlatform,
   key: string,
   migrations: Migration[] = [],
 ): StoredValue<Value> {
@@ -47,7 +48,8 @@ export function createStoredValue<Value>(
         return text === null
           ? null
           : (parseVersioned(text, migrations) as Value);
-      } catch {
+      } catch (error) {
+        reportError(logger, `Reading ${key}`, error);
         return null;
       }
     },

@@ -4,6 +4,7 @@ import type {ApiResult} from '../../domain/failure';
 import type {FileLocation, FileStore} from '../../platform/storage';
 import {SESSION_ENDED_RESULT} from '../../services/apiSession';
 import {downloadFile} from '../../services/downloads';
+import {reportError} from '../../services/errorReporting';
 import {
   getMediaLocation,
   getOutboxFileLocation,
@@ -61,8 +62,14 @@ async function loadAttachmentUri(
 export const attachmentsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getAttachmentUri: build.query<string, AttachmentFile>({
-      queryFn: (attachment, queryApi) =>
-        loadAttachmentUri(getServices(queryApi), attachment),
+      queryFn(attachment, queryApi) {
+        const services = getServices(queryApi);
+        return loadAttachmentUri(services, attachment).catch(
+          (error: unknown) => ({
+            error: reportError(services.logger, 'loadAttachmentUri', error),
+          }),
+        );
+      },
       providesTags: provideTagOnFailure,
     }),
   }),

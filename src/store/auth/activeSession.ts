@@ -1,6 +1,7 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {SessionEndReason} from '../../domain/auth/session';
 import {ApiSession} from '../../services/apiSession';
+import {logRejections, reportError} from '../../services/errorReporting';
 import {createOutboxStorage} from '../../services/outbox/outboxStorage';
 import {createReplayScheduler} from '../../services/outbox/replayScheduler';
 import {DOWNLOAD_DIRECTORY} from '../../services/storage/fileLocations';
@@ -59,6 +60,7 @@ function createActiveSession(
         listSendableIds: () => selectSendableIds(getState()),
         sendNextWrite: clientId => dispatch(sendNextWrite(clientId)),
         onStatusChanged: status => dispatch(replayStatusChanged(status)),
+        onError: error => reportError(services.logger, 'Replay', error),
       }),
       openForm: null,
     };
@@ -99,7 +101,7 @@ function clearSessionState(reason: SessionEndReason | null): AppThunk<void> {
 }
 
 async function eraseStoredSession(services: AppServices): Promise<void> {
-  await Promise.allSettled([
+  await logRejections(services.logger, 'eraseStoredSession', [
     deleteStoredSession(services),
     services.flushCache(),
     services.platform.fileStore.removePath(DOWNLOAD_DIRECTORY),

@@ -4,6 +4,7 @@ import {
   getDataOrThrow,
   toApiFailure,
 } from '../../domain/failure';
+import {logRejections} from '../../services/errorReporting';
 import type {
   LoginRequest,
   PasskeyChallenge,
@@ -38,11 +39,9 @@ function revokeActiveSession(services: AppServices) {
       refresh_token: services.activeSession.apiSession.refreshToken,
     };
     closeActiveSession(services);
-    void services.sendPublicRequest({
-      method: 'post',
-      url: '/auth/logout',
-      data,
-    });
+    void logRejections(services.logger, 'revokeActiveSession', [
+      services.sendPublicRequest({method: 'post', url: '/auth/logout', data}),
+    ]);
   }
 }
 

@@ -1,5 +1,6 @@
 import type {BiometricPrompt} from '../../domain/auth/session';
 import type {CredentialReadResult} from '../../platform/credentials';
+import {reportError} from '../../services/errorReporting';
 import type {AppServices} from '../appServices';
 import {detectBiometryType, deviceChanged} from '../deviceSlice';
 import type {AppThunk} from '../rootReducer';
@@ -13,12 +14,15 @@ const UNUSED_PROMPT: BiometricPrompt = {title: '', cancelLabel: ''};
 
 /** A keychain error counts as a denial, which keeps the token and offers the password. */
 export function readRefreshToken(
-  {platform}: AppServices,
+  {platform, logger}: AppServices,
   prompt: BiometricPrompt,
 ): Promise<CredentialReadResult> {
   return platform.credentialStore
     .readRefreshToken(prompt)
-    .catch(() => ({status: 'denied'}));
+    .catch((error: unknown) => {
+      reportError(logger, 'readRefreshToken', error);
+      return {status: 'denied'};
+    });
 }
 
 /** Decides the first session status, without a request. Must run as a session task. */

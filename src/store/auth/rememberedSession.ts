@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+import {logRejections, reportError} from '../../services/errorReporting';
 import type {SessionTokens} from '../../types/api.generated';
 import type {AppServices} from '../appServices';
 import type {AppThunk} from '../rootReducer';
@@ -18,8 +19,9 @@ export async function isRememberedSessionExpired({
 export async function deleteStoredSession({
   platform,
   deviceStorage,
+  logger,
 }: AppServices): Promise<void> {
-  await Promise.allSettled([
+  await logRejections(logger, 'deleteStoredSession', [
     deviceStorage.rememberedUser.remove(),
     platform.credentialStore.removeRefreshToken(),
   ]);
@@ -33,7 +35,7 @@ export function rememberSession({
   user,
   refresh_token,
 }: SessionTokens): AppThunk<Promise<SessionProperties>> {
-  return async (_dispatch, getState, {platform, deviceStorage}) => {
+  return async (_dispatch, getState, {platform, deviceStorage, logger}) => {
     const preference = deviceStorage.getUserStorage(user.id).isBiometricEnabled;
     const isBiometricEnabled = (await preference.read()) === true;
     // iOS also reports no biometry type during a lockout after failed checks.
@@ -51,7 +53,8 @@ export function rememberSession({
       });
       await deviceStorage.rememberedUser.write(user);
       return {user, isRemembered: true, isBiometricEnabled};
-    } catch {
+    } catch (error) {
+      reportError(logger, 'rememberSession', error);
       return {user, isRemembered: false, isBiometricEnabled};
     }
   };
@@ -59,11 +62,13 @@ export function rememberSession({
 
 /** Stores the current name and role for an offline launch. Never rejects. */
 export function updateRememberedUser(): AppThunk {
-  return (_dispatch, getState, {deviceStorage, enqueueSessionTask}) =>
+  return (_dispatch, getState, {deviceStorage, enqueueSessionTask, logger}) =>
     enqueueSessionTask(async () => {
       const {user, isRemembered} = getState().session;
       if (user && isRemembered) {
-        await Promise.allSettled([deviceStorage.rememberedUser.write(user)]);
+        await logRejections(logger, 'updateRememberedUser', [
+          deviceStorage.rememberedUser.write(user),
+        ]);
       }
     });
 }

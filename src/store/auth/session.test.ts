@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/testing/loggedErrors';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
 import {waitForRetries} from '../../../dev/testing/store/TestPhone';
 import {transactionsApi} from '../transactions/transactionsApi';
@@ -82,6 +83,7 @@ describe('sign-in', () => {
       status: 'signed_in',
       isRemembered: false,
     });
+    expectLoggedError('Keystore error');
   });
 
   it('stores no token outside the keychain', async () => {

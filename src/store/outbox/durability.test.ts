@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/testing/loggedErrors';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
 import {waitForRetries} from '../../../dev/testing/store/TestPhone';
 import outboxVersion1 from './fixtures/outboxVersion1.json';
@@ -99,6 +100,7 @@ describe('an unreadable outbox', () => {
     ).toBe(`${text}\n`);
     expect(fileStore.listPaths('documents')).toHaveLength(1);
     expect(phone.state.outbox.notices).toEqual([{kind: 'outbox_unreadable'}]);
+    expectLoggedError('parseOutbox failed');
   });
 
   it('is not overwritten after a failed read', async () => {

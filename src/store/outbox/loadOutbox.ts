@@ -1,4 +1,5 @@
 import type {Outbox} from '../../domain/outbox/outbox';
+import {logRejections, reportError} from '../../services/errorReporting';
 import type {ActiveSession} from '../appServices';
 import type {AppThunk} from '../rootReducer';
 import {noticeAdded} from './outboxSlice';
@@ -9,13 +10,16 @@ function removeServerIds(outbox: Outbox): Outbox {
 
 /** Loads the user's outbox and open form, and removes what neither of them refers to. Never rejects. */
 export function loadOutbox(session: ActiveSession): AppThunk {
-  return async (dispatch, getState, {enqueueStorageTask}) => {
+  return async (dispatch, getState, {enqueueStorageTask, logger}) => {
     const {userStorage, outboxStorage} = session;
     const form = await enqueueStorageTask(() => userStorage.openForm.read());
     // After a failed read, the next change reads again.
     const outbox = await outboxStorage
       .updateOutbox(stored => stored)
-      .catch(() => null);
+      .catch((error: unknown) => {
+        reportError(logger, 'loadOutbox', error);
+        return null;
+      });
     // The app can be terminated between saving a form and removing its stored copy.
     session.openForm = form?.formId === outbox?.lastSavedFormId ? null : form;
 
@@ -25,7 +29,7 @@ export function loadOutbox(session: ActiveSession): AppThunk {
     if (outbox === null) {
       dispatch(noticeAdded({kind: 'outbox_unreadable'}));
     } else if (!isInUse) {
-      void Promise.allSettled([
+      void logRejections(logger, 'Removing unused outbox data', [
         enqueueStorageTask(() => userStorage.openForm.remove()),
         outboxStorage.updateOutbox(removeServerIds),
         outboxStorage.removeUnusedFiles(),

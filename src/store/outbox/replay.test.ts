@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/testing/loggedErrors';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
 import {
   waitForRetries,
@@ -194,8 +195,7 @@ describe('retrying', () => {
     const {server, phone, network, keyValueStore} = await startSignedInPhone();
     const response = network.holdNextResponse(CREATE);
     await phone.saveForm();
-    // redux-persist logs its own failed write.
-    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
     keyValueStore.isDiskFull = true;
     response.release();
     await waitUntilIdle();
@@ -205,6 +205,7 @@ describe('retrying', () => {
 
     expect(phone.unsentViews).toEqual([]);
     expect(server.listTransactions()).toHaveLength(1);
+    expectLoggedError('No space left');
   });
 });
 

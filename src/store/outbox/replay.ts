@@ -6,10 +6,12 @@ import {
   completeAttempt,
   isAttachment,
   rejectAttempt,
+  suspendItem,
 } from '../../domain/outbox/attempts';
 import type {WriteResponse} from '../../domain/outbox/attempts';
 import {removeItem} from '../../domain/outbox/writePlanning';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
+import {reportError} from '../../services/errorReporting';
 import type {TransactionDetail} from '../../types/api.generated';
 import {sendWrite} from '../../services/outbox/sendWrite';
 import {baseApi} from '../baseApi';
@@ -134,10 +136,29 @@ function handleConflict(
   };
 }
 
-/** Sends one write of the item `clientId`. Resolves with false if the write must be repeated. */
-export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
+/** A retry would throw again, so the item waits for the user. */
+function handleProgrammingError(
+  session: ActiveSession,
+  clientId: string,
+): AppThunk {
+  return async dispatch => {
+    const {entries} = await session.outboxStorage.updateOutbox(outbox =>
+      suspendItem(outbox, clientId),
+    );
+    const transaction = entries[clientId]?.transaction;
+    if (transaction && !session.apiSession.isClosed) {
+      dispatch(
+        noticeAdded({kind: 'rejected', code: 'unexpected_error', transaction}),
+      );
+    }
+  };
+}
+
+function attemptNextWrite(
+  session: ActiveSession,
+  clientId: string,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, services) => {
-    const session = requireActiveSession(services);
     const {fileStore, connectivityMonitor} = services.platform;
     // The attempt is on disk before its request is sent, so a restart repeats the same request.
     const {entries} = await session.outboxStorage.updateOutbox(outbox =>
@@ -154,8 +175,7 @@ export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
       fileStore,
       transaction,
       onUploadProgress: progress => dispatch(uploadProgressed(progress)),
-    });
-    dispatch(uploadProgressed(null));
+    }).finally(() => dispatch(uploadProgressed(null)));
     if (!error) {
       await dispatch(handleSuccess(session, transaction, data));
       return true;
@@ -170,6 +190,23 @@ export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
       case 'retryable':
         await connectivityMonitor.checkConnection();
         return false;
+    }
+  };
+}
+
+/** Sends one write of the item `clientId`. Resolves with false if the write must be repeated. */
+export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, services) => {
+    const session = requireActiveSession(services);
+    try {
+      return await dispatch(attemptNextWrite(session, clientId));
+    } catch (error) {
+      const {code} = reportError(services.logger, 'sendNextWrite', error);
+      if (code !== 'unexpected_error') {
+        return false;
+      }
+      await dispatch(handleProgrammingError(session, clientId));
+      return true;
     }
   };
 }

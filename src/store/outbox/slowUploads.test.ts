@@ -1,4 +1,5 @@
 import type {AxiosProgressEvent, InternalAxiosRequestConfig} from 'axios';
+import {CanceledError} from 'axios';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
 
 const IDLE_TIMEOUT_MS = 30_000;
@@ -14,7 +15,7 @@ async function startPhoneWithStalledUploads() {
     uploads.push(config);
     return new Promise((_resolve, reject) => {
       config.signal?.addEventListener?.('abort', () =>
-        reject(new Error('Upload aborted')),
+        reject(new CanceledError()),
       );
     });
   };

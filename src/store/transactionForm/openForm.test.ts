@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/testing/loggedErrors';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
 import {MAX_ATTACHMENT_BYTES} from '../../domain/attachments/attachments';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
@@ -105,6 +106,7 @@ describe('picking receipts', () => {
     expect(await phone.dispatch(pickAttachments('camera', 1))).toEqual({
       status: 'failed',
     });
+    expectLoggedError('No space left');
   });
 
   it('removes only orphaned files at launch', async () => {

@@ -3,6 +3,7 @@ import type {
   OpenForm,
 } from '../../domain/transactionForm/transactionForm';
 import type {AttachmentSource, PickResult} from '../../platform/attachments';
+import {logRejections, reportError} from '../../services/errorReporting';
 import {importPickedFiles} from '../../services/outbox/outboxFiles';
 import type {ImportResult} from '../../services/outbox/outboxFiles';
 import {requireActiveSession} from '../appServices';
@@ -10,7 +11,7 @@ import type {ActiveSession} from '../appServices';
 import type {AppThunk} from '../rootReducer';
 import {formDefaultsChanged} from '../auth/sessionSlice';
 
-// The stored form is a backup of what is on the screen, so its storage failures are not reported.
+// The stored form is a backup of what is on the screen, so its storage failures are only logged.
 
 type AttachmentPickResult =
   ({status: 'picked'} & ImportResult) | Exclude<PickResult, {status: 'picked'}>;
@@ -22,11 +23,12 @@ export function getOpenForm(): AppThunk<OpenForm | null> {
 
 /** Ignores a form that has been saved. */
 export function storeOpenForm(form: OpenForm): AppThunk {
-  return async (_dispatch, getState, {activeSession, enqueueStorageTask}) => {
+  return async (_dispatch, getState, services) => {
+    const {activeSession, enqueueStorageTask, logger} = services;
     const {lastSavedFormId} = getState().outbox.stored;
     if (activeSession && form.formId !== lastSavedFormId) {
       activeSession.openForm = form;
-      await Promise.allSettled([
+      await logRejections(logger, 'storeOpenForm', [
         enqueueStorageTask(() =>
           activeSession.userStorage.openForm.write(form),
         ),
@@ -37,10 +39,11 @@ export function storeOpenForm(form: OpenForm): AppThunk {
 
 /** Also removes the files that were picked in the form. */
 export function discardOpenForm(): AppThunk {
-  return async (_dispatch, _getState, {activeSession, enqueueStorageTask}) => {
+  return async (_dispatch, _getState, services) => {
+    const {activeSession, enqueueStorageTask, logger} = services;
     if (activeSession) {
       activeSession.openForm = null;
-      await Promise.allSettled([
+      await logRejections(logger, 'discardOpenForm', [
         enqueueStorageTask(() => activeSession.userStorage.openForm.remove()),
         activeSession.outboxStorage.removeUnusedFiles(),
       ]);
@@ -53,7 +56,7 @@ export function clearStoredForm(
   session: ActiveSession,
   {values}: CompletedForm,
 ): AppThunk<void> {
-  return (dispatch, _getState, {enqueueStorageTask}) => {
+  return (dispatch, _getState, {enqueueStorageTask, logger}) => {
     const {userStorage} = session;
     const formDefaults = {
       type: values.type,
@@ -63,7 +66,7 @@ export function clearStoredForm(
     if (!session.apiSession.isClosed) {
       dispatch(formDefaultsChanged(formDefaults));
     }
-    void Promise.allSettled([
+    void logRejections(logger, 'clearStoredForm', [
       enqueueStorageTask(() => userStorage.openForm.remove()),
       enqueueStorageTask(() => userStorage.formDefaults.write(formDefaults)),
     ]);
@@ -89,7 +92,8 @@ export function pickAttachments(
         status: 'picked',
         ...(await importPickedFiles(fileStore, userId, files)),
       };
-    } catch {
+    } catch (error) {
+      reportError(services.logger, 'pickAttachments', error);
       return {status: 'failed'};
     }
   };

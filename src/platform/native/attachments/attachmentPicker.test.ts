@@ -5,6 +5,10 @@ import {
 } from '@react-native-documents/picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
+import {
+  expectLoggedError,
+  takeLoggedErrors,
+} from '../../../../dev/testing/loggedErrors';
 import {attachmentPicker} from './attachmentPicker';
 
 jest.mock('react-native-image-picker', () => ({
@@ -69,6 +73,7 @@ describe('camera', () => {
     jest.mocked(launchCamera).mockResolvedValue(response);
 
     expect(await attachmentPicker.pickFiles('camera', 5)).toEqual({status});
+    expect(takeLoggedErrors()).toHaveLength(status === 'failed' ? 1 : 0);
   });
 });
 
@@ -105,6 +110,7 @@ describe('photo library', () => {
     expect(await attachmentPicker.pickFiles('photo_library', 5)).toEqual({
       status: 'failed',
     });
+    expectLoggedError('lacks its uri');
   });
 });
 
@@ -153,6 +159,7 @@ describe('document', () => {
     expect(await attachmentPicker.pickFiles('document', 5)).toEqual({
       status: 'failed',
     });
+    expectLoggedError('ENOSPC');
   });
 
   test.each([
@@ -162,5 +169,6 @@ describe('document', () => {
     jest.mocked(pick).mockRejectedValue({code});
 
     expect(await attachmentPicker.pickFiles('document', 5)).toEqual({status});
+    expect(takeLoggedErrors()).toHaveLength(status === 'failed' ? 1 : 0);
   });
 });

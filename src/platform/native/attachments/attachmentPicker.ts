@@ -1,5 +1,6 @@
 import {openSettings} from 'react-native-permissions';
 import type {AttachmentPicker} from '../../attachments';
+import {logger} from '../logger';
 import {pickDocument} from './pickDocument';
 import {pickPhotos, takePhoto} from './pickImages';
 
@@ -13,7 +14,8 @@ export const attachmentPicker: AttachmentPicker = {
   async pickFiles(source, maxCount) {
     try {
       return await PICKERS_BY_SOURCE[source](maxCount);
-    } catch {
+    } catch (error) {
+      logger.logError('pickFiles failed', error);
       return {status: 'failed'};
     }
   },

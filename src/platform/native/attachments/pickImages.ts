@@ -50,7 +50,9 @@ function convertResponse(response: ImagePickerResponse): PickResult {
     case 'permission':
       return {status: 'permission_denied'};
     case 'others':
-      return {status: 'failed'};
+      throw new Error(
+        `The image picker failed: ${String(response.errorMessage)}`,
+      );
   }
 }
 

@@ -1,6 +1,7 @@
 import type * as ReactNative from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import {createFakeKeyValueStore} from '../../../../dev/testing/fakes/keyValueStore';
+import {expectLoggedError} from '../../../../dev/testing/loggedErrors';
 import {createCredentialStore} from './credentialStore';
 
 // The library requires its native module on import; its enums are used as they are.
@@ -80,6 +81,7 @@ test.each([
   keychain.getGenericPassword.mockRejectedValue({code});
 
   expect(await store.readRefreshToken(PROMPT)).toEqual({status});
+  expectLoggedError(code);
 });
 
 test('the token of a previous installation is removed unread', async () => {

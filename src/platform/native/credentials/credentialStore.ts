@@ -13,6 +13,7 @@ import {
 import type {BiometryType, CredentialStore} from '../../credentials';
 import type {KeyValueStore} from '../../storage';
 import {getErrorProperty} from '../errors';
+import {logger} from '../logger';
 
 const SERVICE = 'ledgerline.refresh-token';
 /** The iOS keychain survives uninstalling the app; this key does not. */
@@ -78,6 +79,8 @@ export function createCredentialStore(
           ? {status: 'found', refreshToken: credentials.password}
           : {status: 'missing'};
       } catch (error) {
+        logger.logWarning('getGenericPassword failed', error);
+
         // A change of the enrolled biometrics makes the token permanently unreadable.
         return getErrorProperty(error, 'code') === ERROR_CODE.AUTH_INVALIDATED
           ? {status: 'missing'}

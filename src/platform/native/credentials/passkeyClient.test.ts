@@ -1,4 +1,5 @@
 import {Passkey} from 'react-native-passkey';
+import {expectLoggedError} from '../../../../dev/testing/loggedErrors';
 import {passkeyClient} from './passkeyClient';
 
 test('a completed prompt passes the credential through', async () => {
@@ -23,4 +24,5 @@ test.each([
   jest.spyOn(Passkey, 'get').mockRejectedValue({error});
 
   expect(await passkeyClient.getCredential({})).toEqual({status});
+  expectLoggedError(error);
 });

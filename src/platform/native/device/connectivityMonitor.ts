@@ -17,6 +17,8 @@ async function probeServer(serverUrl: string): Promise<boolean> {
     // A captive portal returns 200.
     return status === 204;
   } catch {
+    // `fetch` rejects only if the server is unreachable, which is this probe's result.
+
     return false;
   } finally {
     clearTimeout(timeoutId);

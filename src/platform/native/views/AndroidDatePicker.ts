@@ -2,6 +2,7 @@ import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent} from 'react';
 import {formatCalendarDate, parseCalendarDate} from '../../../domain/dates';
 import type {DatePickerProps} from '../../views';
+import {logger} from '../logger';
 
 /** Opens the dialog imperatively: the library's component resets the selection whenever a callback changes. */
 export function AndroidDatePicker({
@@ -22,7 +23,10 @@ export function AndroidDatePicker({
       maximumDate: parseCalendarDate(maximumDate),
       onValueChange: (_event, value) => handleSelect(formatCalendarDate(value)),
       onDismiss: () => handleDismiss(),
-      onError: () => handleDismiss(),
+      onError: error => {
+        logger.logError('DateTimePickerAndroid.open failed', error);
+        handleDismiss();
+      },
     });
     return () => void DateTimePickerAndroid.dismiss('date');
   }, [date, minimumDate, maximumDate]);

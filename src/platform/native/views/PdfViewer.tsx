@@ -1,13 +1,17 @@
 import {StyleSheet} from 'react-native';
 import Pdf from 'react-native-pdf';
 import type {PdfViewerProps} from '../../views';
+import {logger} from '../logger';
 
 export function PdfViewer({uri, onError}: PdfViewerProps) {
   return (
     <Pdf
       source={{uri}}
       trustAllCerts={false}
-      onError={() => onError()}
+      onError={error => {
+        logger.logWarning('Rendering the PDF failed', error);
+        onError();
+      }}
       style={styles.document}
     />
   );
