@@ -24,6 +24,13 @@ export function createReleasedServer(): TestServer {
     );
   }
   state.users.forEach(({id}) => state.passwordsByUserId.set(id, TEST_PASSWORD));
+  const [admin, staff] = state.users;
+  Object.assign(server, {admin, staff});
+  state.sessionsByRefreshToken.set(releasedPhone.keychain.password, {
+    user: server.staff,
+    expiresAt: Infinity,
+    isRevoked: false,
+  });
   state.mediaFiles = releasedServer.mediaFiles.map(file => ({
     ...file,
     content: Uint8Array.from(file.content),
