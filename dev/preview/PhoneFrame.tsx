@@ -13,7 +13,7 @@ export function PhoneFrame() {
   return (
     <div className="phone-frame">
       <div className="phone-bezel">
-        {/* Browsers refuse to nest a page in itself unless the URL differs. */}
+        {/* Browsers do not nest a page in itself unless the URL differs. */}
         <iframe title="Ledgerline" src="/?framed" />
       </div>
       <aside>

@@ -38,7 +38,7 @@ function toApiResult<Data>({
   if (isErrorBody(data)) {
     return {error: {code: data.code, status, field: data.field}};
   }
-  // A reverse proxy rejects a large body with its own page, and would refuse every retry too.
+  // A reverse proxy rejects a large body with its own page, and would reject every retry too.
   return {
     error: {
       code: status === 413 ? 'file_too_large' : 'unexpected_response',

@@ -10,11 +10,12 @@ import {TextField, type TextFieldProps} from './TextField';
 interface FormTextFieldProps<
   Values extends FieldValues,
   Name extends FieldPathByValue<Values, string>,
+  ParsedValues,
 > extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
 > {
-  control: Control<Values>;
+  control: Control<Values, unknown, ParsedValues>;
   name: Name;
   rules?: UseControllerProps<Values, Name>['rules'];
 }
@@ -23,7 +24,13 @@ interface FormTextFieldProps<
 export function FormTextField<
   Values extends FieldValues,
   Name extends FieldPathByValue<Values, string>,
->({control, name, rules, ...fieldProps}: FormTextFieldProps<Values, Name>) {
+  ParsedValues,
+>({
+  control,
+  name,
+  rules,
+  ...fieldProps
+}: FormTextFieldProps<Values, Name, ParsedValues>) {
   const {
     field: {ref, value, onChange, onBlur},
     fieldState,

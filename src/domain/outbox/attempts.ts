@@ -7,7 +7,7 @@ import {isWriteObsolete, planNextWrite, putItem} from './writePlanning';
 /** An upload returns the attachment; every other write returns the transaction. */
 export type WriteResponse = Attachment | TransactionDetail;
 
-// Gateways also answer 400, 403 and 404, so those statuses count only with the API's own codes.
+// Gateways also return 400, 403 and 404, so those statuses count only with the API's own codes.
 const CONFLICT_CODES: FailureCode[] = ['not_found', 'status_conflict'];
 const REJECTION_CODES: FailureCode[] = [
   'malformed_request',

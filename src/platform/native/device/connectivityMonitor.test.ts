@@ -19,7 +19,7 @@ async function startMonitor() {
   return {monitor, states, unsubscribe};
 }
 
-function mockUnansweredProbe() {
+function mockStalledProbe() {
   fetchMock.mockImplementationOnce(
     (_url, options) =>
       new Promise((_resolve, reject) => {
@@ -50,7 +50,7 @@ test('a captive portal is offline', async () => {
 });
 
 test('a probe without a response is offline after its timeout', async () => {
-  mockUnansweredProbe();
+  mockStalledProbe();
   const {states} = await startMonitor();
 
   await jest.advanceTimersByTimeAsync(10_000);
@@ -68,7 +68,7 @@ test('an unreachable server is probed until it responds', async () => {
 });
 
 test('the timeout of an older probe does not replace a newer result', async () => {
-  mockUnansweredProbe();
+  mockStalledProbe();
   const {monitor, states} = await startMonitor();
 
   await monitor.checkConnection();
