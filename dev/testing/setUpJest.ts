@@ -1,6 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import '@testing-library/react-native/dont-cleanup-after-each';
-import {cleanup, configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import {version} from 'react-native/package.json';
@@ -24,9 +24,9 @@ Object.assign(Platform.constants.reactNativeVersion, {major, minor});
 console.error = recordError;
 console.warn = recordError;
 
-afterEach(() => {
+afterEach(async () => {
   // The automatic cleanup first yields to the event loop, where an animation can end outside `act`.
-  cleanup();
+  await cleanupAsync();
   const messages = takeLoggedErrors();
   if (messages.length > 0) {
     throw new Error(`Unexpected logged errors:\n${messages.join('\n')}`);
