@@ -128,7 +128,7 @@ test('transaction form without cached categories', async ({page}) => {
   await captureScreen(page, 'form/error');
 });
 
-test('quick add', async ({page}) => {
+test('template sheet', async ({page}) => {
   await stallRequests(page, '/transaction-templates');
   await signIn(page, DEMO_USERS.priya);
   await openTemplateSheet(page);
@@ -146,7 +146,7 @@ test('quick add', async ({page}) => {
   await captureScreen(page, 'quick-add/filled');
 });
 
-test('quick add without frequent transactions', async ({page}) => {
+test('template sheet without frequent transactions', async ({page}) => {
   await signIn(page, DEMO_USERS.lucas);
   await openTemplateSheet(page);
   await expect(getScreenText(page, 'No frequent entries yet')).toBeVisible();

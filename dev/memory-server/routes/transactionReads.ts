@@ -1,7 +1,6 @@
 import {z} from 'zod';
 import {matchesFilters} from '../../../src/domain/transactionList/transactionFilters';
 import type {
-  Transaction,
   TransactionPage,
   TransactionTemplate,
 } from '../../../src/types/api.generated';

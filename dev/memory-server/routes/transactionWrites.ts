@@ -12,7 +12,7 @@ import type {
   TransactionStatus,
 } from '../../../src/types/api.generated';
 import {getTimestamp, getToday} from '../clock';
-import {ApiError, findById, parseBody, parseInput} from '../http';
+import {ApiError, parseBody, parseInput} from '../http';
 import {makeIdempotent} from '../idempotency';
 import {defineUserRoute, type UserContext} from '../route';
 import type {ServerState} from '../state';
