@@ -132,23 +132,23 @@ test('template sheet', async ({page}) => {
   await stallRequests(page, '/transaction-templates');
   await signIn(page, DEMO_USERS.priya);
   await openTemplateSheet(page);
-  await captureScreen(page, 'quick-add/loading');
+  await captureScreen(page, 'template-sheet/loading');
 
   await failRequests(page, '/transaction-templates');
   await page.reload();
   await openTemplateSheet(page);
   await expect(getButton(page, 'Try again')).toBeVisible();
-  await captureScreen(page, 'quick-add/error');
+  await captureScreen(page, 'template-sheet/error');
 
   await restoreRequests(page);
   await getButton(page, 'Try again').click();
   await expect(getSheetButton(page, /Trial lesson/)).toBeVisible();
-  await captureScreen(page, 'quick-add/filled');
+  await captureScreen(page, 'template-sheet/filled');
 });
 
 test('template sheet without frequent transactions', async ({page}) => {
   await signIn(page, DEMO_USERS.lucas);
   await openTemplateSheet(page);
   await expect(getScreenText(page, 'No frequent entries yet')).toBeVisible();
-  await captureScreen(page, 'quick-add/empty');
+  await captureScreen(page, 'template-sheet/empty');
 });
