@@ -74,7 +74,6 @@ const offlineCacheSlice = createSlice({
             cache.firstPage && applyToPages([cache.firstPage], payload, {})[0],
         };
       })
-
       .addMatcher(getTransaction.matchFulfilled, (state, {payload}) => {
         state.details = addDetail(original(state).details, payload);
       })

@@ -53,6 +53,8 @@ test('a save that cannot be written to disk is reported and keeps the input', as
   expect(await screen.findByText(/Check its free space/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('45');
   expectLoggedError('No space left');
+  // The cache's write timer can outlive this test.
+  platform.keyValueStore.isDiskFull = false;
 });
 
 test('a TypeError during a save is logged and not reported as a full disk', async () => {

@@ -1,6 +1,6 @@
 import type {Logger} from '../logger';
 
-/** React Native forwards the console to Logcat and the iOS unified log. */
+/** On a phone the console writes to Logcat or the iOS unified log. The preview uses this logger too. */
 export const logger: Logger = {
   logError: (message, cause) => console.error(message, cause),
   logWarning: (message, cause) => console.warn(message, cause),
