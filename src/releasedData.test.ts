@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type * as ReactNative from 'react-native';
-import {getGenericPassword, type UserCredentials} from 'react-native-keychain';
+import {getGenericPassword, STORAGE_TYPE} from 'react-native-keychain';
 import type {TestPlatform} from '../dev/testing/createTestPlatform';
 import {createTestPlatform} from '../dev/testing/createTestPlatform';
 import releasedPhone from '../dev/testing/released/phone.json';
@@ -38,7 +38,10 @@ async function installReleasedPhone(platform: TestPlatform, isOnline: boolean) {
     .mocked(getGenericPassword)
     .mockImplementation(options =>
       Promise.resolve(
-        options?.service === keychain.service && (keychain as UserCredentials),
+        options?.service === keychain.service && {
+          ...keychain,
+          storage: STORAGE_TYPE.RSA,
+        },
       ),
     );
   const nativeStore = createCredentialStore(platform.keyValueStore);
@@ -121,7 +124,7 @@ describe('the offline cache', () => {
       dashboard?.recent_transactions,
     ]
       .flatMap(rows => rows ?? [])
-      .flatMap(row => Object.values(getTransactionValues(row)));
+      .flatMap(row => Object.values<unknown>(getTransactionValues(row)));
 
     expect(values).toContain('Sheet music');
     expect(values).not.toContain(undefined);
@@ -135,7 +138,7 @@ describe('the outbox', () => {
     expect(phone.unsentViews).toHaveLength(9);
     expect(
       phone.unsentViews.flatMap(view =>
-        Object.values(getTransactionValues(view)),
+        Object.values<unknown>(getTransactionValues(view)),
       ),
     ).not.toContain(undefined);
   });
