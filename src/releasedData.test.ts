@@ -34,16 +34,14 @@ jest.mock('react-native-keychain', () => {
 /** Reads the token through the native adapter, which owns the keychain's service name and marker. */
 async function installReleasedPhone(platform: TestPlatform, isOnline: boolean) {
   const {keychain} = releasedPhone;
-  jest
-    .mocked(getGenericPassword)
-    .mockImplementation(options =>
-      Promise.resolve(
-        options?.service === keychain.service && {
-          ...keychain,
-          storage: STORAGE_TYPE.RSA,
-        },
-      ),
-    );
+  jest.mocked(getGenericPassword).mockImplementation(options =>
+    Promise.resolve(
+      options?.service === keychain.service && {
+        ...keychain,
+        storage: STORAGE_TYPE.RSA,
+      },
+    ),
+  );
   const nativeStore = createCredentialStore(platform.keyValueStore);
   platform.credentialStore.readRefreshToken = prompt =>
     nativeStore.readRefreshToken(prompt);
@@ -124,7 +122,7 @@ describe('the offline cache', () => {
       dashboard?.recent_transactions,
     ]
       .flatMap(rows => rows ?? [])
-      .flatMap(row => Object.values<unknown>(getTransactionValues(row)));
+      .flatMap(row => Object.values<unknown>({...getTransactionValues(row)}));
 
     expect(values).toContain('Sheet music');
     expect(values).not.toContain(undefined);
@@ -138,7 +136,7 @@ describe('the outbox', () => {
     expect(phone.unsentViews).toHaveLength(9);
     expect(
       phone.unsentViews.flatMap(view =>
-        Object.values<unknown>(getTransactionValues(view)),
+        Object.values<unknown>({...getTransactionValues(view)}),
       ),
     ).not.toContain(undefined);
   });
