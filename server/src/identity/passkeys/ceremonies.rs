@@ -22,7 +22,7 @@ pub async fn start_registration(state: &AppState, user_id: Uuid) -> ApiResult<Pa
     let user = load_user(pool, user_id, now).await?;
     let auth_subject = queries::load_auth_subject(pool, user_id).await?;
     let registered_ids = queries::list_credential_ids(pool, user_id).await?;
-    // Despite its name, this method supports every platform: it requests a discoverable credential on
+    // Despite its name, this method works on iOS too: it requests a discoverable credential on
     // the device itself, which signing in without an email needs. The default method does not.
     let (challenge, ceremony_state) = get_relying_party(state)?
         .start_google_passkey_in_google_password_manager_only_registration(

@@ -20,13 +20,12 @@ pub struct SearchTerm {
 
 impl SearchTerm {
     pub fn push_condition(&self, query: &mut QueryBuilder<Postgres>) {
-        if self.text.chars().count() >= TRIGRAM_LENGTH {
-            query.push(" AND (search_text LIKE build_search_pattern(");
-            query.push_bind(&self.text).push(")");
-        } else {
-            // The trigram index that serves `LIKE` cannot look up a shorter term.
-            query.push(" AND (strpos(search_text, nullif(normalize_search_text(");
-            query.push_bind(&self.text).push("), '')) > 0");
+        query.push(" AND (search_text LIKE build_search_pattern(");
+        query.push_bind(&self.text).push(")");
+        // A term without a trigram would read the whole search index, which cannot serve `IS TRUE`.
+        // A number such as `#5` has one, because pg_trgm pads the start of a word.
+        if self.text.chars().count() < TRIGRAM_LENGTH && self.number.is_none() {
+            query.push(" IS TRUE");
         }
         if let Some(number) = self.number {
             query.push(" OR number = ").push_bind(number);
