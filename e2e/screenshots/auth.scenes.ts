@@ -46,7 +46,7 @@ test('biometric unlock', async ({page}) => {
   await expect(getBiometricSwitch(page)).toBeChecked();
   await setDeviceSetting(page, 'biometrics', 'waiting');
   await page.reload();
-  await expect(getScreenText(page, 'Welcome back, Priya')).toBeVisible();
+  await expect(getScreenText(page, 'Welcome back, Priya Nair')).toBeVisible();
   await captureScreen(page, 'auth/unlock');
 });
 

@@ -26,7 +26,7 @@ test.describe('an approval', () => {
 
   test('appears in the history with its note', async ({page}) => {
     await expect(getHistoryItems(page).first()).toHaveText(
-      /Approved by Elena.*ok$/,
+      /Approved by Elena Rossi.*ok$/,
     );
   });
 
@@ -59,7 +59,7 @@ test('staff edit and resubmit a transaction that was rejected without a note', a
 
   await expect(getDetailHeader(page)).toHaveText('−$40.00RentPending');
   await expect(getHistoryItems(page).first()).toContainText(
-    'Submitted again by Priya',
+    'Submitted again by Priya Nair',
   );
 });
 
@@ -182,7 +182,7 @@ test.describe('approving a transaction in a closed period', () => {
     await getSheetButton(page, 'Reject').click();
 
     await expect(getHistoryItems(page).first()).toHaveText(
-      /Rejected by Elena.*change the date/,
+      /Rejected by Elena Rossi.*change the date/,
     );
   });
 });

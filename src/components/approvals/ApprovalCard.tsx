@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getFirstName} from '../../domain/users/displayNames';
 import type {RowContext} from '../../domain/transactions/rowContext';
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import type {TransactionReference} from '../../domain/transactions/transactionView';
@@ -107,7 +106,7 @@ export const ApprovalCard = memo(function ApprovalCard({
                   <SelectionIndicator isSelected={isSelected} />
                 ) : undefined
               }
-              detail={`${getFirstName(transaction.created_by_name)} · ${date}`}
+              detail={`${transaction.created_by_name} · ${date}`}
             />
           </View>
           <View style={[styles.footer, isSelecting && styles.shortFooter]}>

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {getFirstName} from '../../domain/users/displayNames';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {Notice} from '../feedback/Notice';
 
@@ -31,7 +30,7 @@ export function CorrectionNotice({
       title={
         lastEvent?.to_status === 'rejected'
           ? t('transactionDetail.notices.rejectedBy', {
-              name: getFirstName(lastEvent.actor_name),
+              name: lastEvent.actor_name,
             })
           : t('transactionDetail.notices.rejected')
       }

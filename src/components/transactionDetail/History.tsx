@@ -5,7 +5,6 @@ import {
   type HistoryAction,
   type HistoryItem,
 } from '../../domain/transactionDetail/history';
-import {getFirstName} from '../../domain/users/displayNames';
 import {useFormatters} from '../../i18n/formatters';
 import type {StatusEvent} from '../../types/api.generated';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
@@ -63,7 +62,7 @@ function HistoryRow({item, isLast}: {item: HistoryItem; isLast: boolean}) {
       <View style={[styles.texts, !isLast && styles.separatedTexts]}>
         <AppText variant="control">
           {t(`transactionDetail.history.${item.action}`, {
-            name: getFirstName(item.actor_name),
+            name: item.actor_name,
           })}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant">

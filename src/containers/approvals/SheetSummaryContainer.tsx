@@ -1,6 +1,5 @@
 import {SheetSummary} from '../../components/sheets/SheetSummary';
 import {TransactionSummary} from '../../components/transactions/TransactionSummary';
-import {getFirstName} from '../../domain/users/displayNames';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useFormatters} from '../../i18n/formatters';
@@ -18,7 +17,7 @@ export function SheetSummaryContainer({
       <TransactionSummary
         transaction={transaction}
         category={categoriesById.get(transaction.category_id)}
-        detail={`${getFirstName(transaction.created_by_name)} · ${formatShortDate(transaction.date)}`}
+        detail={`${transaction.created_by_name} · ${formatShortDate(transaction.date)}`}
       />
     </SheetSummary>
   );

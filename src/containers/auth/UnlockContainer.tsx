@@ -2,7 +2,6 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {BackHandler, Keyboard} from 'react-native';
 import {interceptBackButton} from '../../components/feedback/interceptBackButton';
-import {getFirstName} from '../../domain/users/displayNames';
 import {useSession} from '../../hooks/auth/useSession';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AuthRouteProps} from '../../navigation/routes';
@@ -35,7 +34,7 @@ export function UnlockContainer({navigation}: AuthRouteProps<'Unlock'>) {
 
   return (
     <UnlockScreen
-      firstName={getFirstName(user?.display_name ?? '')}
+      displayName={user?.display_name ?? ''}
       schoolName={settings.data?.school_name}
       biometryType={biometryType ?? 'other'}
       onUnlock={() => void promptForUnlock()}

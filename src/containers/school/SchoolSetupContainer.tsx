@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import type {SchoolFormValues} from '../../components/school/SchoolFields';
-import {getFirstName} from '../../domain/users/displayNames';
 import {getPrefillValue} from '../../domain/school/pickerOptions';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
@@ -40,7 +39,7 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
       <SchoolSetupScreen
         {...submission}
         {...pickerFields}
-        firstName={getFirstName(user.display_name)}
+        displayName={user.display_name}
         onSubmit={values => submitRequest(() => completeSetup(values))}
         onSignOut={() => setIsSignOutSheetOpen(true)}
       />

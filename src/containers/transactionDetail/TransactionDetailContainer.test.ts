@@ -53,7 +53,7 @@ test('staff submit a draft from its detail screen', async () => {
   await openOnlyTransaction('staff', server);
   await pressButton('Submit');
 
-  expect(await screen.findByText('Submitted by Sam')).toBeOnTheScreen();
+  expect(await screen.findByText('Submitted by Sam Staff')).toBeOnTheScreen();
 });
 
 test('an admin can delete the draft of a deactivated user', async () => {
@@ -103,7 +103,7 @@ test('the review sheet ignores a dismissal while its request runs', async () => 
 
   expect(screen.getByDisplayValue('Wrong amount')).toBeOnTheScreen();
   response.release();
-  await screen.findByText('Rejected by Ada');
+  await screen.findByText('Rejected by Ada Admin');
 });
 
 test('cancelling a review requires confirmation before discarding its note', async () => {

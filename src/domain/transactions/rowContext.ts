@@ -1,5 +1,4 @@
 import type {Category, PaymentMethod, Role} from '../../types/api.generated';
-import {getFirstName} from '../users/displayNames';
 import type {TransactionView} from './transactionView';
 
 /** The lookup tables that resolve a transaction's ids to names. */
@@ -15,6 +14,6 @@ export function getRowDetail(
   context: RowContext,
 ): string | undefined {
   return context.viewerRole === 'admin'
-    ? getFirstName(transaction.created_by_name)
+    ? transaction.created_by_name
     : context.paymentMethodsById.get(transaction.payment_method_id)?.name;
 }

@@ -17,7 +17,7 @@ import {fontFamilies} from '../../styles/typography';
 const UNLOCK_BUTTON_SIZE = 120;
 
 interface UnlockScreenProps {
-  firstName: string;
+  displayName: string;
   schoolName: string | undefined;
   biometryType: BiometryType;
   onUnlock: () => void;
@@ -25,7 +25,7 @@ interface UnlockScreenProps {
 }
 
 export function UnlockScreen({
-  firstName,
+  displayName,
   schoolName,
   biometryType,
   onUnlock,
@@ -47,7 +47,7 @@ export function UnlockScreen({
             role="heading"
             isCentered
             style={styles.greeting}>
-            {t('auth.unlock.greeting', {name: firstName})}
+            {t('auth.unlock.greeting', {name: displayName})}
           </AppText>
           <AppText isCentered>{schoolName}</AppText>
         </View>

@@ -17,7 +17,7 @@ import {
 import type {ApiFailure} from '../../domain/failure';
 
 interface SchoolSetupScreenProps extends SchoolPickerFields {
-  firstName: string;
+  displayName: string;
   failure: ApiFailure | null;
   isSubmitting: boolean;
   onSubmit: (values: SchoolFormValues) => void;
@@ -25,7 +25,7 @@ interface SchoolSetupScreenProps extends SchoolPickerFields {
 }
 
 export function SchoolSetupScreen({
-  firstName,
+  displayName,
   failure,
   isSubmitting,
   onSubmit,
@@ -44,7 +44,7 @@ export function SchoolSetupScreen({
             color="primary"
             isCentered
             style={styles.greeting}>
-            {t('schoolSetup.greeting', {name: firstName})}
+            {t('schoolSetup.greeting', {name: displayName})}
           </AppText>
           <AppText variant="brand" role="heading" isCentered>
             {t('schoolSetup.title')}

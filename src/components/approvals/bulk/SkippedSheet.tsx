@@ -1,7 +1,6 @@
 import {t} from 'i18next';
 import {StyleSheet} from 'react-native';
 import type {SkippedTransaction} from '../../../domain/approvals/selection';
-import {getFirstName} from '../../../domain/users/displayNames';
 import type {RowContext} from '../../../domain/transactions/rowContext';
 import type {TransactionReference} from '../../../domain/transactions/transactionView';
 import type {ErrorCode} from '../../../types/api.generated';
@@ -56,7 +55,7 @@ export function SkippedSheet({
             <TransactionSummary
               transaction={transaction}
               category={rowContext.categoriesById.get(transaction.category_id)}
-              detail={getFirstName(transaction.created_by_name)}
+              detail={transaction.created_by_name}
             />
             <AppText
               variant="label"
