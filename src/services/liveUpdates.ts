@@ -67,7 +67,14 @@ export function startLiveUpdates(
     const newSocket = platform.openWebSocket(
       `${platform.serverUrl.replace(/^http/, 'ws')}/live`,
     );
-    newSocket.onopen = () => newSocket.send(JSON.stringify(authentication));
+    newSocket.onopen = () => {
+      if (isStopped) {
+        // Android ignores `close` until the socket has opened.
+        newSocket.close();
+      } else {
+        newSocket.send(JSON.stringify(authentication));
+      }
+    };
     newSocket.onmessage = ({data}) =>
       handleMessage(JSON.parse(String(data)) as LiveMessage);
     newSocket.onclose = ({code}) =>

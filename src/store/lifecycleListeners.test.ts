@@ -36,7 +36,7 @@ describe('live updates', () => {
 
   it('refetch what changed while the socket was closed', async () => {
     const {server, phone, webSockets} = await startSignedInPhone('admin');
-    webSockets[0]?.close(1006);
+    webSockets[0]?.closeFromServer(1006);
     server.addTransaction(server.staff);
 
     await waitForRetries();
@@ -52,14 +52,24 @@ describe('live updates', () => {
       active: false,
     });
 
-    webSockets[0]?.close(4401);
+    webSockets[0]?.closeFromServer(4401);
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(phone.state.session.endReason).toBe('deactivated');
   });
 
+  it('close a socket that opens after sign-out, without sending the token', async () => {
+    const {phone, webSockets} = await startSignedInPhone();
+    await phone.dispatch(signOut());
+
+    webSockets[0]?.acceptConnection();
+
+    expect(webSockets).toMatchObject([{isClosed: true, sentFrames: []}]);
+  });
+
   it('stop on sign-out', async () => {
     const {phone, webSockets} = await startSignedInPhone();
+    webSockets[0]?.acceptConnection();
 
     await phone.dispatch(signOut());
     await waitForRetries();

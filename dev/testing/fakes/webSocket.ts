@@ -7,6 +7,7 @@ export class FakeWebSocket {
   onclose: ((event: {code: number}) => void) | null = null;
   readonly sentFrames: string[] = [];
   isClosed = false;
+  private isConnecting = true;
 
   constructor(readonly url: string) {}
 
@@ -14,7 +15,14 @@ export class FakeWebSocket {
     this.sentFrames.push(frame);
   }
 
-  close(code = 1000) {
+  /** As on Android, this has no effect while the socket is connecting. */
+  close() {
+    if (!this.isConnecting) {
+      this.closeFromServer(1000);
+    }
+  }
+
+  closeFromServer(code: number) {
     if (!this.isClosed) {
       this.isClosed = true;
       this.onclose?.({code});
@@ -22,6 +30,7 @@ export class FakeWebSocket {
   }
 
   acceptConnection() {
+    this.isConnecting = false;
     this.onopen?.();
   }
 
