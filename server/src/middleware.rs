@@ -1,15 +1,18 @@
-//! Behaviour shared by all routes: request ids, logging, security headers, CORS and timeouts.
+//! Behaviour shared by all routes: request ids, logging, security headers, CORS, compression and
+//! timeouts.
 
 use std::time::Duration;
 
 use anyhow::anyhow;
 use axum::Router;
 use axum::extract::{MatchedPath, Request, State};
-use axum::http::{HeaderName, HeaderValue, header};
+use axum::http::{Extensions, HeaderMap, HeaderName, HeaderValue, StatusCode, Version, header};
 use axum::middleware::{Next, map_response};
 use axum::response::{IntoResponse, Response};
 use tower_http::LatencyUnit;
 use tower_http::catch_panic::CatchPanicLayer;
+use tower_http::compression::CompressionLayer;
+use tower_http::compression::predicate::{Predicate, SizeAbove};
 use tower_http::cors::{AllowHeaders, AllowMethods, CorsLayer};
 use tower_http::request_id::{MakeRequestUuid, PropagateRequestIdLayer, SetRequestIdLayer};
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
@@ -20,6 +23,8 @@ use crate::error::{ApiError, ApiResult};
 use crate::extract::read_body;
 
 const CORS_PREFLIGHT_MAX_AGE: Duration = Duration::from_hours(1);
+/// Below this size, gzip's framing and headers cost more than it saves.
+const MIN_COMPRESSED_BYTES: u64 = 256;
 
 /// Default values: a handler that sets one of these headers keeps its own value.
 const SECURITY_HEADERS: [(HeaderName, &str); 5] = [
@@ -48,7 +53,10 @@ pub fn add_shared_layers(router: Router, config: &Config) -> Router {
         .make_span_with(create_request_span)
         .on_response(log_response)
         .on_failure(());
+    let compression_layer =
+        CompressionLayer::new().compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES).and(is_json));
     router
+        .layer(compression_layer)
         .layer(map_response(add_security_headers))
         .layer(trace_layer)
         .layer(PropagateRequestIdLayer::x_request_id())
@@ -99,6 +107,13 @@ async fn add_security_headers(mut response: Response) -> Response {
         entry.or_insert(HeaderValue::from_static(value));
     }
     response
+}
+
+/// Files keep their `Content-Length`, with which a client detects a truncated download.
+fn is_json(_: StatusCode, _: Version, headers: &HeaderMap, _: &Extensions) -> bool {
+    headers
+        .get(header::CONTENT_TYPE)
+        .is_some_and(|content_type| content_type == "application/json")
 }
 
 fn build_cors_layer(allowed_origins: &[HttpUrl]) -> CorsLayer {
