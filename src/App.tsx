@@ -9,6 +9,7 @@ import {ErrorBoundary} from './components/feedback/ErrorBoundary';
 import {ToastHost} from './components/feedback/toast';
 import {KeyboardAvoidingRoot} from './components/layout/KeyboardAvoidingRoot';
 import {ThemeContainer} from './containers/settings/ThemeContainer';
+import {getDeviceToday} from './domain/dates';
 import {PlatformContext} from './hooks/usePlatform';
 import {createFormatters, FormattersContext} from './i18n/formatters';
 import './i18n/i18n';
@@ -18,7 +19,9 @@ import {createAppStore} from './store/createAppStore';
 
 export function App({platform}: {platform: AppPlatform}) {
   const [{store, startApp}] = useState(() => createAppStore(platform));
-  const [formatters] = useState(() => createFormatters(platform.device.locale));
+  const [formatters] = useState(() =>
+    createFormatters(platform.device.locale, getDeviceToday()),
+  );
   useEffect(() => startApp(), [startApp]);
 
   return (

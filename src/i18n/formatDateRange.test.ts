@@ -9,5 +9,7 @@ test.each([
   ['2026-01-05', '2026-01-11', 'Jan 5 – Jan 11, 2026'],
   ['2025-12-29', '2026-01-04', 'Dec 29, 2025 – Jan 4, 2026'],
 ])('%s to %s is formatted as "%s"', (from, to, expected) => {
-  expect(formatDateRange({from, to}, createFormatters('en-US'))).toBe(expected);
+  expect(
+    formatDateRange({from, to}, createFormatters('en-US', '2026-10-01')),
+  ).toBe(expected);
 });

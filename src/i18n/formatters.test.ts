@@ -2,7 +2,8 @@ import {createFormatters} from './formatters';
 import './i18n';
 
 const USD = {currency: 'USD', currency_exponent: 2};
-const formatters = createFormatters('en-US');
+const TODAY = '2026-01-02';
+const formatters = createFormatters('en-US', TODAY);
 
 describe('money', () => {
   it('groups digits and keeps both decimals', () => {
@@ -20,14 +21,11 @@ describe('money', () => {
   });
 
   it('extracts a trailing currency symbol', () => {
-    expect(createFormatters('de-DE').getCurrencySymbol('EUR')).toBe('€');
+    expect(createFormatters('de-DE', TODAY).getCurrencySymbol('EUR')).toBe('€');
   });
 });
 
 describe('formatRelativeDate', () => {
-  beforeEach(() => jest.useFakeTimers({now: new Date(2026, 0, 2, 23, 30)}));
-  afterEach(() => jest.useRealTimers());
-
   it.each([
     ['2026-01-02', 'Today'],
     ['2026-01-01', 'Yesterday'],

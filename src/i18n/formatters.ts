@@ -78,7 +78,7 @@ function createMoneyFormatters(locale: string) {
   return {formatMoney, formatTransactionAmount, getCurrencySymbol};
 }
 
-function createDateFormatters(locale: string) {
+function createDateFormatters(locale: string, today: string) {
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
   /** Parses and formats in the same fixed time zone, so the device's cannot shift the day. */
@@ -96,13 +96,12 @@ function createDateFormatters(locale: string) {
 
   /** Returns "Jan 8", with the year unless it is the current one. */
   function formatShortDate(date: string): string {
-    const isCurrentYear = date.slice(0, 4) === getDeviceToday().slice(0, 4);
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     return formatDate(date, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
   }
 
   /** Returns "Today", "Yesterday", "Tomorrow" or the short date. */
   function formatRelativeDate(date: string): string {
-    const today = getDeviceToday();
     switch (date) {
       case today:
         return t('common.today');
@@ -128,17 +127,21 @@ function createDateFormatters(locale: string) {
   return {formatDate, formatShortDate, formatRelativeDate, formatTimestamp};
 }
 
-export function createFormatters(locale: string) {
+/** `today` is the school's current date, which date labels are relative to. */
+export function createFormatters(locale: string, today: string) {
   return {
     locale,
+    today,
     ...createMoneyFormatters(locale),
-    ...createDateFormatters(locale),
+    ...createDateFormatters(locale, today),
   };
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
-export const FormattersContext = createContext(createFormatters('en-US'));
+export const FormattersContext = createContext(
+  createFormatters('en-US', getDeviceToday()),
+);
 
 /** Formats amounts and dates in the device's locale. */
 export function useFormatters(): Formatters {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {getDeviceToday} from '../../domain/dates';
 import type {DashboardView} from '../../domain/transactions/transactionLists';
 import {useFormatters} from '../../i18n/formatters';
+import {useToday} from '../../i18n/useToday';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
@@ -28,9 +28,10 @@ export function DashboardHeader({
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {formatDate} = useFormatters();
+  const today = useToday();
   return (
     <TabHeader
-      title={formatDate(dashboard?.today ?? getDeviceToday(), 'month')}
+      title={formatDate(dashboard?.today ?? today, 'month')}
       subtitle={isAdmin ? schoolName : t('dashboard.ownEntries')}>
       {isLoading && <MonthSummarySkeleton />}
       {dashboard && (

@@ -1,10 +1,11 @@
 import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {EARLIEST_DATE, getDeviceToday} from '../../domain/dates';
+import {EARLIEST_DATE} from '../../domain/dates';
 import {shiftPeriod, type DateRange} from '../../domain/periods';
 import {moveRangeBound} from '../../domain/transactionList/dateRanges';
 import {useFormatters} from '../../i18n/formatters';
+import {useToday} from '../../i18n/useToday';
 import type {DatePickerProps} from '../../platform/views';
 import {SelectField} from './SelectField';
 
@@ -26,6 +27,7 @@ export function DateRangeFields({
 }: DateRangeFieldsProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
+  const today = useToday();
   const {fontScale} = useWindowDimensions();
   const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
   return (
@@ -48,11 +50,7 @@ export function DateRangeFields({
           title={t(`dateRanges.${editedBound}`)}
           date={range[editedBound]}
           minimumDate={EARLIEST_DATE}
-          maximumDate={shiftPeriod(
-            'year',
-            getDeviceToday(),
-            SELECTABLE_YEAR_OFFSET,
-          )}
+          maximumDate={shiftPeriod('year', today, SELECTABLE_YEAR_OFFSET)}
           onSelect={date => {
             setEditedBound(null);
             onChange(moveRangeBound(range, editedBound, date));

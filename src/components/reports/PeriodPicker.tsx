@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {getDeviceToday} from '../../domain/dates';
 import {getPeriodRange} from '../../domain/periods';
 import {
   changePeriodLength,
@@ -10,6 +9,7 @@ import {
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
+import {useToday} from '../../i18n/useToday';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
@@ -32,7 +32,7 @@ export function PeriodPicker({
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const formatters = useFormatters();
-  const today = getDeviceToday();
+  const today = useToday();
   const range = getPeriodRange(selection.period, selection.date);
 
   function renderArrow(direction: 'previous' | 'next') {

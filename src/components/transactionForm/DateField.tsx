@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {
   EARLIEST_DATE,
-  getDeviceToday,
   getLatestTransactionDate,
   shiftDate,
 } from '../../domain/dates';
 import {useFormatters} from '../../i18n/formatters';
+import {useToday} from '../../i18n/useToday';
 import type {DatePickerProps} from '../../platform/views';
 import type {Role} from '../../types/api.generated';
 import {SelectField} from '../forms/SelectField';
@@ -34,7 +34,7 @@ export function DateField({
   const {
     field: {value: date, onChange},
   } = useController({control, name: 'fields.date'});
-  const today = getDeviceToday();
+  const today = useToday();
   const hasRelativeName =
     date >= shiftDate(today, -1) && date <= shiftDate(today, 1);
 

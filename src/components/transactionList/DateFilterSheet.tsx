@@ -1,6 +1,5 @@
 import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getDeviceToday} from '../../domain/dates';
 import {shiftPeriod, type DateRange} from '../../domain/periods';
 import {
   findPresetName,
@@ -8,6 +7,7 @@ import {
 } from '../../domain/transactionList/dateRanges';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
+import {useToday} from '../../i18n/useToday';
 import type {DatePickerProps} from '../../platform/views';
 import {Button} from '../common/Button';
 import {BottomSheet} from '../sheets/BottomSheet';
@@ -37,7 +37,7 @@ export function DateFilterSheet({
   const {t} = useTranslation();
   const formatters = useFormatters();
   const [customRange, setCustomRange] = useState<DateRange | null>(null);
-  const today = getDeviceToday();
+  const today = useToday();
   const presets = listDatePresets(today);
   const selectedValue = range && (findPresetName(range, today) ?? 'custom');
 

@@ -1,7 +1,6 @@
 import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {getDeviceToday} from '../../domain/dates';
 import type {DateRange} from '../../domain/periods';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {findPresetName} from '../../domain/transactionList/dateRanges';
@@ -12,6 +11,7 @@ import {
 } from '../../domain/transactionList/filterNames';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
+import {useToday} from '../../i18n/useToday';
 import type {DatePickerProps} from '../../platform/views';
 import {spacing} from '../../styles/metrics';
 import {OptionSheet} from '../sheets/OptionSheet';
@@ -39,6 +39,7 @@ export function FilterBar({
 }: FilterBarProps) {
   const {t} = useTranslation();
   const formatters = useFormatters();
+  const today = useToday();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -48,7 +49,7 @@ export function FilterBar({
   }
 
   function formatRange(range: DateRange) {
-    const presetName = findPresetName(range, getDeviceToday());
+    const presetName = findPresetName(range, today);
     return presetName
       ? t(`dateRanges.presets.${presetName}`)
       : formatDateRange(range, formatters);

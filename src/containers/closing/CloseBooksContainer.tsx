@@ -1,12 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getDeviceToday} from '../../domain/dates';
 import {getClosableRange, getClosingDate} from '../../domain/closing/closing';
-import {useDashboard} from '../../hooks/dashboard/useDashboard';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import {usePlatform} from '../../hooks/usePlatform';
+import {useToday} from '../../i18n/useToday';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CloseBooksScreen} from '../../screens/closing/CloseBooksScreen';
 import {
@@ -25,8 +24,7 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
   const [dialog, setDialog] = useState<Dialog | null>(null);
   const dismissDialog = () => setDialog(null);
 
-  // The server accepts only dates that are past in the school's time zone.
-  const today = useDashboard().data?.today ?? getDeviceToday();
+  const today = useToday();
   const settingsQuery = useOfflineQuery('settings');
   const closedThroughDate = settingsQuery.data?.closed_through_date ?? null;
   const closableRange = getClosableRange(closedThroughDate, today);

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {ExportSheet} from '../../components/exports/ExportSheet';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {DateRangeFields} from '../../components/forms/DateRangeFields';
-import {getDeviceToday} from '../../domain/dates';
 import {getExportBaseName} from '../../domain/exports/exportFileName';
 import type {DateRange} from '../../domain/periods';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
@@ -12,6 +11,7 @@ import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
+import {useToday} from '../../i18n/useToday';
 import type {ExportFormat} from '../../types/api.generated';
 import {useFilterOptions} from '../../hooks/transactionList/useFilterOptions';
 
@@ -29,6 +29,7 @@ export function ExportSheetContainer({
 }: ExportSheetContainerProps) {
   const {t} = useTranslation();
   const {DatePicker} = usePlatform();
+  const today = useToday();
   const {role} = useCurrentUser();
   const {isOnline, unsentCount} = useSyncStatus();
   const filterOptions = useFilterOptions();
@@ -39,7 +40,7 @@ export function ExportSheetContainer({
   const filters = {...fixedFilters, ...range};
 
   async function shareExport() {
-    const baseName = getExportBaseName(filters, getDeviceToday());
+    const baseName = getExportBaseName(filters, today);
     if ((await exportTransactions(format, filters, baseName)) === 'shared') {
       showSuccessToast(t('exporting.finished'));
       onClose();

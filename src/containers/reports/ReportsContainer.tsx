@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {getDeviceToday} from '../../domain/dates';
 import {getPeriodRange} from '../../domain/periods';
 import type {PeriodSelection} from '../../domain/reports/periodSelection';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
+import {useToday} from '../../i18n/useToday';
 import type {TabRouteProps} from '../../navigation/routes';
 import {ReportsScreen} from '../../screens/reports/ReportsScreen';
 import {useGetReportQuery} from '../../store/reports/reportsApi';
@@ -13,10 +13,11 @@ import {ExportSheetContainer} from '../exports/ExportSheetContainer';
 export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
   const {data: settings} = useOfflineQuery('settings');
   const rowContext = useRowContext();
-  const [selection, setSelection] = useState<PeriodSelection>(() => ({
+  const today = useToday();
+  const [selection, setSelection] = useState<PeriodSelection>({
     period: 'month',
-    date: getDeviceToday(),
-  }));
+    date: today,
+  });
   const [chosenCurrency, setChosenCurrency] = useState<string>();
   const [isExportOpen, setIsExportOpen] = useState(false);
 

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import {getDeviceToday} from '../../domain/dates';
 import {getFormChoices} from '../../domain/transactionForm/formChoices';
 import {createOpenForm} from '../../domain/transactionForm/formSource';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
+import {useToday} from '../../i18n/useToday';
 import type {AppRouteProps} from '../../navigation/routes';
 import {TransactionFormPlaceholder} from '../../screens/transactionForm/TransactionFormPlaceholder';
 import {TransactionFormContainer} from './TransactionFormContainer';
@@ -18,11 +18,12 @@ export function TransactionFormLoader({
   const categories = useOfflineQuery('categories');
   const paymentMethods = useOfflineQuery('paymentMethods');
   const formDefaults = useAppSelector(state => state.session.formDefaults);
+  const today = useToday();
   const [initialForm] = useState(() =>
     createOpenForm(source, {
       ...formDefaults,
       formId: generateUuid(),
-      today: getDeviceToday(),
+      today,
     }),
   );
 
