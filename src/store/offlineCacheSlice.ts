@@ -71,7 +71,8 @@ const offlineCacheSlice = createSlice({
           dashboard:
             cache.dashboard && applyToDashboard(cache.dashboard, payload),
           firstPage:
-            cache.firstPage && applyToPages([cache.firstPage], payload, {})[0],
+            cache.firstPage &&
+            applyToPages([cache.firstPage], payload, {}, cache.categories)[0],
         };
       })
       .addMatcher(getTransaction.matchFulfilled, (state, {payload}) => {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {matchesFilters} from '../../../src/domain/transactionList/transactionFilters';
 import type {
+  Transaction,
   TransactionPage,
   TransactionTemplate,
 } from '../../../src/types/api.generated';
@@ -31,13 +32,31 @@ const filterSchema = z
   })
   .partial();
 
-function listTransactions(context: UserContext): TransactionPage {
+function isDeletedByCreator({state}: UserContext, row: Transaction): boolean {
+  return (
+    row.status === 'deleted' &&
+    state.statusEvents.some(
+      ({transactionId, event}) =>
+        transactionId === row.id &&
+        event.to_status === 'deleted' &&
+        event.actor_id === row.created_by,
+    )
+  );
+}
+
+/** Applies the filters in the request's query string. */
+export function listFilteredTransactions(context: UserContext): Transaction[] {
   const filter = parseInput(filterSchema, context.request.query);
-  const rows = listVisibleTransactions(context)
-    .filter(row => row.status !== 'deleted' || context.user.role === 'admin')
-    .filter(row => matchesFilters(row, filter))
+  return listVisibleTransactions(context)
+    .filter(
+      row => context.user.role === 'admin' || !isDeletedByCreator(context, row),
+    )
+    .filter(row => matchesFilters(row, filter, context.state.categories))
     .sort((a, b) => b.date.localeCompare(a.date) || b.number - a.number);
-  return selectPage(rows, context.request);
+}
+
+function listTransactions(context: UserContext): TransactionPage {
+  return selectPage(listFilteredTransactions(context), context.request);
 }
 
 function listTemplates({state, user}: UserContext): TransactionTemplate[] {

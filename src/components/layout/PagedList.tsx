@@ -22,6 +22,7 @@ interface PagedListProps<Item> extends Pick<
   | 'getItemType'
   | 'CellRendererComponent'
   | 'ListHeaderComponent'
+  | 'ListFooterComponentStyle'
   | 'testID'
 > {
   query: PagedQueryState<unknown>;

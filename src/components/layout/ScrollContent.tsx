@@ -6,11 +6,15 @@ import {createThemedStyles} from '../../styles/theme';
 import {PullToRefresh} from '../feedback/PullToRefresh';
 
 const OVERSCROLL_HEIGHT = 1000;
+/** `stickyHeader` follows the overscroll view and `header`. */
+const STICKY_HEADER_INDEX = 2;
 
 interface ScrollContentProps {
   children: ReactNode;
   /** A full-width indigo header that scrolls above the padded content. */
   header?: ReactNode;
+  /** Follows `header`, and stays at the top once that has scrolled out of view. */
+  stickyHeader?: ReactNode;
   gap?: number;
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<ScrollView>;
@@ -20,6 +24,7 @@ interface ScrollContentProps {
 export function ScrollContent({
   children,
   header,
+  stickyHeader,
   gap = spacing.formGap,
   onRefresh,
   ref,
@@ -31,6 +36,7 @@ export function ScrollContent({
       ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
+      stickyHeaderIndices={stickyHeader ? [STICKY_HEADER_INDEX] : undefined}
       refreshControl={
         onRefresh && (
           <PullToRefresh onRefresh={onRefresh} isOnHeader={Boolean(header)} />
@@ -38,6 +44,7 @@ export function ScrollContent({
       }>
       {header && <View style={styles.overscroll} />}
       {header}
+      {stickyHeader}
       <View
         style={[
           styles.content,

@@ -2,7 +2,11 @@ import {createTestServer} from '../../../dev/testing/createTestServer';
 import {matchesFilters, normalizeFilters} from './transactionFilters';
 import type {TransactionFilters} from './transactionFilters';
 
-const {staff, addTransaction} = createTestServer();
+const {
+  staff,
+  addTransaction,
+  state: {categories},
+} = createTestServer();
 const transaction = addTransaction(staff, {
   date: '2020-01-31',
   description: 'Étude books',
@@ -12,16 +16,19 @@ describe('matchesFilters', () => {
   it.each<TransactionFilters>([
     {},
     {q: 'ETUDE'},
+    {q: 'books etude'},
+    {q: 'rent books'},
     {q: '45.5'},
     {q: '45,50'},
     {q: '#1'},
     {from: '2020-01-31', to: '2020-01-31'},
     {type: 'expense', status: 'pending', currency: 'USD'},
   ])('accepts %j', filters => {
-    expect(matchesFilters(transaction, filters)).toBe(true);
+    expect(matchesFilters(transaction, filters, categories)).toBe(true);
   });
 
   it.each<TransactionFilters>([
+    {q: 'salary books'},
     {q: '45'},
     {q: '#12'},
     {from: '2020-02-01'},
@@ -33,11 +40,23 @@ describe('matchesFilters', () => {
     {created_by: 'other'},
     {currency: 'EUR'},
   ])('rejects %j', filters => {
-    expect(matchesFilters(transaction, filters)).toBe(false);
+    expect(matchesFilters(transaction, filters, categories)).toBe(false);
   });
 
   it('excludes a deleted transaction without a status filter', () => {
-    expect(matchesFilters({...transaction, status: 'deleted'}, {})).toBe(false);
+    expect(
+      matchesFilters({...transaction, status: 'deleted'}, {}, categories),
+    ).toBe(false);
+  });
+
+  it('includes a deleted transaction in a search for its number', () => {
+    expect(
+      matchesFilters(
+        {...transaction, status: 'deleted'},
+        {q: '#1'},
+        categories,
+      ),
+    ).toBe(true);
   });
 });
 

@@ -1,9 +1,10 @@
 import type {
+  Category,
   TransactionStatus,
   TransactionType,
 } from '../../types/api.generated';
 import type {LocalTransaction} from '../transactions/transactionView';
-import {matchesSearch} from './transactionSearch';
+import {matchesNumber, matchesSearch} from './transactionSearch';
 
 export interface TransactionFilters {
   q?: string;
@@ -33,14 +34,25 @@ function matchesValue(value: string, filter: string | undefined): boolean {
   return filter === undefined || filter === value;
 }
 
-/** Implements the server's list filter, for changes that a fetched list does not contain yet. */
+/** Without a `status`, only a search for its number matches a deleted transaction. */
+function matchesStatus(
+  transaction: LocalTransaction,
+  {status, q = ''}: TransactionFilters,
+): boolean {
+  return status
+    ? transaction.status === status
+    : transaction.status !== 'deleted' || matchesNumber(transaction, q);
+}
+
+/** Implements the server's list filter. `categories` is undefined until they have loaded. */
 export function matchesFilters(
   transaction: LocalTransaction,
   filters: TransactionFilters,
+  categories: Category[] | undefined,
 ): boolean {
-  const {date, status} = transaction;
+  const {date} = transaction;
   return (
-    (filters.status ? status === filters.status : status !== 'deleted') &&
+    matchesStatus(transaction, filters) &&
     (filters.from === undefined || date >= filters.from) &&
     (filters.to === undefined || date <= filters.to) &&
     matchesValue(transaction.category_id, filters.category) &&
@@ -48,6 +60,6 @@ export function matchesFilters(
     matchesValue(transaction.payment_method_id, filters.payment_method) &&
     matchesValue(transaction.created_by, filters.created_by) &&
     matchesValue(transaction.currency, filters.currency) &&
-    (!filters.q || matchesSearch(transaction, filters.q))
+    (!filters.q || matchesSearch(transaction, filters.q, categories))
   );
 }

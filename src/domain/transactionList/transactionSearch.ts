@@ -1,3 +1,4 @@
+import type {Category} from '../../types/api.generated';
 import {convertToAsciiDigit} from '../money';
 import {removeCaseAndAccents} from '../text';
 import type {LocalTransaction} from '../transactions/transactionView';
@@ -11,14 +12,33 @@ const AMOUNT_AFFIXES = /^[\s+\-−$€£¥￥₹₩₪₫₦₱₴₺₽฿]+|[\
  */
 const AMOUNT = /^(\d*|(?:\d*[.,٬'’ \u00a0\u202f])+\d{3})(?:[.,٫](\d{0,2}))?$/;
 
-function matchesNumber({number}: LocalTransaction, query: string): boolean {
-  const match = TRANSACTION_NUMBER.exec(query);
+function convertToAsciiDigits(text: string): string {
+  return Array.from(text, convertToAsciiDigit).join('');
+}
+
+export function matchesNumber(
+  {number}: LocalTransaction,
+  query: string,
+): boolean {
+  const match = TRANSACTION_NUMBER.exec(convertToAsciiDigits(query));
   return match !== null && Number(match[1]) === number;
+}
+
+/** Whether each word of `query` is part of one of `texts`. */
+function matchesWords(texts: string[], query: string): boolean {
+  const normalizedTexts = texts.map(removeCaseAndAccents);
+  const words = query.split(/\s+/).map(removeCaseAndAccents).filter(Boolean);
+  return (
+    words.length > 0 &&
+    words.every(word => normalizedTexts.some(text => text.includes(word)))
+  );
 }
 
 /** Compares hundredths of the major unit, so `45.00` matches both 45.00 USD and 45 JPY. */
 function matchesAmount(transaction: LocalTransaction, query: string): boolean {
-  const match = AMOUNT.exec(query.replace(AMOUNT_AFFIXES, ''));
+  const match = AMOUNT.exec(
+    convertToAsciiDigits(query).replace(AMOUNT_AFFIXES, ''),
+  );
   if (match === null) {
     return false;
   }
@@ -33,13 +53,15 @@ function matchesAmount(transaction: LocalTransaction, query: string): boolean {
 export function matchesSearch(
   transaction: LocalTransaction,
   query: string,
+  categories: Category[] | undefined,
 ): boolean {
-  const description = removeCaseAndAccents(transaction.description ?? '');
-  const text = removeCaseAndAccents(query);
-  const asciiDigitQuery = Array.from(query, convertToAsciiDigit).join('');
+  const category = categories?.find(({id}) => id === transaction.category_id);
   return (
-    (text !== '' && description.includes(text)) ||
-    matchesAmount(transaction, asciiDigitQuery) ||
-    matchesNumber(transaction, asciiDigitQuery)
+    matchesWords(
+      [transaction.description ?? '', category?.name ?? ''],
+      query,
+    ) ||
+    matchesAmount(transaction, query) ||
+    matchesNumber(transaction, query)
   );
 }

@@ -1,4 +1,5 @@
 import type {
+  Category,
   Dashboard,
   Transaction,
   TransactionPage,
@@ -99,6 +100,7 @@ export function applyToPages(
   pages: TransactionPage[],
   transaction: Transaction,
   filters: TransactionFilters,
+  categories: Category[] | undefined,
 ): TransactionPage[] {
   const targetPage = pages.find(
     ({items, next_cursor}) =>
@@ -107,7 +109,7 @@ export function applyToPages(
   );
   return pages.map(page => {
     const isIncluded =
-      page === targetPage && matchesFilters(transaction, filters);
+      page === targetPage && matchesFilters(transaction, filters, categories);
     return {
       ...page,
       items: updateRows(page.items, transaction, isIncluded, isDatedLater),
@@ -140,26 +142,35 @@ export function mergeUnsentIntoDashboard(
 function isUnsentViewListed(
   view: TransactionView,
   filters: TransactionFilters,
+  categories: Category[] | undefined,
 ): boolean {
   if (view.status === 'deleted') {
     // Only the deletion of an approved transaction can be rejected.
     return (
       !isQueuedDeletion(view) &&
-      matchesFilters({...view, status: 'approved'}, filters)
+      matchesFilters({...view, status: 'approved'}, filters, categories)
     );
   }
   // The approved rows must add up to the reports, which count only what the server has.
-  return filters.status !== 'approved' && matchesFilters(view, filters);
+  return (
+    filters.status !== 'approved' && matchesFilters(view, filters, categories)
+  );
 }
 
 export function mergeUnsentIntoList(
   views: TransactionView[],
   unsentViews: TransactionView[],
   filters: TransactionFilters,
+  categories: Category[] | undefined,
 ): TransactionView[] {
   return unsentViews.reduce(
     (result, view) =>
-      updateRows(result, view, isUnsentViewListed(view, filters), isDatedLater),
+      updateRows(
+        result,
+        view,
+        isUnsentViewListed(view, filters, categories),
+        isDatedLater,
+      ),
     views,
   );
 }

@@ -33,6 +33,7 @@ export function useTransactionList(
       : undefined,
   );
   const unsentViews = useAppSelector(selectUnsentViews);
+  const categories = useAppSelector(state => state.offlineCache.categories);
 
   const [convertToViews] = useState(createViewConverter);
   const syncedViews = useMemo(() => {
@@ -43,8 +44,8 @@ export function useTransactionList(
   const views = useMemo(
     () =>
       syncedViews &&
-      mergeUnsentIntoList(syncedViews, unsentViews, queryFilters),
-    [syncedViews, unsentViews, queryFilters],
+      mergeUnsentIntoList(syncedViews, unsentViews, queryFilters, categories),
+    [syncedViews, unsentViews, queryFilters, categories],
   );
 
   const dispatch = useAppDispatch();

@@ -71,7 +71,8 @@ export function selectCachedDetail(state: RootState, id: string | null) {
   return state.offlineCache.details.find(detail => detail.id === id);
 }
 
-function listCachedRows(state: RootState): Transaction[] {
+/** A transaction is repeated for each cached list that contains it. */
+export function listCachedRows(state: RootState): Transaction[] {
   const {dashboard, firstPage} = state.offlineCache;
   const transactionLists = transactionsApi.util
     .selectCachedArgsForQuery(state, 'listTransactions')

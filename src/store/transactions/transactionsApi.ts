@@ -7,9 +7,9 @@ import type {
   TransactionTemplate,
 } from '../../types/api.generated';
 import {baseApi} from '../baseApi';
-import type {ApiThunk} from '../baseApi';
 import {CURSOR_PAGINATION, getPageParams} from '../pagination';
 import type {Cursor} from '../pagination';
+import type {AppThunk} from '../rootReducer';
 
 // Writes to the user's own transactions go through the outbox, so they have no endpoint.
 export const transactionsApi = baseApi.injectEndpoints({
@@ -25,7 +25,9 @@ export const transactionsApi = baseApi.injectEndpoints({
         url: '/transactions',
         params: {...queryArg, ...getPageParams(pageParam)},
       }),
-      providesTags: ['transactions'],
+      // A search also matches the names of categories.
+      providesTags: (_list, _error, {q}) =>
+        q ? ['transactions', 'categories'] : ['transactions'],
     }),
     getTransaction: build.query<TransactionDetail, string>({
       query: id => ({
@@ -54,9 +56,10 @@ export const transactionWritten = createAction<TransactionDetail>(
 /** Shows a write's response in every cached list, without waiting for a refetch. */
 export function cacheWrittenTransaction(
   transaction: TransactionDetail,
-): ApiThunk {
+): AppThunk<void> {
   return (dispatch, getState) => {
     const {util} = transactionsApi;
+    const {categories} = getState().offlineCache;
     dispatch(transactionWritten(transaction));
     for (const filters of util.selectCachedArgsForQuery(
       getState(),
@@ -64,7 +67,12 @@ export function cacheWrittenTransaction(
     )) {
       dispatch(
         util.updateQueryData('listTransactions', filters, list => {
-          list.pages = applyToPages(original(list).pages, transaction, filters);
+          list.pages = applyToPages(
+            original(list).pages,
+            transaction,
+            filters,
+            categories,
+          );
         }),
       );
     }
