@@ -1,5 +1,9 @@
 import type {ZodType} from 'zod';
-import type {ErrorBody, ErrorCode} from '../../src/types/api.generated';
+import type {
+  Conflict,
+  ErrorBody,
+  ErrorCode,
+} from '../../src/types/api.generated';
 
 export interface ApiRequest {
   method: string;
@@ -33,6 +37,7 @@ const ERROR_STATUSES: Partial<Record<ErrorCode, number>> = {
   request_timeout: 408,
   status_conflict: 409,
   version_conflict: 409,
+  stale_state: 409,
   body_too_large: 413,
   file_too_large: 413,
   unsupported_media_type: 415,
@@ -46,6 +51,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     readonly field?: string,
+    readonly conflict?: Conflict,
   ) {
     super(field === undefined ? code : `${field}: ${code}`);
   }
@@ -60,8 +66,8 @@ export function createJsonResponse(status: number, body: unknown): ApiResponse {
 }
 
 export function createErrorResponse(error: ApiError): ApiResponse {
-  const {code, message, field} = error;
-  const body: ErrorBody = {code, message, field};
+  const {code, message, field, conflict} = error;
+  const body: ErrorBody = {code, message, field, conflict};
   return createJsonResponse(ERROR_STATUSES[code] ?? 422, body);
 }
 

@@ -1,16 +1,30 @@
 import {AppRegistry} from 'react-native';
 import {App} from '../../src/App';
+import {
+  TOUCH_GUARD_DURATION_MS,
+  TouchGuardDurationContext,
+} from '../../src/components/common/TouchGuard';
 import {createBrowserPlatform} from './adapters/browserPlatform';
 import {PhoneFrame} from './PhoneFrame';
+import {readPreviewSetting} from './previewSettings';
 import './preview.css';
 
 const MAX_PHONE_WIDTH = 640;
 
 const platform = createBrowserPlatform();
 const isWideWindow = window.innerWidth > MAX_PHONE_WIDTH;
+const touchGuardDurationMs = Number(
+  readPreviewSetting('touchGuardDurationMs') ?? TOUCH_GUARD_DURATION_MS,
+);
 
 function Preview() {
-  return isWideWindow ? <PhoneFrame /> : <App platform={platform} />;
+  return isWideWindow ? (
+    <PhoneFrame />
+  ) : (
+    <TouchGuardDurationContext value={touchGuardDurationMs}>
+      <App platform={platform} />
+    </TouchGuardDurationContext>
+  );
 }
 
 // On a phone the fonts are installed before the first layout.

@@ -109,3 +109,8 @@ textarea {
   background: light-dark(#ffffff, #1f2937);
   font: inherit;
 }
+
+/* On a phone, `box-only` blocks all descendants. In a browser, one with `box-none` overrides it. */
+#root [data-testid='active-touch-guard'] * {
+  pointer-events: none !important;
+}

@@ -1,6 +1,8 @@
 /** The simulated device state. The panel beside the phone and the tests change it. */
 export interface PreviewSettings {
   serverUrl: string;
+  /** Read at launch. */
+  touchGuardDurationMs: `${number}`;
   camera: 'granted' | 'denied' | 'unavailable';
   biometrics: 'not_enrolled' | 'passing' | 'failing' | 'waiting';
 }

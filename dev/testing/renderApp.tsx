@@ -1,11 +1,17 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../src/App';
+import {TouchGuardDurationContext} from '../../src/components/common/TouchGuard';
 import type {Role, User} from '../../src/types/api.generated';
 import {createTestPlatform, type TestPlatform} from './createTestPlatform';
 import {createTestServer, TEST_PASSWORD} from './createTestServer';
 
-export function renderApp(platform: TestPlatform) {
-  render(<App platform={platform} />);
+/** By default a control takes touches at once, because a test presses it as soon as it appears. */
+export function renderApp(platform: TestPlatform, touchGuardDurationMs = 0) {
+  render(
+    <TouchGuardDurationContext value={touchGuardDurationMs}>
+      <App platform={platform} />
+    </TouchGuardDurationContext>,
+  );
 }
 
 export function restartApp(platform: TestPlatform) {

@@ -21,6 +21,8 @@ interface PreviewFixtures {
   openDevice: (options?: BrowserContextOptions) => Promise<Page>;
   /** The uncaught errors and `console.error` messages of all pages. Any that remain fail the test. */
   pageErrors: string[];
+  /** 0 unless a test sets it, because waiting for each new screen's guard slows every test. */
+  touchGuardDurationMs: number;
 }
 
 interface UserFixtures {
@@ -30,23 +32,31 @@ interface UserFixtures {
   staff: UserClient;
 }
 
-async function setServerUrl(context: BrowserContext, serverUrl: string) {
+async function configurePreview(
+  context: BrowserContext,
+  serverUrl: string,
+  touchGuardDurationMs: number,
+) {
   await context.addInitScript(
-    ({key, value, previewOrigin}) => {
+    ({items, previewOrigin}) => {
       // The script also runs in frames that have no access to localStorage.
       if (window.origin === previewOrigin) {
-        localStorage.setItem(key, value);
+        Object.assign(localStorage, items);
       }
     },
     {
-      key: getSettingStorageKey('serverUrl'),
-      value: serverUrl,
+      items: {
+        [getSettingStorageKey('serverUrl')]: serverUrl,
+        [getSettingStorageKey('touchGuardDurationMs')]: touchGuardDurationMs,
+      },
       previewOrigin: readRequiredVariable('PREVIEW_URL'),
     },
   );
 }
 
 export const previewTest = serverTest.extend<PreviewFixtures>({
+  touchGuardDurationMs: [0, {option: true}],
+
   server: async ({disposeInBackground}, provide) => {
     const server = await startTestServer(readRequiredVariable('PREVIEW_URL'));
     await provide(server);
@@ -62,19 +72,25 @@ export const previewTest = serverTest.extend<PreviewFixtures>({
     expect(errors, 'unexpected errors in the page').toEqual([]);
   },
 
-  context: async ({context, server, pageErrors}, provide) => {
+  context: async (
+    {context, server, pageErrors, touchGuardDurationMs},
+    provide,
+  ) => {
     collectPageErrors(context, pageErrors);
-    await setServerUrl(context, server.url);
+    await configurePreview(context, server.url, touchGuardDurationMs);
     await provide(context);
   },
 
-  openDevice: async ({browser, server, pageErrors}, provide) => {
+  openDevice: async (
+    {browser, server, pageErrors, touchGuardDurationMs},
+    provide,
+  ) => {
     const contexts: BrowserContext[] = [];
     await provide(async options => {
       const context = await browser.newContext(options);
       contexts.push(context);
       collectPageErrors(context, pageErrors);
-      await setServerUrl(context, server.url);
+      await configurePreview(context, server.url, touchGuardDurationMs);
       return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));

@@ -26,6 +26,7 @@ pub enum ErrorCode {
     RequestTimeout,
     StatusConflict,
     VersionConflict,
+    StaleState,
     BodyTooLarge,
     FileTooLarge,
     UnsupportedMediaType,
@@ -62,6 +63,21 @@ pub struct ErrorBody {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub field: Option<String>,
+    /// The cause of a `stale_state` error.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub conflict: Option<Conflict>,
+}
+
+/// A change that the client had not seen when it sent its write.
+#[derive(Clone, Debug, Serialize, ToSchema)]
+pub struct Conflict {
+    pub field: String,
+    #[schema(required)]
+    pub current_value: Option<String>,
+    /// `null` if the author of the change is not recorded.
+    #[schema(required)]
+    pub changed_by_name: Option<String>,
 }
 
 /// The `Display` text is sent to the client. The cause of a server error is only logged.
@@ -93,6 +109,8 @@ pub enum ApiError {
     StatusConflict,
     #[error("the transaction's version differs from expected_version")]
     VersionConflict,
+    #[error("{field} differs from expected_{field}", field = .0.field)]
+    StaleState(Conflict),
     #[error("the request body exceeds {max_bytes} bytes")]
     BodyTooLarge { max_bytes: usize },
     #[error("the file exceeds {max_bytes} bytes")]
@@ -156,6 +174,7 @@ impl ApiError {
             Self::RequestTimeout => (Status::REQUEST_TIMEOUT, Code::RequestTimeout),
             Self::StatusConflict => (Status::CONFLICT, Code::StatusConflict),
             Self::VersionConflict => (Status::CONFLICT, Code::VersionConflict),
+            Self::StaleState(_) => (Status::CONFLICT, Code::StaleState),
             Self::BodyTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::BodyTooLarge),
             Self::FileTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::FileTooLarge),
             Self::UnsupportedMediaType(_) => {
@@ -195,6 +214,10 @@ impl IntoResponse for ApiError {
             Self::Validation { field, .. } => Some(field.clone()),
             _ => None,
         };
+        let conflict = match &self {
+            Self::StaleState(conflict) => Some(conflict.clone()),
+            _ => None,
+        };
         if status.is_server_error() {
             tracing::error!("{:#}", anyhow::Error::new(self));
         }
@@ -204,6 +227,7 @@ impl IntoResponse for ApiError {
                 code,
                 message,
                 field,
+                conflict,
             }),
         )
             .into_response()

@@ -1,4 +1,4 @@
-import type {ErrorCode} from '../types/api.generated';
+import type {Conflict, ErrorCode} from '../types/api.generated';
 
 type LocalFailureCode =
   /** No response arrived: the server is unreachable or the request timed out. */
@@ -23,6 +23,8 @@ export interface ApiFailure {
   status: number | null;
   /** The input that a validation error refers to. */
   field?: string;
+  /** The cause of a `stale_state` error. */
+  conflict?: Conflict;
 }
 
 export type ApiResult<Data> =
@@ -59,12 +61,14 @@ export class ApiError extends Error implements ApiFailure {
   readonly code: FailureCode;
   readonly status: number | null;
   readonly field?: string;
+  readonly conflict?: Conflict;
 
-  constructor({code, status, field}: ApiFailure) {
+  constructor({code, status, field, conflict}: ApiFailure) {
     super(`Operation failed with code ${code}`);
     this.code = code;
     this.status = status;
     this.field = field;
+    this.conflict = conflict;
   }
 }
 

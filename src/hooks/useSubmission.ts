@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {v4 as generateUuid} from 'uuid';
 import {type ApiFailure} from '../domain/failure';
 import {useErrorReporter} from './useErrorReporter';
 
@@ -6,17 +7,22 @@ import {useErrorReporter} from './useErrorReporter';
 export function useSubmission(onFailure?: (failure: ApiFailure) => void) {
   const reportError = useErrorReporter('submitRequest');
   const isRunning = useRef(false);
+  const [submissionId, setSubmissionId] = useState(() => generateUuid());
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failure, setFailure] = useState<ApiFailure | null>(null);
 
-  function submitRequest(sendRequest: () => Promise<unknown>) {
+  /** `submissionId` stays the same until a request succeeds. */
+  function submitRequest(
+    sendRequest: (submissionId: string) => Promise<unknown>,
+  ) {
     if (isRunning.current) {
       return;
     }
     isRunning.current = true;
     setIsSubmitting(true);
     setFailure(null);
-    sendRequest()
+    sendRequest(submissionId)
+      .then(() => setSubmissionId(generateUuid()))
       .catch((error: unknown) => {
         const requestFailure = reportError(error);
         setFailure(requestFailure);

@@ -1,4 +1,5 @@
 import type {AxiosRequestConfig} from 'axios';
+import {v5 as deriveUuid} from 'uuid';
 import type {paths} from '../types/api.generated';
 
 type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -37,7 +38,12 @@ type AnyOperationRequest = {
 export type ApiRequest = AnyOperationRequest &
   Pick<AxiosRequestConfig, 'onUploadProgress'> & {
     headers?: Record<string, string>;
+    /** From `useSubmission`. Equal requests with the same id send the same `Idempotency-Key`. */
+    submissionId?: string;
   };
+
+/** The argument of a mutation that is safe to retry. */
+export type Submission<Input> = Input & {submissionId: string};
 
 /** Substitutes `pathParams` into the `url` template. */
 export function expandPath({url, pathParams}: ApiRequest): string {
@@ -46,4 +52,13 @@ export function expandPath({url, pathParams}: ApiRequest): string {
       path.replace(`{${name}}`, encodeURIComponent(value)),
     url,
   );
+}
+
+export function buildHeaders(request: ApiRequest): ApiRequest['headers'] {
+  const {method, params, data, headers, submissionId} = request;
+  if (submissionId === undefined) {
+    return headers;
+  }
+  const input = JSON.stringify([method, expandPath(request), params, data]);
+  return {...headers, 'Idempotency-Key': deriveUuid(input, submissionId)};
 }

@@ -3,7 +3,7 @@ import type {AxiosInstance, AxiosRequestConfig, AxiosResponse} from 'axios';
 import {createLocalFailure} from '../domain/failure';
 import type {ApiResult} from '../domain/failure';
 import type {AppPlatform} from '../platform/platform';
-import {expandPath} from './apiRequest';
+import {buildHeaders, expandPath} from './apiRequest';
 import type {ApiRequest} from './apiRequest';
 import type {ErrorBody} from '../types/api.generated';
 
@@ -36,7 +36,8 @@ function toApiResult<Data>({
     return {data};
   }
   if (isErrorBody(data)) {
-    return {error: {code: data.code, status, field: data.field}};
+    const {code, field, conflict} = data;
+    return {error: {code, status, field, conflict}};
   }
   // A reverse proxy rejects a large body with its own page, and would reject every retry too.
   return {
@@ -80,7 +81,11 @@ export function createHttpClient(platform: AppPlatform): SendRequest {
     validateStatus: () => true,
   });
   return async <Data>(request: ApiRequest) => {
-    const config = {...request, url: expandPath(request)};
+    const config = {
+      ...request,
+      url: expandPath(request),
+      headers: buildHeaders(request),
+    };
     try {
       return toApiResult(
         await (request.data instanceof FormData

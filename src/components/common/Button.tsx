@@ -10,6 +10,7 @@ import {useAppTheme} from '../../styles/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
+import {useTouchGuard} from './TouchGuard';
 
 const VARIANT_COLORS = {
   filled: {fill: 'filledButton', border: 'filledButton', text: 'onFill'},
@@ -50,10 +51,11 @@ export function Button({
 }: ButtonProps) {
   const {colors} = useAppTheme();
   const {fill, border, text} = VARIANT_COLORS[variant];
+  const isGuarded = useTouchGuard(accessibilityLabel);
   return (
     <Touchable
       onPress={onPress}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isGuarded}
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       style={[

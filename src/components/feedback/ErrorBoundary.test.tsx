@@ -5,6 +5,7 @@ import {PaperProvider} from 'react-native-paper';
 import {expectLoggedError} from '../../../dev/testing/loggedErrors';
 import '../../i18n/i18n';
 import {lightTheme} from '../../styles/theme';
+import {TouchGuardDurationContext} from '../common/TouchGuard';
 import {ErrorBoundary} from './ErrorBoundary';
 
 const RENDERING_ERROR = new Error('Simulated rendering error');
@@ -16,9 +17,11 @@ function renderFailingContent() {
   });
   render(
     <PaperProvider theme={lightTheme}>
-      <ErrorBoundary logger={logger}>
-        <Content />
-      </ErrorBoundary>
+      <TouchGuardDurationContext value={0}>
+        <ErrorBoundary logger={logger}>
+          <Content />
+        </ErrorBoundary>
+      </TouchGuardDurationContext>
     </PaperProvider>,
   );
   // React logs every error that a boundary catches.

@@ -4,9 +4,11 @@ import type {ApiFailure} from '../../domain/failure';
 import type {Tone} from '../../styles/colors';
 import {radii, sizes, spacing} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
+import type {Conflict} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
+import {useConflictText} from './useConflictText';
 import {useAnnouncement} from './useAnnouncement';
 
 interface NoticeProps {
@@ -52,9 +54,26 @@ export function Notice({tone, icon, title, detail, onPress}: NoticeProps) {
   );
 }
 
+function ConflictNotice({conflict}: {conflict: Conflict}) {
+  const {t} = useTranslation();
+  const title = useConflictText(conflict);
+  useAnnouncement(title);
+  return (
+    <Notice
+      tone="warning"
+      icon="account-edit-outline"
+      title={title}
+      detail={t('conflicts.detail')}
+    />
+  );
+}
+
 /** Shows the message for `failure.code`. Renders nothing if `failure` is null. */
 export function FailureNotice({failure}: {failure: ApiFailure | null}) {
   const {t} = useTranslation();
+  if (failure?.conflict) {
+    return <ConflictNotice conflict={failure.conflict} />;
+  }
   return (
     failure && (
       <Notice

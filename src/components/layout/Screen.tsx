@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
+import {TouchGuard} from '../common/TouchGuard';
 
 interface ScreenProps {
   children: ReactNode;
@@ -19,7 +20,7 @@ export function Screen({children, statusBarColor = 'header'}: ScreenProps) {
     statusBarColor === 'header' ||
     statusBarColor === 'viewerBackground';
   return (
-    <View style={styles.screen}>
+    <TouchGuard style={styles.screen}>
       <StatusBar
         barStyle={isStatusBarDark ? 'light-content' : 'dark-content'}
       />
@@ -27,7 +28,7 @@ export function Screen({children, statusBarColor = 'header'}: ScreenProps) {
         style={{height: insets.top, backgroundColor: colors[statusBarColor]}}
       />
       {children}
-    </View>
+    </TouchGuard>
   );
 }
 

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
+import {TouchGuard} from '../common/TouchGuard';
 
 const VERTICAL_PADDING = 12;
 
@@ -11,13 +11,13 @@ export function ScreenFooter({children}: {children: ReactNode}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View
+    <TouchGuard
       style={[
         styles.footer,
         {paddingBottom: insets.bottom + VERTICAL_PADDING},
       ]}>
       {children}
-    </View>
+    </TouchGuard>
   );
 }
 

@@ -24,6 +24,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {radii, spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {AppText} from '../common/AppText';
+import {TouchGuard} from '../common/TouchGuard';
 import {interceptBackButton} from '../feedback/interceptBackButton';
 import {RegisterSheetContext, TopSheetIdContext} from './SheetHost';
 
@@ -91,7 +92,8 @@ function SheetLayout({
   });
 
   return (
-    <View
+    <TouchGuard
+      resetKey={`${title} ${isCovered}`}
       aria-hidden={isCovered}
       role="dialog"
       aria-label={title}
@@ -137,7 +139,7 @@ function SheetLayout({
           {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </Animated.View>
-    </View>
+    </TouchGuard>
   );
 }
 

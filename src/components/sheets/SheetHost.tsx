@@ -1,6 +1,7 @@
 import {createContext, useCallback, useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Portal} from 'react-native-paper';
+import {TouchGuard} from '../common/TouchGuard';
 
 /** Registers an open sheet and returns the function that unregisters it. */
 type RegisterSheet = (sheetId: string) => () => void;
@@ -20,12 +21,12 @@ export function SheetHost({children}: {children: ReactNode}) {
     <RegisterSheetContext value={registerSheet}>
       <TopSheetIdContext value={openSheetIds.at(-1)}>
         <Portal.Host>
-          <View
+          <TouchGuard
+            resetKey={openSheetIds.at(-1)}
             style={styles.content}
-            collapsable={false}
             aria-hidden={openSheetIds.length > 0}>
             {children}
-          </View>
+          </TouchGuard>
         </Portal.Host>
       </TopSheetIdContext>
     </RegisterSheetContext>

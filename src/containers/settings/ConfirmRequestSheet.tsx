@@ -7,7 +7,7 @@ interface ConfirmRequestSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
   'isLoading' | 'failure' | 'onConfirm'
 > {
-  sendRequest: () => Promise<unknown>;
+  sendRequest: (submissionId: string) => Promise<unknown>;
   successMessage?: string;
   successDetail?: string;
 }
@@ -22,8 +22,8 @@ export function ConfirmRequestSheet({
 }: ConfirmRequestSheetProps) {
   const {submitRequest, isSubmitting, failure} = useSubmission();
 
-  async function sendAndDismiss() {
-    await sendRequest();
+  async function sendAndDismiss(submissionId: string) {
+    await sendRequest(submissionId);
     if (successMessage !== undefined) {
       showSuccessToast(successMessage, successDetail);
     }

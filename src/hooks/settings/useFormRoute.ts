@@ -7,7 +7,7 @@ import {useSubmission} from '../useSubmission';
 
 /** Connects a pushed form to `saveValues`, and goes back once that resolves. */
 export function useFormRoute<Values>(
-  saveValues: (values: Values) => Promise<void>,
+  saveValues: (values: Values, submissionId: string) => Promise<void>,
 ) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -27,7 +27,10 @@ export function useFormRoute<Values>(
     failure: isOnline ? failure : createLocalFailure('network_error'),
     isSubmitting: isSubmitting || isClosing,
     isClosing,
-    onSubmit: values => submitRequest(() => saveValues(values).then(closeForm)),
+    onSubmit: values =>
+      submitRequest(submissionId =>
+        saveValues(values, submissionId).then(closeForm),
+      ),
     onBack: () => navigation.goBack(),
   };
   return {formProps, closeForm};

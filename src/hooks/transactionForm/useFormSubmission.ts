@@ -41,8 +41,8 @@ export function useFormSubmission(
   }
 
   function submitForm(isDraft: boolean, onInvalid: () => void) {
-    submitRequest(
-      handleSubmit(values => saveValues(values, isDraft), onInvalid),
+    submitRequest(() =>
+      handleSubmit(values => saveValues(values, isDraft), onInvalid)(),
     );
   }
 

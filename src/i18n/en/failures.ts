@@ -4,6 +4,22 @@ const UPDATE_APP =
   'The server didn’t understand that. Update Ledgerline and try again.';
 const SIGN_IN_AGAIN = 'You’ve been signed out. Sign in again.';
 
+export const conflicts = {
+  unknownName: 'Someone',
+  detail: 'Your change hasn’t been made. If you still want it, try again.',
+  booksClosed: '{{name}} has set the books to closed through {{date}}',
+  booksOpen: '{{name}} has reopened all the books',
+  otherField: '{{name}} has changed this',
+  fields: {
+    name: '{{name}} has changed the name to “{{value}}”',
+    icon: '{{name}} has changed the icon',
+    color: '{{name}} has changed the colour',
+    school_name: '{{name}} has renamed the school to “{{value}}”',
+    currency: '{{name}} has changed the currency to {{value}}',
+    time_zone: '{{name}} has changed the time zone to {{value}}',
+  },
+};
+
 export const failures: Record<FailureCode, string> = {
   network_error: 'Needs connection. Check your network and try again.',
   unexpected_response:
@@ -29,6 +45,7 @@ export const failures: Record<FailureCode, string> = {
   request_timeout: 'That took too long. Try again.',
   status_conflict: 'The entry’s status changed in the meantime.',
   version_conflict: 'The entry changed in the meantime. Look at it again.',
+  stale_state: 'Someone changed this in the meantime. Look at it again.',
   body_too_large: 'That’s too much text to send. Shorten it.',
   file_too_large: 'A receipt can be at most 10 MB.',
   unsupported_media_type: 'A receipt must be a JPEG, PNG or PDF.',

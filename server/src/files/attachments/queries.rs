@@ -1,11 +1,9 @@
-use sqlx::types::Json;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::models::MediaRecord;
 use super::upload::ReceivedFile;
 use crate::error::{ApiError, ApiResult, ErrorCode};
-use crate::ledger::transactions::idempotency::build_key_reuse_error;
 use crate::ledger::transactions::models::Attachment;
 
 const COUNT_CONSTRAINT: &str = "transactions_attachment_count_check";
@@ -34,42 +32,6 @@ pub async fn insert_attachment(
         ),
         _ => error.into(),
     })
-}
-
-pub async fn save_upload_response(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    key: &str,
-    attachment: &Attachment,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE idempotency_keys SET upload_response = $3 WHERE user_id = $1 AND key = $2",
-        user_id,
-        key,
-        Json(attachment) as _,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-pub async fn load_upload_response(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    key: Option<&str>,
-) -> ApiResult<Attachment> {
-    let response = sqlx::query_scalar!(
-        r#"SELECT upload_response AS "upload_response: Json<Attachment>"
-        FROM idempotency_keys
-        WHERE user_id = $1 AND key = $2"#,
-        user_id,
-        key,
-    )
-    .fetch_one(connection)
-    .await?;
-    response
-        .map(|Json(attachment)| attachment)
-        .ok_or_else(build_key_reuse_error)
 }
 
 /// Returns the deleted attachment's `media_public_id`.

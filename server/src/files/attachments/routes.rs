@@ -12,10 +12,10 @@ use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::files::download::build_download_response;
 use crate::files::storage::{MediaStorage, run_blocking};
+use crate::idempotency::IdempotencyKey;
 use crate::identity::CurrentUser;
 use crate::ledger::transactions::detail::load_transaction_detail;
 use crate::ledger::transactions::filter::can_access_transaction;
-use crate::ledger::transactions::idempotency::IdempotencyKey;
 use crate::ledger::transactions::models::{Attachment, TransactionDetail};
 use crate::ledger::transactions::transitions::Action;
 use crate::ledger::transactions::writes::{
@@ -55,24 +55,24 @@ async fn upload_attachment(
     let storage = MediaStorage::new(&state.config.media_directory);
     let received_file = receive_file(storage.clone(), multipart?).await;
 
-    let key = idempotency_key.value.clone();
     let write = WriteRequest {
-        idempotency_key,
+        idempotency_key: idempotency_key.clone(),
         ..WriteRequest::new(id, Action::Edit)
     };
     let mut db_transaction = state.pool.begin().await?;
     let WriteStart::Permitted(transition) = begin_write(&mut db_transaction, &user, write).await?
     else {
-        let attachment =
-            queries::load_upload_response(&mut db_transaction, user.id, key.as_deref()).await?;
+        let attachment = idempotency_key
+            .load_result(&mut db_transaction, user.id)
+            .await?;
         return Ok((StatusCode::OK, Json(attachment)));
     };
 
     let file = received_file?;
     let attachment = queries::insert_attachment(&mut db_transaction, id, &file).await?;
-    if let Some(key) = key {
-        queries::save_upload_response(&mut db_transaction, user.id, &key, &attachment).await?;
-    }
+    idempotency_key
+        .save_result(&mut db_transaction, user.id, &attachment)
+        .await?;
     apply_transition(&mut db_transaction, transition).await?;
     // The file is persisted before the commit, and kept if that fails with an unknown outcome.
     run_blocking(move || storage.persist_receipt(file.path, attachment.media_public_id)).await?;

@@ -1,7 +1,6 @@
 mod creation;
 pub mod detail;
 pub mod filter;
-pub mod idempotency;
 pub mod models;
 pub mod queries;
 pub mod routes;

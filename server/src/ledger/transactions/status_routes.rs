@@ -6,7 +6,6 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::detail::load_transaction_detail;
-use super::idempotency::IdempotencyKey;
 use super::models::{
     DeleteTransactionParameters, DeleteTransactionRequest, ReviewRequest, TransactionDetail,
 };
@@ -15,6 +14,7 @@ use super::validation::parse_free_text;
 use super::writes::{WriteRequest, WriteStart, apply_transition, begin_write};
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
+use crate::idempotency::IdempotencyKey;
 use crate::identity::{AdminUser, CurrentUser};
 use crate::state::AppState;
 
@@ -75,6 +75,7 @@ async fn withdraw_transaction(
     path = "/transactions/{id}/approve",
     tag = "transactions",
     security(("bearer" = ["admin"])),
+    params(IdempotencyKey),
     request_body = Option<ReviewRequest>,
     responses((status = OK, body = TransactionDetail)),
 )]
@@ -82,9 +83,10 @@ async fn approve_transaction(
     State(state): State<AppState>,
     AdminUser(admin): AdminUser,
     Path(id): Path<Uuid>,
+    idempotency_key: IdempotencyKey,
     body: Option<Json<ReviewRequest>>,
 ) -> ApiResult<Json<TransactionDetail>> {
-    let write = build_review(id, Action::Approve, body)?;
+    let write = build_review(id, Action::Approve, idempotency_key, body)?;
     change_status(&state.pool, &admin, write).await
 }
 
@@ -94,6 +96,7 @@ async fn approve_transaction(
     path = "/transactions/{id}/reject",
     tag = "transactions",
     security(("bearer" = ["admin"])),
+    params(IdempotencyKey),
     request_body = Option<ReviewRequest>,
     responses((status = OK, body = TransactionDetail)),
 )]
@@ -101,9 +104,10 @@ async fn reject_transaction(
     State(state): State<AppState>,
     AdminUser(admin): AdminUser,
     Path(id): Path<Uuid>,
+    idempotency_key: IdempotencyKey,
     body: Option<Json<ReviewRequest>>,
 ) -> ApiResult<Json<TransactionDetail>> {
-    let write = build_review(id, Action::Reject, body)?;
+    let write = build_review(id, Action::Reject, idempotency_key, body)?;
     change_status(&state.pool, &admin, write).await
 }
 
@@ -140,10 +144,12 @@ async fn delete_transaction(
 fn build_review(
     id: Uuid,
     action: Action,
+    idempotency_key: IdempotencyKey,
     body: Option<Json<ReviewRequest>>,
 ) -> ApiResult<WriteRequest> {
     let request = body.map(|Json(request)| request).unwrap_or_default();
     Ok(WriteRequest {
+        idempotency_key,
         expected_version: request.expected_version,
         note: parse_free_text("note", request.note.as_deref())?,
         ..WriteRequest::new(id, action)

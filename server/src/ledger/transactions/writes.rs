@@ -9,11 +9,11 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::filter::can_access_transaction;
-use super::idempotency::{IdempotencyKey, claim_key};
 use super::models::{LockedTransaction, TransactionStatus};
 use super::queries;
 use super::transitions::{Action, TransitionContext, get_next_status};
 use crate::error::{ApiError, ApiResult};
+use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::CurrentUser;
 use crate::ledger::settings::models::Settings;
 use crate::ledger::settings::queries::lock_settings_for_share;
@@ -68,9 +68,8 @@ pub async fn begin_write(
 ) -> ApiResult<WriteStart> {
     let transactions = queries::lock_transactions(connection, &[request.transaction_id]).await?;
     let transaction = get_accessible_transaction(user, &transactions, request.transaction_id)?;
-    if let Some(key) = &request.idempotency_key.value
-        && !claim_key(connection, user.id, key, transaction.id).await?
-    {
+    let idempotency_key = request.idempotency_key.with_scope(transaction.id);
+    if idempotency_key.claim(connection, user.id).await? == KeyUse::Replay {
         return Ok(WriteStart::Replay);
     }
 
