@@ -1,3 +1,4 @@
+import type {PasskeyFailureCode} from '../platform/credentials';
 import type {Conflict, ErrorCode} from '../types/api.generated';
 
 type LocalFailureCode =
@@ -14,7 +15,7 @@ type LocalFailureCode =
   /** The app's own code threw an exception. */
   | 'unexpected_error';
 
-export type FailureCode = ErrorCode | LocalFailureCode;
+export type FailureCode = ErrorCode | LocalFailureCode | PasskeyFailureCode;
 
 /** A serialisable error, for the Redux store. */
 export interface ApiFailure {

@@ -23,10 +23,18 @@ export interface CredentialStore {
   removeRefreshToken(): Promise<void>;
 }
 
+/** Only `invalid_passkey` may succeed on a retry. */
+export type PasskeyFailureCode =
+  | 'invalid_passkey'
+  | 'passkey_already_added'
+  | 'passkey_not_found'
+  | 'passkey_provider_missing'
+  | 'passkey_domain_unverified';
+
 export type PasskeyResult =
   | {status: 'completed'; credential: unknown}
   | {status: 'cancelled'}
-  | {status: 'failed'};
+  | {status: 'failed'; code: PasskeyFailureCode};
 
 /** `options` and `credential` are WebAuthn's JSON forms; the app passes them through unread. */
 export interface PasskeyClient {

@@ -11,13 +11,20 @@ async function runCeremony(
     const credential = await requestCredential();
     return credential instanceof PublicKeyCredential
       ? {status: 'completed', credential: credential.toJSON()}
-      : {status: 'failed'};
+      : {status: 'failed', code: 'invalid_passkey'};
   } catch (error) {
     logger.logWarning('The passkey prompt did not complete', error);
 
-    const isCancelled =
-      error instanceof DOMException && error.name === 'NotAllowedError';
-    return {status: isCancelled ? 'cancelled' : 'failed'};
+    switch (error instanceof DOMException && error.name) {
+      case 'NotAllowedError':
+        return {status: 'cancelled'};
+      case 'InvalidStateError':
+        return {status: 'failed', code: 'passkey_already_added'};
+      case 'SecurityError':
+        return {status: 'failed', code: 'passkey_domain_unverified'};
+      default:
+        return {status: 'failed', code: 'invalid_passkey'};
+    }
   }
 }
 

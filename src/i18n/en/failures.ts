@@ -70,6 +70,13 @@ export const failures: Record<FailureCode, string> = {
   invalid_code:
     'That code is wrong or has expired. Check it, or ask for a new one.',
   incorrect_password: 'That isn’t your current password.',
+  passkey_already_added: 'This phone already has a passkey for your account.',
+  passkey_not_found:
+    'This phone has no Ledgerline passkey. Sign in with your password, then add one in Settings.',
+  passkey_provider_missing:
+    'Passkeys need a screen lock and a password manager. Turn both on in your phone’s settings.',
+  passkey_domain_unverified:
+    'Your phone couldn’t confirm that your school has set up passkeys. Use your password, and tell an admin.',
   invalid_passkey: 'That passkey didn’t work. Try again, or use your password.',
   rate_limited: 'Too many attempts. Wait a while and try again.',
   internal_error: 'Something went wrong on the school’s server. Try again.',

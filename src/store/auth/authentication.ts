@@ -100,7 +100,7 @@ export function signInWithPasskey({rememberMe}: PasskeySignIn): AppThunk {
     );
     const result = await platform.passkeyClient.getCredential(options);
     if (result.status === 'failed') {
-      throw new ApiError(INVALID_PASSKEY);
+      throw new ApiError(createLocalFailure(result.code));
     }
     if (result.status === 'cancelled') {
       return;

@@ -70,12 +70,15 @@ describe('signInWithPasskey', () => {
     ).rejects.toMatchObject({code: 'invalid_passkey'});
   });
 
-  it('rejects if the authenticator fails', async () => {
+  it("rejects with the code of the authenticator's failure", async () => {
     const {phone, passkeyClient} = await startSignedOutPhone();
-    passkeyClient.getCredential.mockResolvedValue({status: 'failed'});
+    passkeyClient.getCredential.mockResolvedValue({
+      status: 'failed',
+      code: 'passkey_not_found',
+    });
 
     await expect(
       phone.dispatch(signInWithPasskey({rememberMe: true})),
-    ).rejects.toMatchObject({code: 'invalid_passkey'});
+    ).rejects.toMatchObject({code: 'passkey_not_found'});
   });
 });

@@ -33,7 +33,7 @@ async function registerPasskey(
     return {data: null};
   }
   if (result.status === 'failed') {
-    return {error: createLocalFailure('invalid_passkey')};
+    return {error: createLocalFailure(result.code)};
   }
   return apiSession.sendRequest<Passkey>({
     method: 'post',
