@@ -3,6 +3,7 @@
 mod attachments;
 mod download;
 mod exports;
+mod media;
 pub mod storage;
 
 use std::time::Duration;
@@ -20,6 +21,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(attachments::routes::build_router())
         .merge(exports::routes::build_router())
+        .merge(media::routes::build_router())
         .layer(from_fn_with_state(
             TRANSFER_TIMEOUT,
             enforce_transfer_timeout,

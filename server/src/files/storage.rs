@@ -1,12 +1,13 @@
 //! The media directory. `receipts/` holds one file per attachment, named by its
-//! `media_public_id`. `temporary/` holds uploads and exports in progress.
+//! `media_public_id`, and `thumbnails/` caches their previews under the same names.
+//! `temporary/` holds uploads and exports in progress.
 
 use std::fs::{self, File};
-use std::io;
+use std::io::{self, Write};
 use std::path::{Path, PathBuf};
 use std::time::{Duration, SystemTime};
 
-use tempfile::TempPath;
+use tempfile::{NamedTempFile, TempPath};
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
@@ -18,6 +19,7 @@ const MAX_TEMPORARY_FILE_AGE: Duration = Duration::from_hours(24);
 #[derive(Clone)]
 pub struct MediaStorage {
     receipts_directory: PathBuf,
+    thumbnails_directory: PathBuf,
     temporary_directory: PathBuf,
 }
 
@@ -25,12 +27,17 @@ impl MediaStorage {
     pub fn new(media_directory: &Path) -> Self {
         Self {
             receipts_directory: media_directory.join("receipts"),
+            thumbnails_directory: media_directory.join("thumbnails"),
             temporary_directory: media_directory.join("temporary"),
         }
     }
 
     pub fn get_receipt_path(&self, media_public_id: Uuid) -> PathBuf {
         self.receipts_directory.join(media_public_id.to_string())
+    }
+
+    pub fn get_thumbnail_path(&self, media_public_id: Uuid) -> PathBuf {
+        self.thumbnails_directory.join(media_public_id.to_string())
     }
 
     pub fn create_temporary_directory(&self) -> io::Result<&Path> {
@@ -47,6 +54,16 @@ impl MediaStorage {
             .ancestors()
             .take(2)
             .try_for_each(|directory| File::open(directory)?.sync_all())
+    }
+
+    /// Writes atomically, so that no request reads a partial thumbnail.
+    pub fn save_thumbnail(&self, media_public_id: Uuid, content: &[u8]) -> io::Result<()> {
+        let mut file = NamedTempFile::new_in(self.create_temporary_directory()?)?;
+        file.write_all(content)?;
+        file.as_file().sync_all()?;
+        fs::create_dir_all(&self.thumbnails_directory)?;
+        file.persist(self.get_thumbnail_path(media_public_id))?;
+        Ok(())
     }
 
     /// Removes the partial uploads of a killed process.

@@ -1,5 +1,4 @@
 use utoipa::ToSchema;
-use uuid::Uuid;
 
 /// Returns `None` for a media type that is not accepted as a receipt.
 pub fn find_file_extension(mime: &str) -> Option<&'static str> {
@@ -25,9 +24,4 @@ pub struct AttachmentUpload {
     /// A JPEG, PNG or PDF of at most 10 MiB. Its content determines its type.
     #[schema(value_type = String, format = Binary)]
     file: Vec<u8>,
-}
-
-pub struct MediaRecord {
-    pub mime: String,
-    pub created_by: Uuid,
 }

@@ -1,7 +1,6 @@
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::MediaRecord;
 use super::upload::ReceivedFile;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::ledger::transactions::models::Attachment;
@@ -34,29 +33,24 @@ pub async fn insert_attachment(
     })
 }
 
-/// Returns the deleted attachment's `media_public_id`.
-pub async fn delete_attachment(
+pub async fn has_attachment(
     connection: &mut PgConnection,
     transaction_id: Uuid,
     attachment_id: Uuid,
-) -> sqlx::Result<Option<Uuid>> {
+) -> sqlx::Result<bool> {
     sqlx::query_scalar!(
-        "DELETE FROM attachments WHERE transaction_id = $1 AND id = $2 RETURNING media_public_id",
+        r#"SELECT EXISTS (SELECT FROM attachments WHERE transaction_id = $1 AND id = $2) AS "exists!""#,
         transaction_id,
         attachment_id,
     )
-    .fetch_optional(connection)
+    .fetch_one(connection)
     .await
 }
 
-pub async fn find_media(pool: &PgPool, media_public_id: Uuid) -> sqlx::Result<Option<MediaRecord>> {
-    sqlx::query_as!(
-        MediaRecord,
-        "SELECT mime, created_by
-        FROM attachments JOIN transactions ON transactions.id = transaction_id
-        WHERE media_public_id = $1",
-        media_public_id,
-    )
-    .fetch_optional(pool)
-    .await
+/// Returns whether the attachment existed.
+pub async fn delete_attachment(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<bool> {
+    let result = sqlx::query!("DELETE FROM attachments WHERE id = $1", id)
+        .execute(connection)
+        .await?;
+    Ok(result.rows_affected() > 0)
 }

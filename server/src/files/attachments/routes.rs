@@ -1,21 +1,18 @@
 use axum::extract::multipart::MultipartRejection;
 use axum::extract::{DefaultBodyLimit, Multipart, State};
 use axum::http::StatusCode;
-use axum::response::Response;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::models::{AttachmentUpload, build_file_name};
+use super::models::AttachmentUpload;
 use super::queries;
 use super::upload::{MAX_BODY_BYTES, receive_file};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::{Json, Path};
-use crate::files::download::build_download_response;
 use crate::files::storage::{MediaStorage, run_blocking};
 use crate::idempotency::IdempotencyKey;
 use crate::identity::CurrentUser;
 use crate::ledger::transactions::detail::load_transaction_detail;
-use crate::ledger::transactions::filter::can_access_transaction;
 use crate::ledger::transactions::models::{Attachment, TransactionDetail};
 use crate::ledger::transactions::transitions::Action;
 use crate::ledger::transactions::writes::{
@@ -28,7 +25,6 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(upload_attachment))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
         .routes(routes!(delete_attachment))
-        .routes(routes!(download_media))
 }
 
 /// Attaches a file to the caller's draft or rejected transaction. A rejected one becomes a draft.
@@ -80,7 +76,9 @@ async fn upload_attachment(
     Ok((StatusCode::CREATED, Json(attachment)))
 }
 
-/// Deletes an attachment and its file from the caller's draft or rejected transaction.
+/// Removes an attachment from the caller's draft or rejected transaction.
+///
+/// If the transaction has no such attachment, the request succeeds and changes nothing.
 #[utoipa::path(
     delete,
     path = "/transactions/{id}/attachments/{attachment_id}",
@@ -99,46 +97,15 @@ async fn delete_attachment(
         ..WriteRequest::new(id, Action::Edit)
     };
     let mut db_transaction = state.pool.begin().await?;
-    let WriteStart::Permitted(transition) = begin_write(&mut db_transaction, &user, write).await?
-    else {
-        return load_transaction_detail(&mut db_transaction, &user, id)
-            .await
-            .map(Json);
-    };
-    let media_public_id = queries::delete_attachment(&mut db_transaction, id, attachment_id)
-        .await?
-        .ok_or(ApiError::NotFound)?;
-    apply_transition(&mut db_transaction, transition).await?;
+    // Checked first, because the device that removed the attachment may also have submitted.
+    if queries::has_attachment(&mut db_transaction, id, attachment_id).await?
+        && let WriteStart::Permitted(transition) =
+            begin_write(&mut db_transaction, &user, write).await?
+        && queries::delete_attachment(&mut db_transaction, attachment_id).await?
+    {
+        apply_transition(&mut db_transaction, transition).await?;
+    }
     let detail = load_transaction_detail(&mut db_transaction, &user, id).await?;
     db_transaction.commit().await?;
-
-    // The row is deleted first, so that no attachment references a missing file.
-    let path = MediaStorage::new(&state.config.media_directory).get_receipt_path(media_public_id);
-    if let Err(error) = tokio::fs::remove_file(path).await {
-        tracing::error!(%error, %media_public_id, "cannot remove a deleted attachment's file");
-    }
     Ok(Json(detail))
-}
-
-/// Downloads an attachment's file, as its transaction's creator or an admin.
-#[utoipa::path(
-    get,
-    path = "/media/{media_public_id}",
-    tag = "attachments",
-    responses((status = OK, description = "The file", content(("image/jpeg"), ("image/png"), ("application/pdf")))),
-)]
-async fn download_media(
-    State(state): State<AppState>,
-    user: CurrentUser,
-    Path(media_public_id): Path<Uuid>,
-) -> ApiResult<Response> {
-    let media = queries::find_media(&state.pool, media_public_id)
-        .await?
-        .filter(|media| can_access_transaction(&user, media.created_by))
-        .ok_or(ApiError::NotFound)?;
-    let path = MediaStorage::new(&state.config.media_directory).get_receipt_path(media_public_id);
-    let file = tokio::fs::File::open(path)
-        .await
-        .map_err(ApiError::StorageUnavailable)?;
-    build_download_response(file, &media.mime, &build_file_name("receipt", &media.mime)).await
 }

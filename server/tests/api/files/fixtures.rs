@@ -40,6 +40,11 @@ pub async fn upload_file_with_key(
         .await
 }
 
+pub fn get_attachment_path(transaction: &Value, attachment: &Value) -> String {
+    let attachment_id = attachment["id"].as_str().unwrap();
+    get_action_path(transaction, &format!("attachments/{attachment_id}"))
+}
+
 pub fn get_media_path(attachment: &Value) -> String {
     format!("/media/{}", attachment["media_public_id"].as_str().unwrap())
 }

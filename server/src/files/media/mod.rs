@@ -1,0 +1,4 @@
+mod models;
+mod queries;
+pub mod routes;
+mod thumbnail;
