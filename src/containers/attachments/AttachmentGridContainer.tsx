@@ -1,16 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {AttachmentGrid} from '../../components/attachments/AttachmentGrid';
-import {
-  ImagePreview,
-  PdfPreview,
-} from '../../components/attachments/AttachmentPreview';
-import {
-  PDF_MIME,
-  type AttachmentView,
-} from '../../domain/attachments/attachments';
-import {useAttachmentUri} from '../../hooks/attachments/useAttachmentUri';
+import type {AttachmentView} from '../../domain/attachments/attachments';
 import type {AppNavigation} from '../../navigation/routes';
+import {AttachmentPreviewContainer} from './AttachmentPreviewContainer';
 
 interface AttachmentGridContainerProps {
   attachments: AttachmentView[];
@@ -27,21 +20,12 @@ export function AttachmentGridContainer({
     <AttachmentGrid
       {...gridProps}
       attachments={attachments}
-      renderPreview={attachment =>
-        attachment.mime === PDF_MIME ? (
-          <PdfPreview />
-        ) : (
-          <ImagePreviewContainer attachment={attachment} />
-        )
-      }
+      renderPreview={attachment => (
+        <AttachmentPreviewContainer attachment={attachment} size="thumbnail" />
+      )}
       onOpen={initialIndex =>
         navigation.navigate('AttachmentViewer', {attachments, initialIndex})
       }
     />
   );
-}
-
-function ImagePreviewContainer({attachment}: {attachment: AttachmentView}) {
-  const query = useAttachmentUri(attachment);
-  return <ImagePreview query={query} />;
 }

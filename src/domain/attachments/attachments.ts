@@ -28,6 +28,9 @@ export interface AttachmentView extends LocalAttachment {
   upload_error: FailureCode | null;
 }
 
+/** Only a JPEG or PNG has a thumbnail. */
+export type AttachmentSize = 'original' | 'thumbnail';
+
 export type PickedFileError =
   'unsupported_type' | 'file_too_large' | 'image_not_resized';
 

@@ -26,6 +26,32 @@ describe('useAttachmentUri', () => {
     expect(network.listRequests('GET /media/{id}')).toEqual([]);
   });
 
+  it('downloads a thumbnail without caching it as the original', async () => {
+    const {phone, network, fileStore, attachment} = await queuePhoto();
+    await phone.setOnline(true);
+    fileStore.clearCache();
+
+    await renderDataHook(phone, () =>
+      useAttachmentUri(attachment, 'thumbnail'),
+    );
+    await renderDataHook(phone, () => useAttachmentUri(attachment));
+
+    const requests = network.listRequests('GET /media/{id}');
+    expect(requests.map(({query}) => query)).toEqual([{size: 'thumbnail'}, {}]);
+  });
+
+  it('uses a cached original as its thumbnail while offline', async () => {
+    const {phone, fileStore, attachment} = await queuePhoto();
+    await phone.setOnline(true);
+    await phone.setOnline(false);
+
+    const uri = await renderDataHook(phone, () =>
+      useAttachmentUri(attachment, 'thumbnail'),
+    );
+
+    expect(fileStore.readFile(uri.current.data ?? '')).toEqual(CONTENT);
+  });
+
   it('refreshes an expired token to download a stored file', async () => {
     const {server, phone, fileStore, attachment} = await queuePhoto();
     await phone.setOnline(true);

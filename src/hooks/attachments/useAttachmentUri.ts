@@ -1,4 +1,7 @@
-import type {AttachmentView} from '../../domain/attachments/attachments';
+import type {
+  AttachmentSize,
+  AttachmentView,
+} from '../../domain/attachments/attachments';
 import {attachmentsApi} from '../../store/attachments/attachmentsApi';
 import {useAppSelector} from '../useAppStore';
 import {useQueryState} from '../useQueryState';
@@ -7,6 +10,7 @@ import type {QueryState} from '../useQueryState';
 /** Returns the URI of a local file, which is downloaded once if necessary. */
 export function useAttachmentUri(
   attachment: AttachmentView,
+  size: AttachmentSize = 'original',
 ): QueryState<string> {
   // A form keeps its views, but the file of a local one moves when its upload completes.
   const uploaded = useAppSelector(
@@ -18,6 +22,7 @@ export function useAttachmentUri(
     mime,
     bytes,
     media_public_id,
+    size,
   });
   return useQueryState(query, query.currentData);
 }

@@ -34,3 +34,7 @@ export function getMediaLocation(attachment: LocalAttachment): FileLocation {
     `media/${getAttachmentFileName(attachment)}`,
   );
 }
+
+export function getThumbnailLocation({id}: LocalAttachment): FileLocation {
+  return joinPath(DOWNLOAD_DIRECTORY, `thumbnails/${id}.jpg`);
+}

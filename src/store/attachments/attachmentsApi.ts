@@ -1,4 +1,7 @@
-import type {AttachmentView} from '../../domain/attachments/attachments';
+import type {
+  AttachmentSize,
+  AttachmentView,
+} from '../../domain/attachments/attachments';
 import {createLocalFailure} from '../../domain/failure';
 import type {ApiResult} from '../../domain/failure';
 import type {FileLocation, FileStore} from '../../platform/storage';
@@ -8,6 +11,7 @@ import {reportError} from '../../services/errorReporting';
 import {
   getMediaLocation,
   getOutboxFileLocation,
+  getThumbnailLocation,
 } from '../../services/storage/fileLocations';
 import type {AppServices} from '../appServices';
 import {baseApi, getServices, provideTagOnFailure} from '../baseApi';
@@ -15,7 +19,7 @@ import {baseApi, getServices, provideTagOnFailure} from '../baseApi';
 type AttachmentFile = Pick<
   AttachmentView,
   'id' | 'mime' | 'bytes' | 'media_public_id'
->;
+> & {size?: AttachmentSize};
 
 async function findFile(
   fileStore: FileStore,
@@ -27,6 +31,7 @@ async function findFile(
     : {data: uri};
 }
 
+/** An original that is already on the phone also serves as its thumbnail. */
 async function loadAttachmentUri(
   {platform, activeSession}: AppServices,
   attachment: AttachmentFile,
@@ -41,10 +46,14 @@ async function loadAttachmentUri(
       getOutboxFileLocation(activeSession.userId, attachment),
     );
   }
-  const destination = getMediaLocation(attachment);
-  const cachedFile = await findFile(platform.fileStore, destination);
-  if (!cachedFile.error) {
-    return cachedFile;
+  const isThumbnail = attachment.size === 'thumbnail';
+  const original = getMediaLocation(attachment);
+  const destination = isThumbnail ? getThumbnailLocation(attachment) : original;
+  const cachedUri =
+    (await platform.fileStore.findFileUri(destination)) ??
+    (await platform.fileStore.findFileUri(original));
+  if (cachedUri !== null) {
+    return {data: cachedUri};
   }
   const download = await downloadFile(
     platform,
@@ -53,6 +62,7 @@ async function loadAttachmentUri(
       method: 'get',
       url: '/media/{media_public_id}',
       pathParams: {media_public_id},
+      params: isThumbnail ? {size: 'thumbnail'} : undefined,
     },
     {destination},
   );
