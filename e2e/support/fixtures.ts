@@ -32,7 +32,7 @@ interface UserFixtures {
   staff: UserClient;
 }
 
-async function configurePreview(
+export async function configurePreview(
   context: BrowserContext,
   serverUrl: string,
   touchGuardDurationMs: number,

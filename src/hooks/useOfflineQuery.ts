@@ -1,4 +1,4 @@
-import {OFFLINE_QUERIES} from '../store/offlineQueries';
+import {isRolePermitted, OFFLINE_QUERIES} from '../store/offlineQueries';
 import type {OfflineQueryName} from '../store/offlineQueries';
 import {useAppSelector} from './useAppStore';
 import {useQueryState} from './useQueryState';
@@ -7,8 +7,12 @@ import {useQueryState} from './useQueryState';
 export function useOfflineQuery<
   Name extends Exclude<OfflineQueryName, 'firstPage'>,
 >(name: Name) {
+  const {role, useQuery} = OFFLINE_QUERIES[name];
+  const skip = useAppSelector(
+    state => !isRolePermitted(role, state.session.user),
+  );
   return useQueryState(
-    OFFLINE_QUERIES[name].useQuery(),
+    useQuery(undefined, {skip}),
     useAppSelector(state => state.offlineCache[name]),
   );
 }

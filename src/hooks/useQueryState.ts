@@ -2,6 +2,7 @@ import {useCallback} from 'react';
 import {toApiFailure} from '../domain/failure';
 import type {ApiFailure} from '../domain/failure';
 import type {QueryResult} from '../store/baseApi';
+import {useRefetchWhileFocused} from './useRefetchWhileFocused';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -19,6 +20,7 @@ export function useQueryState<Data>(
   query: QueryResult,
   data: Data | undefined,
 ): QueryState<Data> {
+  useRefetchWhileFocused(query);
   const {error, isFetching, isUninitialized, refetch: refetchQuery} = query;
   const refetch = useCallback(async () => {
     if (!isUninitialized) {

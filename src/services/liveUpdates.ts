@@ -3,6 +3,7 @@ import type {ApiSession} from './apiSession';
 import type {
   LiveAuthentication,
   LiveMessage,
+  LiveRecord,
   LiveTopic,
 } from '../types/api.generated';
 import {getBackoffDelayMs} from './backoff';
@@ -17,37 +18,32 @@ export const LIVE_TOPICS = [
   'profile',
 ] as const satisfies LiveTopic[];
 
-const COALESCING_INTERVAL_MS = 200;
 const TOKEN_REJECTED_CLOSE_CODE = 4401;
 
-/** Reports changed topics, and reconnects with backoff. Returns the stop function. */
+/** Reports every change from now on, and reconnects with backoff. Returns the stop function. */
 export function startLiveUpdates(
   platform: AppPlatform,
   apiSession: ApiSession,
-  onTopicsChanged: (topics: LiveTopic[]) => void,
+  onChange: (change: {topics: LiveTopic[]; records: LiveRecord[]}) => void,
 ): () => void {
-  const changedTopics = new Set<LiveTopic>();
+  const startTime = Date.now();
   let isStopped = false;
   let failureCount = 0;
   let socket: WebSocket | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
-  let reportTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function reportTopics() {
-    onTopicsChanged([...changedTopics]);
-    changedTopics.clear();
-    reportTimer = undefined;
-  }
 
   function handleMessage(message: LiveMessage) {
     if (isStopped) {
       return;
     }
+    const isReconnect = failureCount > 0;
     failureCount = 0;
-    // Changes made before `ready` were not announced to this device.
-    const topics = message.type === 'ready' ? LIVE_TOPICS : message.topics;
-    topics.forEach(topic => changedTopics.add(topic));
-    reportTimer ??= setTimeout(reportTopics, COALESCING_INTERVAL_MS);
+    if (message.type === 'changed') {
+      onChange(message);
+    } else if (isReconnect || message.unchanged_ms <= Date.now() - startTime) {
+      // A change since `startTime` may have been made while no socket was open.
+      onChange({topics: [...LIVE_TOPICS], records: []});
+    }
   }
 
   function scheduleReconnect(rejectedToken: string | null) {
@@ -103,7 +99,6 @@ export function startLiveUpdates(
   return () => {
     isStopped = true;
     clearTimeout(reconnectTimer);
-    clearTimeout(reportTimer);
     socket?.close();
   };
 }

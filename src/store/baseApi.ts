@@ -1,19 +1,26 @@
 import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {createApi} from '@reduxjs/toolkit/query/react';
-import type {BaseQueryApi, BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import type {
+  Api,
+  BaseQueryApi,
+  BaseQueryFn,
+  QueryDefinition,
+} from '@reduxjs/toolkit/query/react';
 import type {ApiFailure} from '../domain/failure';
 import type {ApiRequest} from '../services/apiRequest';
 import {SESSION_ENDED_RESULT} from '../services/apiSession';
 import {LIVE_TOPICS} from '../services/liveUpdates';
 import type {AppServices} from './appServices';
 
-/** Each live topic is the tag that it invalidates. */
-export const ALL_TAGS = [
-  ...LIVE_TOPICS,
+/** The tags that no live message announces. RTK Query's own invalidation handles them. */
+export const LOCAL_TAGS = [
   'device_sessions',
   'passkeys',
   'failed_queries',
 ] as const;
+
+/** Each live topic is the tag of the queries that depend on it. */
+const ALL_TAGS = [...LIVE_TOPICS, ...LOCAL_TAGS] as const;
 
 /** For data that never changes: only a failed query is repeated after a reconnect. */
 export function provideTagOnFailure(data: unknown) {
@@ -39,6 +46,19 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
+type Tag = (typeof ALL_TAGS)[number];
+
+/** For code that handles any query by name. `baseApi`'s type lacks the injected endpoints. */
+export const untypedApi = baseApi as unknown as Api<
+  typeof sendQuery,
+  Record<
+    string,
+    QueryDefinition<unknown, typeof sendQuery, Tag, unknown, 'api'>
+  >,
+  'api',
+  Tag
+>;
+
 /** A thunk that an endpoint's lifecycle callback can dispatch: it reads only RTK Query's state. */
 export type ApiThunk<Result = void> = ThunkAction<
   Result,
@@ -49,6 +69,8 @@ export type ApiThunk<Result = void> = ThunkAction<
 
 /** The request state that every query hook returns. */
 export interface QueryResult {
+  endpointName?: string;
+  originalArgs?: unknown;
   error?: unknown;
   isFetching: boolean;
   isUninitialized: boolean;

@@ -11,6 +11,7 @@ import {logRejections, reportError} from '../services/errorReporting';
 import {baseApi} from './baseApi';
 import {createAppServices} from './appServices';
 import type {AppServices} from './appServices';
+import {createCacheMiddleware} from './cache/cacheMiddleware';
 import {startErrorListeners} from './errorListeners';
 import {startLifecycleListeners} from './lifecycleListeners';
 import {createRootReducer} from './rootReducer';
@@ -35,7 +36,7 @@ function createReduxStore(
         },
       })
         .prepend(listenerMiddleware)
-        .concat(baseApi.middleware),
+        .concat(createCacheMiddleware(services), baseApi.middleware),
     // The default delays each notification until an animation frame.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers({autoBatch: {type: 'tick'}}),

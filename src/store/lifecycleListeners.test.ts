@@ -26,6 +26,7 @@ describe('live updates', () => {
       webSockets[0]?.deliverMessage({
         type: 'changed',
         topics: ['payment_methods'],
+        records: [],
       });
     }
     await jest.advanceTimersByTimeAsync(500);
@@ -40,7 +41,7 @@ describe('live updates', () => {
     server.addTransaction(server.staff);
 
     await waitForRetries();
-    webSockets[1]?.deliverMessage({type: 'ready'});
+    webSockets[1]?.deliverMessage({type: 'ready', unchanged_ms: 0});
     await jest.advanceTimersByTimeAsync(500);
 
     expect(selectDashboardView(phone.state)?.pending_count).toBe(1);

@@ -1,15 +1,14 @@
 import {isAnyOf, type TypedStartListening} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
 import {logRejections} from '../services/errorReporting';
-import {startLiveUpdates} from '../services/liveUpdates';
+import {LIVE_TOPICS, startLiveUpdates} from '../services/liveUpdates';
 import {DOWNLOAD_DIRECTORY} from '../services/storage/fileLocations';
-import {ALL_TAGS, baseApi} from './baseApi';
+import {baseApi, LOCAL_TAGS} from './baseApi';
 import type {AppServices} from './appServices';
 import type {AppStore} from './createAppStore';
 import {detectBiometryType, deviceChanged} from './deviceSlice';
 import {cacheOwnerChanged} from './offlineCacheSlice';
-import {OFFLINE_QUERIES} from './offlineQueries';
-import type {AppDispatch, RootState} from './rootReducer';
+import type {RootState} from './rootReducer';
 import {endSessionIfExpired} from './auth/launch';
 import {updateRememberedUser} from './auth/rememberedSession';
 import {
@@ -17,7 +16,8 @@ import {
   sessionEnded,
   sessionOpened,
 } from './auth/sessionSlice';
-import {profileApi} from './settings/profileApi';
+import {dataChanged, liveChangeReceived} from './cache/cacheActions';
+import {subscribeToSessionQueries} from './cache/sessionQueries';
 
 const RELOCK_TIMEOUT_MS = 5 * 60_000;
 
@@ -39,14 +39,6 @@ function observeReturnToForeground(
   return () => subscription.remove();
 }
 
-/** Keeps the profile and the offline cache current on every screen, until `resetApiState`. */
-function subscribeToSessionQueries(dispatch: AppDispatch) {
-  for (const {subscribe} of Object.values(OFFLINE_QUERIES)) {
-    dispatch(subscribe());
-  }
-  void dispatch(profileApi.endpoints.getProfile.initiate());
-}
-
 /** Reacts to the session, the connection and the app's lifecycle. Returns the stop function. */
 export function startLifecycleListeners(
   store: AppStore,
@@ -58,22 +50,27 @@ export function startLifecycleListeners(
   let stopLiveUpdates: Stop | null = null;
 
   /** The previous socket may have disconnected without a close event, so it is always replaced. */
-  function resumeSync() {
+  function reconnectSession() {
     const session = services.activeSession;
     stopLiveUpdates?.();
     stopLiveUpdates =
       session &&
-      startLiveUpdates(platform, session.apiSession, topics =>
-        dispatch(baseApi.util.invalidateTags(topics)),
+      startLiveUpdates(platform, session.apiSession, change =>
+        dispatch(liveChangeReceived(change)),
       );
-    dispatch(baseApi.util.invalidateTags([...ALL_TAGS]));
     void session?.replayScheduler.replayWithoutBackoff();
   }
 
+  function resumeSync() {
+    reconnectSession();
+    dispatch(dataChanged({topics: LIVE_TOPICS}));
+    dispatch(baseApi.util.invalidateTags([...LOCAL_TAGS]));
+  }
+
   function handleSessionChange() {
-    resumeSync();
+    reconnectSession();
     if (services.activeSession) {
-      subscribeToSessionQueries(dispatch);
+      dispatch(subscribeToSessionQueries());
     }
   }
 
@@ -85,7 +82,7 @@ export function startLifecycleListeners(
     if (session.user.role !== offlineCache.owner?.role) {
       dispatch(cacheOwnerChanged(session.user));
       dispatch(baseApi.util.resetApiState());
-      subscribeToSessionQueries(dispatch);
+      dispatch(subscribeToSessionQueries());
       void logRejections(logger, 'Removing the downloads', [
         platform.fileStore.removePath(DOWNLOAD_DIRECTORY),
       ]);

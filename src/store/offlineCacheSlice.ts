@@ -2,11 +2,11 @@ import {createSlice, original} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
 import {toApiFailure} from '../domain/failure';
-import {
-  applyToDashboard,
-  applyToPages,
-} from '../domain/transactions/transactionLists';
+import {hasNewerVersion} from '../domain/transactions/transactionLists';
 import type {TransactionDetail, User} from '../types/api.generated';
+import {recordsReceived} from './cache/cacheActions';
+import type {RecordBatch} from './cache/cacheActions';
+import {applyRecords} from './cache/recordTypes';
 import {OFFLINE_QUERIES, OFFLINE_QUERY_NAMES} from './offlineQueries';
 import type {OfflineData} from './offlineQueries';
 import {
@@ -39,6 +39,21 @@ function addDetail(
   );
 }
 
+function patchOfflineData(
+  cache: OfflineCache,
+  batch: RecordBatch,
+): OfflineCache {
+  const context = {userId: cache.owner?.id, categories: cache.categories};
+  const entries = OFFLINE_QUERY_NAMES.filter(name => cache[name]).map(name => {
+    const {endpointName, patchData} = OFFLINE_QUERIES[name];
+    const patchedData = patchData(cache[name], (data, argument) =>
+      applyRecords(data, batch, {...context, endpointName, argument}),
+    );
+    return [name, patchedData] as const;
+  });
+  return {...cache, ...Object.fromEntries(entries)};
+}
+
 const {getTransaction} = transactionsApi.endpoints;
 
 const offlineCacheSlice = createSlice({
@@ -63,18 +78,15 @@ const offlineCacheSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(sessionEnded, () => initialState)
-      .addCase(transactionWritten, (draft, {payload}) => {
-        const cache = original(draft);
-        return {
-          ...cache,
-          details: addDetail(cache.details, payload),
-          dashboard:
-            cache.dashboard && applyToDashboard(cache.dashboard, payload),
-          firstPage:
-            cache.firstPage &&
-            applyToPages([cache.firstPage], payload, {}, cache.categories)[0],
-        };
+      .addCase(transactionWritten, (state, {payload}) => {
+        const {details} = original(state);
+        if (!hasNewerVersion(details, payload)) {
+          state.details = addDetail(details, payload);
+        }
       })
+      .addCase(recordsReceived, (state, {payload}) =>
+        patchOfflineData(original(state), payload),
+      )
       .addMatcher(getTransaction.matchFulfilled, (state, {payload}) => {
         state.details = addDetail(original(state).details, payload);
       })

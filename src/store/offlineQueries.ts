@@ -1,14 +1,23 @@
 import {isUnfiltered} from '../domain/transactionList/transactionFilters';
+import type {Role, TransactionPage} from '../types/api.generated';
 import type {ApiThunk, QueryResult} from './baseApi';
 import {dashboardApi} from './dashboard/dashboardApi';
 import {schoolApi} from './school/schoolApi';
 import {transactionsApi} from './transactions/transactionsApi';
 
+/** Applies changed records to `data`, which has the type that the endpoint caches. */
+type PatchQueryData = (data: unknown, argument?: unknown) => unknown;
+
 interface OfflineQuery {
+  endpointName: string;
+  /** The only role that may request the data. Undefined for every role. */
+  role: Role | undefined;
   /** Requests the data, and refetches it after each invalidation until the session ends. */
   subscribe: () => ApiThunk<unknown>;
   /** Returns the data to store, or undefined if `action` does not contain it. */
   getData: (action: unknown) => unknown;
+  /** Returns the stored data after `patch`. */
+  patchData: (storedData: unknown, patch: PatchQueryData) => unknown;
   /** Whether a change of role erases the stored data. */
   dependsOnRole: boolean;
 }
@@ -18,22 +27,27 @@ interface Endpoint<Data> {
 }
 
 interface QueryEndpoint<Data> extends Endpoint<Data> {
+  name: string;
   initiate: () => ApiThunk<unknown>;
-  useQuery: () => QueryResult;
+  useQuery: (argument: undefined, options: {skip: boolean}) => QueryResult;
 }
 
 /** `endpoint` takes no argument. `updatedBy` is a mutation that returns the same data. */
 function defineOfflineQuery<Data>(
   endpoint: QueryEndpoint<Data>,
   {
+    role,
     dependsOnRole = true,
     updatedBy,
-  }: {dependsOnRole?: boolean; updatedBy?: Endpoint<Data>} = {},
+  }: {role?: Role; dependsOnRole?: boolean; updatedBy?: Endpoint<Data>} = {},
 ) {
   return {
+    endpointName: endpoint.name,
+    role,
     dependsOnRole,
     subscribe: endpoint.initiate,
     useQuery: endpoint.useQuery,
+    patchData: (data: unknown, patch: PatchQueryData) => patch(data),
     getData: (action: unknown) =>
       endpoint.matchFulfilled(action) || updatedBy?.matchFulfilled(action)
         ? action.payload
@@ -60,8 +74,12 @@ export const OFFLINE_QUERIES = {
   templates: defineOfflineQuery(listTemplates),
   /** The first page of the unfiltered transaction list. */
   firstPage: {
+    endpointName: listTransactions.name,
+    role: undefined,
     dependsOnRole: true,
     subscribe: (): ApiThunk<unknown> => listTransactions.initiate({}),
+    patchData: (page, patch) =>
+      (patch({pages: [page]}, {}) as {pages: TransactionPage[]}).pages[0],
     getData: action =>
       listTransactions.matchFulfilled(action) &&
       isUnfiltered(action.meta.arg.originalArgs)
@@ -81,3 +99,10 @@ export type OfflineData = {
 export const OFFLINE_QUERY_NAMES = Object.keys(
   OFFLINE_QUERIES,
 ) as OfflineQueryName[];
+
+export function isRolePermitted(
+  role: OfflineQuery['role'],
+  user: {role: Role} | null,
+): boolean {
+  return role === undefined || role === user?.role;
+}

@@ -3,12 +3,14 @@ import {matchesFilters} from '../../../src/domain/transactionList/transactionFil
 import type {
   Transaction,
   TransactionPage,
+  TransactionRecord,
   TransactionTemplate,
 } from '../../../src/types/api.generated';
 import {findById, parseInput} from '../http';
 import {defineUserRoute, type UserContext} from '../route';
 import {
   buildDetail,
+  findPossibleDuplicate,
   findVisibleTransaction,
   isSubmitted,
   listVisibleTransactions,
@@ -31,6 +33,23 @@ const filterSchema = z
     currency: z.string(),
   })
   .partial();
+
+const lookupSchema = z.object({
+  ids: z
+    .string()
+    .transform(text => text.split(','))
+    .pipe(z.array(z.guid()).max(100)),
+});
+
+function lookUpTransactions(context: UserContext): TransactionRecord[] {
+  const {ids} = parseInput(lookupSchema, context.request.query);
+  return listVisibleTransactions(context)
+    .filter(row => ids.includes(row.id))
+    .map(row => ({
+      ...row,
+      possible_duplicate: findPossibleDuplicate(context, row),
+    }));
+}
 
 function isDeletedByCreator({state}: UserContext, row: Transaction): boolean {
   return (
@@ -93,5 +112,6 @@ export const transactionReadRoutes = [
   defineUserRoute('GET /transactions/{id}', context =>
     buildDetail(context, findVisibleTransaction(context)),
   ),
+  defineUserRoute('GET /transaction-lookup', lookUpTransactions),
   defineUserRoute('GET /transaction-templates', listTemplates),
 ];

@@ -1,6 +1,7 @@
 import {act, renderHook} from '@testing-library/react-native';
 import type {PropsWithChildren} from 'react';
 import {Provider} from 'react-redux';
+import {PlatformContext} from '../../../src/hooks/usePlatform';
 import {waitUntilIdle} from './TestPhone';
 import type {TestPhone} from './TestPhone';
 
@@ -11,7 +12,9 @@ export async function renderDataHook<Result>(
 ) {
   const {result} = renderHook(useHook, {
     wrapper: ({children}: PropsWithChildren) => (
-      <Provider store={phone.store}>{children}</Provider>
+      <Provider store={phone.store}>
+        <PlatformContext value={phone.platform}>{children}</PlatformContext>
+      </Provider>
     ),
   });
   await act(waitUntilIdle);

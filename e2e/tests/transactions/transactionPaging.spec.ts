@@ -100,7 +100,7 @@ test('scrolling 2,000 rows keeps fewer than 60 mounted', async ({
   expect(Math.max(...mountedCounts)).toBeLessThan(60);
 });
 
-test('a hidden list requests no later page and returns to its top', async ({
+test('a hidden list requests no later page and keeps its scroll position', async ({
   page,
   staff,
 }) => {
@@ -108,6 +108,7 @@ test('a hidden list requests no later page and returns to its top', async ({
   await signIn(page, staff);
   await openTab(page, 'Transactions');
   await scrollUntilVisible(getTransactionList(page), getListRow(page, 'Fee 1'));
+  await scrollToListEnd(getTransactionList(page));
   const requestedUrls: string[] = [];
   page.on('request', request => requestedUrls.push(request.url()));
 
@@ -117,5 +118,5 @@ test('a hidden list requests no later page and returns to its top', async ({
 
   expect(requestedUrls.filter(url => url.includes('cursor='))).toEqual([]);
   await openTab(page, 'Transactions');
-  await expect(getListRow(page, 'Fee 70')).toBeInViewport();
+  await expect(getListRow(page, 'Fee 4')).toBeInViewport();
 });

@@ -32,4 +32,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(settings::routes::build_router())
         .merge(templates::routes::build_router())
         .merge(transactions::routes::build_router())
+        .merge(transactions::lookup::build_router())
 }

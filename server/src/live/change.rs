@@ -2,31 +2,66 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::messages::LiveTopic;
+use super::messages::{LiveRecord, LiveTopic};
 use crate::identity::CurrentUser;
 
 pub const NOTIFICATION_CHANNEL: &str = "ledgerline_changes";
+/// Keeps a notification below PostgreSQL's payload limit of 8,000 bytes.
+pub const MAX_NAMED_RECORD_COUNT: usize = 100;
+
+#[derive(Clone, Copy, Debug, Serialize, Deserialize)]
+pub struct RecordVersion {
+    pub id: Uuid,
+    pub version: i32,
+}
 
 /// The data that a database transaction changed.
-#[derive(Clone, Copy, Debug, Serialize, Deserialize)]
+#[derive(Clone, Debug, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Change {
-    Transactions { created_by: Uuid },
+    /// Any number of the creator's transactions.
+    Transactions {
+        created_by: Uuid,
+    },
+    /// Built by `from_transactions`, which limits the length of `records`.
+    NamedTransactions {
+        created_by: Uuid,
+        records: Vec<RecordVersion>,
+    },
     Categories,
     PaymentMethods,
     Settings,
-    User { user_id: Uuid },
-    Sessions { user_id: Uuid },
+    User {
+        user_id: Uuid,
+    },
+    Sessions {
+        user_id: Uuid,
+    },
 }
 
 impl Change {
+    /// Names `records`, unless there are more than `MAX_NAMED_RECORD_COUNT`.
+    pub fn from_transactions(created_by: Uuid, records: Vec<RecordVersion>) -> Self {
+        if records.len() > MAX_NAMED_RECORD_COUNT {
+            return Self::Transactions { created_by };
+        }
+        Self::NamedTransactions {
+            created_by,
+            records,
+        }
+    }
+
     /// The topics that this change makes stale, among those that `viewer` may read.
-    pub fn get_topics(self, viewer: CurrentUser) -> Vec<LiveTopic> {
-        match self {
-            Self::Transactions { created_by } if viewer.is_admin() || viewer.id == created_by => {
+    pub fn get_topics(&self, viewer: CurrentUser) -> Vec<LiveTopic> {
+        match *self {
+            Self::Transactions { created_by } | Self::NamedTransactions { created_by, .. }
+                if viewer.is_admin() || viewer.id == created_by =>
+            {
                 vec![LiveTopic::Transactions]
             }
-            Self::Transactions { .. } | Self::Sessions { .. } => vec![],
+            Self::Transactions { .. } | Self::NamedTransactions { .. } | Self::Sessions { .. } => {
+                vec![]
+            }
             Self::Categories => vec![LiveTopic::Categories],
             Self::PaymentMethods => vec![LiveTopic::PaymentMethods],
             Self::Settings => vec![LiveTopic::Settings],
@@ -38,9 +73,21 @@ impl Change {
         }
     }
 
+    /// The named records. Only a viewer for whom `get_topics` is not empty may receive them.
+    pub fn list_records(&self) -> Vec<LiveRecord> {
+        let (topic, records) = match self {
+            Self::NamedTransactions { records, .. } => (LiveTopic::Transactions, records),
+            _ => return vec![],
+        };
+        records
+            .iter()
+            .map(|&RecordVersion { id, version }| LiveRecord { topic, id, version })
+            .collect()
+    }
+
     /// Whether this change may have ended the session of `viewer` or altered their role.
-    pub fn affects_access(self, viewer: CurrentUser) -> bool {
-        matches!(self, Self::User { user_id } | Self::Sessions { user_id } if user_id == viewer.id)
+    pub fn affects_access(&self, viewer: CurrentUser) -> bool {
+        matches!(*self, Self::User { user_id } | Self::Sessions { user_id } if user_id == viewer.id)
     }
 }
 

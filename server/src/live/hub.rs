@@ -1,6 +1,8 @@
 //! Receives notifications on one database connection and broadcasts them to the WebSockets.
 
-use std::time::Duration;
+use std::collections::VecDeque;
+use std::sync::{Mutex, MutexGuard, PoisonError};
+use std::time::{Duration, Instant};
 
 use sqlx::postgres::PgListener;
 use sqlx::{Executor, PgPool};
@@ -8,16 +10,17 @@ use tokio::sync::broadcast;
 use tokio::time::timeout;
 
 use super::change::{Change, NOTIFICATION_CHANNEL};
-use super::messages::LiveTopic;
+use super::messages::{LiveMessage, LiveTopic};
 use crate::identity::CurrentUser;
 use crate::state::AppState;
 
 const BROADCAST_CAPACITY: usize = 256;
+const HISTORY_CAPACITY: usize = 256;
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
 const KEEPALIVE_INTERVAL: Duration = Duration::from_secs(10);
 const KEEPALIVE_TIMEOUT: Duration = Duration::from_secs(5);
 
-#[derive(Clone, Copy)]
+#[derive(Clone)]
 pub enum LiveEvent {
     Changed(Change),
     /// Notifications were missed, so any data may have changed.
@@ -25,7 +28,20 @@ pub enum LiveEvent {
 }
 
 impl LiveEvent {
-    pub fn get_topics(self, viewer: CurrentUser) -> Vec<LiveTopic> {
+    /// Returns `None` if the event concerns nothing that `viewer` may read.
+    pub fn build_message(&self, viewer: CurrentUser) -> Option<LiveMessage> {
+        let topics = self.get_topics(viewer);
+        if topics.is_empty() {
+            return None;
+        }
+        let records = match self {
+            Self::Changed(change) => change.list_records(),
+            Self::Gap => vec![],
+        };
+        Some(LiveMessage::Changed { topics, records })
+    }
+
+    fn get_topics(&self, viewer: CurrentUser) -> Vec<LiveTopic> {
         match self {
             Self::Changed(change) => change.get_topics(viewer),
             Self::Gap => [
@@ -42,7 +58,7 @@ impl LiveEvent {
         }
     }
 
-    pub fn affects_access(self, viewer: CurrentUser) -> bool {
+    pub fn affects_access(&self, viewer: CurrentUser) -> bool {
         match self {
             Self::Changed(change) => change.affects_access(viewer),
             Self::Gap => true,
@@ -52,12 +68,15 @@ impl LiveEvent {
 
 pub struct LiveHub {
     sender: broadcast::Sender<LiveEvent>,
+    /// The latest events, oldest first.
+    history: Mutex<VecDeque<(Instant, LiveEvent)>>,
 }
 
 impl Default for LiveHub {
     fn default() -> Self {
         Self {
             sender: broadcast::Sender::new(BROADCAST_CAPACITY),
+            history: Mutex::default(),
         }
     }
 }
@@ -67,7 +86,29 @@ impl LiveHub {
         self.sender.subscribe()
     }
 
+    /// Tells `viewer` for how long nothing has changed, which spares a refetch after connecting.
+    pub fn build_ready_message(&self, viewer: CurrentUser) -> LiveMessage {
+        let history = self.lock_history();
+        let duration = history
+            .iter()
+            .rfind(|(_, event)| !event.get_topics(viewer).is_empty())
+            .or(history.front())
+            .map_or(Duration::ZERO, |(instant, _)| instant.elapsed());
+        LiveMessage::Ready {
+            unchanged_ms: duration.as_millis().try_into().unwrap_or(u32::MAX),
+        }
+    }
+
+    fn lock_history(&self) -> MutexGuard<'_, VecDeque<(Instant, LiveEvent)>> {
+        self.history.lock().unwrap_or_else(PoisonError::into_inner)
+    }
+
     fn publish_event(&self, event: LiveEvent) {
+        let mut history = self.lock_history();
+        if history.len() == HISTORY_CAPACITY {
+            history.pop_front();
+        }
+        history.push_back((Instant::now(), event.clone()));
         // Sending fails only when no WebSocket is connected.
         self.sender.send(event).ok();
     }
@@ -76,6 +117,8 @@ impl LiveHub {
 /// Returns once the listener is subscribed. It then runs, and reconnects, until shutdown.
 pub async fn start_listener(state: &AppState) -> sqlx::Result<()> {
     let listener = connect_listener(&state.pool).await?;
+    // Changes before this point are unknown to the history.
+    state.live_hub.publish_event(LiveEvent::Gap);
     let task = run_listener(state.clone(), listener);
     state
         .tasks

@@ -2,6 +2,7 @@
 
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 /// The client's first frame.
 #[derive(Deserialize, ToSchema)]
@@ -13,11 +14,26 @@ pub struct LiveAuthentication {
 #[derive(Serialize, ToSchema)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum LiveMessage {
-    Ready,
-    Changed { topics: Vec<LiveTopic> },
+    Ready {
+        /// Nothing that the user may read has changed for at least this many milliseconds.
+        unchanged_ms: u32,
+    },
+    Changed {
+        topics: Vec<LiveTopic>,
+        /// If a topic has no element here, any of its records may have changed.
+        records: Vec<LiveRecord>,
+    },
 }
 
-/// A group of cached data that the client should refetch.
+/// A changed record, with its version after the change.
+#[derive(Serialize, ToSchema)]
+pub struct LiveRecord {
+    pub topic: LiveTopic,
+    pub id: Uuid,
+    pub version: i32,
+}
+
+/// A group of data that a client may have cached.
 #[derive(Clone, Copy, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum LiveTopic {

@@ -6,7 +6,7 @@ mod hub;
 mod messages;
 mod socket;
 
-pub use change::{Change, notify};
+pub use change::{Change, MAX_NAMED_RECORD_COUNT, RecordVersion, notify};
 pub use hub::{LiveHub, start_listener};
 pub use messages::{LiveAuthentication, LiveMessage};
 pub use socket::build_router;

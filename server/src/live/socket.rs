@@ -93,7 +93,7 @@ async fn forward_events(state: &AppState, socket: &mut WebSocket) -> Result<Infa
     // Subscribing before the session is read ensures that no revocation is missed.
     let mut events = state.live_hub.subscribe();
     let mut viewer = CurrentUser::from_access_token(state, &access_token).await?;
-    send_message(socket, LiveMessage::Ready).await?;
+    send_message(socket, state.live_hub.build_ready_message(viewer)).await?;
 
     let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
     loop {
@@ -126,11 +126,10 @@ async fn forward_event(
     if event.affects_access(*viewer) {
         *viewer = CurrentUser::from_session(state, viewer.session_id).await?;
     }
-    let topics = event.get_topics(*viewer);
-    if topics.is_empty() {
-        return Ok(());
+    match event.build_message(*viewer) {
+        Some(message) => send_message(socket, message).await,
+        None => Ok(()),
     }
-    send_message(socket, LiveMessage::Changed { topics }).await
 }
 
 async fn receive_access_token(socket: &mut WebSocket) -> Option<String> {

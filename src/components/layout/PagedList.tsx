@@ -1,10 +1,10 @@
-import {useScrollToTop} from '@react-navigation/native';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../styles/metrics';
 import {PullToRefresh} from '../feedback/PullToRefresh';
@@ -28,8 +28,6 @@ interface PagedListProps<Item> extends Pick<
   query: PagedQueryState<unknown>;
   /** Undefined until the first page has loaded. */
   items: Item[] | undefined;
-  /** A hidden list loads no pages, and scrolls to offset 0 if its later pages are evicted. */
-  isHidden?: boolean;
   emptyState: ReactNode;
   offlineMessage: string;
 }
@@ -38,22 +36,13 @@ interface PagedListProps<Item> extends Pick<
 export function PagedList<Item>({
   query,
   items,
-  isHidden = false,
   emptyState,
   offlineMessage,
   ...listProps
 }: PagedListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
-
-  const itemCount = items?.length ?? 0;
-  const previousCountRef = useRef(itemCount);
-  useEffect(() => {
-    if (isHidden && itemCount < previousCountRef.current) {
-      listRef.current?.scrollToOffset({offset: 0, animated: false});
-    }
-    previousCountRef.current = itemCount;
-  }, [isHidden, itemCount]);
+  const isFocused = useIsFocused();
 
   if (!items?.length) {
     return (
@@ -80,7 +69,7 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      onEndReached={isHidden ? undefined : query.fetchNextPage}
+      onEndReached={isFocused ? query.fetchNextPage : undefined}
       onEndReachedThreshold={1.5}
       ListFooterComponent={<PagingFooter query={query} />}
     />

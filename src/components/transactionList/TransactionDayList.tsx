@@ -17,7 +17,6 @@ import type {PagedQueryState} from '../layout/PagingFooter';
 
 interface TransactionDayListProps {
   query: PagedQueryState<TransactionView>;
-  isHidden: boolean;
   rowContext: RowContext;
   emptyState: ReactNode;
   offlineMessage: string;

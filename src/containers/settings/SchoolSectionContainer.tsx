@@ -3,6 +3,7 @@ import {SchoolSection} from '../../components/settings/SchoolSection';
 import {countDeletionRequests} from '../../domain/users/users';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AppNavigation} from '../../navigation/routes';
+import {useRefetchWhileFocused} from '../../hooks/useRefetchWhileFocused';
 import {useListUsersQuery} from '../../store/users/usersApi';
 
 function countUnarchived(items: {archived: boolean}[] | undefined) {
@@ -12,7 +13,7 @@ function countUnarchived(items: {archived: boolean}[] | undefined) {
 export function SchoolSectionContainer() {
   const navigation = useNavigation<AppNavigation>();
   const {data: settings} = useOfflineQuery('settings');
-  const {data: users} = useListUsersQuery();
+  const {data: users} = useRefetchWhileFocused(useListUsersQuery());
   const {data: categories} = useOfflineQuery('categories');
   const {data: paymentMethods} = useOfflineQuery('paymentMethods');
   return (

@@ -1,4 +1,3 @@
-import {useNavigationState} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTransactionList} from '../../hooks/transactionList/useTransactionList';
 import {usePlatform} from '../../hooks/usePlatform';
@@ -17,11 +16,7 @@ export function TransactionListContainer({
   const {DatePicker} = usePlatform();
   const {filters, replacementCount, changeFilters, replaceFilters} =
     useTransactionFilters(route.params?.filters);
-  // Unlike `useIsFocused`, this ignores a pushed screen, so the list keeps its pages under one.
-  const isHidden = useNavigationState(
-    state => state.routes[state.index]?.key !== route.key,
-  );
-  const query = useTransactionList(filters, {isHidden});
+  const query = useTransactionList(filters);
   const rowContext = useRowContext();
   const filterOptions = useFilterOptions();
   const openTransaction = useOpenTransaction();
@@ -31,7 +26,6 @@ export function TransactionListContainer({
     <>
       <TransactionListScreen
         query={query}
-        isHidden={isHidden}
         rowContext={rowContext}
         filters={filters}
         filterOptions={filterOptions}

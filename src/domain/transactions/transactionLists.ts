@@ -79,11 +79,27 @@ function updateDashboardRows<Row extends LocalTransaction>(
   };
 }
 
-/** Applies a write's response to the cached lists. The totals wait for the refetch. */
+export function hasNewerVersion(
+  rows: Transaction[],
+  {id, version}: Transaction,
+): boolean {
+  return rows.some(row => row.id === id && row.version > version);
+}
+
+/** Applies a changed transaction to the cached lists. The totals wait for the refetch. */
 export function applyToDashboard(
   dashboard: Dashboard,
   transaction: Transaction,
 ): Dashboard {
+  const {today_transactions, recent_transactions} = dashboard;
+  if (
+    hasNewerVersion(
+      [...today_transactions, ...recent_transactions],
+      transaction,
+    )
+  ) {
+    return dashboard;
+  }
   const updated = updateDashboardRows(
     dashboard,
     transaction,
@@ -95,13 +111,16 @@ export function applyToDashboard(
   };
 }
 
-/** Applies a write's response to cached pages. A row beyond them arrives with a later page. */
+/** Applies a changed transaction to cached pages. A row beyond them arrives with a later page. */
 export function applyToPages(
   pages: TransactionPage[],
   transaction: Transaction,
   filters: TransactionFilters,
   categories: Category[] | undefined,
 ): TransactionPage[] {
+  if (pages.some(({items}) => hasNewerVersion(items, transaction))) {
+    return pages;
+  }
   const targetPage = pages.find(
     ({items, next_cursor}) =>
       next_cursor === null ||

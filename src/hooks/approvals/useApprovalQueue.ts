@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useErrorReporter} from '../useErrorReporter';
 import {useOnlineQueryState} from '../useOnlineQueryState';
 import {useAppDispatch} from '../useAppStore';
@@ -6,7 +6,10 @@ import {
   listUniqueApprovals,
   loadApprovals,
 } from '../../store/approvals/approvalPaging';
-import {useListApprovalsInfiniteQuery} from '../../store/approvals/approvalsApi';
+import {
+  useGetApprovalCountsQuery,
+  useListApprovalsInfiniteQuery,
+} from '../../store/approvals/approvalsApi';
 
 /** The pending transactions of `creatorId`, or of everyone, oldest first. */
 export function useApprovalQueue(creatorId: string | undefined) {
@@ -17,15 +20,28 @@ export function useApprovalQueue(creatorId: string | undefined) {
   const {currentData, hasNextPage} = pagesQuery;
   const transactions = useMemo(() => {
     const rows = currentData && listUniqueApprovals(currentData.pages);
-    // Reviewing every loaded row empties the pages until their refetch, but not the queue.
+    // Reviewing every loaded row empties the pages, but not the queue.
     return rows?.length === 0 && hasNextPage ? undefined : rows;
   }, [currentData, hasNextPage]);
   const queryState = useOnlineQueryState(pagesQuery, transactions);
-  // These counts ignore the filter, so the previous filter's `data` is used while this one loads.
-  const firstPage =
-    queryState.data || queryState.isLoading
-      ? pagesQuery.data?.pages[0]
-      : undefined;
+  const {fetchNextPage: requestPage} = pagesQuery;
+  const needsNextPage =
+    !!currentData &&
+    !transactions &&
+    !pagesQuery.isFetching &&
+    !pagesQuery.isError;
+  useEffect(() => {
+    if (needsNextPage) {
+      void requestPage();
+    }
+  }, [needsNextPage, requestPage]);
+
+  const countsQuery = useGetApprovalCountsQuery();
+  const counts = useOnlineQueryState(countsQuery, countsQuery.data);
+
+  async function refetch() {
+    await Promise.all([queryState.refetch(), counts.refetch()]);
+  }
 
   const loadOldest = (count: number) => dispatch(loadApprovals(filter, count));
 
@@ -37,9 +53,9 @@ export function useApprovalQueue(creatorId: string | undefined) {
   }
 
   return {
-    query: {...queryState, hasNextPage, fetchNextPage},
-    totalCount: firstPage?.total_count,
-    creators: firstPage?.creators ?? [],
+    query: {...queryState, refetch, hasNextPage, fetchNextPage},
+    totalCount: counts.data?.total_count,
+    creators: counts.data?.creators ?? [],
     loadOldest,
   };
 }

@@ -47,6 +47,7 @@ describe('useTransactionDetail', () => {
   it('hides the cached record after a 404', async () => {
     const {phone, network} = await startSignedInPhone();
     const reference = await phone.saveForm();
+    await phone.restartApp();
     network.failNextRequest({errorCode: 'not_found'}, GET_DETAIL);
 
     const detail = await renderDataHook(phone, () =>

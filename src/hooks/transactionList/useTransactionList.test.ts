@@ -83,24 +83,24 @@ describe('useTransactionList', () => {
     expect(list.current.data?.[1]).toBe(row);
   });
 
-  it('refetches only the first page while it is hidden', async () => {
+  it('refetches several pages only once it is shown', async () => {
     const {phone, network} = await startPhoneWithTwoPages();
-    await renderDataHook(phone, () =>
-      useTransactionList(NO_FILTERS, {isHidden: true}),
-    );
     network.requests.length = 0;
 
-    await act(() => phone.simulateBackground(1000));
+    await phone.simulateBackground(1000);
+    expect(network.listRequests('GET /transactions')).toEqual([]);
 
-    expect(network.listRequests('GET /transactions')).toHaveLength(1);
+    await renderDataHook(phone, () => useTransactionList(NO_FILTERS));
+    expect(network.listRequests('GET /transactions')).toHaveLength(2);
   });
 
   it('does not delay the outbox with the refetch of several pages', async () => {
     const {phone, network} = await startPhoneWithTwoPages();
+    await renderDataHook(phone, () => useTransactionList(NO_FILTERS));
     network.holdNextResponse('GET /transactions');
-    await phone.simulateBackground(1000);
+    await act(() => phone.simulateBackground(1000));
 
-    await phone.saveForm();
+    await act(() => phone.saveForm());
 
     expect(phone.unsentViews).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {
   isUnfiltered,
   normalizeFilters,
@@ -6,10 +6,7 @@ import {
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {mergeUnsentIntoList} from '../../domain/transactions/transactionLists';
 import {requestNextPage} from '../../store/pagination';
-import {
-  transactionsApi,
-  trimToFirstPage,
-} from '../../store/transactions/transactionsApi';
+import {transactionsApi} from '../../store/transactions/transactionsApi';
 import {
   createViewConverter,
   selectUnsentViews,
@@ -17,13 +14,8 @@ import {
 import {useAppDispatch, useAppSelector} from '../useAppStore';
 import {useQueryState} from '../useQueryState';
 
-/**
- * Pass memoised `filters` to keep the identity of `data`. While `isHidden`, only the first page is kept.
- */
-export function useTransactionList(
-  filters: TransactionFilters,
-  {isHidden = false} = {},
-) {
+/** Pass memoised `filters` to keep the identity of `data`. */
+export function useTransactionList(filters: TransactionFilters) {
   const queryFilters = useMemo(() => normalizeFilters(filters), [filters]);
   const query = transactionsApi.useListTransactionsInfiniteQuery(queryFilters);
   const {currentData, hasNextPage, isFetchingNextPage} = query;
@@ -49,13 +41,6 @@ export function useTransactionList(
   );
 
   const dispatch = useAppDispatch();
-  const pageCount = currentData?.pages.length ?? 0;
-  useEffect(() => {
-    if (isHidden && pageCount > 1) {
-      dispatch(trimToFirstPage(queryFilters));
-    }
-  }, [dispatch, isHidden, pageCount, queryFilters]);
-
   const fetchNextPage = useCallback(() => {
     if (hasNextPage && !isFetchingNextPage) {
       void dispatch(

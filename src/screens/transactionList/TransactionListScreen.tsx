@@ -21,7 +21,6 @@ import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 
 interface TransactionListScreenProps extends FilterBarProps {
   query: PagedQueryState<TransactionView>;
-  isHidden: boolean;
   rowContext: RowContext;
   /** A new value discards the text in the search field. */
   searchFieldKey: number;
@@ -33,7 +32,6 @@ interface TransactionListScreenProps extends FilterBarProps {
 
 export function TransactionListScreen({
   query,
-  isHidden,
   rowContext,
   searchFieldKey,
   onClearFilters,
@@ -87,7 +85,6 @@ export function TransactionListScreen({
         // The key resets the scroll offset when `filters` changes.
         key={JSON.stringify(normalizeFilters(filters))}
         query={query}
-        isHidden={isHidden}
         rowContext={rowContext}
         emptyState={emptyState}
         offlineMessage={

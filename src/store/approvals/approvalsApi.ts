@@ -9,9 +9,13 @@ import type {
 } from '../../types/api.generated';
 import {baseApi} from '../baseApi';
 import type {ApiThunk} from '../baseApi';
+import {recordsReceived} from '../cache/cacheActions';
 import {CURSOR_PAGINATION, getPageParams} from '../pagination';
 import type {Cursor} from '../pagination';
-import {cacheWrittenTransaction} from '../transactions/transactionsApi';
+import {
+  cacheWrittenTransaction,
+  invalidateTransactions,
+} from '../transactions/transactionsApi';
 
 interface Review extends ReviewRequest {
   id: string;
@@ -24,7 +28,25 @@ interface Deletion {
   reason?: string;
 }
 
-// Each mutation's caller reports its failure, so `onQueryStarted` handles only success.
+/** The mutation's caller reports a failure, after which the transaction's state is unknown. */
+async function cacheOutcome(
+  {id}: {id: string},
+  {
+    dispatch,
+    queryFulfilled,
+  }: {
+    dispatch: Parameters<ApiThunk>[0];
+    queryFulfilled: Promise<{data: TransactionDetail}>;
+  },
+) {
+  const result = await queryFulfilled.catch(() => null);
+  if (result) {
+    dispatch(cacheWrittenTransaction(result.data));
+  } else {
+    dispatch(invalidateTransactions([id]));
+  }
+}
+
 export const approvalsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listApprovals: build.infiniteQuery<
@@ -40,6 +62,14 @@ export const approvalsApi = baseApi.injectEndpoints({
       }),
       providesTags: ['transactions'],
     }),
+    // Separate from the pages, so that a change refetches only the counts.
+    getApprovalCounts: build.query<
+      Pick<ApprovalPage, 'total_count' | 'creators'>,
+      void
+    >({
+      query: () => ({method: 'get', url: '/approvals', params: {limit: 1}}),
+      providesTags: ['transactions'],
+    }),
     reviewTransaction: build.mutation<TransactionDetail, Review>({
       query: ({id, decision, ...data}) => ({
         method: 'post',
@@ -47,24 +77,17 @@ export const approvalsApi = baseApi.injectEndpoints({
         pathParams: {id},
         data,
       }),
-      async onQueryStarted({id}, {dispatch, queryFulfilled}) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result) {
-          dispatch(cacheWrittenTransaction(result.data));
-          dispatch(removeFromApprovals([id]));
-        }
-      },
-      invalidatesTags: ['transactions'],
+      onQueryStarted: cacheOutcome,
     }),
     reviewTransactions: build.mutation<BulkReviewResult, BulkReviewRequest>({
       query: data => ({method: 'post', url: '/approvals/review', data}),
-      async onQueryStarted(_request, {dispatch, queryFulfilled}) {
+      async onQueryStarted(request, {dispatch, queryFulfilled}) {
         const result = await queryFulfilled.catch(() => null);
         if (result) {
-          dispatch(removeFromApprovals(result.data.reviewed_ids));
+          dispatch(cacheBulkReview(request, result.data));
         }
+        dispatch(invalidateTransactions(request.items.map(({id}) => id)));
       },
-      invalidatesTags: ['transactions'],
     }),
     deleteOtherUsersTransaction: build.mutation<TransactionDetail, Deletion>({
       query: ({id, expected_status, reason}) => ({
@@ -74,36 +97,40 @@ export const approvalsApi = baseApi.injectEndpoints({
         params: {expected_status},
         data: {reason},
       }),
-      async onQueryStarted(_deletion, {dispatch, queryFulfilled}) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result) {
-          dispatch(cacheWrittenTransaction(result.data));
-        }
-      },
-      invalidatesTags: ['transactions'],
+      onQueryStarted: cacheOutcome,
     }),
   }),
 });
 
-function removeFromApprovals(reviewedIds: string[]): ApiThunk {
+/** The response has only ids, so the queue's rows get their new status until they are fetched. */
+function cacheBulkReview(
+  {decision, items}: BulkReviewRequest,
+  {reviewed_ids}: BulkReviewResult,
+): ApiThunk {
   return (dispatch, getState) => {
-    const {util} = approvalsApi;
-    for (const filter of util.selectCachedArgsForQuery(
-      getState(),
-      'listApprovals',
-    )) {
-      dispatch(
-        util.updateQueryData('listApprovals', filter, ({pages}) => {
-          for (const page of pages) {
-            page.items = page.items.filter(({id}) => !reviewedIds.includes(id));
-          }
-        }),
-      );
-    }
+    const {endpoints, util} = approvalsApi;
+    const state = getState();
+    const status: TransactionStatus =
+      decision === 'approve' ? 'approved' : 'rejected';
+    const rows = util
+      .selectCachedArgsForQuery(state, 'listApprovals')
+      .flatMap(
+        filter =>
+          endpoints.listApprovals.select(filter)(state).data?.pages ?? [],
+      )
+      .flatMap(page => page.items);
+    const records = items
+      .filter(({id}) => reviewed_ids.includes(id))
+      .flatMap(({id, expected_version}) => {
+        const row = rows.find(candidate => candidate.id === id);
+        return row ? [{...row, status, version: expected_version + 1}] : [];
+      });
+    dispatch(recordsReceived({topic: 'transactions', records}));
   };
 }
 
 export const {
+  useGetApprovalCountsQuery,
   useListApprovalsInfiniteQuery,
   useReviewTransactionMutation,
   useReviewTransactionsMutation,

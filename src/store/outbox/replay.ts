@@ -14,9 +14,11 @@ import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import {reportError} from '../../services/errorReporting';
 import type {TransactionDetail} from '../../types/api.generated';
 import {sendWrite} from '../../services/outbox/sendWrite';
-import {baseApi} from '../baseApi';
-import {attachmentsApi} from '../attachments/attachmentsApi';
-import {cacheWrittenTransaction} from '../transactions/transactionsApi';
+import {dataChanged} from '../cache/cacheActions';
+import {
+  cacheWrittenTransaction,
+  invalidateTransactions,
+} from '../transactions/transactionsApi';
 import {requireActiveSession} from '../appServices';
 import type {ActiveSession} from '../appServices';
 import type {AppThunk, RootState} from '../rootReducer';
@@ -47,28 +49,6 @@ function applyResponse(
   return {...cached, attachments, attachment_count: attachments.length};
 }
 
-/** A download or the refetch of several pages would delay the outbox for too long. */
-function isLongQuery(state: RootState, queryCacheKey: string): boolean {
-  const query = state.api.queries[queryCacheKey];
-  const {pages = []} = (query?.data ?? {}) as {pages?: unknown[]};
-  return (
-    query?.endpointName === attachmentsApi.endpoints.getAttachmentUri.name ||
-    pages.length > 1
-  );
-}
-
-/** A query that started before a write would overwrite the write's response with older data. */
-function waitForRunningQueries(): AppThunk {
-  return async (dispatch, getState) => {
-    const runningQueries = dispatch(baseApi.util.getRunningQueriesThunk());
-    await Promise.all(
-      runningQueries.filter(
-        query => !isLongQuery(getState(), query.queryCacheKey),
-      ),
-    );
-  };
-}
-
 /** The response reaches the stored cache first, so that the transaction is always in one of the two. */
 function handleSuccess(
   session: ActiveSession,
@@ -76,7 +56,6 @@ function handleSuccess(
   response: WriteResponse,
 ): AppThunk {
   return async (dispatch, getState, {flushCache}) => {
-    await dispatch(waitForRunningQueries());
     if (session.apiSession.isClosed) {
       return;
     }
@@ -91,8 +70,13 @@ function handleSuccess(
     const {entries} = await session.outboxStorage.updateOutbox(outbox =>
       completeAttempt(outbox, transaction.client_id, response),
     );
-    if (!entries[transaction.client_id]) {
-      dispatch(baseApi.util.invalidateTags(['transactions']));
+    // An upload's response lacks the transaction's new version.
+    if (
+      isAttachment(response) &&
+      transaction.id &&
+      !entries[transaction.client_id]
+    ) {
+      dispatch(invalidateTransactions([transaction.id]));
     }
   };
 }
@@ -110,11 +94,7 @@ function handleRejection(
       dispatch(noticeAdded({kind: 'rejected', code, transaction}));
       // The form accepted these values, so its cached choices may be out of date.
       dispatch(
-        baseApi.util.invalidateTags([
-          'settings',
-          'categories',
-          'payment_methods',
-        ]),
+        dataChanged({topics: ['settings', 'categories', 'payment_methods']}),
       );
     }
   };
@@ -131,7 +111,7 @@ function handleConflict(
     );
     if (!session.apiSession.isClosed) {
       dispatch(noticeAdded({kind: 'conflict', code, transaction}));
-      dispatch(baseApi.util.invalidateTags(['transactions']));
+      dispatch(dataChanged({topics: ['transactions']}));
     }
   };
 }

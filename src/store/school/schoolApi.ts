@@ -11,6 +11,7 @@ import type {
   UpdateSettingsRequest,
 } from '../../types/api.generated';
 import {baseApi, provideTagOnFailure} from '../baseApi';
+import {invalidateTopics} from '../cache/cacheActions';
 
 export const schoolApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -20,7 +21,7 @@ export const schoolApi = baseApi.injectEndpoints({
     }),
     updateSettings: build.mutation<Settings, UpdateSettingsRequest>({
       query: data => ({method: 'patch', url: '/settings', data}),
-      invalidatesTags: ['settings'],
+      onQueryStarted: invalidateTopics('settings'),
     }),
     listCurrencies: build.query<Currency[], void>({
       query: () => ({method: 'get', url: '/currencies'}),
@@ -36,7 +37,7 @@ export const schoolApi = baseApi.injectEndpoints({
     }),
     createCategory: build.mutation<Category, CreateCategoryRequest>({
       query: data => ({method: 'post', url: '/categories', data}),
-      invalidatesTags: ['categories'],
+      onQueryStarted: invalidateTopics('categories'),
     }),
     updateCategory: build.mutation<
       Category,
@@ -48,11 +49,11 @@ export const schoolApi = baseApi.injectEndpoints({
         pathParams: {id},
         data,
       }),
-      invalidatesTags: ['categories'],
+      onQueryStarted: invalidateTopics('categories'),
     }),
     reorderCategories: build.mutation<Category[], ReorderCategoriesRequest>({
       query: data => ({method: 'put', url: '/categories/order', data}),
-      invalidatesTags: ['categories'],
+      onQueryStarted: invalidateTopics('categories'),
     }),
     listPaymentMethods: build.query<PaymentMethod[], void>({
       query: () => ({method: 'get', url: '/payment-methods'}),
@@ -63,7 +64,7 @@ export const schoolApi = baseApi.injectEndpoints({
       CreatePaymentMethodRequest
     >({
       query: data => ({method: 'post', url: '/payment-methods', data}),
-      invalidatesTags: ['payment_methods'],
+      onQueryStarted: invalidateTopics('payment_methods'),
     }),
     updatePaymentMethod: build.mutation<
       PaymentMethod,
@@ -75,7 +76,7 @@ export const schoolApi = baseApi.injectEndpoints({
         pathParams: {id},
         data,
       }),
-      invalidatesTags: ['payment_methods'],
+      onQueryStarted: invalidateTopics('payment_methods'),
     }),
   }),
 });

@@ -12,6 +12,7 @@ import type {
 import type {AppServices} from '../appServices';
 import {requireActiveSession} from '../appServices';
 import {baseApi, getServices} from '../baseApi';
+import {invalidateTopics} from '../cache/cacheActions';
 
 /** The data is null if the user cancels the system dialog. */
 async function registerPasskey(
@@ -50,7 +51,7 @@ export const profileApi = baseApi.injectEndpoints({
     }),
     updateProfile: build.mutation<User, UpdateProfileRequest>({
       query: data => ({method: 'patch', url: '/me', data}),
-      invalidatesTags: ['profile', 'users', 'transactions'],
+      onQueryStarted: invalidateTopics('profile', 'users', 'transactions'),
     }),
     changePassword: build.mutation<void, ChangePasswordRequest>({
       query: data => ({method: 'post', url: '/me/password', data}),
@@ -88,7 +89,7 @@ export const profileApi = baseApi.injectEndpoints({
     }),
     cancelDeletionRequest: build.mutation<void, void>({
       query: () => ({method: 'delete', url: '/me/deletion-request'}),
-      invalidatesTags: ['profile', 'users'],
+      onQueryStarted: invalidateTopics('profile', 'users'),
     }),
     sendSupportMessage: build.mutation<void, SupportMessageRequest>({
       query: data => ({method: 'post', url: '/support-messages', data}),

@@ -1,15 +1,15 @@
-import {createAction, original} from '@reduxjs/toolkit';
+import {createAction} from '@reduxjs/toolkit';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
-import {applyToPages} from '../../domain/transactions/transactionLists';
 import type {
   TransactionDetail,
   TransactionPage,
   TransactionTemplate,
 } from '../../types/api.generated';
 import {baseApi} from '../baseApi';
+import type {ApiThunk} from '../baseApi';
+import {dataChanged, recordsReceived} from '../cache/cacheActions';
 import {CURSOR_PAGINATION, getPageParams} from '../pagination';
 import type {Cursor} from '../pagination';
-import type {AppThunk} from '../rootReducer';
 
 // Writes to the user's own transactions go through the outbox, so they have no endpoint.
 export const transactionsApi = baseApi.injectEndpoints({
@@ -53,40 +53,29 @@ export const transactionWritten = createAction<TransactionDetail>(
   'transactions/transactionWritten',
 );
 
-/** Shows a write's response in every cached list, without waiting for a refetch. */
+/** Shows a write's response in every cached list and in Entry Detail, without a refetch. */
 export function cacheWrittenTransaction(
   transaction: TransactionDetail,
-): AppThunk<void> {
+): ApiThunk {
   return (dispatch, getState) => {
-    const {util} = transactionsApi;
-    const {categories} = getState().offlineCache;
+    const {endpoints, util} = transactionsApi;
+    const {id} = transaction;
     dispatch(transactionWritten(transaction));
-    for (const filters of util.selectCachedArgsForQuery(
-      getState(),
-      'listTransactions',
-    )) {
+    dispatch(recordsReceived({topic: 'transactions', records: [transaction]}));
+    if (endpoints.getTransaction.select(id)(getState()).isUninitialized) {
       dispatch(
-        util.updateQueryData('listTransactions', filters, list => {
-          list.pages = applyToPages(
-            original(list).pages,
-            transaction,
-            filters,
-            categories,
-          );
-        }),
+        util.upsertQueryEntries([
+          {endpointName: 'getTransaction', arg: id, value: transaction},
+        ]),
       );
     }
   };
 }
 
-/** A refetch requests every cached page in sequence, which a hidden list does not justify. */
-export function trimToFirstPage(filters: TransactionFilters) {
-  return transactionsApi.util.updateQueryData(
-    'listTransactions',
-    filters,
-    list => {
-      list.pages.splice(1);
-      list.pageParams.splice(1);
-    },
-  );
+/** Fetches the transactions `ids` again, after a write that did not return them. */
+export function invalidateTransactions(ids: string[]) {
+  return dataChanged({
+    topics: ['transactions'],
+    records: ids.map(id => ({topic: 'transactions', id})),
+  });
 }

@@ -5,6 +5,7 @@ import type {
   User,
 } from '../../types/api.generated';
 import {baseApi} from '../baseApi';
+import {invalidateTopics} from '../cache/cacheActions';
 
 const usersApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -14,7 +15,7 @@ const usersApi = baseApi.injectEndpoints({
     }),
     inviteUser: build.mutation<User, InviteUserRequest>({
       query: data => ({method: 'post', url: '/users', data}),
-      invalidatesTags: ['users'],
+      onQueryStarted: invalidateTopics('users'),
     }),
     updateUser: build.mutation<User, UpdateUserRequest & {id: string}>({
       query: ({id, ...data}) => ({
@@ -23,7 +24,7 @@ const usersApi = baseApi.injectEndpoints({
         pathParams: {id},
         data,
       }),
-      invalidatesTags: ['users', 'profile'],
+      onQueryStarted: invalidateTopics('users', 'profile'),
     }),
     resendInvitation: build.mutation<User, string>({
       query: id => ({
@@ -31,7 +32,7 @@ const usersApi = baseApi.injectEndpoints({
         url: '/users/{id}/invitation',
         pathParams: {id},
       }),
-      invalidatesTags: ['users'],
+      onQueryStarted: invalidateTopics('users'),
     }),
     listDeletionRequests: build.query<DeletionRequest[], void>({
       query: () => ({method: 'get', url: '/deletion-requests'}),
@@ -43,7 +44,7 @@ const usersApi = baseApi.injectEndpoints({
         url: '/deletion-requests/{id}/complete',
         pathParams: {id},
       }),
-      invalidatesTags: ['users', 'transactions'],
+      onQueryStarted: invalidateTopics('users', 'transactions'),
     }),
   }),
 });

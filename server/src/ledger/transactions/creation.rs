@@ -10,7 +10,7 @@ use super::values::CreateTransactionRequest;
 use crate::error::ApiResult;
 use crate::identity::CurrentUser;
 use crate::ledger::settings::queries::lock_settings_for_share;
-use crate::live::{self, Change};
+use crate::live::{self, Change, RecordVersion};
 
 pub enum Creation {
     Inserted(Uuid),
@@ -65,13 +65,8 @@ async fn validate_and_insert(
         db_transaction.rollback().await?;
         return Ok(None);
     };
-    live::notify(
-        &mut db_transaction,
-        Change::Transactions {
-            created_by: user.id,
-        },
-    )
-    .await?;
+    let change = Change::from_transactions(user.id, vec![RecordVersion { id, version: 1 }]);
+    live::notify(&mut db_transaction, change).await?;
     db_transaction.commit().await?;
     Ok(Some(id))
 }

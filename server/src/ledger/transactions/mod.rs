@@ -1,6 +1,7 @@
 mod creation;
 pub mod detail;
 pub mod filter;
+pub mod lookup;
 pub mod models;
 pub mod queries;
 pub mod routes;

@@ -12,10 +12,13 @@ pub struct LiveSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 impl LiveSocket {
     /// Authenticates as `user` and waits for the `ready` message.
     pub async fn connect(server: &TestServer, user: &TestUser) -> Self {
-        let first_message = json!({"access_token": user.access_token});
-        let mut socket = Self::connect_and_send(server, first_message).await;
-        assert_eq!(socket.receive_json().await, json!({"type": "ready"}));
+        let mut socket = Self::send_token(server, user).await;
+        assert_eq!(socket.receive_json().await["type"], "ready");
         socket
+    }
+
+    pub async fn send_token(server: &TestServer, user: &TestUser) -> Self {
+        Self::connect_and_send(server, json!({"access_token": user.access_token})).await
     }
 
     pub async fn connect_and_send(server: &TestServer, first_message: Value) -> Self {
@@ -41,7 +44,7 @@ impl LiveSocket {
         }
     }
 
-    async fn receive_json(&mut self) -> Value {
+    pub async fn receive_json(&mut self) -> Value {
         match self.receive_frame().await {
             Message::Text(text) => serde_json::from_str(&text).unwrap(),
             frame => panic!("expected a text frame, received {frame:?}"),
