@@ -90,7 +90,10 @@ test('the form defaults are kept', async () => {
 
   expect(phone.state.session.formDefaults).toEqual({
     type: 'income',
-    paymentMethodId: server.getPaymentMethodId('Card'),
+    paymentMethodIds: {
+      income: server.getPaymentMethodId('Card'),
+      expense: server.getPaymentMethodId('Card'),
+    },
   });
 });
 
@@ -212,15 +215,12 @@ describe('the outbox', () => {
 describe('the open form', () => {
   it('of a new transaction keeps its input and has every current field', async () => {
     const {server, phone} = await launchReleasedPhone({isOnline: true});
-    const defaults = {
-      type: null,
-      paymentMethodId: server.getPaymentMethodId('Cash'),
-    };
 
     await phone.switchUser(server.admin);
 
     expect(phone.dispatch(getOpenForm())?.fields).toEqual({
-      ...createBlankFields(defaults, '2027-01-08'),
+      ...createBlankFields({type: null}, '2027-01-08'),
+      paymentMethodId: server.getPaymentMethodId('Cash'),
       amountText: '12,5',
       description: 'Café für Zoë',
     });

@@ -68,6 +68,21 @@ test('transaction form', async ({page}) => {
   await captureScreen(page, 'form/discard');
 });
 
+test('transaction form during a currency change', async ({page, server}) => {
+  const admin = await UserClient.signIn(server.url, DEMO_USERS.elena);
+  await signIn(page, DEMO_USERS.priya);
+  await startTransaction(page, {amount: '€45.50'});
+  await captureScreen(page, 'form/other-currency');
+
+  await fillForm(page, {amount: '1,250'});
+  await captureScreen(page, 'form/grouped-amount');
+
+  await fillForm(page, {amount: '31'});
+  await admin.updateSettings({currency: 'JPY'});
+  await expect(getButton(page, 'This amount is in JPY')).toBeVisible();
+  await captureScreen(page, 'form/currency-changed');
+});
+
 test('transaction form of a rejected transaction', async ({page}) => {
   await signIn(page, DEMO_USERS.priya);
   await openTransaction(page, 'Grade 3 books');

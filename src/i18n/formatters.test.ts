@@ -36,3 +36,13 @@ describe('formatRelativeDate', () => {
     expect(formatters.formatRelativeDate(date)).toBe(expectedText);
   });
 });
+
+test.each([
+  ['fa-IR', /ژانویه.*۲۰۲۷/],
+  ['th-TH', /มกราคม.*2027/],
+  ['ar-SA', /يناير/],
+])('a month is Gregorian in %s', (locale, expectedPattern) => {
+  expect(
+    createFormatters(locale, TODAY).formatDate('2027-01-01', 'monthYear'),
+  ).toMatch(expectedPattern);
+});

@@ -1,7 +1,9 @@
 import {t} from 'i18next';
 import {createContext, useContext} from 'react';
+import type {AmountFormat} from '../domain/amountText';
+import {listCurrencySymbols} from '../domain/currencySymbols';
 import {formatCalendarDate, getDeviceToday, shiftDate} from '../domain/dates';
-import type {CurrencyUnit} from '../domain/money';
+import {convertToAsciiDigit, type CurrencyUnit} from '../domain/money';
 import type {TransactionType} from '../types/api.generated';
 
 const MINUS_SIGN = '−';
@@ -40,6 +42,7 @@ function getCached<Value>(
 
 function createMoneyFormatters(locale: string) {
   const numberFormats = new Map<string, Intl.NumberFormat>();
+  const zeroDigit = (0).toLocaleString(locale);
 
   function formatMoney(
     amountMinor: number,
@@ -71,11 +74,41 @@ function createMoneyFormatters(locale: string) {
   /** Removes the digit from a formatted zero, because Hermes on iOS lacks `formatToParts`. */
   function getCurrencySymbol(currency: string): string {
     return formatMoney(0, {currency, currency_exponent: 0})
-      .replace((0).toLocaleString(locale), '')
+      .replace(zeroDigit, '')
       .trim();
   }
 
   return {formatMoney, formatTransactionAmount, getCurrencySymbol};
+}
+
+/** English has the symbols that are used internationally, such as CA$ and R$. */
+const englishMoneyFormatters = createMoneyFormatters('en-US');
+
+function createAmountFormatters(locale: string) {
+  const moneyFormatters = createMoneyFormatters(locale);
+  // Hermes on iOS lacks `formatToParts`.
+  const [groupSeparator = ',', decimalSeparator = '.'] = Array.from(
+    (12_345.6).toLocaleString(locale),
+    convertToAsciiDigit,
+  ).filter(character => !/\d/.test(character));
+
+  function getAmountFormat({
+    currency,
+    currency_exponent,
+  }: CurrencyUnit): AmountFormat {
+    return {
+      exponent: currency_exponent,
+      decimalSeparator,
+      groupSeparator,
+      currencySymbols: [
+        ...listCurrencySymbols(currency),
+        moneyFormatters.getCurrencySymbol(currency),
+        englishMoneyFormatters.getCurrencySymbol(currency),
+      ],
+    };
+  }
+
+  return {...moneyFormatters, decimalSeparator, getAmountFormat};
 }
 
 function createDateFormatters(locale: string, today: string) {
@@ -89,6 +122,8 @@ function createDateFormatters(locale: string, today: string) {
       () =>
         new Intl.DateTimeFormat(locale, {
           ...DATE_STYLES[style],
+          // Periods are Gregorian, whereas fa-IR and th-TH default to other calendars.
+          calendar: 'gregory',
           timeZone: 'UTC',
         }),
     ).format(new Date(`${date}T00:00:00Z`));
@@ -132,7 +167,7 @@ export function createFormatters(locale: string, today: string) {
   return {
     locale,
     today,
-    ...createMoneyFormatters(locale),
+    ...createAmountFormatters(locale),
     ...createDateFormatters(locale, today),
   };
 }

@@ -45,10 +45,10 @@ test('an invalid amount names its cause and disables Submit', async ({
   staff,
 }) => {
   const expectedErrors = {
-    '0': 'more than zero',
+    '0.00': 'more than zero',
     '-5': 'more than zero',
     '45.505': 'at most 2 decimal places',
-    '1,250': 'no separator for thousands',
+    '€45.50': 'in USD, not “€”',
     '1000000.01': 'at most $1,000,000.00',
     '4o': 'Enter a number, like 45.50',
   };

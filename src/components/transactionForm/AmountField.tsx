@@ -2,16 +2,15 @@ import {useRef} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Platform, Pressable, TextInput, View} from 'react-native';
-import {formatAmountInput, type CurrencyUnit} from '../../domain/money';
-import {useFormatters} from '../../i18n/formatters';
+import type {CurrencyUnit} from '../../domain/money';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {textVariants} from '../../styles/typography';
 import {AppText} from '../common/AppText';
 import {useFittedFontSize} from '../common/LargeFigure';
-import {AmountErrorMessage} from './AmountErrorMessage';
+import {useAmountInput} from '../forms/useAmountInput';
+import {AmountMessage} from './AmountMessage';
 import type {FormControl} from './formControl';
 
-const MAX_AMOUNT_TEXT_LENGTH = 20;
 /** Holds a typed digit until the next layout, so that the input never scrolls its text. */
 const INPUT_OVERHANG = 36;
 
@@ -29,15 +28,25 @@ export function AmountField({
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors, dark} = useAppTheme();
-  const {getCurrencySymbol} = useFormatters();
   const inputRef = useRef<TextInput>(null);
   const {
     field: {value, onChange},
   } = useController({control, name: 'fields.amountText'});
-  const symbol = getCurrencySymbol(currencyUnit.currency);
-  const placeholder = formatAmountInput(0, currencyUnit.currency_exponent);
-  const displayedText = value || placeholder;
-  const fontSize = useFittedFontSize(symbol + displayedText, 'hero');
+  const {field: currencyField} = useController({
+    control,
+    name: 'fields.amountCurrency',
+  });
+  const {prefix, error, hint, inputProps} = useAmountInput(value, currencyUnit);
+  const displayedText = value || inputProps.placeholder;
+  const fontSize = useFittedFontSize(prefix + displayedText, 'hero');
+
+  function changeText(text: string) {
+    // Later keystrokes must not confirm a currency change that occurs between them.
+    if (value === '') {
+      currencyField.onChange(currencyUnit.currency);
+    }
+    onChange(text);
+  }
 
   return (
     <>
@@ -47,7 +56,7 @@ export function AmountField({
         onPress={() => inputRef.current?.focus()}
         style={styles.row}>
         <AppText variant="hero" color="onHeader" style={{fontSize}}>
-          {symbol}
+          {prefix}
         </AppText>
         <View>
           {/* This invisible copy gives the input the width of its text, which keeps it centred. */}
@@ -62,17 +71,10 @@ export function AmountField({
             <TextInput
               ref={inputRef}
               aria-label={t('transactionForm.amount')}
-              value={value}
-              onChangeText={onChange}
-              placeholder={placeholder}
+              {...inputProps}
+              onChangeText={changeText}
               placeholderTextColor={colors.onHeaderPlaceholder}
               autoFocus={autoFocus}
-              autoComplete="off"
-              autoCorrect={false}
-              inputMode={
-                currencyUnit.currency_exponent === 0 ? 'numeric' : 'decimal'
-              }
-              maxLength={MAX_AMOUNT_TEXT_LENGTH}
               keyboardAppearance={dark ? 'dark' : 'light'}
               cursorColor={colors.onHeader}
               selectionHandleColor={colors.onHeader}
@@ -87,7 +89,7 @@ export function AmountField({
           </View>
         </View>
       </Pressable>
-      <AmountErrorMessage amountText={value} currencyUnit={currencyUnit} />
+      <AmountMessage error={error} hint={hint} />
     </>
   );
 }

@@ -1,8 +1,11 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {parseAmount} from '../../domain/amountText';
 import type {ApiFailure} from '../../domain/failure';
-import {parseAmount} from '../../domain/money';
+import type {CurrencyUnit} from '../../domain/money';
+import {hasCurrencyChanged} from '../../domain/transactionForm/formFields';
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
+import {useFormatters} from '../../i18n/formatters';
 import type {Role} from '../../types/api.generated';
 import {Button} from '../common/Button';
 import {FailureNotice} from '../feedback/Notice';
@@ -13,7 +16,7 @@ import type {FormControl} from './formControl';
 interface FormFooterProps {
   control: FormControl;
   role: Role;
-  currencyExponent: number;
+  currencyUnit: CurrencyUnit;
   closedThroughDate: string | null;
   failure: ApiFailure | null;
   isBusy: boolean;
@@ -23,22 +26,21 @@ interface FormFooterProps {
 export function FormFooter({
   control,
   role,
-  currencyExponent,
+  currencyUnit,
   closedThroughDate,
   failure,
   isBusy,
   onSave,
 }: FormFooterProps) {
   const {t} = useTranslation();
-  const isAmountValid = useWatch({
-    control,
-    name: 'fields.amountText',
-    compute: amountText => parseAmount(amountText, currencyExponent).isValid,
-  });
-  const date = useWatch({control, name: 'fields.date', exact: true});
+  const {getAmountFormat} = useFormatters();
+  const fields = useWatch({control, name: 'fields'});
+  const isAmountValid =
+    parseAmount(fields.amountText, getAmountFormat(currencyUnit)).isValid &&
+    !hasCurrencyChanged(fields, currencyUnit.currency);
   // An admin's transaction is approved at once, which a closed period forbids.
   const isDateForbidden =
-    role === 'admin' && isInClosedPeriod(date, closedThroughDate);
+    role === 'admin' && isInClosedPeriod(fields.date, closedThroughDate);
 
   return (
     <ScreenFooter>

@@ -17,16 +17,25 @@ export function PaymentMethodField({
 }: PaymentMethodFieldProps) {
   const {t} = useTranslation();
   const {
-    field: {value, onChange},
-    fieldState: {invalid},
+    field: {value, onChange, onBlur},
+    fieldState: {invalid, isTouched},
   } = useController({control, name: 'fields.paymentMethodId'});
   // The preselected method comes first, so that it is never scrolled out of view.
-  const [preselectedId] = useState(value);
+  const [preselectedId, setPreselectedId] = useState(value);
+  if (!isTouched && value !== preselectedId) {
+    setPreselectedId(value);
+  }
   const orderedMethods = [
     ...paymentMethods.filter(({id}) => id === preselectedId),
     ...paymentMethods.filter(({id}) => id !== preselectedId),
   ];
   const label = t('transactionForm.paymentMethod');
+
+  function selectMethod(id: string) {
+    // Marks the field as touched, so that a change of type keeps this choice.
+    onBlur();
+    onChange(id);
+  }
 
   return (
     <ChoiceField
@@ -41,7 +50,7 @@ export function PaymentMethodField({
             label={formatChoiceName(method)}
             isSelected={method.id === value}
             leadingIcon={method.id === value ? 'check' : undefined}
-            onPress={() => onChange(method.id)}
+            onPress={() => selectMethod(method.id)}
           />
         ))}
       </ChipRow>

@@ -1,13 +1,17 @@
-import {useController} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {TransactionType} from '../../types/api.generated';
 import {SegmentedControl} from '../forms/SegmentedControl';
 import type {FormControl} from './formControl';
 
-export function TypeField({control}: {control: FormControl}) {
+interface TypeFieldProps {
+  control: FormControl;
+  onChange: (type: TransactionType) => void;
+}
+
+export function TypeField({control, onChange}: TypeFieldProps) {
   const {t} = useTranslation();
-  const {
-    field: {value, onChange},
-  } = useController({control, name: 'fields.type'});
+  const value = useWatch({control, name: 'fields.type', exact: true});
   return (
     <SegmentedControl
       label={t('transactionForm.type')}

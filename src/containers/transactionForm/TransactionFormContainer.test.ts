@@ -30,7 +30,7 @@ test('submitting without a category shows a validation error', async () => {
   expect(server.listTransactions()).toEqual([]);
 });
 
-test('a new form preselects the last type and payment method', async () => {
+async function openFormAfterCardIncome() {
   const {platform} = await openForm();
   for (const name of ['Income', 'Student Fee', 'Card']) {
     fireEvent.press(getChoice(name));
@@ -39,9 +39,32 @@ test('a new form preselects the last type and payment method', async () => {
   await screen.findByText('History');
   restartApp(platform);
   fireEvent.press(await screen.findByRole('button', {name: 'Add entry'}));
+  await screen.findByLabelText('Amount');
+}
 
-  expect(await screen.findByRole('radio', {name: 'Income'})).toBeChecked();
+test('a new form preselects the last type and payment method', async () => {
+  await openFormAfterCardIncome();
+
+  expect(getChoice('Income')).toBeChecked();
   expect(getChoice('Card')).toBeChecked();
+});
+
+test('each type preselects its own payment method', async () => {
+  await openFormAfterCardIncome();
+
+  fireEvent.press(getChoice('Expense'));
+  expect(await screen.findByRole('radio', {name: 'Cash'})).toBeChecked();
+  fireEvent.press(getChoice('Income'));
+  expect(await screen.findByRole('radio', {name: 'Card'})).toBeChecked();
+});
+
+test('a change of type keeps a payment method that the user chose', async () => {
+  await openFormAfterCardIncome();
+
+  fireEvent.press(getChoice('Card'));
+  fireEvent.press(getChoice('Expense'));
+
+  expect(await screen.findByRole('radio', {name: 'Card'})).toBeChecked();
 });
 
 test('a save that cannot be written to disk is reported and keeps the input', async () => {

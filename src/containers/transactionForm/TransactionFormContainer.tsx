@@ -34,13 +34,15 @@ export function TransactionFormContainer({
   const scrollRef = useRef<ScrollView>(null);
   // The system's picker closes before its files are imported, and a save would omit them.
   const [isPicking, setIsPicking] = useState(false);
-  const {form, storeForm} = useTransactionForm(initialForm, choices);
+  const {form, storeForm, changeType} = useTransactionForm(
+    initialForm,
+    choices,
+  );
   const {submitForm, isSubmitting, isSaved, failure} = useFormSubmission(
     form,
     initialForm,
   );
   const hasInput = form.formState.isDirty || isRestored;
-  const currencyExponent = choices.currencyUnit.currency_exponent;
 
   // A form whose changes were reverted closes without a confirmation, but still has a stored copy.
   useEffect(() => {
@@ -72,11 +74,9 @@ export function TransactionFormContainer({
         }
         footer={
           <FormFooter
-            // Revalidates the amount if the school's currency changes while the form is open.
-            key={currencyExponent}
             control={form.control}
             role={role}
-            currencyExponent={currencyExponent}
+            currencyUnit={choices.currencyUnit}
             closedThroughDate={closedThroughDate}
             failure={failure}
             isBusy={isPicking || isSubmitting || isSaved}
@@ -85,6 +85,7 @@ export function TransactionFormContainer({
             }
           />
         }
+        onChangeType={changeType}
         onClose={() => navigation.goBack()}
       />
       <DiscardGuard

@@ -4,7 +4,7 @@ import {getFormChoices} from '../../domain/transactionForm/formChoices';
 import {createOpenForm} from '../../domain/transactionForm/formSource';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
-import {useToday} from '../../i18n/useToday';
+import {useFormatters} from '../../i18n/formatters';
 import type {AppRouteProps} from '../../navigation/routes';
 import {TransactionFormPlaceholder} from '../../screens/transactionForm/TransactionFormPlaceholder';
 import {TransactionFormContainer} from './TransactionFormContainer';
@@ -18,12 +18,13 @@ export function TransactionFormLoader({
   const categories = useOfflineQuery('categories');
   const paymentMethods = useOfflineQuery('paymentMethods');
   const formDefaults = useAppSelector(state => state.session.formDefaults);
-  const today = useToday();
+  const {today, decimalSeparator} = useFormatters();
   const [initialForm] = useState(() =>
     createOpenForm(source, {
       ...formDefaults,
       formId: generateUuid(),
       today,
+      decimalSeparator,
     }),
   );
 

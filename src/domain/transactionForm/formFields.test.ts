@@ -61,29 +61,42 @@ describe('parseFormFields', () => {
   const fields: TransactionFormFields = {
     type: 'expense',
     amountText: '45,50',
+    amountCurrency: 'EUR',
     date: '2026-10-01',
     categoryId: server.getCategoryId('Salary'),
     paymentMethodId: server.getPaymentMethodId('Card'),
     description: '  ',
   };
   const choices = getFormChoices(school, null);
+  const format = {
+    exponent: 2,
+    decimalSeparator: ',',
+    groupSeparator: '.',
+    currencySymbols: ['€'],
+  };
+
+  test('an amount entered in a former currency is invalid', () => {
+    expect(
+      parseFormFields({...fields, amountCurrency: 'USD'}, choices, format),
+    ).toMatchObject({invalidField: 'amountText'});
+  });
 
   test('a blank description becomes null', () => {
-    expect(parseFormFields(fields, choices)).toMatchObject({
+    expect(parseFormFields(fields, choices, format)).toMatchObject({
       values: {amount_minor: 4550, currency: 'EUR', description: null},
     });
   });
 
   test('a category of the other type is invalid', () => {
-    expect(parseFormFields({...fields, type: 'income'}, choices)).toMatchObject(
-      {invalidField: 'categoryId'},
-    );
+    expect(
+      parseFormFields({...fields, type: 'income'}, choices, format),
+    ).toMatchObject({invalidField: 'categoryId'});
   });
 
   test('a payment method that is not offered is invalid', () => {
     const paymentMethodId = server.getPaymentMethodId('Cash');
     expect(
-      parseFormFields({...fields, paymentMethodId}, choices),
+      parseFormFields({...fields, paymentMethodId}, choices, format),
     ).toMatchObject({invalidField: 'paymentMethodId'});
   });
 });

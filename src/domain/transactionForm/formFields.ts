@@ -2,8 +2,8 @@ import type {
   TransactionTemplate,
   TransactionType,
 } from '../../types/api.generated';
+import {formatAmountInput, parseAmount, type AmountFormat} from '../amountText';
 import type {CurrencyUnit} from '../money';
-import {formatAmountInput, parseAmount} from '../money';
 import type {TransactionValues} from '../transactions/transactionValues';
 import type {FormChoices} from './formChoices';
 
@@ -11,16 +11,18 @@ import type {FormChoices} from './formChoices';
 export interface TransactionFormFields {
   type: TransactionType;
   amountText: string;
+  /** The currency that `amountText` was entered in, or null if it is unknown. */
+  amountCurrency: string | null;
   date: string;
   categoryId: string | null;
   paymentMethodId: string | null;
   description: string;
 }
 
-/** The choices in the user's last saved form. */
+/** The choices in the user's last saved forms. */
 export interface FormDefaults {
   type: TransactionType | null;
-  paymentMethodId: string | null;
+  paymentMethodIds: Partial<Record<TransactionType, string>>;
 }
 
 /** A template or a transaction. A value that templates lack is optional. */
@@ -33,41 +35,53 @@ type ParsedFields =
   | {isValid: false; invalidField: keyof TransactionFormFields};
 
 export function createBlankFields(
-  defaults: FormDefaults,
+  defaults: Pick<FormDefaults, 'type'>,
   today: string,
 ): TransactionFormFields {
   return {
     type: defaults.type ?? 'expense',
     amountText: '',
+    amountCurrency: null,
     date: today,
     categoryId: null,
-    paymentMethodId: defaults.paymentMethodId,
+    paymentMethodId: null,
     description: '',
   };
 }
 
 export function toUndatedFields(
   values: PrefillValues,
+  decimalSeparator: string,
 ): Omit<TransactionFormFields, 'date'> {
   return {
     type: values.type,
-    amountText: formatAmountInput(
-      values.amount_minor,
-      values.currency_exponent,
-    ),
+    amountText: formatAmountInput(values.amount_minor, {
+      exponent: values.currency_exponent,
+      decimalSeparator,
+    }),
+    amountCurrency: values.currency,
     categoryId: values.category_id,
     paymentMethodId: values.payment_method_id,
     description: values.description ?? '',
   };
 }
 
+/** Whether the user must confirm that the amount is in `currency`. */
+export function hasCurrencyChanged(
+  fields: Pick<TransactionFormFields, 'amountText' | 'amountCurrency'>,
+  currency: string,
+): boolean {
+  return fields.amountText !== '' && fields.amountCurrency !== currency;
+}
+
 /** Returns the values to save, or the first invalid field in screen order. */
 export function parseFormFields(
   fields: TransactionFormFields,
   {currencyUnit, categories, paymentMethods}: FormChoices,
+  amountFormat: AmountFormat,
 ): ParsedFields {
-  const amount = parseAmount(fields.amountText, currencyUnit.currency_exponent);
-  if (!amount.isValid) {
+  const amount = parseAmount(fields.amountText, amountFormat);
+  if (!amount.isValid || hasCurrencyChanged(fields, currencyUnit.currency)) {
     return {isValid: false, invalidField: 'amountText'};
   }
   const category = categories.find(

@@ -15,7 +15,8 @@ const defaults = {
   formId: 'form',
   today: '2026-10-01',
   type: null,
-  paymentMethodId: 'cash',
+  paymentMethodIds: {},
+  decimalSeparator: '.',
 };
 
 test('a prefilled form copies every value except the date', () => {
@@ -24,11 +25,21 @@ test('a prefilled form copies every value except the date', () => {
   ).toEqual({
     type: 'income',
     amountText: '25.00',
+    amountCurrency: 'USD',
     date: '2026-10-01',
     categoryId: 'fee',
     paymentMethodId: 'card',
     description: '',
   });
+});
+
+test('a prefilled amount has the device’s decimal separator', () => {
+  const source = createPrefilledSource(values, 'USD');
+
+  expect(
+    createOpenForm(source, {...defaults, decimalSeparator: ','}).fields
+      .amountText,
+  ).toBe('25,00');
 });
 
 test('a prefilled form omits an amount in a former currency', () => {

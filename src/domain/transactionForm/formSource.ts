@@ -10,12 +10,14 @@ import type {TransactionDetailView} from '../transactions/transactionView';
 /** The source of a form's initial values. */
 export type FormSource =
   | {kind: 'new'; prefilledFields: Partial<TransactionFormFields>}
+  | {kind: 'copy'; values: PrefillValues; hasAmount: boolean}
   | {kind: 'edit'; original: TransactionDetailView}
   | {kind: 'restored'; form: OpenForm};
 
 interface BlankFormDefaults extends FormDefaults {
   formId: string;
   today: string;
+  decimalSeparator: string;
 }
 
 /** Prefills a new form with `values`. An amount in another currency than `schoolCurrency` is omitted. */
@@ -23,12 +25,7 @@ export function createPrefilledSource(
   values: PrefillValues,
   schoolCurrency: string | undefined,
 ): FormSource {
-  const fields = toUndatedFields(values);
-  return {
-    kind: 'new',
-    prefilledFields:
-      values.currency === schoolCurrency ? fields : {...fields, amountText: ''},
-  };
+  return {kind: 'copy', values, hasAmount: values.currency === schoolCurrency};
 }
 
 export function createOpenForm(
@@ -50,12 +47,24 @@ export function createOpenForm(
         ...blankForm,
         fields: {...blankForm.fields, ...source.prefilledFields},
       };
+    case 'copy':
+      return {
+        ...blankForm,
+        fields: {
+          ...blankForm.fields,
+          ...toUndatedFields(source.values, defaults.decimalSeparator),
+          ...(!source.hasAmount && {amountText: ''}),
+        },
+      };
     case 'edit': {
       const {original} = source;
       return {
         ...blankForm,
         original,
-        fields: {...toUndatedFields(original), date: original.date},
+        fields: {
+          ...toUndatedFields(original, defaults.decimalSeparator),
+          date: original.date,
+        },
       };
     }
     case 'restored':

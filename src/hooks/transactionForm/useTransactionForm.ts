@@ -1,5 +1,6 @@
 import {useCallback, useEffect} from 'react';
 import {useForm, type ResolverResult} from 'react-hook-form';
+import type {AmountFormat} from '../../domain/amountText';
 import {type FormChoices} from '../../domain/transactionForm/formChoices';
 import {parseFormFields} from '../../domain/transactionForm/formFields';
 import type {
@@ -7,14 +8,17 @@ import type {
   FormInputs,
 } from '../../domain/transactionForm/transactionForm';
 import type {TransactionValues} from '../../domain/transactions/transactionValues';
+import {useFormatters} from '../../i18n/formatters';
 import {storeOpenForm} from '../../store/transactionForm/openForm';
-import {useAppDispatch} from '../useAppStore';
+import type {TransactionType} from '../../types/api.generated';
+import {useAppDispatch, useAppSelector} from '../useAppStore';
 
 function validateInputs(
   inputs: FormInputs,
   choices: FormChoices,
+  amountFormat: AmountFormat,
 ): ResolverResult<FormInputs, TransactionValues> {
-  const result = parseFormFields(inputs.fields, choices);
+  const result = parseFormFields(inputs.fields, choices, amountFormat);
   return result.isValid
     ? {values: result.values, errors: {}}
     : {
@@ -29,18 +33,25 @@ export function useTransactionForm(
   choices: FormChoices,
 ) {
   const dispatch = useAppDispatch();
+  const {getAmountFormat} = useFormatters();
+  const {paymentMethodIds} = useAppSelector(
+    state => state.session.formDefaults,
+  );
+  const getDefaultMethodId = (type: TransactionType) =>
+    paymentMethodIds[type] ?? choices.paymentMethods[0]?.id ?? null;
   const {fields, addedAttachments, removedAttachmentIds} = initialForm;
   const paymentMethodId =
-    fields.paymentMethodId ?? choices.paymentMethods[0]?.id ?? null;
+    fields.paymentMethodId ?? getDefaultMethodId(fields.type);
   const form = useForm<FormInputs, unknown, TransactionValues>({
     defaultValues: {
       fields: {...fields, paymentMethodId},
       addedAttachments,
       removedAttachmentIds,
     },
-    resolver: inputs => validateInputs(inputs, choices),
+    resolver: inputs =>
+      validateInputs(inputs, choices, getAmountFormat(choices.currencyUnit)),
   });
-  const {getValues, subscribe} = form;
+  const {getFieldState, getValues, setValue, subscribe} = form;
 
   const storeForm = useCallback(
     () => dispatch(storeOpenForm({...initialForm, ...getValues()})),
@@ -52,5 +63,20 @@ export function useTransactionForm(
     [subscribe, storeForm],
   );
 
-  return {form, storeForm};
+  /** Also preselects the payment method of `type`, unless the current one was chosen. */
+  function changeType(type: TransactionType) {
+    const current = getValues('fields');
+    const isMethodPreselected =
+      initialForm.original === null &&
+      !getFieldState('fields.paymentMethodId').isTouched &&
+      current.paymentMethodId === getDefaultMethodId(current.type);
+    setValue('fields.type', type, {shouldDirty: true});
+    if (isMethodPreselected) {
+      setValue('fields.paymentMethodId', getDefaultMethodId(type), {
+        shouldDirty: true,
+      });
+    }
+  }
+
+  return {form, storeForm, changeType};
 }

@@ -3,16 +3,12 @@ export const transactionForm = {
   editTitle: 'Edit entry',
   type: 'Type',
   amount: 'Amount',
-  amountErrors: {
-    not_a_number: 'Enter a number, like {{example}}.',
-    not_positive: 'The amount must be more than zero.',
-    ambiguous_separator:
-      'Use at most 2 decimal places, and no separator for thousands.',
-    ambiguous_separator_integer:
-      'Use digits only. {{currency}} has no decimal places.',
-    too_many_decimals: 'Use at most 2 decimal places.',
-    too_many_decimals_integer: '{{currency}} has no decimal places.',
-    too_large: 'The amount can be at most {{maximum}}.',
+  currencyChange: {
+    title: 'The school’s currency is now {{currency}}',
+    formerCurrency:
+      'You entered this amount in {{currency}}, and it isn’t converted. Check it before you save.',
+    unknownCurrency: 'Check the amount before you save.',
+    confirm: 'This amount is in {{currency}}',
   },
   category: 'Category',
   categoryRequired: 'Choose a category.',
@@ -35,6 +31,20 @@ export const transactionForm = {
   offline:
     'Connect once to load the school’s categories. After that you can add entries offline.',
   restored: 'Here’s the entry you were working on',
+};
+
+export const amountInput = {
+  readAs: 'Read as {{amount}}',
+  errors: {
+    not_a_number: 'Enter a number, like {{example}}.',
+    not_positive: 'The amount must be more than zero.',
+    other_currency: 'Enter the amount in {{currency}}, not “{{symbol}}”.',
+    ambiguous_separator: 'Use at most 2 decimal places, like {{example}}.',
+    too_many_decimals: 'Use at most 2 decimal places.',
+    too_many_decimals_integer: '{{currency}} has no decimal places.',
+    too_small: 'The amount must be at least {{minimum}}.',
+    too_large: 'The amount can be at most {{maximum}}.',
+  },
 };
 
 export const templates = {

@@ -10,6 +10,7 @@ import {
 import {CorrectionNotice} from '../../components/transactionDetail/CorrectionNotice';
 import {AmountField} from '../../components/transactionForm/AmountField';
 import {CategoryField} from '../../components/transactionForm/CategoryField';
+import {CurrencyChangeNotice} from '../../components/transactionForm/CurrencyChangeNotice';
 import {
   DateField,
   type DateFieldProps,
@@ -20,6 +21,7 @@ import {TypeField} from '../../components/transactionForm/TypeField';
 import type {FormChoices} from '../../domain/transactionForm/formChoices';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import {spacing} from '../../styles/metrics';
+import type {TransactionType} from '../../types/api.generated';
 
 interface TransactionFormScreenProps extends DateFieldProps {
   initialForm: OpenForm;
@@ -27,6 +29,7 @@ interface TransactionFormScreenProps extends DateFieldProps {
   scrollRef: Ref<ScrollView>;
   attachmentsField: ReactNode;
   footer: ReactNode;
+  onChangeType: (type: TransactionType) => void;
   onClose: () => void;
 }
 
@@ -37,6 +40,7 @@ export function TransactionFormScreen({
   scrollRef,
   attachmentsField,
   footer,
+  onChangeType,
   onClose,
   ...dateFieldProps
 }: TransactionFormScreenProps) {
@@ -57,7 +61,7 @@ export function TransactionFormScreen({
         gap={12}
         header={
           <StackHeaderExtension>
-            <TypeField control={control} />
+            <TypeField control={control} onChange={onChangeType} />
             <AmountField
               control={control}
               currencyUnit={choices.currencyUnit}
@@ -65,6 +69,10 @@ export function TransactionFormScreen({
             />
           </StackHeaderExtension>
         }>
+        <CurrencyChangeNotice
+          control={control}
+          currency={choices.currencyUnit.currency}
+        />
         {original && <CorrectionNotice transaction={original} />}
         <CategoryField control={control} categories={choices.categories} />
         <PaymentMethodField

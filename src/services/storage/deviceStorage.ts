@@ -3,7 +3,7 @@ import type {FormDefaults} from '../../domain/transactionForm/formFields';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import type {AppPlatform} from '../../platform/platform';
 import type {User} from '../../types/api.generated';
-import {OPEN_FORM_MIGRATIONS} from './migrations';
+import {FORM_DEFAULTS_MIGRATIONS, OPEN_FORM_MIGRATIONS} from './migrations';
 import {createStoredValue} from './storedValue';
 
 export function getUserKey(userId: string, name: string): string {
@@ -29,6 +29,7 @@ export function createDeviceStorage(platform: AppPlatform) {
       formDefaults: createStoredValue<FormDefaults>(
         platform,
         getUserKey(userId, 'form-defaults'),
+        FORM_DEFAULTS_MIGRATIONS,
       ),
       openForm: createStoredValue<OpenForm>(
         platform,

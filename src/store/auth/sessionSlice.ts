@@ -28,7 +28,7 @@ const initialState: SessionState = {
   isRemembered: false,
   isBiometricEnabled: false,
   endReason: null,
-  formDefaults: {type: null, paymentMethodId: null},
+  formDefaults: {type: null, paymentMethodIds: {}},
 };
 
 export const userReceived = createAction<User>('session/userReceived');

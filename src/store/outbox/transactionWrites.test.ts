@@ -57,13 +57,13 @@ describe('saving a new transaction', () => {
     await phone.switchUser(server.admin);
     expect(phone.state.session.formDefaults).toEqual({
       type: null,
-      paymentMethodId: null,
+      paymentMethodIds: {},
     });
 
     await phone.switchUser(server.staff);
     expect(phone.state.session.formDefaults).toEqual({
       type: 'expense',
-      paymentMethodId,
+      paymentMethodIds: {expense: paymentMethodId},
     });
   });
 });

@@ -19,6 +19,7 @@ async function storeFormWithPhoto() {
     fields: {
       type: 'expense',
       amountText: '45.',
+      amountCurrency: 'USD',
       date: '2026-01-05',
       categoryId: null,
       paymentMethodId: null,

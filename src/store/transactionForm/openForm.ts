@@ -56,20 +56,25 @@ export function clearStoredForm(
   session: ActiveSession,
   {values}: CompletedForm,
 ): AppThunk<void> {
-  return (dispatch, _getState, {enqueueStorageTask, logger}) => {
+  return (dispatch, getState, {enqueueStorageTask, logger}) => {
     const {userStorage} = session;
-    const formDefaults = {
-      type: values.type,
-      paymentMethodId: values.payment_method_id,
-    };
     session.openForm = null;
+    const tasks = [enqueueStorageTask(() => userStorage.openForm.remove())];
+    // After the session has ended, the state no longer holds this user's defaults.
     if (!session.apiSession.isClosed) {
+      const formDefaults = {
+        type: values.type,
+        paymentMethodIds: {
+          ...getState().session.formDefaults.paymentMethodIds,
+          [values.type]: values.payment_method_id,
+        },
+      };
       dispatch(formDefaultsChanged(formDefaults));
+      tasks.push(
+        enqueueStorageTask(() => userStorage.formDefaults.write(formDefaults)),
+      );
     }
-    void logRejections(logger, 'clearStoredForm', [
-      enqueueStorageTask(() => userStorage.openForm.remove()),
-      enqueueStorageTask(() => userStorage.formDefaults.write(formDefaults)),
-    ]);
+    void logRejections(logger, 'clearStoredForm', tasks);
   };
 }
 
