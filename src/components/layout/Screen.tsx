@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {StatusBar, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {TouchGuard} from '../common/TouchGuard';
+import {StatusBarStyle} from './StatusBarStyle';
 
 interface ScreenProps {
   children: ReactNode;
@@ -21,9 +22,7 @@ export function Screen({children, statusBarColor = 'header'}: ScreenProps) {
     statusBarColor === 'viewerBackground';
   return (
     <TouchGuard style={styles.screen}>
-      <StatusBar
-        barStyle={isStatusBarDark ? 'light-content' : 'dark-content'}
-      />
+      <StatusBarStyle content={isStatusBarDark ? 'light' : 'dark'} />
       <View
         style={{height: insets.top, backgroundColor: colors[statusBarColor]}}
       />
