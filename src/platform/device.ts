@@ -20,6 +20,9 @@ export interface ConnectivityMonitor {
 }
 
 export interface ShareSheet {
-  /** Resolves when the sheet closes, also on cancellation. `location` is in the `cache` area. */
+  /**
+   * Resolves when the sheet closes, without an outcome: Android reports most completed shares as
+   * cancelled. `location` is in the `cache` area.
+   */
   shareFile(location: FileLocation, mime: string): Promise<void>;
 }

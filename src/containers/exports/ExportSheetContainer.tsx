@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ExportSheet} from '../../components/exports/ExportSheet';
-import {showSuccessToast} from '../../components/feedback/toast';
 import {DateRangeFields} from '../../components/forms/DateRangeFields';
 import {getExportBaseName} from '../../domain/exports/exportFileName';
 import type {DateRange} from '../../domain/periods';
@@ -27,7 +25,6 @@ export function ExportSheetContainer({
   initialRange,
   onClose,
 }: ExportSheetContainerProps) {
-  const {t} = useTranslation();
   const {DatePicker} = usePlatform();
   const today = useToday();
   const {role} = useCurrentUser();
@@ -41,8 +38,9 @@ export function ExportSheetContainer({
 
   async function shareExport() {
     const baseName = getExportBaseName(filters, today);
-    if ((await exportTransactions(format, filters, baseName)) === 'shared') {
-      showSuccessToast(t('exporting.finished'));
+    if (
+      (await exportTransactions(format, filters, baseName)) === 'downloaded'
+    ) {
       onClose();
     }
   }

@@ -26,5 +26,4 @@ export const exporting = {
   sizeOfTotal: '{{size}} of {{total}}',
   kilobytes: '{{value}} KB',
   megabytes: '{{value}} MB',
-  finished: 'Export finished',
 };

@@ -5,7 +5,7 @@ import type {AppThunk} from '../rootReducer';
 
 export function exportTransactions(
   options: ExportOptions,
-): AppThunk<Promise<'shared' | 'cancelled'>> {
+): AppThunk<Promise<'downloaded' | 'cancelled'>> {
   return async (_dispatch, _getState, services) => {
     try {
       await shareExport(
@@ -13,7 +13,7 @@ export function exportTransactions(
         requireActiveSession(services).apiSession,
         options,
       );
-      return 'shared';
+      return 'downloaded';
     } catch (error) {
       if (options.signal?.aborted) {
         return 'cancelled';

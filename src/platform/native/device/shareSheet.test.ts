@@ -18,6 +18,7 @@ test('a file is shared by its encoded URI, and cancelling is not an error', asyn
         url: 'file:///cache/ledgerline/exports/%C3%89cole%20%231.csv',
         type: 'text/csv',
         failOnCancel: false,
+        showAppsToView: true,
       },
     ],
   ]);

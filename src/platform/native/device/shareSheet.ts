@@ -8,6 +8,8 @@ export const shareSheet: ShareSheet = {
       url: getFileUri(location),
       type: mime,
       failOnCancel: false,
+      // Android lists the viewers of only the types in the manifest's `queries`.
+      showAppsToView: true,
     });
   },
 };
