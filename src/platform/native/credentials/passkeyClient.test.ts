@@ -10,6 +10,7 @@ jest.mock('react-native-passkey', () => {
   return jest.requireActual<object>('react-native-passkey');
 });
 
+const OPTIONS = {challenge: 'Y2hhbGxlbmdl'};
 const nativeModule = NativeModules.Passkey as Record<
   'create' | 'get',
   jest.Mock
@@ -28,7 +29,7 @@ test('a completed prompt passes the credential through', async () => {
   };
   nativeModule.create.mockResolvedValue(JSON.stringify(credential));
 
-  expect(await passkeyClient.createCredential({})).toEqual({
+  expect(await passkeyClient.createCredential(OPTIONS)).toEqual({
     status: 'completed',
     credential,
   });
@@ -37,7 +38,9 @@ test('a completed prompt passes the credential through', async () => {
 test('a cancelled prompt is not a failure', async () => {
   nativeModule.get.mockRejectedValue({code: 'UserCancelled'});
 
-  expect(await passkeyClient.getCredential({})).toEqual({status: 'cancelled'});
+  expect(await passkeyClient.getCredential(OPTIONS)).toEqual({
+    status: 'cancelled',
+  });
   expectLoggedError('UserCancelled');
 });
 
@@ -55,7 +58,7 @@ test.each([
 ])('the native error %s fails with %s', async (nativeCode, code) => {
   nativeModule.get.mockRejectedValue({code: nativeCode});
 
-  expect(await passkeyClient.getCredential({})).toEqual({
+  expect(await passkeyClient.getCredential(OPTIONS)).toEqual({
     status: 'failed',
     code,
   });
