@@ -8,10 +8,9 @@ import {Provider as StoreProvider} from 'react-redux';
 import {ErrorBoundary} from './components/feedback/ErrorBoundary';
 import {ToastHost} from './components/feedback/toast';
 import {KeyboardAvoidingRoot} from './components/layout/KeyboardAvoidingRoot';
+import {FormattersContainer} from './containers/settings/FormattersContainer';
 import {ThemeContainer} from './containers/settings/ThemeContainer';
-import {getDeviceToday} from './domain/dates';
 import {PlatformContext} from './hooks/usePlatform';
-import {createFormatters, FormattersContext} from './i18n/formatters';
 import './i18n/i18n';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {AppPlatform} from './platform/platform';
@@ -19,9 +18,6 @@ import {createAppStore} from './store/createAppStore';
 
 export function App({platform}: {platform: AppPlatform}) {
   const [{store, startApp}] = useState(() => createAppStore(platform));
-  const [formatters] = useState(() =>
-    createFormatters(platform.device.locale, getDeviceToday()),
-  );
   useEffect(() => startApp(), [startApp]);
 
   return (
@@ -29,7 +25,7 @@ export function App({platform}: {platform: AppPlatform}) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PlatformContext value={platform}>
           <StoreProvider store={store}>
-            <FormattersContext value={formatters}>
+            <FormattersContainer>
               <ThemeContainer>
                 <KeyboardAvoidingRoot>
                   <ErrorBoundary logger={platform.logger}>
@@ -38,7 +34,7 @@ export function App({platform}: {platform: AppPlatform}) {
                   <ToastHost />
                 </KeyboardAvoidingRoot>
               </ThemeContainer>
-            </FormattersContext>
+            </FormattersContainer>
           </StoreProvider>
         </PlatformContext>
       </SafeAreaProvider>

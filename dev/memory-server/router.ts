@@ -10,6 +10,7 @@ import {approvalRoutes} from './routes/approvals';
 import {attachmentRoutes} from './routes/attachments';
 import {authRoutes} from './routes/auth';
 import {schoolRoutes} from './routes/school';
+import {timeZoneRoutes} from './routes/timeZones';
 import {totalRoutes} from './routes/totals';
 import {transactionReadRoutes} from './routes/transactionReads';
 import {transactionWriteRoutes} from './routes/transactionWrites';
@@ -25,6 +26,7 @@ const routes = [
   ...authRoutes,
   ...userRoutes,
   ...schoolRoutes,
+  ...timeZoneRoutes,
   definePublicRoute('GET /health', () => null),
   definePublicRoute('HEAD /health', () => null),
 ];

@@ -25,6 +25,8 @@ const DATE_STYLES = {
   monthInitial: {month: 'narrow'},
   /** January 2027 */
   monthYear: {month: 'long', year: 'numeric'},
+  /** 9:12 AM */
+  time: {hour: 'numeric', minute: '2-digit'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
@@ -114,8 +116,7 @@ function createAmountFormatters(locale: string) {
 function createDateFormatters(locale: string, today: string) {
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
-  /** Parses and formats in the same fixed time zone, so the device's cannot shift the day. */
-  function formatDate(date: string, style: DateStyle): string {
+  function formatInUtc(time: number, style: DateStyle): string {
     return getCached(
       dateFormats,
       style,
@@ -126,7 +127,16 @@ function createDateFormatters(locale: string, today: string) {
           calendar: 'gregory',
           timeZone: 'UTC',
         }),
-    ).format(new Date(`${date}T00:00:00Z`));
+    ).format(time);
+  }
+
+  /** Parses and formats in the same fixed time zone, so the device's cannot shift the day. */
+  function formatDate(date: string, style: DateStyle): string {
+    return formatInUtc(Date.parse(`${date}T00:00:00Z`), style);
+  }
+
+  function formatTimeAtOffset(time: number, utcOffsetSeconds: number): string {
+    return formatInUtc(time + utcOffsetSeconds * 1000, 'time');
   }
 
   /** Returns "Jan 8", with the year unless it is the current one. */
@@ -152,14 +162,17 @@ function createDateFormatters(locale: string, today: string) {
   /** Returns "Jan 6, 9:12 AM", in the device's time zone. */
   function formatTimestamp(timestamp: string): string {
     const instant = new Date(timestamp);
-    const time = instant.toLocaleTimeString(locale, {
-      hour: 'numeric',
-      minute: '2-digit',
-    });
+    const time = instant.toLocaleTimeString(locale, DATE_STYLES.time);
     return `${formatShortDate(formatCalendarDate(instant))}, ${time}`;
   }
 
-  return {formatDate, formatShortDate, formatRelativeDate, formatTimestamp};
+  return {
+    formatDate,
+    formatShortDate,
+    formatRelativeDate,
+    formatTimestamp,
+    formatTimeAtOffset,
+  };
 }
 
 /** `today` is the school's current date, which date labels are relative to. */

@@ -17,6 +17,7 @@ import {startLifecycleListeners} from './lifecycleListeners';
 import {createRootReducer} from './rootReducer';
 import {closeActiveSession} from './auth/activeSession';
 import {launchApp} from './auth/launch';
+import {startTodayListeners} from './school/todayListeners';
 import type {RootState} from './rootReducer';
 
 function createReduxStore(
@@ -62,6 +63,7 @@ export function createAppStore(platform: AppPlatform) {
 
   /** Restores the session and starts the lifecycle listeners. Returns the stop function. */
   function startApp(): () => void {
+    const stopTodayListeners = startTodayListeners(store, startListening);
     const stopLifecycleListeners = startLifecycleListeners(
       store,
       services,
@@ -72,6 +74,7 @@ export function createAppStore(platform: AppPlatform) {
       await logRejections(logger, 'launchApp', [store.dispatch(launchApp())]);
     });
     return () => {
+      stopTodayListeners();
       stopLifecycleListeners();
       closeActiveSession(services);
       // Cancels the timers that expire unused query results.

@@ -3,6 +3,7 @@ import type {Role, TransactionPage} from '../types/api.generated';
 import type {ApiThunk, QueryResult} from './baseApi';
 import {dashboardApi} from './dashboard/dashboardApi';
 import {schoolApi} from './school/schoolApi';
+import {timeZonesApi} from './school/timeZonesApi';
 import {transactionsApi} from './transactions/transactionsApi';
 
 /** Applies changed records to `data`, which has the type that the endpoint caches. */
@@ -66,6 +67,9 @@ export const OFFLINE_QUERIES = {
   settings: defineOfflineQuery(getSettings, {
     dependsOnRole: false,
     updatedBy: updateSettings,
+  }),
+  utcOffset: defineOfflineQuery(timeZonesApi.endpoints.getUtcOffset, {
+    dependsOnRole: false,
   }),
   categories: defineOfflineQuery(listCategories, {dependsOnRole: false}),
   paymentMethods: defineOfflineQuery(listPaymentMethods, {

@@ -9,12 +9,14 @@ import type {AppServices} from './appServices';
 import {offlineCacheReducer} from './offlineCacheSlice';
 import {deviceReducer} from './deviceSlice';
 import {outboxReducer} from './outbox/outboxSlice';
+import {todayReducer} from './school/todaySlice';
 import {sessionReducer} from './auth/sessionSlice';
 
 export function createRootReducer({keyValueStore, logger}: AppPlatform) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
     device: deviceReducer,
+    today: todayReducer,
     session: sessionReducer,
     outbox: outboxReducer,
     offlineCache: persistReducer(

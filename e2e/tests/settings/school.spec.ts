@@ -1,5 +1,9 @@
 import {getButton, getScreenText, getTab} from '../../pages/app';
-import {getPickerField, pickOption} from '../../pages/school';
+import {
+  getPickerField,
+  getPickerSearchField,
+  pickOption,
+} from '../../pages/school';
 import {
   completeSheet,
   getField,
@@ -31,6 +35,30 @@ test('the first admin sets up the school, starting from the device’s time zone
     currency: 'JPY',
     time_zone: 'Asia/Tokyo',
     setup_completed: true,
+  });
+});
+
+test.describe('on a phone that reports an alias', () => {
+  test.use({timezoneId: 'Asia/Calcutta'});
+
+  test('set-up prefills the time zone, and a search by country shows its time', async ({
+    page,
+    server,
+  }) => {
+    const owner = await server.addUser('Asha Rao', 'admin');
+    await page.clock.setSystemTime('2025-03-31T12:00:00Z');
+    await page.goto('/');
+    await submitSignInForm(page, owner);
+
+    await expect(getPickerField(page, 'Time zone')).toContainText(
+      'Kolkata (India)',
+    );
+    await getPickerField(page, 'Time zone').click();
+    await getPickerSearchField(page).fill('India');
+
+    await expect(page.getByRole('radio', {checked: true})).toContainText(
+      /India · 5:3\d\sPM/,
+    );
   });
 });
 

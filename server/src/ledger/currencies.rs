@@ -1,9 +1,18 @@
+use std::collections::HashMap;
+
 use iso_currency::IntoEnumIterator;
 use serde::Serialize;
 use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult};
+
+/// These have no decimal places despite ISO 4217, so that the largest amount holds a month's rent.
+const WHOLE_UNIT_CODES: [&str; 28] = [
+    "AFN", "ALL", "AOA", "ARS", "CDF", "COP", "CRC", "HUF", "IDR", "IQD", "IRR", "KHR", "KPW",
+    "LAK", "LBP", "MGA", "MMK", "MNT", "MWK", "NGN", "PKR", "SDG", "SOS", "SSP", "SYP", "TZS",
+    "UZS", "YER",
+];
 
 #[derive(Serialize, ToSchema)]
 pub struct Currency {
@@ -14,13 +23,26 @@ pub struct Currency {
 }
 
 /// Returns the supported currencies that are in circulation, ordered by code.
-pub fn list_current_currencies() -> Vec<Currency> {
+pub async fn list_current_currencies(executor: impl PgExecutor<'_>) -> sqlx::Result<Vec<Currency>> {
+    let stored_exponents: HashMap<String, i16> =
+        sqlx::query!("SELECT code, exponent FROM currencies")
+            .fetch_all(executor)
+            .await?
+            .into_iter()
+            .map(|row| (row.code, row.exponent))
+            .collect();
     let mut currencies: Vec<Currency> = iso_currency::Currency::iter()
         .filter(|currency| currency.is_superseded().is_none())
         .filter_map(describe_supported_currency)
+        .map(|currency| Currency {
+            exponent: *stored_exponents
+                .get(&currency.code)
+                .unwrap_or(&currency.exponent),
+            ..currency
+        })
         .collect();
     currencies.sort_by(|left, right| left.code.cmp(&right.code));
-    currencies
+    Ok(currencies)
 }
 
 /// Also accepts a superseded currency, because old transactions can be in one.
@@ -59,7 +81,11 @@ pub async fn register_currency(connection: &mut PgConnection, code: &str) -> Api
 }
 
 fn describe_supported_currency(currency: iso_currency::Currency) -> Option<Currency> {
-    let exponent = currency.exponent()?;
+    let exponent = if WHOLE_UNIT_CODES.contains(&currency.code()) {
+        0
+    } else {
+        currency.exponent()?
+    };
     let is_supported = matches!(exponent, 0 | 2) && !currency.is_fund() && !currency.is_special();
     is_supported.then(|| Currency {
         code: currency.code().to_owned(),

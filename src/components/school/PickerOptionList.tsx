@@ -43,16 +43,16 @@ export function PickerOptionList({
   const {colors} = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const matches = sortOptions(searchOptions(options, searchText), [
-    selectedValue,
-    deviceValue,
-  ]);
+  const matches = searchOptions(
+    sortOptions(options, [selectedValue, deviceValue]),
+    searchText,
+  );
 
-  function renderOption({value, title, subtitle}: PickerOption) {
+  function renderOption({value, title, subtitle, detail}: PickerOption) {
     return (
       <ListRow
         title={title}
-        subtitle={subtitle}
+        subtitle={[subtitle, detail].filter(Boolean).join(' · ')}
         role="radio"
         aria-checked={value === selectedValue}
         trailing={

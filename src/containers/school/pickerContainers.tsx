@@ -1,16 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {
-  toCurrencyOption,
-  toTimeZoneOption,
-} from '../../domain/school/pickerOptions';
+import {toCurrencyOption} from '../../domain/school/pickerOptions';
+import {resolveTimeZoneAlias} from '../../domain/school/timeZones';
+import {useTimeZoneOptions} from '../../hooks/school/useTimeZoneOptions';
 import {useQueryState} from '../../hooks/useQueryState';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {AppRouteProps} from '../../navigation/routes';
 import {SearchPickerScreen} from '../../screens/school/SearchPickerScreen';
-import {
-  useListCurrenciesQuery,
-  useListTimeZonesQuery,
-} from '../../store/school/schoolApi';
+import {useListCurrenciesQuery} from '../../store/school/schoolApi';
 
 export function CurrencyPickerContainer({
   navigation,
@@ -47,16 +43,15 @@ export function TimeZonePickerContainer({
   const {formRoute, selectedValue} = route.params;
   const {t} = useTranslation();
   const {device} = usePlatform();
-  const timeZones = useListTimeZonesQuery();
-  const query = useQueryState(timeZones, timeZones.data?.map(toTimeZoneOption));
+  const query = useTimeZoneOptions();
   return (
     <SearchPickerScreen
       title={t('school.timeZone')}
       searchLabel={t('picker.timeZone.search')}
       noMatchMessage={t('picker.timeZone.noMatch')}
       query={query}
-      selectedValue={selectedValue}
-      deviceValue={device.timeZone}
+      selectedValue={resolveTimeZoneAlias(selectedValue)}
+      deviceValue={resolveTimeZoneAlias(device.timeZone)}
       onSelect={timeZone =>
         navigation.popTo(formRoute, {timeZone}, {merge: true})
       }

@@ -1,42 +1,74 @@
 import type {Currency} from '../../types/api.generated';
 import {removeCaseAndAccents} from '../text';
+import {findTimeZone} from './timeZones';
 
 export interface PickerOption {
   value: string;
   title: string;
   subtitle: string | undefined;
+  /** Follows the subtitle in the list. */
+  detail?: string;
+  /** Searched, but not shown. */
+  keywords?: string[];
 }
 
 export function toCurrencyOption({code, name}: Currency): PickerOption {
   return {value: code, title: name, subtitle: code};
 }
 
-/** Splits an IANA name such as `America/New_York` into its city and its region. */
-export function toTimeZoneOption(timeZone: string): PickerOption {
-  const segments = timeZone.replace(/_/g, ' ').split('/');
-  const [city = timeZone, ...regions] = segments.reverse();
+/** Describes an IANA name such as `America/New_York` by its city and its country. */
+export function toTimeZoneOption(name: string): PickerOption {
+  const timeZone = findTimeZone(name);
+  const value = timeZone?.name ?? name;
   return {
-    value: timeZone,
-    title: city,
-    subtitle: regions.length > 0 ? regions.join(', ') : undefined,
+    value,
+    title: value.replace(/^.*\//, '').replace(/_/g, ' '),
+    subtitle: timeZone?.countryName,
+    keywords: timeZone && [
+      timeZone.alternativeName,
+      ...timeZone.mainCities,
+      ...timeZone.group,
+    ],
   };
 }
 
-/** "Euro (EUR)", "Berlin (Europe)". */
+/** "Euro (EUR)", "Berlin (Germany)". */
 export function formatOption({title, subtitle}: PickerOption): string {
   return subtitle === undefined ? title : `${title} (${subtitle})`;
 }
 
-/** Keeps the options that contain every word of `searchText`, ignoring case and accents. */
+function splitWords(text: string): string[] {
+  return removeCaseAndAccents(text.trim()).split(/[\s,/_]+/);
+}
+
+/**
+ * Keeps the options that contain every word of `searchText`, ignoring case and accents.
+ * An exact title or subtitle comes first, so that "India" precedes "Indian Ocean".
+ */
 export function searchOptions(
   options: readonly PickerOption[],
   searchText: string,
 ): PickerOption[] {
-  const words = removeCaseAndAccents(searchText).split(/[\s,]+/);
-  return options.filter(option => {
-    const optionText = removeCaseAndAccents(`${option.title} ${option.value}`);
+  const words = splitWords(searchText);
+  const matches = options.filter(({title, subtitle, value, keywords = []}) => {
+    const optionText = removeCaseAndAccents(
+      [title, subtitle, value, ...keywords].join(' '),
+    );
     return words.every(word => optionText.includes(word));
   });
+  return moveToFront(matches, ({title, subtitle = title}) =>
+    [title, subtitle].some(text => splitWords(text).join() === words.join()),
+  );
+}
+
+function moveToFront(
+  options: PickerOption[],
+  isMoved: (option: PickerOption) => boolean,
+): PickerOption[] {
+  return [
+    ...options.filter(isMoved),
+    ...options.filter(option => !isMoved(option)),
+  ];
 }
 
 /** Puts the options of `pinnedValues` first, and orders each part by title. */
@@ -48,11 +80,7 @@ export function sortOptions(
   const sortedOptions = [...options].sort((left, right) =>
     left.title.toLowerCase() < right.title.toLowerCase() ? -1 : 1,
   );
-  const isPinned = ({value}: PickerOption) => pinnedValues.includes(value);
-  return [
-    ...sortedOptions.filter(isPinned),
-    ...sortedOptions.filter(option => !isPinned(option)),
-  ];
+  return moveToFront(sortedOptions, ({value}) => pinnedValues.includes(value));
 }
 
 /** Returns `deviceValue` unless the server is known not to offer it. */

@@ -1,5 +1,6 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
+import {advanceDashboard} from '../../domain/dashboard/advanceDashboard';
 import type {OutboxItem} from '../../domain/outbox/outbox';
 import {toUnsentView} from '../../domain/outbox/outboxViews';
 import {mergeUnsentIntoDashboard} from '../../domain/transactions/transactionLists';
@@ -42,8 +43,18 @@ export const selectUnsentViews = createSelector(
   entries => Object.values(entries).map(item => getUnsentView(item)),
 );
 
+const selectCurrentDashboard = createSelector(
+  [
+    (state: RootState) => state.offlineCache.dashboard,
+    (state: RootState) => state.today,
+    (state: RootState) => state.offlineCache.firstPage,
+  ],
+  (dashboard, today, firstPage) =>
+    dashboard && advanceDashboard(dashboard, today, firstPage?.items ?? []),
+);
+
 export const selectDashboardView = createSelector(
-  [(state: RootState) => state.offlineCache.dashboard, selectUnsentViews],
+  [selectCurrentDashboard, selectUnsentViews],
   (dashboard, unsentViews) =>
     dashboard &&
     mergeUnsentIntoDashboard(

@@ -5,7 +5,7 @@ use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::models::{Settings, UpdateSettingsRequest};
-use super::queries;
+use super::{queries, utc_offsets};
 use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::identity::{AdminUser, CurrentUser};
@@ -38,6 +38,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(get_settings, update_settings))
         .routes(routes!(list_currencies))
         .routes(routes!(list_time_zones))
+        .merge(utc_offsets::build_router())
 }
 
 /// Returns the school's settings.
@@ -127,8 +128,11 @@ async fn apply_update(
     tag = "settings",
     responses((status = OK, body = Vec<Currency>)),
 )]
-async fn list_currencies(_user: CurrentUser) -> Json<Vec<Currency>> {
-    Json(list_current_currencies())
+async fn list_currencies(
+    State(state): State<AppState>,
+    _user: CurrentUser,
+) -> ApiResult<Json<Vec<Currency>>> {
+    Ok(Json(list_current_currencies(&state.pool).await?))
 }
 
 /// Lists the time zones that a school can choose.
