@@ -40,6 +40,7 @@ const ERROR_STATUSES: Partial<Record<ErrorCode, number>> = {
   stale_state: 409,
   body_too_large: 413,
   file_too_large: 413,
+  receipt_missing: 410,
   unsupported_media_type: 415,
   rate_limited: 429,
   internal_error: 500,

@@ -1,6 +1,7 @@
 //! The command line.
 
 use std::io::{IsTerminal, stdin};
+use std::path::PathBuf;
 use std::sync::Arc;
 
 use anyhow::{Context, ensure};
@@ -12,9 +13,10 @@ use tracing_subscriber::EnvFilter;
 
 use crate::clock::{Clock, SystemClock};
 use crate::config::{Config, Environment};
+use crate::files::storage::MediaStorage;
 use crate::identity::{Role, operator};
 use crate::state::AppState;
-use crate::{database, openapi, server};
+use crate::{database, files, openapi, server};
 
 const DEFAULT_LOG_FILTER: &str = "warn,ledgerline_server=info,tower_http=info";
 
@@ -41,6 +43,8 @@ pub enum Command {
         #[arg(long)]
         email: String,
     },
+    /// Name each entry whose receipt is missing or has the wrong size
+    VerifyMedia,
     /// Print the OpenAPI document
     PrintOpenapi,
 }
@@ -60,6 +64,11 @@ impl Command {
                 operator::reset_password(&pool, &email, read_password()?, SystemClock.now())
                     .await?;
                 println!("Changed the password of {email}");
+            }
+            Self::VerifyMedia => {
+                let media_directory: PathBuf = environment.parse_required("MEDIA_DIRECTORY")?;
+                let pool = database::connect_and_migrate(&environment).await?;
+                files::verify_media(&pool, &MediaStorage::new(&media_directory)).await?;
             }
             Self::PrintOpenapi => println!("{}", openapi::build_document().to_pretty_json()?),
         }

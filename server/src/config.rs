@@ -4,7 +4,7 @@ use std::collections::HashMap;
 use std::ffi::OsString;
 use std::fmt::Display;
 use std::net::SocketAddr;
-use std::num::NonZeroU64;
+use std::num::NonZeroU16;
 use std::path::PathBuf;
 use std::str::FromStr;
 use std::time::Duration;
@@ -16,6 +16,7 @@ use url::Url;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
 pub const DEFAULT_REQUEST_TIMEOUT: Duration = Duration::from_secs(5);
+const DEFAULT_IDLE_TIMEOUT: Duration = Duration::from_mins(1);
 
 // Not `Debug`: `jwt_secret` and `smtp_url` must never reach a log.
 pub struct Config {
@@ -27,6 +28,8 @@ pub struct Config {
     pub mail_from: Mailbox,
     pub support_email: Mailbox,
     pub request_timeout: Duration,
+    /// The time that a client has to send a request's headers, or to read more of a response.
+    pub idle_timeout: Duration,
     pub cors_allowed_origins: Vec<HttpUrl>,
     pub passkey_allowed_origins: Vec<HttpUrl>,
     pub apple_app_id: Option<String>,
@@ -44,10 +47,9 @@ impl Config {
             smtp_url: environment.parse_required("SMTP_URL")?,
             mail_from: environment.parse_required("MAIL_FROM")?,
             support_email: environment.parse_required("SUPPORT_EMAIL")?,
-            request_timeout: environment
-                .parse_optional::<NonZeroU64>("REQUEST_TIMEOUT_SECONDS")?
-                .map(NonZeroU64::get)
-                .map_or(DEFAULT_REQUEST_TIMEOUT, Duration::from_secs),
+            request_timeout: environment.parse_request_timeout()?,
+            idle_timeout: environment
+                .parse_seconds("IDLE_TIMEOUT_SECONDS", DEFAULT_IDLE_TIMEOUT)?,
             cors_allowed_origins: environment.parse_list("CORS_ALLOWED_ORIGINS")?,
             passkey_allowed_origins: environment.parse_list("PASSKEY_ALLOWED_ORIGINS")?,
             apple_app_id: environment.parse_optional("APPLE_APP_ID")?,
@@ -79,6 +81,15 @@ impl Environment {
     pub fn parse_required<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<T> {
         self.parse_optional(name)?
             .with_context(|| format!("{name} is not set"))
+    }
+
+    pub fn parse_request_timeout(&self) -> anyhow::Result<Duration> {
+        self.parse_seconds("REQUEST_TIMEOUT_SECONDS", DEFAULT_REQUEST_TIMEOUT)
+    }
+
+    fn parse_seconds(&self, name: &str, default: Duration) -> anyhow::Result<Duration> {
+        let seconds = self.parse_optional::<NonZeroU16>(name)?;
+        Ok(seconds.map_or(default, |seconds| Duration::from_secs(seconds.get().into())))
     }
 
     fn parse_optional<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Option<T>> {

@@ -29,6 +29,7 @@ pub enum ErrorCode {
     StaleState,
     BodyTooLarge,
     FileTooLarge,
+    ReceiptMissing,
     UnsupportedMediaType,
     InvalidValue,
     AmountOutOfRange,
@@ -115,6 +116,8 @@ pub enum ApiError {
     BodyTooLarge { max_bytes: usize },
     #[error("the file exceeds {max_bytes} bytes")]
     FileTooLarge { max_bytes: usize },
+    #[error("the attachment's file is missing from the media directory or has the wrong size")]
+    ReceiptMissing,
     #[error("{0}")]
     UnsupportedMediaType(String),
     #[error("{message}")]
@@ -177,6 +180,7 @@ impl ApiError {
             Self::StaleState(_) => (Status::CONFLICT, Code::StaleState),
             Self::BodyTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::BodyTooLarge),
             Self::FileTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::FileTooLarge),
+            Self::ReceiptMissing => (Status::GONE, Code::ReceiptMissing),
             Self::UnsupportedMediaType(_) => {
                 (Status::UNSUPPORTED_MEDIA_TYPE, Code::UnsupportedMediaType)
             }

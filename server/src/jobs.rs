@@ -2,22 +2,24 @@
 
 use std::time::Duration;
 
+use futures_util::future::BoxFuture;
 use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
+use uuid::Uuid;
 
-use crate::files::storage::{MediaStorage, run_blocking};
-use crate::identity;
 use crate::state::AppState;
+use crate::{files, identity};
 
 const MAIL_RETRY_INTERVAL: Duration = Duration::from_secs(10);
 const EXPIRY_INTERVAL: Duration = Duration::from_mins(1);
-const TEMPORARY_FILE_INTERVAL: Duration = Duration::from_hours(1);
+/// 03:30 UTC. An interval of a day would never elapse on a server that restarts daily.
+const SWEEP_SCHEDULE: &str = "0 30 3 * * *";
 
 pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedulerError> {
     let scheduler = JobScheduler::new().await?;
     let jobs = [
-        build_job(state, MAIL_RETRY_INTERVAL, retry_mail)?,
-        build_job(state, EXPIRY_INTERVAL, delete_expired_rows)?,
-        build_job(state, TEMPORARY_FILE_INTERVAL, remove_temporary_files)?,
+        Job::new_repeated_async(MAIL_RETRY_INTERVAL, bind_state(state, retry_mail))?,
+        Job::new_repeated_async(EXPIRY_INTERVAL, bind_state(state, delete_expired_rows))?,
+        Job::new_async(SWEEP_SCHEDULE, bind_state(state, sweep_media))?,
     ];
     for job in jobs {
         scheduler.add(job).await?;
@@ -36,18 +38,17 @@ async fn delete_expired_rows(state: AppState) {
     }
 }
 
-async fn remove_temporary_files(state: AppState) {
-    let storage = MediaStorage::new(&state.config.media_directory);
-    if let Err(error) = run_blocking(move || storage.remove_old_temporary_files()).await {
-        tracing::error!(?error, "cannot remove old temporary files");
+async fn sweep_media(state: AppState) {
+    if let Err(error) = files::sweep_media(&state).await {
+        tracing::error!(?error, "cannot sweep the media directory");
     }
 }
 
-fn build_job<F: Future<Output = ()> + Send + 'static>(
+/// Returns the scheduler's callback for `run_job`.
+fn bind_state<F: Future<Output = ()> + Send + 'static>(
     state: &AppState,
-    interval: Duration,
     run_job: fn(AppState) -> F,
-) -> Result<Job, JobSchedulerError> {
+) -> impl Fn(Uuid, JobScheduler) -> BoxFuture<'static, ()> + use<F> {
     let state = state.clone();
-    Job::new_repeated_async(interval, move |_, _| Box::pin(run_job(state.clone())))
+    move |_, _| Box::pin(run_job(state.clone()))
 }

@@ -3,6 +3,7 @@
 pub mod cli;
 pub mod clock;
 pub mod config;
+mod connection;
 pub mod database;
 pub mod error;
 pub mod extract;

@@ -7,7 +7,7 @@ use anyhow::anyhow;
 use axum::Router;
 use axum::extract::{MatchedPath, Request, State};
 use axum::http::{Extensions, HeaderMap, HeaderName, HeaderValue, StatusCode, Version, header};
-use axum::middleware::{Next, map_response};
+use axum::middleware::{Next, map_request, map_response};
 use axum::response::{IntoResponse, Response};
 use tower_http::LatencyUnit;
 use tower_http::catch_panic::CatchPanicLayer;
@@ -21,7 +21,10 @@ use tracing::{Level, Span};
 use crate::config::{Config, HttpUrl};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::read_body;
+use crate::files::{MISSING_RECEIPT_COUNT_HEADER, MISSING_RECEIPT_NUMBERS_HEADER};
 
+const REQUEST_ID_HEADER: &str = "x-request-id";
+const MAX_REQUEST_ID_BYTES: usize = 64;
 const CORS_PREFLIGHT_MAX_AGE: Duration = Duration::from_hours(1);
 /// Below this size, gzip's framing and headers cost more than it saves.
 const MIN_COMPRESSED_BYTES: u64 = 256;
@@ -61,6 +64,7 @@ pub fn add_shared_layers(router: Router, config: &Config) -> Router {
         .layer(trace_layer)
         .layer(PropagateRequestIdLayer::x_request_id())
         .layer(SetRequestIdLayer::x_request_id(MakeRequestUuid))
+        .layer(map_request(remove_invalid_request_id))
 }
 
 /// Allows `timeout` for receiving the body and again for the handler, which distinguishes a slow
@@ -89,9 +93,21 @@ pub async fn enforce_transfer_timeout(
         .map_err(|_| ApiError::RequestTimeout)
 }
 
+/// A request without an id gets a generated one, so the log never repeats an invalid one.
+async fn remove_invalid_request_id(mut request: Request) -> Request {
+    let is_valid = request.headers().get(REQUEST_ID_HEADER).is_some_and(|id| {
+        (1..=MAX_REQUEST_ID_BYTES).contains(&id.len())
+            && id.as_bytes().iter().all(u8::is_ascii_graphic)
+    });
+    if !is_valid {
+        request.headers_mut().remove(REQUEST_ID_HEADER);
+    }
+    request
+}
+
 /// Records the route's template, because a URI can contain search text or a media id.
 fn create_request_span(request: &Request) -> Span {
-    let request_id = request.headers().get("x-request-id");
+    let request_id = request.headers().get(REQUEST_ID_HEADER);
     // At the error level, the span accompanies errors whatever `RUST_LOG` filters out.
     tracing::error_span!(
         "request",
@@ -126,6 +142,10 @@ fn build_cors_layer(allowed_origins: &[HttpUrl]) -> CorsLayer {
         .allow_origin(origins)
         .allow_methods(AllowMethods::mirror_request())
         .allow_headers(AllowHeaders::mirror_request())
-        .expose_headers([header::CONTENT_DISPOSITION])
+        .expose_headers([
+            header::CONTENT_DISPOSITION,
+            MISSING_RECEIPT_COUNT_HEADER,
+            MISSING_RECEIPT_NUMBERS_HEADER,
+        ])
         .max_age(CORS_PREFLIGHT_MAX_AGE)
 }

@@ -2,9 +2,10 @@
 
 use std::time::Duration;
 
-use axum::serve::ListenerExt;
+use axum::serve::Listener;
 use tokio::net::TcpListener;
 
+use crate::connection::serve_connection;
 use crate::router::build_router;
 use crate::state::AppState;
 use crate::{jobs, live, mail};
@@ -29,16 +30,23 @@ pub async fn serve(state: AppState, listener: TcpListener) -> anyhow::Result<()>
     Ok(scheduler.shutdown().await?)
 }
 
-async fn serve_and_drain(state: &AppState, listener: TcpListener) -> std::io::Result<()> {
+async fn serve_and_drain(state: &AppState, mut listener: TcpListener) -> std::io::Result<()> {
     tracing::info!(address = %listener.local_addr()?, "listening");
-    let listener = listener.tap_io(|stream| {
-        if let Err(error) = stream.set_nodelay(true) {
-            tracing::debug!(%error, "cannot set TCP_NODELAY");
-        }
-    });
-    axum::serve(listener, build_router(state).into_make_service())
-        .with_graceful_shutdown(state.shutdown.clone().cancelled_owned())
-        .await?;
+    let router = build_router(state);
+    let shutdown = &state.shutdown;
+    // Unlike tokio's `accept`, axum's logs an error and retries.
+    while let Some((stream, _)) = shutdown
+        .run_until_cancelled(Listener::accept(&mut listener))
+        .await
+    {
+        let connection = serve_connection(state.clone(), router.clone(), stream);
+        state.tasks.spawn(async move {
+            if let Err(error) = connection.await {
+                tracing::debug!(error = format!("{error:#}"), "a connection failed");
+            }
+        });
+    }
+    drop(listener);
     state.tasks.close();
     state.tasks.wait().await;
     Ok(())

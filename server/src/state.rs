@@ -9,7 +9,7 @@ use webauthn_rs::Webauthn;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::identity::{PasswordHasher, SigningKeys, build_relying_party};
-use crate::live::LiveHub;
+use crate::live::{LiveHub, SocketLimits};
 use crate::mail::Mailer;
 
 /// A cheaply cloned handle to the resources that requests and background tasks share.
@@ -26,7 +26,8 @@ pub struct SharedState {
     pub relying_party: Option<Webauthn>,
     pub mailer: Mailer,
     pub live_hub: LiveHub,
-    /// The WebSockets and background tasks that a graceful shutdown waits for.
+    pub socket_limits: SocketLimits,
+    /// The connections, WebSockets and background tasks that a graceful shutdown waits for.
     pub tasks: TaskTracker,
     /// Cancelling this token starts a graceful shutdown.
     pub shutdown: CancellationToken,
@@ -40,6 +41,7 @@ impl AppState {
             relying_party: build_relying_party(&config)?,
             mailer: Mailer::new(&config)?,
             live_hub: LiveHub::default(),
+            socket_limits: SocketLimits::default(),
             tasks: TaskTracker::new(),
             shutdown: CancellationToken::new(),
             pool,

@@ -17,6 +17,7 @@ const FAILURE_CODES: Partial<Record<number, FailureCode>> = {
   // Probably a deactivation. The refresh that follows `unauthorized` receives the exact code.
   403: 'unauthorized',
   404: 'not_found',
+  410: 'receipt_missing',
   422: 'invalid_value',
   429: 'rate_limited',
   500: 'internal_error',

@@ -14,8 +14,12 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::middleware::enforce_transfer_timeout;
 use crate::state::AppState;
 
+pub use exports::missing_receipts::{MISSING_RECEIPT_COUNT_HEADER, MISSING_RECEIPT_NUMBERS_HEADER};
+pub use media::sweep::sweep_media;
+pub use media::verification::verify_media;
+
 /// The timeout allows for the largest receipt on a slow mobile connection.
-const TRANSFER_TIMEOUT: Duration = Duration::from_mins(10);
+pub const TRANSFER_TIMEOUT: Duration = Duration::from_mins(10);
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

@@ -15,6 +15,17 @@ use crate::error::{ApiError, ApiResult};
 /// Exceeds `TRANSFER_TIMEOUT`, so that no instance is still writing a file of this age.
 const MAX_TEMPORARY_FILE_AGE: Duration = Duration::from_hours(24);
 
+#[derive(Debug, thiserror::Error)]
+pub enum ReceiptDefect {
+    #[error("is missing")]
+    Missing,
+    #[error("has {actual_bytes} bytes instead of {expected_bytes}")]
+    WrongSize {
+        actual_bytes: u64,
+        expected_bytes: i32,
+    },
+}
+
 /// The methods perform blocking I/O; async code calls them through [`run_blocking`].
 #[derive(Clone)]
 pub struct MediaStorage {
@@ -66,17 +77,58 @@ impl MediaStorage {
         Ok(())
     }
 
+    pub fn find_receipt_defect(
+        &self,
+        media_public_id: Uuid,
+        expected_bytes: i32,
+    ) -> io::Result<Option<ReceiptDefect>> {
+        let metadata = ignore_not_found(fs::metadata(self.get_receipt_path(media_public_id)))?;
+        Ok(match metadata.map(|metadata| metadata.len()) {
+            None => Some(ReceiptDefect::Missing),
+            Some(actual_bytes) if i32::try_from(actual_bytes) == Ok(expected_bytes) => None,
+            Some(actual_bytes) => Some(ReceiptDefect::WrongSize {
+                actual_bytes,
+                expected_bytes,
+            }),
+        })
+    }
+
+    /// Skips any file whose name is not a UUID.
+    pub fn list_receipt_ids(&self) -> io::Result<Vec<Uuid>> {
+        let Some(entries) = ignore_not_found(fs::read_dir(&self.receipts_directory))? else {
+            return Ok(Vec::new());
+        };
+        let mut ids = Vec::new();
+        for entry in entries {
+            if let Ok(id) = Uuid::try_parse_ascii(entry?.file_name().as_encoded_bytes()) {
+                ids.push(id);
+            }
+        }
+        Ok(ids)
+    }
+
+    /// Also removes the thumbnail. Succeeds if another instance has removed the files.
+    pub fn remove_receipt(&self, media_public_id: Uuid) -> io::Result<()> {
+        ignore_not_found(fs::remove_file(self.get_thumbnail_path(media_public_id)))?;
+        ignore_not_found(fs::remove_file(self.get_receipt_path(media_public_id)))?;
+        Ok(())
+    }
+
     /// Removes the partial uploads of a killed process.
     pub fn remove_old_temporary_files(&self) -> io::Result<()> {
         let cutoff = SystemTime::now() - MAX_TEMPORARY_FILE_AGE;
         for entry in fs::read_dir(self.create_temporary_directory()?)? {
-            match remove_if_older(&entry?.path(), cutoff) {
-                // An upload finished, or another instance removed the file.
-                Err(error) if error.kind() == io::ErrorKind::NotFound => {}
-                result => result?,
-            }
+            // The file is absent if its upload finished, or another instance removed it.
+            ignore_not_found(remove_if_older(&entry?.path(), cutoff))?;
         }
         Ok(())
+    }
+}
+
+fn ignore_not_found<T>(result: io::Result<T>) -> io::Result<Option<T>> {
+    match result {
+        Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(None),
+        result => result.map(Some),
     }
 }
 

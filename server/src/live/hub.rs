@@ -11,6 +11,7 @@ use tokio::time::timeout;
 
 use super::change::{Change, NOTIFICATION_CHANNEL};
 use super::messages::{LiveMessage, LiveTopic};
+use crate::database::build_listener_pool;
 use crate::identity::CurrentUser;
 use crate::state::AppState;
 
@@ -154,7 +155,7 @@ async fn receive_change(listener: &mut PgListener) -> anyhow::Result<Change> {
 }
 
 async fn connect_listener(pool: &PgPool) -> sqlx::Result<PgListener> {
-    let mut listener = PgListener::connect_with(pool).await?;
+    let mut listener = PgListener::connect_with(&build_listener_pool(pool)).await?;
     listener.eager_reconnect(false);
     listener.listen(NOTIFICATION_CHANNEL).await?;
     Ok(listener)

@@ -8,11 +8,13 @@ use axum::extract::State;
 use axum::extract::ws::rejection::WebSocketUpgradeRejection;
 use axum::extract::ws::{CloseFrame, Message, WebSocket, WebSocketUpgrade, close_code};
 use axum::response::Response;
+use tokio::sync::broadcast::Receiver;
 use tokio::time::{Instant, interval_at, timeout};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::hub::LiveEvent;
 use super::messages::{LiveAuthentication, LiveMessage};
+use super::socket_limits::SocketGroup;
 use crate::error::{ApiError, ApiResult};
 use crate::identity::CurrentUser;
 use crate::state::AppState;
@@ -73,7 +75,7 @@ async fn open_live_socket(
 
 async fn run_socket(state: AppState, mut socket: WebSocket) {
     let CloseCode(code) = tokio::select! {
-        Err(code) = forward_events(&state, &mut socket) => code,
+        Err(code) = serve_socket(&state, &mut socket) => code,
         () = state.shutdown.cancelled() => CloseCode::GOING_AWAY,
     };
     let frame = CloseFrame {
@@ -86,13 +88,40 @@ async fn run_socket(state: AppState, mut socket: WebSocket) {
         .ok();
 }
 
-async fn forward_events(state: &AppState, socket: &mut WebSocket) -> Result<Infallible, CloseCode> {
+async fn serve_socket(state: &AppState, socket: &mut WebSocket) -> Result<Infallible, CloseCode> {
+    let (viewer, events) = state
+        .socket_limits
+        .acquire_slot(SocketGroup::Unauthenticated)
+        .run_until_evicted(authenticate_socket(state, socket))
+        .await
+        .ok_or(CloseCode::TRY_AGAIN_LATER)??;
+    state
+        .socket_limits
+        .acquire_slot(SocketGroup::User(viewer.id))
+        .run_until_evicted(forward_events(state, socket, viewer, events))
+        .await
+        .ok_or(CloseCode::TRY_AGAIN_LATER)?
+}
+
+async fn authenticate_socket(
+    state: &AppState,
+    socket: &mut WebSocket,
+) -> Result<(CurrentUser, Receiver<LiveEvent>), CloseCode> {
     let access_token = receive_access_token(socket)
         .await
         .ok_or(CloseCode::UNAUTHORIZED)?;
     // Subscribing before the session is read ensures that no revocation is missed.
-    let mut events = state.live_hub.subscribe();
-    let mut viewer = CurrentUser::from_access_token(state, &access_token).await?;
+    let events = state.live_hub.subscribe();
+    let viewer = CurrentUser::from_access_token(state, &access_token).await?;
+    Ok((viewer, events))
+}
+
+async fn forward_events(
+    state: &AppState,
+    socket: &mut WebSocket,
+    mut viewer: CurrentUser,
+    mut events: Receiver<LiveEvent>,
+) -> Result<Infallible, CloseCode> {
     send_message(socket, state.live_hub.build_ready_message(viewer)).await?;
 
     let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);

@@ -48,6 +48,8 @@ export const failures: Record<FailureCode, string> = {
   stale_state: 'Someone changed this in the meantime. Look at it again.',
   body_too_large: 'That’s too much text to send. Shorten it.',
   file_too_large: 'A receipt can be at most 10 MB.',
+  receipt_missing:
+    'This receipt’s file is missing from the school’s server. Ask whoever runs the server to restore it from a backup.',
   unsupported_media_type: 'A receipt must be a JPEG, PNG or PDF.',
   invalid_value: 'One of the details isn’t valid. Check them and try again.',
   amount_out_of_range: 'The amount is outside the allowed range.',

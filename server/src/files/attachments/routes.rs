@@ -1,5 +1,4 @@
-use axum::extract::multipart::MultipartRejection;
-use axum::extract::{DefaultBodyLimit, Multipart, State};
+use axum::extract::{DefaultBodyLimit, Request, State};
 use axum::http::StatusCode;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -44,12 +43,14 @@ async fn upload_attachment(
     user: CurrentUser,
     Path(id): Path<Uuid>,
     idempotency_key: IdempotencyKey,
-    multipart: Result<Multipart, MultipartRejection>,
+    request: Request,
 ) -> ApiResult<(StatusCode, Json<Attachment>)> {
     // The file is received first, so that a slow client holds no connection and no row lock.
     // Its error is reported later, so that access and replay take precedence over validation.
     let storage = MediaStorage::new(&state.config.media_directory);
-    let received_file = receive_file(storage.clone(), multipart?).await;
+    let received_file = receive_file(storage.clone(), request).await;
+    // The session may have ended during the transfer.
+    let user = CurrentUser::from_session(&state, user.session_id).await?;
 
     let write = WriteRequest {
         idempotency_key: idempotency_key.clone(),

@@ -9,18 +9,19 @@ use zip::{CompressionMethod, ZipWriter};
 use super::models::{ExportBatch, Receipt};
 use super::workbook::WorkbookWriter;
 use crate::error::{ApiError, ApiResult};
-use crate::files::attachments::models::build_file_name;
+use crate::files::media::verification::verify_receipt;
 use crate::files::storage::MediaStorage;
 
 /// Bounds the archive's directory, which stays in memory until the end.
 const MAX_RECEIPT_COUNT: usize = 50_000;
 
+/// Returns the receipts that were omitted because their files are missing.
 pub fn write_archive(
     output: &File,
     storage: &MediaStorage,
     mut workbook: WorkbookWriter,
     batches: impl Iterator<Item = ExportBatch>,
-) -> ApiResult<()> {
+) -> ApiResult<Vec<Receipt>> {
     let mut receipts = Vec::new();
     for batch in batches {
         workbook.add_transactions(&batch.transactions)?;
@@ -33,10 +34,32 @@ pub fn write_archive(
         }
     }
 
+    let (receipts, missing_receipts) =
+        partition_receipts(storage, receipts).map_err(ApiError::StorageUnavailable)?;
+
     let mut archive = ZipWriter::new(BufWriter::new(output));
     start_entry(&mut archive, "entries.xlsx").map_err(ApiError::StorageUnavailable)?;
-    workbook.write_to(&mut archive)?;
-    add_receipts_and_finish(archive, storage, receipts).map_err(ApiError::StorageUnavailable)
+    workbook.write_to(&mut archive, &missing_receipts)?;
+    add_receipts_and_finish(archive, storage, receipts).map_err(ApiError::StorageUnavailable)?;
+    Ok(missing_receipts)
+}
+
+/// Returns the intact receipts and the missing ones, each in order of transaction number.
+fn partition_receipts(
+    storage: &MediaStorage,
+    mut receipts: Vec<Receipt>,
+) -> io::Result<(Vec<Receipt>, Vec<Receipt>)> {
+    receipts.sort_by_key(|receipt| (receipt.transaction_number, receipt.position));
+    let (mut intact_receipts, mut missing_receipts) = (Vec::new(), Vec::new());
+    for receipt in receipts {
+        let number = receipt.transaction_number;
+        if verify_receipt(storage, number, receipt.media_public_id, receipt.bytes)? {
+            intact_receipts.push(receipt);
+        } else {
+            missing_receipts.push(receipt);
+        }
+    }
+    Ok((intact_receipts, missing_receipts))
 }
 
 fn add_receipts_and_finish(
@@ -45,11 +68,7 @@ fn add_receipts_and_finish(
     receipts: Vec<Receipt>,
 ) -> io::Result<()> {
     for receipt in receipts {
-        let stem = format!(
-            "receipts/{}-{}",
-            receipt.transaction_number, receipt.position
-        );
-        start_entry(&mut archive, &build_file_name(&stem, &receipt.mime))?;
+        start_entry(&mut archive, &receipt.get_archive_path())?;
         let mut file = File::open(storage.get_receipt_path(receipt.media_public_id))?;
         io::copy(&mut file, &mut archive)?;
     }

@@ -1,5 +1,6 @@
 mod archive;
 mod csv_file;
+pub mod missing_receipts;
 mod models;
 mod queries;
 mod reader;

@@ -1,9 +1,11 @@
 use std::collections::HashMap;
+use std::fs::File;
 
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use crate::files::attachments::models::build_file_name;
 use crate::ledger::categories::models::Category;
 use crate::ledger::transactions::models::Transaction;
 
@@ -54,6 +56,21 @@ pub struct Receipt {
     pub position: i64,
     pub media_public_id: Uuid,
     pub mime: String,
+    pub bytes: i32,
+}
+
+impl Receipt {
+    pub fn get_archive_path(&self) -> String {
+        let stem = format!("receipts/{}-{}", self.transaction_number, self.position);
+        build_file_name(&stem, &self.mime)
+    }
+}
+
+pub struct ExportFile {
+    /// An unnamed file, which the operating system removes once it is closed.
+    pub file: File,
+    /// Empty unless the format is `Zip`.
+    pub missing_receipts: Vec<Receipt>,
 }
 
 pub struct ExportBatch {

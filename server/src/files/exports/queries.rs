@@ -27,7 +27,7 @@ pub async fn list_receipts(
         .collect();
     sqlx::query_as!(
         Receipt,
-        r#"SELECT number AS transaction_number, media_public_id, mime,
+        r#"SELECT number AS transaction_number, media_public_id, mime, bytes,
             row_number() OVER (PARTITION BY number ORDER BY attachments.created_at) AS "position!"
         FROM attachments JOIN transactions ON transactions.id = transaction_id
         WHERE transaction_id = ANY($1)"#,

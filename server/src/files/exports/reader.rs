@@ -5,6 +5,8 @@ use tokio::sync::mpsc::Sender;
 
 use super::models::{ExportBatch, ExportFormat, ReferenceData};
 use super::queries::{list_receipts, load_user_names};
+use crate::database::raise_timeouts;
+use crate::files::TRANSFER_TIMEOUT;
 use crate::ledger::categories::queries::list_categories;
 use crate::ledger::pagination::PageRequest;
 use crate::ledger::payment_methods::queries::list_payment_methods;
@@ -20,9 +22,10 @@ pub struct SnapshotReader {
 
 impl SnapshotReader {
     pub async fn begin(pool: &PgPool) -> sqlx::Result<Self> {
-        let snapshot = pool
+        let mut snapshot = pool
             .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
             .await?;
+        raise_timeouts(&mut snapshot, TRANSFER_TIMEOUT).await?;
         Ok(Self { snapshot })
     }
 

@@ -1,16 +1,16 @@
-use std::fs::File;
 use std::io::Seek;
 use std::iter;
 
 use axum::extract::State;
-use axum::response::Response;
+use axum::response::{IntoResponse, Response};
 use tokio::sync::{Semaphore, mpsc};
 use utoipa::OpenApi;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::archive::write_archive;
 use super::csv_file::write_csv;
-use super::models::{ExportBatch, ExportFormat, ExportParameters, ReferenceData};
+use super::missing_receipts;
+use super::models::{ExportBatch, ExportFile, ExportFormat, ExportParameters, ReferenceData};
 use super::reader::SnapshotReader;
 use super::workbook::WorkbookWriter;
 use crate::error::{ApiError, ApiResult};
@@ -43,6 +43,10 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     responses((
         status = OK,
         description = "The file",
+        headers(
+            ("Missing-Receipt-Transaction-Count" = u32, description = "Present if an archive omits receipts: how many transactions are affected"),
+            ("Missing-Receipt-Transaction-Numbers" = String, description = "The lowest 10 numbers of those transactions, separated by commas"),
+        ),
         content(
             ("text/csv"),
             ("application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"),
@@ -59,9 +63,12 @@ async fn export_transactions(
     parameters.status.get_or_insert(TransactionStatus::Approved);
     let filter = TransactionFilter::parse(&user, parameters)?;
     // The file is complete before the response starts, so a failure cannot truncate the export.
-    let file = create_export_file(&state, &filter, format).await?;
+    let export = create_export_file(&state, &filter, format).await?;
     let file_name = format!("entries.{}", format.get_file_extension());
-    build_download_response(file.into(), format.get_mime(), &file_name).await
+    let response =
+        build_download_response(export.file.into(), format.get_mime(), &file_name).await?;
+    let headers = missing_receipts::build_headers(&export.missing_receipts);
+    Ok((headers, response).into_response())
 }
 
 /// Reads the next batch from the database while a blocking thread writes the previous one.
@@ -69,7 +76,7 @@ async fn create_export_file(
     state: &AppState,
     filter: &TransactionFilter,
     format: ExportFormat,
-) -> ApiResult<File> {
+) -> ApiResult<ExportFile> {
     let permit = EXPORT_PERMITS.acquire().await.map_err(ApiError::internal)?;
     let storage = MediaStorage::new(&state.config.media_directory);
     let mut reader = SnapshotReader::begin(&state.pool).await?;
@@ -85,17 +92,17 @@ async fn create_export_file(
     writer.await.map_err(ApiError::internal)?
 }
 
-/// Returns an unnamed file, which the operating system removes once it is closed.
 fn write_export_file(
     format: ExportFormat,
     storage: &MediaStorage,
     references: &ReferenceData,
     batches: impl Iterator<Item = ExportBatch>,
-) -> ApiResult<File> {
+) -> ApiResult<ExportFile> {
     let directory = storage
         .create_temporary_directory()
         .map_err(ApiError::StorageUnavailable)?;
     let mut file = tempfile::tempfile_in(directory).map_err(ApiError::StorageUnavailable)?;
+    let mut missing_receipts = Vec::new();
     match format {
         ExportFormat::Csv => {
             write_csv(&file, references, batches).map_err(ApiError::StorageUnavailable)?
@@ -105,13 +112,16 @@ fn write_export_file(
             for batch in batches {
                 workbook.add_transactions(&batch.transactions)?;
             }
-            workbook.write_to(&file)?;
+            workbook.write_to(&file, &[])?;
         }
         ExportFormat::Zip => {
             let workbook = WorkbookWriter::new(references, directory)?;
-            write_archive(&file, storage, workbook, batches)?;
+            missing_receipts = write_archive(&file, storage, workbook, batches)?;
         }
     }
     file.rewind().map_err(ApiError::StorageUnavailable)?;
-    Ok(file)
+    Ok(ExportFile {
+        file,
+        missing_receipts,
+    })
 }

@@ -4,13 +4,13 @@ use std::io::Write;
 use std::path::Path;
 
 use rust_xlsxwriter::{Format, FormatAlign, RowNum, Workbook, Worksheet, XlsxError};
+use zip::result::ZipError;
 
-use super::models::ReferenceData;
+use super::missing_receipts;
+use super::models::{Receipt, ReferenceData};
 use super::summary_sheet::Summary;
 use super::table::{COLUMNS, Cell, build_row};
-use super::workbook_formats::{
-    HEADER_ROW_HEIGHT, build_header_format, get_amount_pattern, set_print_layout,
-};
+use super::workbook_formats::{get_amount_pattern, write_table_header};
 use crate::error::{ApiError, ApiResult};
 use crate::ledger::transactions::models::Transaction;
 
@@ -28,7 +28,7 @@ impl<'a> WorkbookWriter<'a> {
         let mut workbook = Workbook::new();
         workbook.set_tempdir(temporary_directory)?;
         let mut sheet = workbook.new_worksheet_with_constant_memory()?;
-        write_header(&mut sheet)?;
+        write_table_header(sheet.set_name("Entries")?, &COLUMNS)?;
         Ok(Self {
             workbook,
             sheet,
@@ -70,35 +70,30 @@ impl<'a> WorkbookWriter<'a> {
         Ok(())
     }
 
-    pub fn write_to(mut self, output: impl Write + Send) -> ApiResult<()> {
+    pub fn write_to(
+        mut self,
+        output: impl Write + Send,
+        missing_receipts: &[Receipt],
+    ) -> ApiResult<()> {
         self.sheet
             .autofilter(0, 0, self.last_row, COLUMNS.len() as u16 - 1)?;
         self.workbook.push_worksheet(self.sheet);
         self.workbook
             .push_worksheet(self.summary.build_sheet(self.references)?);
+        if !missing_receipts.is_empty() {
+            self.workbook
+                .push_worksheet(missing_receipts::build_sheet(missing_receipts)?);
+        }
         Ok(self.workbook.save_to_writer(output)?)
     }
-}
-
-fn write_header(sheet: &mut Worksheet) -> Result<(), XlsxError> {
-    set_print_layout(sheet);
-    sheet
-        .set_name("Entries")?
-        .set_freeze_panes(1, 0)?
-        .set_repeat_rows(0, 0)?
-        .set_row_height(0, HEADER_ROW_HEIGHT)?;
-    for (column, (title, width)) in (0..).zip(COLUMNS) {
-        sheet
-            .set_column_width(column, width)?
-            .write_string_with_format(0, column, title, &build_header_format())?;
-    }
-    Ok(())
 }
 
 impl From<XlsxError> for ApiError {
     fn from(error: XlsxError) -> Self {
         match error {
-            XlsxError::IoError(cause) => Self::StorageUnavailable(cause),
+            XlsxError::IoError(cause) | XlsxError::ZipError(ZipError::Io(cause)) => {
+                Self::StorageUnavailable(cause)
+            }
             XlsxError::RowColumnLimitError => Self::invalid_value(
                 "format",
                 "a workbook holds at most 1048575 transactions; narrow `from` and `to`, or use csv",

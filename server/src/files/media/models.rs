@@ -18,6 +18,9 @@ pub struct MediaQuery {
 }
 
 pub struct MediaRecord {
+    pub media_public_id: Uuid,
     pub mime: String,
+    pub bytes: i32,
+    pub transaction_number: i32,
     pub created_by: Uuid,
 }

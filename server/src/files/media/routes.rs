@@ -1,12 +1,15 @@
+use std::fs::File;
+
 use axum::extract::State;
 use axum::http::header;
 use axum::response::{IntoResponse, Response};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::models::{MediaQuery, MediaSize};
+use super::models::{MediaQuery, MediaRecord, MediaSize};
 use super::queries;
 use super::thumbnail::load_thumbnail;
+use super::verification::verify_receipt;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Path, Query};
 use crate::files::attachments::models::build_file_name;
@@ -21,6 +24,8 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 }
 
 /// Downloads an attachment's file, as its transaction's creator or an admin.
+///
+/// Fails with 410 `receipt_missing` if the file is absent or has the wrong size.
 #[utoipa::path(
     get,
     path = "/media/{media_public_id}",
@@ -39,8 +44,7 @@ async fn download_media(
         .filter(|media| can_access_transaction(&user, media.created_by))
         .ok_or(ApiError::NotFound)?;
     let storage = MediaStorage::new(&state.config.media_directory);
-    let path = storage.get_receipt_path(media_public_id);
-    let file = run_blocking(move || std::fs::File::open(path)).await?;
+    let file = open_receipt(storage.clone(), &media).await?;
     match query.size {
         Some(MediaSize::Thumbnail) => {
             let thumbnail = load_thumbnail(storage, media_public_id, file, &media.mime).await?;
@@ -51,4 +55,20 @@ async fn download_media(
             build_download_response(file.into(), &media.mime, &file_name).await
         }
     }
+}
+
+async fn open_receipt(storage: MediaStorage, media: &MediaRecord) -> ApiResult<File> {
+    let &MediaRecord {
+        transaction_number,
+        media_public_id,
+        bytes,
+        ..
+    } = media;
+    let file = run_blocking(move || {
+        if !verify_receipt(&storage, transaction_number, media_public_id, bytes)? {
+            return Ok(None);
+        }
+        File::open(storage.get_receipt_path(media_public_id)).map(Some)
+    });
+    file.await?.ok_or(ApiError::ReceiptMissing)
 }

@@ -1,15 +1,18 @@
 use std::time::Duration;
 
+use futures_util::future::{join_all, try_join_all};
 use ledgerline_server::database::build_pool;
 use serde_json::json;
 use sqlx::PgPool;
 
 use super::database_proxy::{DatabaseProxy, LinkState};
+use super::fixtures::retry_until_success;
+use super::http_client::HttpClient;
 use crate::ledger::fixtures::TestSchool;
-use crate::support::{LiveSocket, TestApp, with_timeout};
+use crate::support::{LiveSocket, TestApp};
 
 fn build_app_behind_proxy(proxy: &DatabaseProxy) -> TestApp {
-    let pool = build_pool(proxy.connect_options.clone());
+    let pool = build_pool(proxy.connect_options.clone(), Duration::from_secs(5));
     TestApp::with_variables(pool, &[("REQUEST_TIMEOUT_SECONDS", "5")])
 }
 
@@ -33,13 +36,7 @@ async fn assert_requests_recover(pool: PgPool, outage: LinkState) {
     }
 
     proxy.set_state(LinkState::Connected);
-    // Retries as the app's outbox does: a broken connection fails once before the pool replaces it.
-    with_timeout(async {
-        while !send_creation().await.status.is_success() {
-            tokio::time::sleep(Duration::from_millis(100)).await;
-        }
-    })
-    .await;
+    retry_until_success(async || send_creation().await).await;
     assert_eq!(
         school.staff.get("/dashboard").await.json()["pending_count"],
         1
@@ -84,4 +81,22 @@ async fn live_updates_recover_after_closed_connections(pool: PgPool) {
 #[sqlx::test]
 async fn live_updates_recover_after_silent_connections(pool: PgPool) {
     assert_live_updates_recover(pool, LinkState::Silent).await;
+}
+
+#[sqlx::test]
+async fn busy_clients_recover_after_every_connection_in_use_goes_silent(pool: PgPool) {
+    let proxy = DatabaseProxy::start(&pool).await;
+    let school = TestSchool::new(pool).await;
+    let app = build_app_behind_proxy(&proxy);
+    let client = HttpClient::new(app.start_server().await.address, &school.staff);
+    retry_until_success(async || client.get("/health").await).await;
+    let acquisitions = (0..app.pool.options().get_max_connections()).map(|_| app.pool.acquire());
+    let connections = try_join_all(acquisitions).await.unwrap();
+
+    proxy.silence_open_connections();
+    drop(connections);
+
+    let send_read = async || client.get("/dashboard").await;
+    join_all((0..8).map(|_| retry_until_success(send_read))).await;
+    retry_until_success(async || client.get("/health").await).await;
 }

@@ -1,12 +1,13 @@
 //! A loopback proxy in front of the test database, whose connections a test can interrupt.
 
 use std::io;
+use std::sync::Arc;
 
 use sqlx::postgres::PgConnectOptions;
 use sqlx::{ConnectOptions, PgPool};
 use tokio::io::copy_bidirectional;
 use tokio::net::{TcpListener, TcpStream, UnixStream};
-use tokio::sync::watch;
+use tokio::sync::{Notify, watch};
 
 #[derive(Clone, Copy, PartialEq)]
 pub enum LinkState {
@@ -21,6 +22,7 @@ pub struct DatabaseProxy {
     /// Connects to the test database through the proxy.
     pub connect_options: PgConnectOptions,
     state: watch::Sender<LinkState>,
+    silence_signal: Arc<Notify>,
 }
 
 impl DatabaseProxy {
@@ -33,19 +35,28 @@ impl DatabaseProxy {
             .unwrap();
 
         let (state, receiver) = watch::channel(LinkState::Connected);
+        let silence_signal = Arc::new(Notify::new());
+        let connection_signal = silence_signal.clone();
         tokio::spawn(async move {
             while let Ok((client, _)) = listener.accept().await {
                 tokio::spawn(serve_connection(
                     client,
                     (*upstream).clone(),
                     receiver.clone(),
+                    connection_signal.clone(),
                 ));
             }
         });
         Self {
             connect_options: PgConnectOptions::from_url(&url).unwrap(),
             state,
+            silence_signal,
         }
+    }
+
+    /// Makes the open connections silent. New connections work.
+    pub fn silence_open_connections(&self) {
+        self.silence_signal.notify_waiters();
     }
 
     pub fn set_state(&self, state: LinkState) {
@@ -58,13 +69,17 @@ async fn serve_connection(
     mut client: TcpStream,
     upstream: PgConnectOptions,
     mut state: watch::Receiver<LinkState>,
+    silence_signal: Arc<Notify>,
 ) {
-    tokio::select! {
+    let is_silent = tokio::select! {
         biased;
-        _ = state.wait_for(|state| *state != LinkState::Connected) => {}
-        _ = relay_bytes(&mut client, &upstream) => {}
-    }
-    if *state.borrow() == LinkState::Silent {
+        () = silence_signal.notified() => true,
+        outage = state.wait_for(|state| *state != LinkState::Connected) => {
+            outage.is_ok_and(|state| *state == LinkState::Silent)
+        }
+        _ = relay_bytes(&mut client, &upstream) => false,
+    };
+    if is_silent {
         std::future::pending::<()>().await;
     }
 }

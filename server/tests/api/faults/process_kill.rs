@@ -2,15 +2,16 @@
 
 use std::time::Duration;
 
-use chrono::Utc;
 use futures_util::future::join_all;
 use reqwest::multipart::{Form, Part};
-use reqwest::{Client, RequestBuilder};
+use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use tokio::sync::Notify;
 use uuid::Uuid;
 
+use super::fixtures::create_school_at_system_time;
+use super::http_client::HttpClient;
 use super::server_process::ServerProcess;
 use crate::files::fixtures::build_jpeg;
 use crate::ledger::fixtures::{TestSchool, get_action_path};
@@ -36,8 +37,7 @@ enum AcknowledgedWrite {
 
 struct Workload<'a> {
     school: &'a TestSchool,
-    client: &'a Client,
-    server_url: &'a str,
+    client: HttpClient,
     first_submission: Notify,
 }
 
@@ -75,9 +75,7 @@ impl Workload<'_> {
     }
 
     fn build_post(&self, path: &str) -> RequestBuilder {
-        self.client
-            .post(format!("{}{path}", self.server_url))
-            .bearer_auth(&self.school.staff.access_token)
+        self.client.build_request(Method::POST, path)
     }
 }
 
@@ -87,23 +85,18 @@ async fn send_request(request: RequestBuilder) -> reqwest::Result<Value> {
     response.json().await
 }
 
-async fn write_until_killed(
-    school: &TestSchool,
-    client: &Client,
-    kill_delay: Duration,
-) -> Vec<AcknowledgedWrite> {
-    let ServerProcess { url, mut child } = ServerProcess::start(&school.app).await;
+async fn write_until_killed(school: &TestSchool, kill_delay: Duration) -> Vec<AcknowledgedWrite> {
+    let mut server = ServerProcess::start(&school.app).await;
     let workload = Workload {
         school,
-        client,
-        server_url: &url,
+        client: HttpClient::new(server.address, &school.staff),
         first_submission: Notify::new(),
     };
     let clients = join_all((0..CLIENT_COUNT).map(|_| workload.run_client()));
     let kill = async {
         with_timeout(workload.first_submission.notified()).await;
         tokio::time::sleep(kill_delay).await;
-        child.kill().await.unwrap();
+        server.child.kill().await.unwrap();
     };
     let (writes, ()) = tokio::join!(clients, kill);
     writes.into_iter().flatten().collect()
@@ -170,15 +163,13 @@ async fn assert_statuses_match_events(pool: &PgPool) {
 async fn a_killed_server_loses_no_acknowledged_write(pool: PgPool) {
     let kill_count =
         std::env::var("KILL_COUNT").map_or(DEFAULT_KILL_COUNT, |count| count.parse().unwrap());
-    // The server process checks access tokens against the system clock.
-    let school = TestSchool::with_time(pool.clone(), Utc::now()).await;
-    let client = Client::builder().no_proxy().build().unwrap();
+    let school = create_school_at_system_time(pool.clone()).await;
 
     let mut writes = Vec::new();
     for kill_index in 0..kill_count {
         // The delay varies, so that the kills interrupt different steps.
         let kill_delay = Duration::from_millis(kill_index * 37 % 200);
-        writes.extend(write_until_killed(&school, &client, kill_delay).await);
+        writes.extend(write_until_killed(&school, kill_delay).await);
     }
 
     println!("{kill_count} kills, {} acknowledged writes", writes.len());

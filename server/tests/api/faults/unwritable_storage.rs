@@ -1,8 +1,12 @@
 use std::fs;
 use std::path::PathBuf;
 
+use serde_json::json;
 use sqlx::PgPool;
 
+use super::fixtures::create_school_at_system_time;
+use super::http_client::HttpClient;
+use super::server_process::ServerProcess;
 use crate::files::fixtures::{
     JPEG, count_stored_files, get_media_path, upload_file, upload_file_with_key,
 };
@@ -58,4 +62,25 @@ async fn an_export_returns_storage_unavailable(pool: PgPool) {
     let response = school.admin.get("/exports/transactions?format=xlsx").await;
 
     response.assert_error(503, "storage_unavailable");
+}
+
+#[sqlx::test]
+async fn a_disk_that_fills_during_a_workbook_returns_storage_unavailable(pool: PgPool) {
+    let school = create_school_at_system_time(pool).await;
+    school.create_approved(json!({})).await;
+
+    // A write past the file size limit fails as on a full disk. Each limit interrupts another step.
+    for block_count in [0, 1, 4, 8, 12] {
+        let setup = format!("trap '' XFSZ; ulimit -f {block_count}");
+        let server = ServerProcess::start_with_setup(&school.app, &setup).await;
+        let client = HttpClient::new(server.address, &school.admin);
+
+        for format in ["xlsx", "zip"] {
+            let response = client
+                .get(&format!("/exports/transactions?format={format}"))
+                .await;
+
+            response.assert_error(503, "storage_unavailable");
+        }
+    }
 }

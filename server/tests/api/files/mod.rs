@@ -2,6 +2,7 @@ mod attachment_removal;
 mod csv_export;
 pub mod fixtures;
 mod media;
+mod sweep;
 mod thumbnails;
 mod uploads;
-mod workbook_export;
+pub mod workbook_export;

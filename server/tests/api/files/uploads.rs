@@ -1,13 +1,32 @@
+use std::convert::Infallible;
+
+use axum::body::Body;
+use axum::http::Method;
 use futures_util::future::join_all;
+use futures_util::stream;
 use serde_json::json;
 use sqlx::PgPool;
 
 use super::fixtures::{
     JPEG, PDF, PNG, build_jpeg, count_stored_files, upload_file, upload_file_with_key,
 };
-use crate::ledger::fixtures::{TestSchool, assert_fields, post_action};
+use crate::ledger::fixtures::{TestSchool, assert_fields, get_action_path, post_action};
+use crate::support::TestResponse;
 
 const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
+const PDF_MULTIPART_BODY: &str = "--boundary\r\n\
+    Content-Disposition: form-data; name=\"file\"\r\n\r\n%PDF-1.7\r\n--boundary--\r\n";
+
+async fn post_multipart_body(school: &TestSchool, body: Body) -> TestResponse {
+    let path = get_action_path(&school.create_draft().await, "attachments");
+    school
+        .staff
+        .request(Method::POST, &path)
+        .header("content-type", "multipart/form-data; boundary=boundary")
+        .body(body)
+        .send()
+        .await
+}
 
 #[sqlx::test]
 async fn the_content_determines_the_type(pool: PgPool) {
@@ -142,4 +161,34 @@ async fn only_the_creator_can_upload(pool: PgPool) {
     upload_file(&school.admin, &draft, JPEG)
         .await
         .assert_error(403, "forbidden");
+}
+
+#[sqlx::test]
+async fn a_field_before_the_file_is_ignored(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let other_field = "--boundary\r\nContent-Disposition: form-data; name=\"note\"\r\n\r\ntext\r\n";
+
+    let response =
+        post_multipart_body(&school, format!("{other_field}{PDF_MULTIPART_BODY}").into()).await;
+
+    assert_eq!(response.json()["mime"], "application/pdf");
+}
+
+#[sqlx::test]
+async fn an_upload_that_completes_after_a_deactivation_is_rejected(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let (admin, user_path) = (school.admin.clone(), format!("/users/{}", school.staff.id));
+    // The server polls the body only after it has authenticated the request.
+    let body = Body::from_stream(stream::once(async move {
+        admin
+            .patch(&user_path, json!({"active": false}))
+            .await
+            .assert_success();
+        Ok::<_, Infallible>(PDF_MULTIPART_BODY)
+    }));
+
+    let response = post_multipart_body(&school, body).await;
+
+    response.assert_error(403, "deactivated");
+    assert_eq!(count_stored_files(&school), 0);
 }
