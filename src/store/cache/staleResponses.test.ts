@@ -125,3 +125,43 @@ it('a next page takes one request while others add transactions, and keeps them'
   expect(result.current.data).toHaveLength(152);
   expect(network.listRequests('GET /transactions')).toHaveLength(1);
 });
+
+it('counts that changed during their request are requested again', async () => {
+  const {server, phone, network} = await renderOnLinkedPhone(1, useQueue);
+  const response = network.holdNextResponse('GET /dashboard');
+  await runUntilSettled(() => server.addTransaction(server.staff));
+  await runUntilSettled(() => server.addTransaction(server.staff));
+
+  await runUntilSettled(response.release);
+
+  expect(phone.state.offlineCache.dashboard?.pending_count).toBe(3);
+});
+
+it('a new duplicate also flags the transaction that is already in the queue', async () => {
+  const {server, result} = await renderOnLinkedPhone(1, useQueue);
+  const addStrings = () =>
+    server.addTransaction(server.staff, {description: 'Strings'});
+
+  await runUntilSettled(addStrings);
+  await runUntilSettled(addStrings);
+
+  expect(
+    result.current.data?.map(row => row.possible_duplicate?.number),
+  ).toEqual([undefined, 3, 2]);
+});
+
+it('a resubmitted transaction moves to the end of the queue', async () => {
+  const {server, result, oldest} = await renderOnLinkedPhone(3, useQueue);
+
+  for (const action of ['withdraw', 'submit']) {
+    server.advanceClock(1000);
+    server.requestAs(
+      server.staff,
+      'POST',
+      `/transactions/${oldest.id}/${action}`,
+    );
+  }
+  await act(waitUntilSettled);
+
+  expect(result.current.data?.map(row => row.number)).toEqual([2, 3, 1]);
+});
