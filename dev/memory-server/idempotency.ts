@@ -1,5 +1,5 @@
 import {ApiError} from './http';
-import type {UserContext} from './route';
+import {defineAdminRoute, type Route, type UserContext} from './route';
 
 /**
  * Builds a handler that runs `write` once per `Idempotency-Key`. A replay skips
@@ -29,4 +29,15 @@ export function makeIdempotent<Result>(
     }
     return completedWrite.buildBody();
   };
+}
+
+/** An admin's idempotent route, whose response is the value that `write` returned. */
+export function defineAdminWrite(
+  signature: string,
+  write: (context: UserContext) => object,
+): Route {
+  return defineAdminRoute(
+    signature,
+    makeIdempotent(write, (_context, result) => result),
+  );
 }

@@ -42,6 +42,8 @@ export interface ServerState {
   mediaFiles: MediaFile[];
   /** The completed writes, keyed by user id and `Idempotency-Key`. */
   completedWrites: Map<string, {transactionId?: string; buildBody(): object}>;
+  /** The user who last changed each field, keyed by the record's path and the field. */
+  fieldEditors: Map<string, User>;
 }
 
 type CategorySeed = [name: string, icon: CategoryIcon, color: CategoryColor];
@@ -101,5 +103,6 @@ export function createInitialState(): ServerState {
     statusEvents: [],
     mediaFiles: [],
     completedWrites: new Map(),
+    fieldEditors: new Map(),
   };
 }

@@ -1,15 +1,16 @@
 import {AppRegistry} from 'react-native';
 import {App} from '../../src/App';
-import {
-  TOUCH_GUARD_DURATION_MS,
-  TouchGuardDurationContext,
-} from '../../src/components/common/TouchGuard';
+import {TouchGuardDurationContext} from '../../src/components/common/TouchGuard';
+import {TOUCH_GUARD_DURATION_MS} from '../../src/styles/metrics';
+import {installAccessibilityEvents} from './accessibilityEvents';
 import {createBrowserPlatform} from './adapters/browserPlatform';
 import {PhoneFrame} from './PhoneFrame';
 import {readPreviewSetting} from './previewSettings';
 import './preview.css';
 
 const MAX_PHONE_WIDTH = 640;
+
+installAccessibilityEvents();
 
 const platform = createBrowserPlatform();
 const isWideWindow = window.innerWidth > MAX_PHONE_WIDTH;

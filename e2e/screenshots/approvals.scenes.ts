@@ -1,6 +1,7 @@
 import {DEMO_USERS} from '../../dev/demo/users';
 import {UserClient} from '../../dev/support/userClient';
 import {getDeviceToday, shiftDate} from '../../src/domain/dates';
+import type {ApprovalPage} from '../../src/types/api.generated';
 import {getButton, getScreenText, openTab} from '../pages/app';
 import {
   dragCard,
@@ -36,6 +37,19 @@ test('approvals and bulk review', async ({page}) => {
   await confirmReview(page, 'Approve');
   await expect(getScreenText(page, 'Nothing to review')).toBeVisible();
   await captureScreen(page, 'approvals/empty');
+});
+
+test('a review that another admin made first', async ({page, server}) => {
+  const otherAdmin = await server.addUser('Dana Lee', 'admin');
+  const {items} = await otherAdmin.get<ApprovalPage>('/approvals');
+  await signIn(page, DEMO_USERS.elena);
+  await openTab(page, 'Approvals');
+  await getButton(page, 'Reject: Open day flyers').click();
+  await page.getByRole('textbox', {name: 'Note'}).fill('Wrong amount');
+  await Promise.all(items.map(({id}) => otherAdmin.approveTransaction(id)));
+  await getSheetButton(page, 'Reject').click();
+  await expect(getScreenText(page, /^Dana Lee has already/)).toBeVisible();
+  await captureScreen(page, 'approvals/conflict');
 });
 
 test('approvals during a swipe', async ({page}) => {

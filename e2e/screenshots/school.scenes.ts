@@ -86,6 +86,10 @@ test('payment methods', async ({page}) => {
   await openSettingsRow(page, 'Payment methods');
   await captureScreen(page, 'payment-methods/filled');
 
+  await getButton(page, 'Reorder').click();
+  await captureScreen(page, 'payment-methods/reorder');
+
+  await goBack(page);
   await getButton(page, 'Edit Card').click();
   await captureScreen(page, 'payment-methods/edit');
 });

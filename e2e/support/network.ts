@@ -28,7 +28,21 @@ export async function failRequests(
   );
 }
 
-/** Reverts `stallRequests` and `failRequests`. */
+/** Lets matching writes reach the server, and drops their responses. */
+export async function loseWriteResponses(
+  page: Page,
+  pathPrefix: string,
+): Promise<void> {
+  await page.route(matchPathPrefix(pathPrefix), async route => {
+    if (route.request().method() === 'GET') {
+      return route.fallback();
+    }
+    await route.fetch();
+    return route.abort();
+  });
+}
+
+/** Reverts `stallRequests`, `failRequests` and `loseWriteResponses`. */
 export function restoreRequests(page: Page): Promise<void> {
   return page.unrouteAll({behavior: 'ignoreErrors'});
 }

@@ -10,7 +10,7 @@ import {confirmReview, getSheetButton} from '../pages/transactionDetail';
 import {expect, test} from '../support/fixtures';
 import {createFeeSeries} from '../support/transactionSeries';
 
-test('a transaction that changed after it was selected stays pending and is listed as skipped', async ({
+test('a transaction that changes during the confirmation stays pending and is listed as skipped', async ({
   page,
   admin,
   staff,
@@ -20,12 +20,12 @@ test('a transaction that changed after it was selected stays pending and is list
   await signIn(page, admin);
   await openTab(page, 'Approvals');
   await selectApprovals(page, ['Hall', 'Strings']);
+  await getButton(page, 'Approve selected').click();
   await staff.post(`/transactions/${changed.id}/withdraw`);
   await staff.patch(`/transactions/${changed.id}`, {amount_minor: 99900});
   await staff.submitTransaction(changed.id);
   await expect(getApprovalCard(page, 'Strings')).toContainText('$999.00');
 
-  await getButton(page, 'Approve selected').click();
   await getSheetButton(page, 'Approve').click();
 
   const resultSheet = page.getByRole('dialog', {name: '1 entry approved'});

@@ -1,7 +1,10 @@
 import {CloseBooksContainer} from '../containers/closing/CloseBooksContainer';
 import {CategoriesContainer} from '../containers/school/CategoriesContainer';
 import {CategoryFormContainer} from '../containers/school/CategoryFormContainer';
-import {CategoryOrderContainer} from '../containers/school/CategoryOrderContainer';
+import {
+  CategoryOrderContainer,
+  PaymentMethodOrderContainer,
+} from '../containers/school/orderContainers';
 import {PaymentMethodFormContainer} from '../containers/school/PaymentMethodFormContainer';
 import {PaymentMethodsContainer} from '../containers/school/PaymentMethodsContainer';
 import {
@@ -44,6 +47,7 @@ export type SettingsRouteParams = {
   CategoryOrder: {type: TransactionType};
   PaymentMethods: undefined;
   PaymentMethodForm: {paymentMethodId?: string};
+  PaymentMethodOrder: undefined;
   School: SchoolFormParams;
   SchoolSetup: SchoolFormParams;
   CurrencyPicker: PickerParams;
@@ -84,6 +88,7 @@ export const adminRoutes = (
     <Screen name="CategoryOrder" component={CategoryOrderContainer} />
     <Screen name="PaymentMethods" component={PaymentMethodsContainer} />
     <Screen name="PaymentMethodForm" component={PaymentMethodFormContainer} />
+    <Screen name="PaymentMethodOrder" component={PaymentMethodOrderContainer} />
     <Screen name="CloseBooks" component={CloseBooksContainer} />
     <Screen name="School" component={SchoolContainer} />
     {renderPickerRoutes('School')}

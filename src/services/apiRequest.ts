@@ -43,7 +43,7 @@ export type ApiRequest = AnyOperationRequest &
   };
 
 /** The argument of a mutation that is safe to retry. */
-export type Submission<Input> = Input & {submissionId: string};
+export type Submission<Input> = Input & {submissionId?: string};
 
 /** Substitutes `pathParams` into the `url` template. */
 export function expandPath({url, pathParams}: ApiRequest): string {

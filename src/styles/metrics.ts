@@ -16,3 +16,6 @@ export const sizes = {
   control: 52,
   touchTarget: 44,
 };
+
+/** Longer than the interval between the two taps of a double tap. */
+export const TOUCH_GUARD_DURATION_MS = 400;

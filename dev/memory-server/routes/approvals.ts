@@ -6,6 +6,7 @@ import type {
   Transaction,
 } from '../../../src/types/api.generated';
 import {ApiError, findById, parseBody} from '../http';
+import {defineAdminWrite} from '../idempotency';
 import {defineAdminRoute, type UserContext} from '../route';
 import {
   buildDetail,
@@ -90,6 +91,7 @@ function listApprovals(context: UserContext): ApprovalPage {
   return {
     items: items.map(transaction => ({
       ...transaction,
+      attachments: buildDetail(context, transaction).attachments,
       possible_duplicate: findPossibleDuplicate(context, transaction),
     })),
     next_cursor,
@@ -107,11 +109,11 @@ function listApprovals(context: UserContext): ApprovalPage {
 
 export const approvalRoutes = [
   defineAdminRoute('GET /approvals', listApprovals),
-  defineAdminRoute('POST /approvals/review', reviewInBulk),
-  defineAdminRoute('POST /transactions/{id}/approve', context =>
+  defineAdminWrite('POST /approvals/review', reviewInBulk),
+  defineAdminWrite('POST /transactions/{id}/approve', context =>
     reviewTransaction(context, 'approve'),
   ),
-  defineAdminRoute('POST /transactions/{id}/reject', context =>
+  defineAdminWrite('POST /transactions/{id}/reject', context =>
     reviewTransaction(context, 'reject'),
   ),
 ];

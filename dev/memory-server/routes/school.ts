@@ -9,7 +9,9 @@ import type {
   Settings,
 } from '../../../src/types/api.generated';
 import {ApiError, findById, parseBody} from '../http';
-import {defineAdminRoute, defineUserRoute, type UserContext} from '../route';
+import {defineAdminWrite} from '../idempotency';
+import {defineUserRoute, type UserContext} from '../route';
+import {applyChanges} from '../staleState';
 import {dateSchema, typeSchema} from './schemas';
 
 const nameSchema = z.object({
@@ -25,6 +27,7 @@ const newCategorySchema = nameSchema.extend({
   ...appearanceFields,
 });
 const categoryChangesSchema = changesSchema.extend(appearanceFields);
+const orderSchema = z.object({payment_method_ids: z.array(z.guid())});
 const settingsSchema = z
   .object({
     school_name: z.string().trim().min(1).max(MAX_TEXT_LENGTHS.schoolName),
@@ -65,14 +68,15 @@ function createCategory({state, request}: UserContext): Category {
   return category;
 }
 
-function updateCategory({state, request, params}: UserContext): Category {
+function updateCategory(context: UserContext): Category {
+  const {state, request, params} = context;
   const changes = parseBody(categoryChangesSchema, request);
   const category = findById(state.categories, params.id);
   const siblings = state.categories.filter(
     other => other !== category && other.type === category.type,
   );
   validateAgainstSiblings(changes, siblings, 'last_category');
-  return Object.assign(category, changes);
+  return applyChanges(context, category, changes);
 }
 
 function createPaymentMethod({state, request}: UserContext): PaymentMethod {
@@ -83,12 +87,22 @@ function createPaymentMethod({state, request}: UserContext): PaymentMethod {
   return paymentMethod;
 }
 
-function updatePaymentMethod({state, request, params}: UserContext) {
+function updatePaymentMethod(context: UserContext) {
+  const {state, request, params} = context;
   const changes = parseBody(changesSchema, request);
   const paymentMethod = findById(state.paymentMethods, params.id);
   const siblings = state.paymentMethods.filter(({id}) => id !== params.id);
   validateAgainstSiblings(changes, siblings, 'last_payment_method');
-  return Object.assign(paymentMethod, changes);
+  return applyChanges(context, paymentMethod, changes);
+}
+
+function reorderPaymentMethods({state, request}: UserContext) {
+  const {payment_method_ids: ids} = parseBody(orderSchema, request);
+  const firstMethods = ids.map(id => findById(state.paymentMethods, id));
+  state.paymentMethods = [
+    ...new Set([...firstMethods, ...state.paymentMethods]),
+  ];
+  return state.paymentMethods;
 }
 
 export function getCurrencyExponent(currency: string): number {
@@ -96,9 +110,10 @@ export function getCurrencyExponent(currency: string): number {
   return format.resolvedOptions().maximumFractionDigits ?? 2;
 }
 
-function updateSettings({state: {settings}, request}: UserContext): Settings {
-  const changes = parseBody(settingsSchema, request);
-  Object.assign(settings, changes);
+function updateSettings(context: UserContext): Settings {
+  const {settings} = context.state;
+  const changes = parseBody(settingsSchema, context.request);
+  applyChanges(context, settings, changes);
   settings.currency_exponent = getCurrencyExponent(settings.currency);
   settings.setup_completed ||= changes.school_name !== undefined;
   return settings;
@@ -106,11 +121,12 @@ function updateSettings({state: {settings}, request}: UserContext): Settings {
 
 export const schoolRoutes = [
   defineUserRoute('GET /categories', ({state}) => state.categories),
-  defineAdminRoute('POST /categories', createCategory),
-  defineAdminRoute('PATCH /categories/{id}', updateCategory),
+  defineAdminWrite('POST /categories', createCategory),
+  defineAdminWrite('PATCH /categories/{id}', updateCategory),
   defineUserRoute('GET /payment-methods', ({state}) => state.paymentMethods),
-  defineAdminRoute('POST /payment-methods', createPaymentMethod),
-  defineAdminRoute('PATCH /payment-methods/{id}', updatePaymentMethod),
+  defineAdminWrite('POST /payment-methods', createPaymentMethod),
+  defineAdminWrite('PATCH /payment-methods/{id}', updatePaymentMethod),
+  defineAdminWrite('PUT /payment-methods/order', reorderPaymentMethods),
   defineUserRoute('GET /settings', ({state}) => state.settings),
-  defineAdminRoute('PATCH /settings', updateSettings),
+  defineAdminWrite('PATCH /settings', updateSettings),
 ];

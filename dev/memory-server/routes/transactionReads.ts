@@ -47,6 +47,7 @@ function lookUpTransactions(context: UserContext): TransactionRecord[] {
     .filter(row => ids.includes(row.id))
     .map(row => ({
       ...row,
+      attachments: buildDetail(context, row).attachments,
       possible_duplicate: findPossibleDuplicate(context, row),
     }));
 }

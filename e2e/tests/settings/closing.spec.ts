@@ -14,8 +14,11 @@ import {
   openCloseBooks,
   reopenBooks,
 } from '../../pages/closing';
+import {completeSheet} from '../../pages/settings';
 import {signIn} from '../../pages/signIn';
+import {getSheetButton} from '../../pages/transactionDetail';
 import {expect, test} from '../../support/fixtures';
+import {loseWriteResponses, restoreRequests} from '../../support/network';
 
 const lastMonth = getPeriodRange(
   'month',
@@ -117,4 +120,49 @@ test('the history lists each closing and reopening with its actor, newest first'
     /Reopened all dates.*Elena Rossi/,
     /Closed through Mar 31, 2025.*Marcus Bell/,
   ]);
+});
+
+test("a stale closing names the other admin's closing instead of reopening it", async ({
+  page,
+  server,
+}) => {
+  const otherAdmin = await server.addUser('Marcus Bell', 'admin');
+  await openCloseBooks(page);
+  await getButton(page, /^Last day to close/).click();
+  await getButton(
+    page,
+    format(parseCalendarDate(lastMonth.from), 'd MMMM yyyy'),
+  ).click();
+  await getButton(page, /^Close through /).click();
+  await otherAdmin.updateSettings({closed_through_date: lastMonth.to});
+  await expect(getClosingStatus(page)).toContainText('Closed through');
+
+  await getSheetButton(page, 'Close the books').click();
+
+  await expect(
+    getScreenText(page, /^Marcus Bell has set the books to closed/),
+  ).toBeVisible();
+  expect(await otherAdmin.get('/settings')).toMatchObject({
+    closed_through_date: lastMonth.to,
+  });
+});
+
+test('a reopening retried after a lost response reopens one month', async ({
+  page,
+  admin,
+}) => {
+  await admin.updateSettings({closed_through_date: '2025-03-31'});
+  await openCloseBooks(page);
+  await loseWriteResponses(page, '/settings');
+  await getScreenText(page, 'Reopen the books').click();
+  await getSheetButton(page, 'Reopen').click();
+  await expect(getScreenText(page, /Check your network/)).toBeVisible();
+  await expect(getClosingStatus(page)).toContainText('Feb 28, 2025');
+  await restoreRequests(page);
+
+  await completeSheet(page, 'Reopen');
+
+  expect(await admin.get('/settings')).toMatchObject({
+    closed_through_date: '2025-02-28',
+  });
 });

@@ -52,3 +52,20 @@ for (const [decision, expectedStatus] of [
     await expect(getDetailHeader(page)).toContainText(expectedStatus);
   });
 }
+
+test('a focused multiline field stays visible when the viewport shrinks', async ({
+  page,
+  admin,
+  staff,
+}) => {
+  await staff.createTransaction();
+  await signIn(page, admin);
+  await openTransaction(page, 'Rent');
+  await getButton(page, 'Reject').tap();
+  const noteField = page.getByRole('textbox', {name: 'Note'});
+  await noteField.focus();
+
+  await page.setViewportSize(SHORT_VIEWPORT);
+
+  await expect(noteField).toBeInViewport({ratio: 1});
+});

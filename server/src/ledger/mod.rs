@@ -7,6 +7,7 @@ mod currencies;
 mod dashboard;
 mod dates;
 mod names;
+mod ordering;
 pub mod pagination;
 mod partial_update;
 pub mod payment_methods;

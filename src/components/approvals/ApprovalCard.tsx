@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {RowContext} from '../../domain/transactions/rowContext';
@@ -6,17 +6,20 @@ import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import type {TransactionReference} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import type {
+  Attachment,
   PendingTransaction,
   ReviewDecision,
 } from '../../types/api.generated';
 import {radii, sizes, spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
+import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Touchable, type TouchableProps} from '../common/Touchable';
 import {TransactionSummary} from '../transactions/TransactionSummary';
-import {ApprovalIndicators} from './ApprovalIndicators';
+import {ApprovalWarnings} from './ApprovalWarnings';
 import {SelectionIndicator} from './bulk/SelectionIndicator';
 import {DecisionButtons, DECISIONS} from './DecisionButtons';
+import {ReceiptButton} from './ReceiptButton';
 import {SwipeToReview} from './SwipeToReview';
 
 /** The horizontal offset of a `TransactionSummary`'s text. */
@@ -28,6 +31,8 @@ const PADDING = spacing.cardPadding - BORDER_WIDTH;
 export interface SharedApprovalCardProps {
   rowContext: RowContext;
   closedThroughDate: string | null;
+  renderThumbnail: (attachment: Attachment) => ReactNode;
+  onOpenAttachments: (attachments: Attachment[]) => void;
   onOpenTransaction: (reference: TransactionReference) => void;
   onReview: (transaction: PendingTransaction, decision: ReviewDecision) => void;
   onToggleSelected: (transaction: PendingTransaction) => void;
@@ -44,6 +49,8 @@ export const ApprovalCard = memo(function ApprovalCard({
   isSelected,
   rowContext,
   closedThroughDate,
+  renderThumbnail,
+  onOpenAttachments,
   onOpenTransaction,
   onReview,
   onToggleSelected,
@@ -54,6 +61,14 @@ export const ApprovalCard = memo(function ApprovalCard({
   const isSelecting = isSelected !== undefined;
   const category = rowContext.categoriesById.get(transaction.category_id);
   const date = formatRelativeDate(transaction.date);
+  const subject = transaction.description ?? category?.name;
+  const {attachments, possible_duplicate: duplicate} = transaction;
+  const [firstAttachment] = attachments;
+  const isClosed = isInClosedPeriod(transaction.date, closedThroughDate);
+  const detail =
+    transaction.type === 'expense' && !firstAttachment
+      ? t('approvals.noReceipt')
+      : rowContext.paymentMethodsById.get(transaction.payment_method_id)?.name;
   const startReview = (decision: ReviewDecision) =>
     onReview(transaction, decision);
   const toggleSelected = () => onToggleSelected(transaction);
@@ -106,24 +121,40 @@ export const ApprovalCard = memo(function ApprovalCard({
                   <SelectionIndicator isSelected={isSelected} />
                 ) : undefined
               }
-              detail={`${transaction.created_by_name} · ${date}`}
+              detail={detail}
             />
           </View>
-          <View style={[styles.footer, isSelecting && styles.shortFooter]}>
-            <ApprovalIndicators
-              transaction={transaction}
-              paymentMethodName={
-                rowContext.paymentMethodsById.get(transaction.payment_method_id)
-                  ?.name
-              }
-              isClosed={isInClosedPeriod(transaction.date, closedThroughDate)}
-              onOpenTransaction={onOpenTransaction}
-            />
-            {!isSelecting && (
-              <DecisionButtons
-                subject={transaction.description ?? category?.name}
-                onDecide={startReview}
+          {(duplicate !== null || isClosed) && (
+            <View style={styles.indented}>
+              <ApprovalWarnings
+                duplicate={duplicate}
+                isClosed={isClosed}
+                onOpenTransaction={onOpenTransaction}
               />
+            </View>
+          )}
+          <View style={styles.footer}>
+            <View style={[styles.origin, !firstAttachment && styles.indented]}>
+              {firstAttachment && (
+                <ReceiptButton
+                  subject={subject}
+                  attachmentCount={attachments.length}
+                  isDisabled={isSwiping}
+                  onPress={() => onOpenAttachments(attachments)}>
+                  {renderThumbnail(firstAttachment)}
+                </ReceiptButton>
+              )}
+              <View aria-hidden style={styles.byline}>
+                <AppText variant="caption" color="onSurfaceVariant">
+                  {transaction.created_by_name}
+                </AppText>
+                <AppText variant="caption" color="onSurfaceVariant">
+                  {date}
+                </AppText>
+              </View>
+            </View>
+            {!isSelecting && (
+              <DecisionButtons subject={subject} onDecide={startReview} />
             )}
           </View>
         </Card>
@@ -157,5 +188,14 @@ const useStyles = createThemedStyles(({colors}) => ({
     columnGap: 4,
     pointerEvents: 'box-none',
   },
-  shortFooter: {marginTop: -12, marginBottom: -6, marginStart: TEXT_OFFSET},
+  indented: {marginStart: TEXT_OFFSET, pointerEvents: 'box-none'},
+  origin: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    pointerEvents: 'box-none',
+  },
+  byline: {flexShrink: 1, pointerEvents: 'none'},
 }));

@@ -1,9 +1,10 @@
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {StyleSheet, type TextProps} from 'react-native';
 import {customText} from 'react-native-paper';
 import type {ColorName} from '../../styles/colors';
 import {useAppTheme} from '../../styles/theme';
 import type {TextVariant} from '../../styles/typography';
+import {MaxFontScaleContext} from './FixedBarTextScale';
 
 const PaperText = customText<TextVariant>();
 
@@ -25,9 +26,11 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const {colors} = useAppTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <PaperText
       variant={variant}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         {color: colors[color]},
         isCentered && styles.centered,

@@ -2,6 +2,7 @@ import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {radii, sizes} from '../../styles/metrics';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
+import {useTouchGuard} from './TouchGuard';
 
 interface TextLinkProps {
   label: string;
@@ -11,8 +12,12 @@ interface TextLinkProps {
 }
 
 export function TextLink({label, onPress, isMuted, style}: TextLinkProps) {
+  const isGuarded = useTouchGuard(label);
   return (
-    <Touchable onPress={onPress} style={[styles.link, style]}>
+    <Touchable
+      onPress={onPress}
+      disabled={isGuarded}
+      style={[styles.link, style]}>
       <AppText
         variant={isMuted ? 'caption' : 'control'}
         color={isMuted ? 'onSurfaceVariant' : 'primary'}

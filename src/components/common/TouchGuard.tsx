@@ -1,8 +1,6 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
-
-/** Longer than the interval between the two taps of a double tap. */
-export const TOUCH_GUARD_DURATION_MS = 400;
+import {TOUCH_GUARD_DURATION_MS} from '../../styles/metrics';
 
 export const TouchGuardDurationContext = createContext(TOUCH_GUARD_DURATION_MS);
 

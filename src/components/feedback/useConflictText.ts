@@ -3,8 +3,11 @@ import {conflicts} from '../../i18n/en/failures';
 import {useFormatters} from '../../i18n/formatters';
 import type {Conflict} from '../../types/api.generated';
 
-function hasText(field: string): field is keyof typeof conflicts.fields {
-  return field in conflicts.fields;
+function hasKey<Texts extends object>(
+  texts: Texts,
+  key: string | null,
+): key is keyof Texts & string {
+  return key !== null && key in texts;
 }
 
 /** Says who changed what. */
@@ -21,7 +24,10 @@ export function useConflictText(conflict: Conflict): string {
           date: formatDate(value, 'dayMonthYear'),
         });
   }
-  return hasText(field)
+  if (field === 'status' && hasKey(conflicts.statuses, value)) {
+    return t(`conflicts.statuses.${value}`, {name});
+  }
+  return hasKey(conflicts.fields, field)
     ? t(`conflicts.fields.${field}`, {name, value})
     : t('conflicts.otherField', {name});
 }

@@ -1,10 +1,11 @@
-import {useState, type Ref} from 'react';
+import {useContext, useEffect, useRef, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {useAppTheme} from '../../styles/theme';
 import {Icon, type IconName} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
 import {TextLink} from '../common/TextLink';
+import {SetFocusedFieldContext} from '../layout/FieldScrollView';
 import {useFieldStyles} from './fieldStyles';
 import {FieldLabel, FieldMessage} from './FieldText';
 
@@ -45,6 +46,16 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(SetFocusedFieldContext);
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    setFocusedField?.(fieldRef.current);
+    return () => setFocusedField?.(null);
+  }, [isFocused, setFocusedField]);
+
   return (
     <View style={fieldStyles.field}>
       {!isLabelHidden && (
@@ -54,6 +65,7 @@ export function TextField({
         </View>
       )}
       <View
+        ref={fieldRef}
         style={[
           fieldStyles.frame,
           isFocused && fieldStyles.focusedFrame,
@@ -106,6 +118,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   labelLink: {marginVertical: -13},
-  multiline: {minHeight: 76, textAlignVertical: 'top'},
+  // Longer text scrolls inside the field, so that the caret stays above the keyboard.
+  multiline: {minHeight: 76, maxHeight: 140, textAlignVertical: 'top'},
   revealButton: {marginHorizontal: -10},
 });

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
+import {FixedBarTextScale} from '../common/FixedBarTextScale';
 import {TouchGuard} from '../common/TouchGuard';
 
 const VERTICAL_PADDING = 12;
@@ -16,7 +17,7 @@ export function ScreenFooter({children}: {children: ReactNode}) {
         styles.footer,
         {paddingBottom: insets.bottom + VERTICAL_PADDING},
       ]}>
-      {children}
+      <FixedBarTextScale>{children}</FixedBarTextScale>{' '}
     </TouchGuard>
   );
 }

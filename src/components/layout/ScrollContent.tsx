@@ -1,9 +1,10 @@
 import type {ReactNode, Ref} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {PullToRefresh} from '../feedback/PullToRefresh';
+import {FieldScrollView} from './FieldScrollView';
 
 const OVERSCROLL_HEIGHT = 1000;
 /** `stickyHeader` follows the overscroll view and `header`. */
@@ -32,9 +33,8 @@ export function ScrollContent({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView
+    <FieldScrollView
       ref={ref}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       stickyHeaderIndices={stickyHeader ? [STICKY_HEADER_INDEX] : undefined}
       refreshControl={
@@ -52,7 +52,7 @@ export function ScrollContent({
         ]}>
         {children}
       </View>
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 

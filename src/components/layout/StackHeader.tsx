@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {sizes, spacing} from '../../styles/metrics';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
+import {FixedBarTextScale} from '../common/FixedBarTextScale';
 import {IconButton} from '../common/IconButton';
 
 interface StackHeaderProps {
@@ -35,14 +36,16 @@ export function StackHeader({
         color="onHeader"
         onPress={onBack}
       />
-      <AppText
-        variant="section"
-        color="onHeader"
-        role="heading"
-        isCentered
-        style={styles.title}>
-        {title}
-      </AppText>
+      <FixedBarTextScale>
+        <AppText
+          variant="section"
+          color="onHeader"
+          role="heading"
+          isCentered
+          style={styles.title}>
+          {title}
+        </AppText>
+      </FixedBarTextScale>
       <View style={styles.action}>{action}</View>
     </View>
   );

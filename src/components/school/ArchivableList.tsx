@@ -1,15 +1,9 @@
-import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListGroup} from '../layout/ListGroup';
 import {ListRow} from '../layout/ListRow';
 import {Section} from '../layout/Section';
+import {ItemIcon, type SchoolListItem} from './ItemIcon';
 import {RestoreButton} from './RestoreButton';
-
-interface ArchivableItem {
-  id: string;
-  name: string;
-  archived: boolean;
-}
 
 export interface ArchivableListActions<Item> {
   onEdit: (item: Item) => void;
@@ -18,30 +12,30 @@ export interface ArchivableListActions<Item> {
 
 interface ArchivableListProps<Item> extends ArchivableListActions<Item> {
   items: Item[];
-  /** The link beside the heading of the unarchived items. */
-  link?: ComponentProps<typeof Section>['link'];
-  renderIcon: (item: Item) => ReactNode;
+  onReorder: () => void;
 }
 
 /** Lists the active `items`, then the archived ones. */
-export function ArchivableList<Item extends ArchivableItem>({
+export function ArchivableList<Item extends SchoolListItem>({
   items,
-  link,
-  renderIcon,
+  onReorder,
   onEdit,
   onRestore,
 }: ArchivableListProps<Item>) {
   const {t} = useTranslation();
   const activeItems = items.filter(item => !item.archived);
   const archivedItems = items.filter(item => item.archived);
+  const reorderLink = {label: t('ordering.link'), onPress: onReorder};
   return (
     <>
-      <Section title={t('archive.inUse')} link={link}>
+      <Section
+        title={t('archive.inUse')}
+        link={activeItems.length > 1 ? reorderLink : undefined}>
         <ListGroup>
           {activeItems.map(item => (
             <ListRow
               key={item.id}
-              leading={renderIcon(item)}
+              leading={<ItemIcon item={item} />}
               title={item.name}
               aria-label={t('archive.editLabel', {name: item.name})}
               onPress={() => onEdit(item)}
@@ -55,7 +49,7 @@ export function ArchivableList<Item extends ArchivableItem>({
             {archivedItems.map(item => (
               <ListRow
                 key={item.id}
-                leading={renderIcon(item)}
+                leading={<ItemIcon item={item} />}
                 title={item.name}
                 trailing={
                   <RestoreButton

@@ -4,10 +4,17 @@ import {
   useEffectEvent,
   useId,
   useLayoutEffect,
+  useRef,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {Portal} from 'react-native-paper';
 import Animated, {
@@ -24,8 +31,10 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {radii, spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {AppText} from '../common/AppText';
+import {FixedBarTextScale} from '../common/FixedBarTextScale';
 import {TouchGuard} from '../common/TouchGuard';
 import {interceptBackButton} from '../feedback/interceptBackButton';
+import {FieldScrollView} from '../layout/FieldScrollView';
 import {RegisterSheetContext, TopSheetIdContext} from './SheetHost';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -33,8 +42,8 @@ const TRANSITION_DURATION_MS = 220;
 
 interface BottomSheetProps {
   title: string;
-  /** Uses `title` only as the accessible name, for content that renders a heading. */
-  isTitleHidden?: boolean;
+  /** A heading that scrolls with the content. `title` is then only the accessible name. */
+  introduction?: ReactNode;
   /** The content, which scrolls on overflow. */
   children: ReactNode;
   /** Actions that stay visible below the content and above the keyboard. */
@@ -66,7 +75,7 @@ export function BottomSheet(props: BottomSheetProps) {
 
 function SheetLayout({
   title,
-  isTitleHidden,
+  introduction,
   children,
   footer,
   isCovered,
@@ -90,6 +99,17 @@ function SheetLayout({
       dragDistance.set(withTiming(0));
     },
   });
+
+  // A screen reader cannot focus the heading until the sheet has slid onto the screen.
+  const headingRef = useRef<View>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (headingRef.current && !isCovered) {
+        AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+      }
+    }, TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isCovered]);
 
   return (
     <TouchGuard
@@ -123,20 +143,30 @@ function SheetLayout({
           <GestureDetector gesture={dragGesture}>
             <View style={styles.dragArea}>
               <View style={styles.handle} />
-              {!isTitleHidden && (
-                <AppText variant="heading" role="heading">
-                  {title}
-                </AppText>
+              {!introduction && (
+                <View ref={headingRef} accessible role="heading">
+                  <FixedBarTextScale>
+                    <AppText variant="heading">{title}</AppText>
+                  </FixedBarTextScale>
+                </View>
               )}
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FieldScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
+            {introduction && (
+              <View ref={headingRef} accessible>
+                {introduction}
+              </View>
+            )}
             {children}
-          </ScrollView>
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          </FieldScrollView>
+          {footer !== undefined && (
+            <View style={styles.footer}>
+              <FixedBarTextScale>{footer}</FixedBarTextScale>
+            </View>
+          )}
         </Animated.View>
       </Animated.View>
     </TouchGuard>

@@ -16,6 +16,7 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** A conflict disables the confirmation, because what the sheet describes is out of date. */
   failure?: ApiFailure | null;
   /** Replaces the Cancel button. */
   secondaryAction?: {label: string; onPress: () => void};
@@ -51,7 +52,14 @@ export function ConfirmSheet({
   return (
     <BottomSheet
       title={title}
-      isTitleHidden
+      introduction={
+        <Introduction
+          icon={icon}
+          tint={isDestructive ? tones.danger : undefined}
+          title={title}
+          message={message}
+        />
+      }
       onDismiss={dismissWhenIdle}
       footer={
         <>
@@ -60,6 +68,7 @@ export function ConfirmSheet({
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'filled'}
             isLoading={isLoading}
+            isDisabled={failure?.conflict !== undefined}
             onPress={onConfirm}
           />
           <Button
@@ -69,12 +78,6 @@ export function ConfirmSheet({
           />
         </>
       }>
-      <Introduction
-        icon={icon}
-        tint={isDestructive ? tones.danger : undefined}
-        title={title}
-        message={message}
-      />
       {children}
     </BottomSheet>
   );

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ApiFailure} from '../../domain/failure';
@@ -17,7 +17,10 @@ export interface NoteSheetProps {
   children: ReactNode;
   noteLabel: string;
   notePlaceholder: string;
+  /** Fills the note while it is empty. */
   initialNote?: string;
+  /** Renders another sheet in this one's place, and keeps the note meanwhile. */
+  renderReplacement?: (requestDismissal: () => void) => ReactNode;
   confirmLabel: string;
   isDestructive: boolean;
   failure: ApiFailure | null;
@@ -34,6 +37,7 @@ export function NoteSheet({
   noteLabel,
   notePlaceholder,
   initialNote = '',
+  renderReplacement,
   confirmLabel,
   isDestructive,
   failure,
@@ -42,9 +46,17 @@ export function NoteSheet({
   onDismiss,
 }: NoteSheetProps) {
   const {t} = useTranslation();
-  const {control, getValues} = useForm({defaultValues: {note: initialNote}});
+  const {control, getValues, setValue} = useForm({
+    defaultValues: {note: initialNote},
+  });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const getNote = () => getValues('note').trim() || undefined;
+
+  useEffect(() => {
+    if (getValues('note') === '') {
+      setValue('note', initialNote);
+    }
+  }, [getValues, setValue, initialNote]);
 
   function requestDismissal() {
     if (isSubmitting) {
@@ -66,6 +78,9 @@ export function NoteSheet({
       />
     );
   }
+  if (renderReplacement) {
+    return renderReplacement(requestDismissal);
+  }
   return (
     <BottomSheet
       title={title}
@@ -84,6 +99,7 @@ export function NoteSheet({
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'filled'}
               isLoading={isSubmitting}
+              isDisabled={failure?.conflict !== undefined}
               onPress={() => onConfirm(getNote())}
             />
           </ButtonRow>

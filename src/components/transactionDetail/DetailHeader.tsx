@@ -7,6 +7,7 @@ import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
 import {LargeFigure} from '../common/LargeFigure';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {useChangeAnnouncement} from '../feedback/useAnnouncement';
 import {StackHeaderExtension} from '../layout/StackHeader';
 import {StatusBadge} from '../transactions/StatusBadge';
 
@@ -23,6 +24,7 @@ export function DetailHeader({
 }: DetailHeaderProps) {
   const {t} = useTranslation();
   const {formatTransactionAmount} = useFormatters();
+  useChangeAnnouncement(t(`statuses.${transaction.display_status}`));
   return (
     <StackHeaderExtension>
       <View testID="transaction-header">
@@ -34,7 +36,7 @@ export function DetailHeader({
         <AppText color="onHeader" isCentered>
           {subtitle}
         </AppText>
-        <View aria-live="polite" style={styles.badges}>
+        <View style={styles.badges}>
           <StatusBadge status={transaction.display_status} />
           {isPeriodClosed && (
             <Badge

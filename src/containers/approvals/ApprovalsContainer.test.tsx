@@ -68,3 +68,24 @@ test('going offline replaces the queue with "Needs connection"', async () => {
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Approve: Hall')).toBeNull();
 });
+
+test('a thumbnail opens the receipt', async () => {
+  const server = createTestServer();
+  const {id} = server.addTransaction(server.staff, {is_draft: true});
+  const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
+  server.requestAs(
+    server.staff,
+    'POST',
+    `/transactions/${id}/attachments`,
+    jpeg,
+  );
+  server.requestAs(server.staff, 'POST', `/transactions/${id}/submit`);
+  await renderSignedInApp('admin', server);
+  fireEvent.press(await screen.findByLabelText('Approvals, 1 waiting'));
+
+  fireEvent.press(await screen.findByLabelText('Open receipt: Rent'));
+
+  expect(
+    await screen.findByRole('heading', {name: /^Receipt/}),
+  ).toBeOnTheScreen();
+});

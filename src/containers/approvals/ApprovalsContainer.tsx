@@ -1,18 +1,18 @@
-import {useCallback, useState, useTransition} from 'react';
-import {showFailureToast} from '../../components/feedback/toast';
-import {MAX_SELECTION_SIZE} from '../../domain/approvals/selection';
+import {useCallback, useState} from 'react';
+import {toAttachmentView} from '../../domain/attachments/attachments';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
-import {useErrorReporter} from '../../hooks/useErrorReporter';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
+import type {TabRouteProps} from '../../navigation/routes';
 import {ApprovalsScreen} from '../../screens/approvals/ApprovalsScreen';
 import type {
+  Attachment,
   PendingTransaction,
   ReviewDecision,
 } from '../../types/api.generated';
 import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
+import {AttachmentPreviewContainer} from '../attachments/AttachmentPreviewContainer';
 import {BulkReviewContainer, type BulkReview} from './BulkReviewContainer';
 import {ReviewSheetContainer} from './ReviewSheetContainer';
-import {useApprovalQueue} from '../../hooks/approvals/useApprovalQueue';
 import {useSelection} from '../../hooks/approvals/useSelection';
 
 interface Review {
@@ -20,15 +20,21 @@ interface Review {
   decision: ReviewDecision;
 }
 
-export function ApprovalsContainer() {
+function renderThumbnail(attachment: Attachment) {
+  return (
+    <AttachmentPreviewContainer
+      attachment={toAttachmentView(attachment)}
+      size="thumbnail"
+    />
+  );
+}
+
+export function ApprovalsContainer({navigation}: TabRouteProps<'Approvals'>) {
   const rowContext = useRowContext();
-  const reportError = useErrorReporter('selectAll');
   const closedThroughDate =
     useOfflineQuery('settings').data?.closed_through_date ?? null;
   const openTransaction = useOpenTransaction();
-  const {selection, creatorId, ...selectionActions} = useSelection();
-  const {loadOldest, ...queueProps} = useApprovalQueue(creatorId);
-  const [isSelectingAll, startSelectingAll] = useTransition();
+  const {selection, actions: selectionActions, ...queueProps} = useSelection();
   const [review, setReview] = useState<Review | null>(null);
   const [bulkReview, setBulkReview] = useState<BulkReview | null>(null);
 
@@ -38,16 +44,14 @@ export function ApprovalsContainer() {
     [],
   );
 
-  function selectAll() {
-    // The loaded rows are selected at once, at the versions on screen.
-    selectionActions.addTransactions(queueProps.query.data ?? []);
-    startSelectingAll(() =>
-      loadOldest(MAX_SELECTION_SIZE).then(
-        selectionActions.addTransactions,
-        (error: unknown) => showFailureToast(reportError(error)),
-      ),
-    );
-  }
+  const openAttachments = useCallback(
+    (attachments: Attachment[]) =>
+      navigation.navigate('AttachmentViewer', {
+        attachments: attachments.map(toAttachmentView),
+        initialIndex: 0,
+      }),
+    [navigation],
+  );
 
   return (
     <>
@@ -56,15 +60,15 @@ export function ApprovalsContainer() {
         rowContext={rowContext}
         closedThroughDate={closedThroughDate}
         selection={selection}
-        creatorId={creatorId}
-        isSelectingAll={isSelectingAll}
         onOpenTransaction={openTransaction}
+        renderThumbnail={renderThumbnail}
+        onOpenAttachments={openAttachments}
         onReview={startReview}
         onStartSelection={selectionActions.startSelection}
         onEndSelection={selectionActions.endSelection}
         onToggleSelected={selectionActions.toggleSelected}
         onSelectCreator={selectionActions.setCreatorId}
-        onSelectAll={selectAll}
+        onSelectAll={() => void selectionActions.selectAll()}
         onReviewSelection={decision =>
           setBulkReview(selection && {selection, decision})
         }

@@ -46,12 +46,17 @@ export function BulkReviewContainer({
   const describeResult = (result: BulkReviewResult) =>
     t(`bulkReview.results.${decision}`, {count: result.reviewed_ids.length});
 
-  async function sendReview(note: string | undefined) {
+  async function sendReview(note: string | undefined, submissionId: string) {
     const items = [...selection.values()].map(({id, version}) => ({
       id,
       expected_version: version,
     }));
-    const result = await reviewTransactions({decision, note, items}).unwrap();
+    const result = await reviewTransactions({
+      decision,
+      note,
+      items,
+      submissionId,
+    }).unwrap();
     onReviewed();
     if (result.skipped.length > 0) {
       setPartialResult(result);
@@ -88,11 +93,14 @@ export function BulkReviewContainer({
       title={t(`bulkReview.titles.${decision}`, {count: selection.size})}
       failure={failure}
       isSubmitting={isSubmitting}
-      onConfirm={note => submitRequest(() => sendReview(note))}
+      onConfirm={note =>
+        submitRequest(submissionId => sendReview(note, submissionId))
+      }
       onDismiss={closeUnlessSubmitting}>
       <SelectionSummary
         selection={selection}
         decision={decision}
+        paymentMethodsById={rowContext.paymentMethodsById}
         closedThroughDate={closedThroughDate}
       />
     </ReviewSheet>

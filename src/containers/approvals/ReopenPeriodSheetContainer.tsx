@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {EARLIEST_DATE, shiftDate} from '../../domain/dates';
+import {useClosedThroughDateChange} from '../../hooks/school/useClosedThroughDateChange';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useSubmission} from '../../hooks/useSubmission';
 import {useFormatters} from '../../i18n/formatters';
-import {useUpdateSettingsMutation} from '../../store/school/schoolApi';
 
 interface ReopenPeriodSheetContainerProps {
   /** The date of the transaction that cannot be approved. */
@@ -23,14 +23,17 @@ export function ReopenPeriodSheetContainer({
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
   const settings = useOfflineQuery('settings');
-  const [updateSettings] = useUpdateSettingsMutation();
+  const setClosedThroughDate = useClosedThroughDateChange(
+    settings.data?.closed_through_date ?? null,
+  );
   const {submitRequest, isSubmitting, failure} = useSubmission();
   const textValues = {date: formatShortDate(date)};
 
-  async function reopenPeriod() {
-    await updateSettings({
-      closed_through_date: date > EARLIEST_DATE ? shiftDate(date, -1) : null,
-    }).unwrap();
+  async function reopenPeriod(submissionId: string) {
+    await setClosedThroughDate(
+      date > EARLIEST_DATE ? shiftDate(date, -1) : null,
+      submissionId,
+    );
     await settings.refetch();
     showSuccessToast(t('review.closedPeriod.reopened', textValues));
   }

@@ -1,31 +1,23 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ReviewSheet} from '../../components/approvals/ReviewSheet';
-import {
-  showErrorToast,
-  showSuccessToast,
-} from '../../components/feedback/toast';
-import {toApiFailure, type FailureCode} from '../../domain/failure';
+import {showSuccessToast} from '../../components/feedback/toast';
+import {getReviewConflict} from '../../domain/approvals/reviewConflict';
+import {ApiError, toApiFailure} from '../../domain/failure';
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {ReviewDecision} from '../../types/api.generated';
 import {useReviewTransactionMutation} from '../../store/approvals/approvalsApi';
+import {transactionsApi} from '../../store/transactions/transactionsApi';
 import {ReopenPeriodSheetContainer} from './ReopenPeriodSheetContainer';
 import {SheetSummaryContainer} from './SheetSummaryContainer';
-
-/** Repeating the request cannot resolve these failures. */
-const CONFLICT_CODES: FailureCode[] = [
-  'status_conflict',
-  'version_conflict',
-  'not_found',
-];
 
 interface ReviewSheetContainerProps {
   transaction: LocalTransaction & {id: string};
   decision: ReviewDecision;
-  /** Called after a review, a conflict or a dismissal. */
+  /** Called after a review or a dismissal. */
   onClose: () => void;
 }
 
@@ -38,10 +30,11 @@ export function ReviewSheetContainer(props: ReviewSheetContainerProps) {
   const [isRedating, setIsRedating] = useState(false);
   const settings = useOfflineQuery('settings');
   const [reviewTransaction] = useReviewTransactionMutation();
+  const [fetchTransaction] = transactionsApi.useLazyGetTransactionQuery();
   const {submitRequest, isSubmitting, failure} = useSubmission();
   const decision = isRedating ? 'reject' : props.decision;
 
-  async function sendReview(note: string | undefined) {
+  async function sendReview(note: string | undefined, submissionId: string) {
     const {id, version} = transaction;
     try {
       await reviewTransaction({
@@ -49,44 +42,49 @@ export function ReviewSheetContainer(props: ReviewSheetContainerProps) {
         decision,
         note,
         expected_version: version,
+        submissionId,
       }).unwrap();
       showSuccessToast(t(`review.${decision}.done`));
       onClose();
     } catch (error) {
-      const {code} = toApiFailure(error);
-      if (CONFLICT_CODES.includes(code)) {
-        showErrorToast(t(`review.${decision}.conflict`), t(`failures.${code}`));
-        onClose();
-      } else if (code === 'period_closed') {
-        // The books were closed meanwhile. The new settings select the sheet that reopens them.
-        await settings.refetch();
-      } else {
+      const {code, status} = toApiFailure(error);
+      if (code === 'status_conflict' || code === 'version_conflict') {
+        const conflict = getReviewConflict(await fetchTransaction(id).unwrap());
+        throw new ApiError({code, status, conflict});
+      }
+      if (code !== 'period_closed') {
         throw error;
       }
+      // The books were closed meanwhile. The new settings select the sheet that reopens them.
+      await settings.refetch();
     }
   }
 
-  const closedThroughDate = settings.data?.closed_through_date ?? null;
-  if (
-    decision === 'approve' &&
-    isInClosedPeriod(transaction.date, closedThroughDate)
-  ) {
+  function renderReopenSheet(requestDismissal: () => void) {
     return (
       <ReopenPeriodSheetContainer
         date={transaction.date}
         onRejectInstead={() => setIsRedating(true)}
-        onClose={onClose}
+        onClose={requestDismissal}
       />
     );
   }
+
+  const closedThroughDate = settings.data?.closed_through_date ?? null;
+  const isPeriodClosed =
+    decision === 'approve' &&
+    isInClosedPeriod(transaction.date, closedThroughDate);
   return (
     <ReviewSheet
       decision={decision}
       title={t(`review.${decision}.title`)}
       initialNote={isRedating ? t('review.closedPeriod.note') : undefined}
+      renderReplacement={isPeriodClosed ? renderReopenSheet : undefined}
       failure={failure}
       isSubmitting={isSubmitting}
-      onConfirm={note => submitRequest(() => sendReview(note))}
+      onConfirm={note =>
+        submitRequest(submissionId => sendReview(note, submissionId))
+      }
       onDismiss={onClose}>
       <SheetSummaryContainer transaction={transaction} />
     </ReviewSheet>

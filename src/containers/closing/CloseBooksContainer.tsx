@@ -12,10 +12,15 @@ import {
   useGetClosingPreviewQuery,
   useListClosingEventsQuery,
 } from '../../store/closing/closingApi';
+import type {ClosingPreview} from '../../types/api.generated';
 import {CloseBooksSheet, ReopenBooksSheet} from './closingSheets';
 import {PendingSectionContainer} from './PendingSectionContainer';
 
-type Dialog = 'date_picker' | 'close_books' | 'reopen_books';
+/** A sheet keeps the data that it opened with, so that a live update cannot change what it confirms. */
+type Dialog =
+  | {name: 'date_picker'}
+  | {name: 'close_books'; preview: ClosingPreview}
+  | {name: 'reopen_books'; closedThroughDate: string};
 
 export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
   const {t} = useTranslation();
@@ -43,12 +48,6 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
     await Promise.all(queries.map(query => query.refetch()));
   }
 
-  /** Pins the date, so that another admin's closing cannot change what the sheet confirms. */
-  function openClosingSheet() {
-    setChosenDate(closingDate);
-    setDialog('close_books');
-  }
-
   return (
     <>
       <CloseBooksScreen
@@ -63,12 +62,17 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
             <PendingSectionContainer preview={preview} />
           )
         }
-        onChooseDate={() => setDialog('date_picker')}
-        onCloseBooks={openClosingSheet}
-        onReopen={() => setDialog('reopen_books')}
+        onChooseDate={() => setDialog({name: 'date_picker'})}
+        onCloseBooks={() =>
+          preview && setDialog({name: 'close_books', preview})
+        }
+        onReopen={() =>
+          closedThroughDate &&
+          setDialog({name: 'reopen_books', closedThroughDate})
+        }
         onBack={() => navigation.goBack()}
       />
-      {dialog === 'date_picker' && closableRange && (
+      {dialog?.name === 'date_picker' && closableRange && (
         <DatePicker
           title={t('closing.dateLabel')}
           date={closingDate ?? closableRange.to}
@@ -81,12 +85,12 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
           onDismiss={dismissDialog}
         />
       )}
-      {dialog === 'close_books' && preview?.through === chosenDate && (
-        <CloseBooksSheet preview={preview} onDismiss={dismissDialog} />
+      {dialog?.name === 'close_books' && (
+        <CloseBooksSheet preview={dialog.preview} onDismiss={dismissDialog} />
       )}
-      {dialog === 'reopen_books' && closedThroughDate !== null && (
+      {dialog?.name === 'reopen_books' && (
         <ReopenBooksSheet
-          closedThroughDate={closedThroughDate}
+          closedThroughDate={dialog.closedThroughDate}
           onDismiss={dismissDialog}
         />
       )}

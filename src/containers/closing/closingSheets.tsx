@@ -6,16 +6,11 @@ import {
   getDateAfterReopening,
   type ReopenScope,
 } from '../../domain/closing/closing';
+import {shiftDate} from '../../domain/dates';
+import {useClosedThroughDateChange} from '../../hooks/school/useClosedThroughDateChange';
 import {useFormatters} from '../../i18n/formatters';
 import type {ClosingPreview} from '../../types/api.generated';
-import {useUpdateSettingsMutation} from '../../store/school/schoolApi';
 import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
-
-function useSetClosedThroughDate() {
-  const [updateSettings] = useUpdateSettingsMutation();
-  return (date: string | null) =>
-    updateSettings({closed_through_date: date}).unwrap();
-}
 
 interface CloseBooksSheetProps {
   preview: ClosingPreview;
@@ -25,8 +20,10 @@ interface CloseBooksSheetProps {
 export function CloseBooksSheet({preview, onDismiss}: CloseBooksSheetProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const setClosedThroughDate = useSetClosedThroughDate();
-  const {through, pending_count: pendingCount} = preview;
+  const {from, through, pending_count: pendingCount} = preview;
+  const setClosedThroughDate = useClosedThroughDateChange(
+    from && shiftDate(from, -1),
+  );
   return (
     <ConfirmRequestSheet
       icon="lock-outline"
@@ -35,7 +32,7 @@ export function CloseBooksSheet({preview, onDismiss}: CloseBooksSheetProps) {
       })}
       message={t('closing.closeMessage')}
       confirmLabel={t('closing.title')}
-      sendRequest={() => setClosedThroughDate(through)}
+      sendRequest={submissionId => setClosedThroughDate(through, submissionId)}
       successMessage={t('closing.closed')}
       successDetail={t('closing.closedDetail')}
       onDismiss={onDismiss}>
@@ -54,7 +51,7 @@ export function ReopenBooksSheet({
   onDismiss,
 }: ReopenBooksSheetProps) {
   const {t} = useTranslation();
-  const setClosedThroughDate = useSetClosedThroughDate();
+  const setClosedThroughDate = useClosedThroughDateChange(closedThroughDate);
   const [scope, setScope] = useState<ReopenScope>('last_month');
   return (
     <ConfirmRequestSheet
@@ -62,8 +59,11 @@ export function ReopenBooksSheet({
       title={t('closing.reopenTitle')}
       message={t('closing.reopenMessage')}
       confirmLabel={t('closing.reopenConfirm')}
-      sendRequest={() =>
-        setClosedThroughDate(getDateAfterReopening(closedThroughDate, scope))
+      sendRequest={submissionId =>
+        setClosedThroughDate(
+          getDateAfterReopening(closedThroughDate, scope),
+          submissionId,
+        )
       }
       successMessage={t('closing.reopened')}
       onDismiss={onDismiss}>

@@ -8,7 +8,7 @@ interface ArchiveRowContainerProps {
   label: string;
   /** The name of the category or payment method. */
   name: string;
-  archiveItem: () => Promise<unknown>;
+  archiveItem: (submissionId: string) => Promise<unknown>;
 }
 
 export function ArchiveRowContainer({

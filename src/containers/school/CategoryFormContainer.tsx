@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import type {CategoryFormValues} from '../../components/school/CategoryStyleFields';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
+import {useRecordEdit} from '../../hooks/useRecordEdit';
 import type {AppRouteProps} from '../../navigation/routes';
 import {CategoryFormScreen} from '../../screens/school/CategoryFormScreen';
 import {
@@ -20,18 +21,30 @@ export function CategoryFormContainer({route}: AppRouteProps<'CategoryForm'>) {
   const [createCategory] = useCreateCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();
 
-  async function saveCategory(values: CategoryFormValues) {
-    const request = categoryId
-      ? updateCategory({id: categoryId, ...values})
-      : createCategory({type, ...values});
-    await request.unwrap();
+  const {initialValues, saveChanges} = useRecordEdit({
+    name: category?.name ?? '',
+    icon: category?.icon ?? 'music_note',
+    color: category?.color ?? 'indigo',
+  });
+
+  async function saveCategory(
+    values: CategoryFormValues,
+    submissionId: string,
+  ) {
+    if (categoryId) {
+      await saveChanges(values, changes =>
+        updateCategory({id: categoryId, ...changes, submissionId}).unwrap(),
+      );
+    } else {
+      await createCategory({type, ...values, submissionId}).unwrap();
+    }
     showSuccessToast(t('categories.saved'));
   }
 
   const {formProps, closeForm} = useFormRoute(saveCategory);
 
-  async function archiveCategory(id: string) {
-    await updateCategory({id, archived: true}).unwrap();
+  async function archiveCategory(id: string, submissionId: string) {
+    await updateCategory({id, archived: true, submissionId}).unwrap();
     closeForm();
   }
 
@@ -40,12 +53,15 @@ export function CategoryFormContainer({route}: AppRouteProps<'CategoryForm'>) {
       {...formProps}
       type={type}
       category={category}
+      initialValues={initialValues}
       archiveRow={
         category && (
           <ArchiveRowContainer
             label={t('categories.archive')}
             name={category.name}
-            archiveItem={() => archiveCategory(category.id)}
+            archiveItem={submissionId =>
+              archiveCategory(category.id, submissionId)
+            }
           />
         )
       }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
+import {useRecordEdit} from '../../hooks/useRecordEdit';
 import type {AppRouteProps} from '../../navigation/routes';
 import {PaymentMethodFormScreen} from '../../screens/school/PaymentMethodFormScreen';
 import type {CreatePaymentMethodRequest} from '../../types/api.generated';
@@ -21,19 +22,30 @@ export function PaymentMethodFormContainer({
   );
   const [createPaymentMethod] = useCreatePaymentMethodMutation();
   const [updatePaymentMethod] = useUpdatePaymentMethodMutation();
+  const {saveChanges} = useRecordEdit({name: paymentMethod?.name ?? ''});
 
-  async function savePaymentMethod(values: CreatePaymentMethodRequest) {
-    const request = paymentMethodId
-      ? updatePaymentMethod({id: paymentMethodId, ...values})
-      : createPaymentMethod(values);
-    await request.unwrap();
+  async function savePaymentMethod(
+    values: CreatePaymentMethodRequest,
+    submissionId: string,
+  ) {
+    if (paymentMethodId) {
+      await saveChanges(values, changes =>
+        updatePaymentMethod({
+          id: paymentMethodId,
+          ...changes,
+          submissionId,
+        }).unwrap(),
+      );
+    } else {
+      await createPaymentMethod({...values, submissionId}).unwrap();
+    }
     showSuccessToast(t('paymentMethods.saved'));
   }
 
   const {formProps, closeForm} = useFormRoute(savePaymentMethod);
 
-  async function archivePaymentMethod(id: string) {
-    await updatePaymentMethod({id, archived: true}).unwrap();
+  async function archivePaymentMethod(id: string, submissionId: string) {
+    await updatePaymentMethod({id, archived: true, submissionId}).unwrap();
     closeForm();
   }
 
@@ -46,7 +58,9 @@ export function PaymentMethodFormContainer({
           <ArchiveRowContainer
             label={t('paymentMethods.archive')}
             name={paymentMethod.name}
-            archiveItem={() => archivePaymentMethod(paymentMethod.id)}
+            archiveItem={submissionId =>
+              archivePaymentMethod(paymentMethod.id, submissionId)
+            }
           />
         )
       }

@@ -23,6 +23,7 @@ export function PaymentMethodsContainer({
         navigation.navigate('PaymentMethodForm', {paymentMethodId: id})
       }
       onRestore={({id}) => updatePaymentMethod({id, archived: false}).unwrap()}
+      onReorder={() => navigation.navigate('PaymentMethodOrder')}
       onBack={() => navigation.goBack()}
     />
   );

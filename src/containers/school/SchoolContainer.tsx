@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
@@ -25,15 +26,16 @@ export function SchoolContainer({navigation}: AppRouteProps<'School'>) {
   );
 }
 
-function SchoolFormContainer({settings}: {settings: Settings}) {
+function SchoolFormContainer(props: {settings: Settings}) {
   const {t} = useTranslation();
-  const {pickerFields, saveSchool} = useSchoolForm({
-    currency: settings.currency,
-    timeZone: settings.time_zone,
-  });
-  const {formProps} = useFormRoute(async (values: SchoolFormValues) => {
-    await saveSchool(values);
-    showSuccessToast(t('school.saved'));
-  });
+  // A live update must not change the fields of an open form.
+  const [settings] = useState(props.settings);
+  const {pickerFields, saveSchool} = useSchoolForm(settings);
+  const {formProps} = useFormRoute<SchoolFormValues>(
+    async (values, submissionId) => {
+      await saveSchool(values, submissionId);
+      showSuccessToast(t('school.saved'));
+    },
+  );
   return <SchoolScreen {...formProps} {...pickerFields} settings={settings} />;
 }

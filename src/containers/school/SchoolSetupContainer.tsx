@@ -21,7 +21,7 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
   const {device} = usePlatform();
   const currencyCodes = useListCurrenciesQuery().data?.map(({code}) => code);
   const {data: timeZones} = useListTimeZonesQuery();
-  const {pickerFields, saveSchool} = useSchoolForm({
+  const {pickerFields, saveSchool} = useSchoolForm(settings, {
     currency:
       getPrefillValue(device.currency, currencyCodes) ?? settings.currency,
     timeZone: getPrefillValue(device.timeZone, timeZones) ?? settings.time_zone,
@@ -29,8 +29,8 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
   const {submitRequest, ...submission} = useSubmission();
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
-  async function completeSetup(values: SchoolFormValues) {
-    await saveSchool(values);
+  async function completeSetup(values: SchoolFormValues, submissionId: string) {
+    await saveSchool(values, submissionId);
     showSuccessToast(t('schoolSetup.done'), t('schoolSetup.doneDetail'));
   }
 
@@ -40,7 +40,9 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
         {...submission}
         {...pickerFields}
         displayName={user.display_name}
-        onSubmit={values => submitRequest(() => completeSetup(values))}
+        onSubmit={values =>
+          submitRequest(submissionId => completeSetup(values, submissionId))
+        }
         onSignOut={() => setIsSignOutSheetOpen(true)}
       />
       {isSignOutSheetOpen && (

@@ -45,6 +45,58 @@ export function toggleInSelection(
     : addToSelection(selection, [transaction]);
 }
 
+/** The loaded pages of an approval queue, oldest first. */
+interface LoadedQueue {
+  data: PendingTransaction[] | undefined;
+  hasNextPage: boolean;
+}
+
+function getSubmissionTime({submitted_at}: PendingTransaction): number {
+  return Date.parse(submitted_at ?? '');
+}
+
+/** Whether the loaded pages extend past the position of `transaction`. */
+export function isWithinLoadedRange(
+  transaction: PendingTransaction,
+  {data, hasNextPage}: LoadedQueue,
+): boolean {
+  if (!hasNextPage) {
+    return data !== undefined;
+  }
+  const lastRow = data?.at(-1);
+  return (
+    lastRow !== undefined &&
+    getSubmissionTime(transaction) < getSubmissionTime(lastRow)
+  );
+}
+
+/** Removes the transactions that have changed or left the queue that `getQueue` returns for them. */
+export function removeOutdated(
+  selection: Selection,
+  getQueue: (transaction: PendingTransaction) => LoadedQueue,
+): Selection {
+  return new Map(
+    [...selection].filter(([id, transaction]) => {
+      const queue = getQueue(transaction);
+      const row = queue.data?.find(candidate => candidate.id === id);
+      return row
+        ? row.version <= transaction.version
+        : !isWithinLoadedRange(transaction, queue);
+    }),
+  );
+}
+
+export function filterByPaymentMethod(
+  selection: Selection,
+  paymentMethodId: string,
+): Selection {
+  return new Map(
+    [...selection].filter(
+      ([, transaction]) => transaction.payment_method_id === paymentMethodId,
+    ),
+  );
+}
+
 /** Returns one total per currency and type: by currency, with income first. */
 export function sumSelection(selection: Selection): SelectionTotal[] {
   const totals = new Map<string, SelectionTotal>();

@@ -2,7 +2,10 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {interceptBackButton} from '../../components/feedback/interceptBackButton';
-import {showErrorToast} from '../../components/feedback/toast';
+import {
+  showErrorToast,
+  showFailureToast,
+} from '../../components/feedback/toast';
 import {
   addToSelection,
   MAX_SELECTION_SIZE,
@@ -10,18 +13,54 @@ import {
   type Selection,
 } from '../../domain/approvals/selection';
 import type {PendingTransaction} from '../../types/api.generated';
+import {useErrorReporter} from '../useErrorReporter';
+import {useFilteredQueue} from './useFilteredQueue';
 
-const EMPTY_SELECTION: Selection = new Map();
+interface SelectionState {
+  isSelecting: boolean;
+  selection: Selection;
+  /** Identifies the `selectAll` call whose pages are loading. */
+  loadId: symbol | null;
+  /** The transactions that the user has toggled since that call, which it must not change. */
+  toggledIds: string[];
+}
 
-/** The state of selection mode. Outside it, `selection` is null and `creatorId` undefined. */
+const IDLE_STATE: SelectionState = {
+  isSelecting: false,
+  selection: new Map(),
+  loadId: null,
+  toggledIds: [],
+};
+
+function completeLoad(
+  state: SelectionState,
+  oldest: PendingTransaction[],
+): SelectionState {
+  const additions = oldest
+    .slice(0, MAX_SELECTION_SIZE)
+    .filter(({id}) => !state.toggledIds.includes(id));
+  return {
+    ...state,
+    selection: addToSelection(state.selection, additions),
+    loadId: null,
+  };
+}
+
+/** The approval queue and its selection mode. Outside that, `selection` is null. */
 export function useSelection() {
   const {t} = useTranslation();
-  const [selection, setSelection] = useState<Selection | null>(null);
-  const [creatorId, setCreatorId] = useState<string>();
+  const reportError = useErrorReporter('selectAll');
+  const [state, setState] = useState(IDLE_STATE);
+  const {isSelecting, selection} = state;
+  const {currentSelection, loadOldest, setCreatorId, ...queueProps} =
+    useFilteredQueue(selection);
+  if (currentSelection.size < selection.size) {
+    setState({...state, selection: currentSelection});
+  }
+
   // Depending on this rather than on `selection` keeps `toggleSelected` stable below the limit.
   const fullSelection =
-    selection?.size === MAX_SELECTION_SIZE ? selection : null;
-
+    selection.size === MAX_SELECTION_SIZE ? selection : null;
   const toggleSelected = useCallback(
     (transaction: PendingTransaction) => {
       if (fullSelection && !fullSelection.has(transaction.id)) {
@@ -30,20 +69,42 @@ export function useSelection() {
           t('bulkReview.limitDetail'),
         );
       } else {
-        setSelection(current =>
-          toggleInSelection(current ?? EMPTY_SELECTION, transaction),
-        );
+        setState(current => ({
+          ...current,
+          isSelecting: true,
+          selection: toggleInSelection(current.selection, transaction),
+          toggledIds: [...current.toggledIds, transaction.id],
+        }));
       }
     },
     [fullSelection, t],
   );
 
-  const endSelection = useCallback(() => {
-    setSelection(null);
-    setCreatorId(undefined);
-  }, []);
+  async function selectAll() {
+    const loadId = Symbol();
+    // The loaded rows are selected at once, at the versions on screen.
+    setState({
+      isSelecting,
+      selection: addToSelection(selection, queueProps.query.data ?? []),
+      loadId,
+      toggledIds: [],
+    });
+    const oldest = await loadOldest(MAX_SELECTION_SIZE).catch(
+      (error: unknown) => {
+        showFailureToast(reportError(error));
+        return [];
+      },
+    );
+    setState(current =>
+      current.loadId === loadId ? completeLoad(current, oldest) : current,
+    );
+  }
 
-  const isSelecting = selection !== null;
+  const endSelection = useCallback(() => {
+    setState(IDLE_STATE);
+    setCreatorId(undefined);
+  }, [setCreatorId]);
+
   useFocusEffect(
     useCallback(
       () => (isSelecting ? interceptBackButton(endSelection) : undefined),
@@ -52,14 +113,15 @@ export function useSelection() {
   );
 
   return {
-    selection,
-    creatorId,
-    setCreatorId,
-    toggleSelected,
-    endSelection,
-    startSelection: () => setSelection(EMPTY_SELECTION),
-    /** Does nothing once selection mode has ended. */
-    addTransactions: (transactions: PendingTransaction[]) =>
-      setSelection(current => current && addToSelection(current, transactions)),
+    ...queueProps,
+    selection: isSelecting ? selection : null,
+    isSelectingAll: state.loadId !== null,
+    actions: {
+      setCreatorId,
+      toggleSelected,
+      selectAll,
+      endSelection,
+      startSelection: () => setState({...IDLE_STATE, isSelecting: true}),
+    },
   };
 }

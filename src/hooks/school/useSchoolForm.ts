@@ -14,14 +14,24 @@ import {
   useListCurrenciesQuery,
   useUpdateSettingsMutation,
 } from '../../store/school/schoolApi';
+import type {Settings} from '../../types/api.generated';
+import {useRecordEdit} from '../useRecordEdit';
 
 /** The picker screens return their choices as the route's params, which override `defaults`. */
-export function useSchoolForm(defaults: {currency: string; timeZone: string}) {
+export function useSchoolForm(
+  settings: Settings,
+  defaults = {currency: settings.currency, timeZone: settings.time_zone},
+) {
   const navigation = useNavigation<AppNavigation>();
   const {name: formRoute, params} =
     useRoute<AppRouteProps<SchoolFormRoute>['route']>();
   const {data: currencies} = useListCurrenciesQuery();
   const [updateSettings] = useUpdateSettingsMutation();
+  const {saveChanges} = useRecordEdit({
+    school_name: settings.school_name,
+    currency: settings.currency,
+    time_zone: settings.time_zone,
+  });
   const {currency, timeZone} = {...defaults, ...params};
   const currencyDetails = currencies?.find(({code}) => code === currency);
 
@@ -48,8 +58,12 @@ export function useSchoolForm(defaults: {currency: string; timeZone: string}) {
     },
   };
 
-  function saveSchool(values: SchoolFormValues) {
-    return updateSettings({...values, currency, time_zone: timeZone}).unwrap();
+  function saveSchool(values: SchoolFormValues, submissionId: string) {
+    // Saving the name completes the set-up, which therefore sends it even if it is unchanged.
+    const requiredFields = settings.setup_completed ? {} : values;
+    return saveChanges({...values, currency, time_zone: timeZone}, changes =>
+      updateSettings({...requiredFields, ...changes, submissionId}).unwrap(),
+    );
   }
 
   return {pickerFields, saveSchool};

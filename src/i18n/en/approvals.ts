@@ -6,6 +6,8 @@ export const approvals = {
   approve: 'Approve',
   reject: 'Reject',
   actionOnEntry: '{{action}}: {{entry}}',
+  openReceipts_one: 'Open receipt: {{entry}}',
+  openReceipts_other: 'Open {{count}} receipts: {{entry}}',
   noReceipt: 'No receipt',
   possibleDuplicate: 'Possible duplicate',
   openDuplicate: 'Possible duplicate of entry #{{number}} by {{name}}',

@@ -6,10 +6,17 @@ const SIGN_IN_AGAIN = 'You’ve been signed out. Sign in again.';
 
 export const conflicts = {
   unknownName: 'Someone',
-  detail: 'Your change hasn’t been made. If you still want it, try again.',
+  detail: 'That was after you opened this. Check it before you go on.',
   booksClosed: '{{name}} has set the books to closed through {{date}}',
   booksOpen: '{{name}} has reopened all the books',
   otherField: '{{name}} has changed this',
+  statuses: {
+    draft: '{{name}} has taken this entry back to edit it',
+    pending: '{{name}} has resubmitted this entry',
+    approved: '{{name}} has already approved this entry',
+    rejected: '{{name}} has already rejected this entry',
+    deleted: '{{name}} has deleted this entry',
+  },
   fields: {
     name: '{{name}} has changed the name to “{{value}}”',
     icon: '{{name}} has changed the icon',

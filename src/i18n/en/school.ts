@@ -57,6 +57,15 @@ export const archive = {
   restored: '{{name}} restored',
 };
 
+export const ordering = {
+  link: 'Reorder',
+  hint: 'Everyone sees this order when they add an entry.',
+  moveUp: 'Move {{name}} up',
+  moveDown: 'Move {{name}} down',
+  save: 'Save order',
+  saved: 'Order saved',
+};
+
 const icons: Record<CategoryIcon, string> = {
   music_note: 'Music note',
   person_add: 'New student',
@@ -115,13 +124,7 @@ export const categories = {
   icon: 'Icon',
   archive: 'Archive category',
   saved: 'Category saved',
-  reorder: 'Reorder',
   orderTitle: 'Reorder categories',
-  orderHint: 'Everyone sees this order when they add an entry.',
-  moveUp: 'Move {{name}} up',
-  moveDown: 'Move {{name}} down',
-  saveOrder: 'Save order',
-  orderSaved: 'Order saved',
   icons,
   colors,
 };
@@ -140,4 +143,5 @@ export const paymentMethods = {
   renameHint: 'A new name also shows on existing entries.',
   archive: 'Archive payment method',
   saved: 'Payment method saved',
+  orderTitle: 'Reorder payment methods',
 };

@@ -2,13 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/common/Button';
 import {SegmentedControl} from '../../components/forms/SegmentedControl';
-import {LIST_ROW_ICON_SIZE} from '../../components/layout/ListRow';
 import {
   ArchivableList,
   type ArchivableListActions,
 } from '../../components/school/ArchivableList';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
-import {CategoryAvatar} from '../../components/transactions/CategoryAvatar';
 import type {QueryState} from '../../hooks/useQueryState';
 import type {Category, TransactionType} from '../../types/api.generated';
 
@@ -17,15 +15,6 @@ interface CategoriesScreenProps extends ArchivableListActions<Category> {
   onAdd: (type: TransactionType) => void;
   onReorder: (type: TransactionType) => void;
   onBack: () => void;
-}
-
-function renderCategoryIcon({icon, color, archived}: Category) {
-  return (
-    <CategoryAvatar
-      category={{icon, color: archived ? 'gray' : color}}
-      size={LIST_ROW_ICON_SIZE}
-    />
-  );
 }
 
 export function CategoriesScreen({
@@ -37,23 +26,6 @@ export function CategoriesScreen({
 }: CategoriesScreenProps) {
   const {t} = useTranslation();
   const [type, setType] = useState<TransactionType>('income');
-
-  function renderList(allCategories: Category[]) {
-    const categories = allCategories.filter(category => category.type === type);
-    const activeCategories = categories.filter(category => !category.archived);
-    const reorderLink = {
-      label: t('categories.reorder'),
-      onPress: () => onReorder(type),
-    };
-    return (
-      <ArchivableList
-        items={categories}
-        link={activeCategories.length > 1 ? reorderLink : undefined}
-        renderIcon={renderCategoryIcon}
-        {...listActions}
-      />
-    );
-  }
 
   return (
     <QueryScreen
@@ -83,7 +55,13 @@ export function CategoriesScreen({
         />
       }
       onBack={onBack}>
-      {renderList}
+      {categories => (
+        <ArchivableList
+          items={categories.filter(category => category.type === type)}
+          onReorder={() => onReorder(type)}
+          {...listActions}
+        />
+      )}
     </QueryScreen>
   );
 }

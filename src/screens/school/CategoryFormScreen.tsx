@@ -20,23 +20,19 @@ interface CategoryFormScreenProps extends FormRouteProps<CategoryFormValues> {
   type: TransactionType;
   /** Undefined for a new category. */
   category: Category | undefined;
+  initialValues: CategoryFormValues;
   archiveRow: ReactNode;
 }
 
 export function CategoryFormScreen({
   type,
   category,
+  initialValues,
   archiveRow,
   ...formProps
 }: CategoryFormScreenProps) {
   const {t} = useTranslation();
-  const form = useForm<CategoryFormValues>({
-    defaultValues: {
-      name: category?.name ?? '',
-      icon: category?.icon ?? 'music_note',
-      color: category?.color ?? 'indigo',
-    },
-  });
+  const form = useForm({defaultValues: initialValues});
   return (
     <GuardedFormScreen
       {...formProps}

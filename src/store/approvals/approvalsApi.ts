@@ -1,3 +1,4 @@
+import type {Submission} from '../../services/apiRequest';
 import type {
   ApprovalPage,
   BulkReviewRequest,
@@ -70,17 +71,27 @@ export const approvalsApi = baseApi.injectEndpoints({
       query: () => ({method: 'get', url: '/approvals', params: {limit: 1}}),
       providesTags: ['transactions'],
     }),
-    reviewTransaction: build.mutation<TransactionDetail, Review>({
-      query: ({id, decision, ...data}) => ({
+    reviewTransaction: build.mutation<TransactionDetail, Submission<Review>>({
+      query: ({id, decision, submissionId, ...data}) => ({
         method: 'post',
         url: `/transactions/{id}/${decision}`,
         pathParams: {id},
         data,
+        submissionId,
       }),
       onQueryStarted: cacheOutcome,
     }),
-    reviewTransactions: build.mutation<BulkReviewResult, BulkReviewRequest>({
-      query: data => ({method: 'post', url: '/approvals/review', data}),
+    reviewTransactions: build.mutation<
+      BulkReviewResult,
+      Submission<BulkReviewRequest>
+    >({
+      query: ({submissionId, ...data}) => ({
+        method: 'post',
+        url: '/approvals/review',
+        data,
+        // The key ignores `data`, so that a retry with an edited note still gets the first result.
+        headers: submissionId ? {'Idempotency-Key': submissionId} : undefined,
+      }),
       async onQueryStarted(request, {dispatch, queryFulfilled}) {
         const result = await queryFulfilled.catch(() => null);
         if (result) {

@@ -1,3 +1,4 @@
+import type {Submission} from '../../services/apiRequest';
 import type {
   Category,
   CreateCategoryRequest,
@@ -5,6 +6,7 @@ import type {
   Currency,
   PaymentMethod,
   ReorderCategoriesRequest,
+  ReorderPaymentMethodsRequest,
   Settings,
   UpdateCategoryRequest,
   UpdatePaymentMethodRequest,
@@ -19,10 +21,17 @@ export const schoolApi = baseApi.injectEndpoints({
       query: () => ({method: 'get', url: '/settings'}),
       providesTags: ['settings'],
     }),
-    updateSettings: build.mutation<Settings, UpdateSettingsRequest>({
-      query: data => ({method: 'patch', url: '/settings', data}),
-      onQueryStarted: invalidateTopics('settings'),
-    }),
+    updateSettings: build.mutation<Settings, Submission<UpdateSettingsRequest>>(
+      {
+        query: ({submissionId, ...data}) => ({
+          method: 'patch',
+          url: '/settings',
+          data,
+          submissionId,
+        }),
+        onQueryStarted: invalidateTopics('settings'),
+      },
+    ),
     listCurrencies: build.query<Currency[], void>({
       query: () => ({method: 'get', url: '/currencies'}),
       providesTags: provideTagOnFailure,
@@ -35,24 +44,40 @@ export const schoolApi = baseApi.injectEndpoints({
       query: () => ({method: 'get', url: '/categories'}),
       providesTags: ['categories'],
     }),
-    createCategory: build.mutation<Category, CreateCategoryRequest>({
-      query: data => ({method: 'post', url: '/categories', data}),
-      onQueryStarted: invalidateTopics('categories'),
-    }),
+    createCategory: build.mutation<Category, Submission<CreateCategoryRequest>>(
+      {
+        query: ({submissionId, ...data}) => ({
+          method: 'post',
+          url: '/categories',
+          data,
+          submissionId,
+        }),
+        onQueryStarted: invalidateTopics('categories'),
+      },
+    ),
     updateCategory: build.mutation<
       Category,
-      UpdateCategoryRequest & {id: string}
+      Submission<UpdateCategoryRequest & {id: string}>
     >({
-      query: ({id, ...data}) => ({
+      query: ({id, submissionId, ...data}) => ({
         method: 'patch',
         url: '/categories/{id}',
         pathParams: {id},
         data,
+        submissionId,
       }),
       onQueryStarted: invalidateTopics('categories'),
     }),
-    reorderCategories: build.mutation<Category[], ReorderCategoriesRequest>({
-      query: data => ({method: 'put', url: '/categories/order', data}),
+    reorderCategories: build.mutation<
+      Category[],
+      Submission<ReorderCategoriesRequest>
+    >({
+      query: ({submissionId, ...data}) => ({
+        method: 'put',
+        url: '/categories/order',
+        data,
+        submissionId,
+      }),
       onQueryStarted: invalidateTopics('categories'),
     }),
     listPaymentMethods: build.query<PaymentMethod[], void>({
@@ -61,20 +86,38 @@ export const schoolApi = baseApi.injectEndpoints({
     }),
     createPaymentMethod: build.mutation<
       PaymentMethod,
-      CreatePaymentMethodRequest
+      Submission<CreatePaymentMethodRequest>
     >({
-      query: data => ({method: 'post', url: '/payment-methods', data}),
+      query: ({submissionId, ...data}) => ({
+        method: 'post',
+        url: '/payment-methods',
+        data,
+        submissionId,
+      }),
       onQueryStarted: invalidateTopics('payment_methods'),
     }),
     updatePaymentMethod: build.mutation<
       PaymentMethod,
-      UpdatePaymentMethodRequest & {id: string}
+      Submission<UpdatePaymentMethodRequest & {id: string}>
     >({
-      query: ({id, ...data}) => ({
+      query: ({id, submissionId, ...data}) => ({
         method: 'patch',
         url: '/payment-methods/{id}',
         pathParams: {id},
         data,
+        submissionId,
+      }),
+      onQueryStarted: invalidateTopics('payment_methods'),
+    }),
+    reorderPaymentMethods: build.mutation<
+      PaymentMethod[],
+      Submission<ReorderPaymentMethodsRequest>
+    >({
+      query: ({submissionId, ...data}) => ({
+        method: 'put',
+        url: '/payment-methods/order',
+        data,
+        submissionId,
       }),
       onQueryStarted: invalidateTopics('payment_methods'),
     }),
@@ -90,4 +133,5 @@ export const {
   useReorderCategoriesMutation,
   useCreatePaymentMethodMutation,
   useUpdatePaymentMethodMutation,
+  useReorderPaymentMethodsMutation,
 } = schoolApi;

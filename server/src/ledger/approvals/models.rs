@@ -3,7 +3,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::error::ErrorCode;
-use crate::ledger::transactions::models::{PossibleDuplicate, Transaction};
+use crate::ledger::transactions::lookup::TransactionRecord;
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -12,12 +12,7 @@ pub struct ApprovalParameters {
 }
 
 #[derive(Serialize, ToSchema)]
-pub struct PendingTransaction {
-    #[serde(flatten)]
-    pub transaction: Transaction,
-    #[schema(required)]
-    pub possible_duplicate: Option<PossibleDuplicate>,
-}
+pub struct PendingTransaction(pub TransactionRecord);
 
 #[derive(Serialize, ToSchema, sqlx::FromRow)]
 pub struct PendingCreator {
@@ -59,14 +54,14 @@ pub struct BulkReviewRequest {
     pub items: Vec<BulkReviewItem>,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Serialize, Deserialize, ToSchema)]
 pub struct SkippedReview {
     pub id: Uuid,
     /// The error that reviewing this transaction alone would have returned.
     pub code: ErrorCode,
 }
 
-#[derive(Default, Serialize, ToSchema)]
+#[derive(Default, Serialize, Deserialize, ToSchema)]
 pub struct BulkReviewResult {
     pub reviewed_ids: Vec<Uuid>,
     pub skipped: Vec<SkippedReview>,

@@ -1,6 +1,5 @@
 use axum::extract::State;
 use utoipa_axum::{router::OpenApiRouter, routes};
-use uuid::Uuid;
 
 use super::models::{
     ApprovalPage, ApprovalParameters, BulkReviewRequest, BulkReviewResult, PendingTransaction,
@@ -8,9 +7,10 @@ use super::models::{
 use super::{bulk_review, queries};
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
+use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::AdminUser;
 use crate::ledger::pagination::{Cursor, PageParameters};
-use crate::ledger::transactions::queries::find_possible_duplicates;
+use crate::ledger::transactions::lookup::load_records;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -39,18 +39,9 @@ async fn list_approvals(
     let page =
         queries::list_queue(&mut connection, &admin, parameters.created_by, page_request).await?;
     let creators = queries::list_pending_creators(&mut connection, &admin).await?;
-    let ids: Vec<Uuid> = page.items.iter().map(|item| item.id).collect();
-    let mut duplicates = find_possible_duplicates(&mut connection, &ids).await?;
-
-    let items = page
-        .items
-        .into_iter()
-        .map(|transaction| PendingTransaction {
-            possible_duplicate: duplicates.remove(&transaction.id),
-            transaction,
-        });
+    let records = load_records(&mut connection, &admin, page.items).await?;
     Ok(Json(ApprovalPage {
-        items: items.collect(),
+        items: records.into_iter().map(PendingTransaction).collect(),
         next_cursor: page.next_cursor.map(Cursor::encode),
         total_count: creators.iter().map(|creator| creator.pending_count).sum(),
         creators,
@@ -63,15 +54,27 @@ async fn list_approvals(
     path = "/approvals/review",
     tag = "approvals",
     security(("bearer" = ["admin"])),
+    params(IdempotencyKey),
     responses((status = OK, body = BulkReviewResult)),
 )]
 async fn review_transactions(
     State(state): State<AppState>,
     AdminUser(admin): AdminUser,
+    idempotency_key: IdempotencyKey,
     Json(request): Json<BulkReviewRequest>,
 ) -> ApiResult<Json<BulkReviewResult>> {
     let mut db_transaction = state.pool.begin().await?;
+    if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
+        let result = idempotency_key
+            .load_result(&mut db_transaction, admin.id)
+            .await?;
+        return Ok(Json(result));
+    }
+
     let result = bulk_review::review_transactions(&mut db_transaction, &admin, request).await?;
+    idempotency_key
+        .save_result(&mut db_transaction, admin.id, &result)
+        .await?;
     db_transaction.commit().await?;
     Ok(Json(result))
 }

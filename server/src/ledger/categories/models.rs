@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use crate::ledger::transactions::models::TransactionType;
 
-#[derive(Clone, Copy, Default, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Default, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "category_icon", rename_all = "snake_case")]
 pub enum CategoryIcon {
@@ -35,7 +35,7 @@ pub enum CategoryIcon {
     Phone,
 }
 
-#[derive(Clone, Copy, Default, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Default, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "category_color", rename_all = "snake_case")]
 pub enum CategoryColor {
@@ -74,6 +74,7 @@ pub struct CreateCategoryRequest {
     pub color: CategoryColor,
 }
 
+/// Changing a field whose value is not `expected_<field>` returns 409 `stale_state`.
 #[derive(Deserialize, ToSchema)]
 pub struct UpdateCategoryRequest {
     #[schema(nullable = false, min_length = 1, max_length = 40)]
@@ -84,6 +85,12 @@ pub struct UpdateCategoryRequest {
     pub color: Option<CategoryColor>,
     #[schema(nullable = false)]
     pub archived: Option<bool>,
+    #[schema(nullable = false)]
+    pub expected_name: Option<String>,
+    #[schema(nullable = false)]
+    pub expected_icon: Option<CategoryIcon>,
+    #[schema(nullable = false)]
+    pub expected_color: Option<CategoryColor>,
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -45,22 +45,21 @@ pub async fn update_category(
     connection: &mut PgConnection,
     id: Uuid,
     request: &UpdateCategoryRequest,
-) -> sqlx::Result<Option<Category>> {
-    sqlx::query_as!(
-        Category,
-        r#"UPDATE categories
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE categories
         SET name = coalesce($2, name), icon = coalesce($3, icon), color = coalesce($4, color),
             archived = coalesce($5, archived)
-        WHERE id = $1
-        RETURNING id, name, type AS "type: _", icon AS "icon: _", color AS "color: _", archived, sort"#,
+        WHERE id = $1",
         id,
         request.name,
         request.icon as _,
         request.color as _,
         request.archived,
     )
-    .fetch_optional(connection)
-    .await
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 pub async fn has_unarchived_category(
@@ -75,43 +74,19 @@ pub async fn has_unarchived_category(
     .await
 }
 
-/// Returns the categories' type, if `ids` are distinct, all exist and all have the same one.
-pub async fn find_common_type(
+/// Lists, in order, the categories that have the type of the category `id`.
+pub async fn list_ids_of_same_type(
     connection: &mut PgConnection,
-    ids: &[Uuid],
-) -> sqlx::Result<Option<TransactionType>> {
+    id: Option<&Uuid>,
+) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        r#"SELECT type AS "type: TransactionType"
-        FROM categories
-        WHERE id = ANY($1)
-        GROUP BY type
-        HAVING count(*) = cardinality($1)"#,
-        ids,
+        "SELECT id FROM categories
+        WHERE type = (SELECT type FROM categories WHERE id = $1)
+        ORDER BY sort",
+        id,
     )
-    .fetch_optional(connection)
+    .fetch_all(connection)
     .await
-}
-
-pub async fn reorder_categories(
-    connection: &mut PgConnection,
-    transaction_type: TransactionType,
-    ids: &[Uuid],
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE categories
-        SET sort = ordered.sort
-        FROM (
-            SELECT id, row_number() OVER (ORDER BY array_position($2, id) NULLS LAST, sort) AS sort
-            FROM categories
-            WHERE type = $1
-        ) AS ordered
-        WHERE categories.id = ordered.id",
-        transaction_type as _,
-        ids,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
 }
 
 pub async fn find_category(

@@ -1,5 +1,6 @@
 use axum::extract::State;
 use axum::http::StatusCode;
+use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
@@ -9,9 +10,12 @@ use super::models::{
 use super::queries;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Json, Path};
+use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::{AdminUser, CurrentUser};
 use crate::ledger::names::{map_name_conflict, parse_record_name};
+use crate::ledger::ordering::{parse_order, save_order};
 use crate::live::{self, Change};
+use crate::stale_state::RecordEdit;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -41,20 +45,38 @@ async fn list_categories(
     path = "/categories",
     tag = "categories",
     security(("bearer" = ["admin"])),
-    responses((status = CREATED, body = Category)),
+    params(IdempotencyKey),
+    responses(
+        (status = CREATED, body = Category),
+        (status = OK, body = Category, description = "`Idempotency-Key` was already used"),
+    ),
 )]
 async fn create_category(
     State(state): State<AppState>,
-    _admin: AdminUser,
-    Json(mut request): Json<CreateCategoryRequest>,
+    AdminUser(admin): AdminUser,
+    idempotency_key: IdempotencyKey,
+    Json(request): Json<CreateCategoryRequest>,
 ) -> ApiResult<(StatusCode, Json<Category>)> {
-    request.name = parse_record_name(&request.name)?;
-
     let mut db_transaction = state.pool.begin().await?;
+    if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
+        let id = idempotency_key
+            .load_result(&mut db_transaction, admin.id)
+            .await?;
+        let category = load_category(&mut db_transaction, id).await?;
+        return Ok((StatusCode::OK, Json(category)));
+    }
+
+    let name = parse_record_name(&request.name)?;
     queries::lock_categories(&mut db_transaction).await?;
-    let category = queries::insert_category(&mut db_transaction, &request)
-        .await
-        .map_err(map_name_conflict)?;
+    let category = queries::insert_category(
+        &mut db_transaction,
+        &CreateCategoryRequest { name, ..request },
+    )
+    .await
+    .map_err(map_name_conflict)?;
+    idempotency_key
+        .save_result(&mut db_transaction, admin.id, &category.id)
+        .await?;
     live::notify(&mut db_transaction, Change::Categories).await?;
     db_transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(category)))
@@ -66,23 +88,57 @@ async fn create_category(
     path = "/categories/{id}",
     tag = "categories",
     security(("bearer" = ["admin"])),
+    params(IdempotencyKey),
     responses((status = OK, body = Category)),
 )]
 async fn update_category(
     State(state): State<AppState>,
-    _admin: AdminUser,
+    AdminUser(admin): AdminUser,
     Path(id): Path<Uuid>,
-    Json(mut request): Json<UpdateCategoryRequest>,
+    idempotency_key: IdempotencyKey,
+    Json(request): Json<UpdateCategoryRequest>,
 ) -> ApiResult<Json<Category>> {
-    request.name = request.name.as_deref().map(parse_record_name).transpose()?;
-
     let mut db_transaction = state.pool.begin().await?;
-    queries::lock_categories(&mut db_transaction).await?;
-    let category = queries::update_category(&mut db_transaction, id, &request)
+    if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
+        apply_update(&mut db_transaction, &admin, id, request).await?;
+    }
+    let category = load_category(&mut db_transaction, id).await?;
+    db_transaction.commit().await?;
+    Ok(Json(category))
+}
+
+async fn load_category(connection: &mut PgConnection, id: Uuid) -> ApiResult<Category> {
+    queries::find_category(connection, id)
+        .await?
+        .ok_or(ApiError::NotFound)
+}
+
+async fn apply_update(
+    connection: &mut PgConnection,
+    admin: &CurrentUser,
+    id: Uuid,
+    mut request: UpdateCategoryRequest,
+) -> ApiResult<()> {
+    request.name = request.name.as_deref().map(parse_record_name).transpose()?;
+    queries::lock_categories(connection).await?;
+    let current = load_category(connection, id).await?;
+    let mut edit = RecordEdit::new(connection, id, admin.id);
+    edit.register_change("name", &current.name, &request.expected_name, &request.name)
+        .await?;
+    edit.register_change("icon", &current.icon, &request.expected_icon, &request.icon)
+        .await?;
+    edit.register_change(
+        "color",
+        &current.color,
+        &request.expected_color,
+        &request.color,
+    )
+    .await?;
+
+    queries::update_category(connection, id, &request)
         .await
-        .map_err(map_name_conflict)?
-        .ok_or(ApiError::NotFound)?;
-    if !queries::has_unarchived_category(&mut db_transaction, category.r#type).await? {
+        .map_err(map_name_conflict)?;
+    if !queries::has_unarchived_category(connection, current.r#type).await? {
         let message = "at least one category of each type must stay unarchived";
         return Err(ApiError::validation(
             ErrorCode::LastCategory,
@@ -90,9 +146,8 @@ async fn update_category(
             message,
         ));
     }
-    live::notify(&mut db_transaction, Change::Categories).await?;
-    db_transaction.commit().await?;
-    Ok(Json(category))
+    live::notify(connection, Change::Categories).await?;
+    Ok(())
 }
 
 /// Reorders the categories of one type. The response lists every category.
@@ -101,25 +156,29 @@ async fn update_category(
     path = "/categories/order",
     tag = "categories",
     security(("bearer" = ["admin"])),
+    params(IdempotencyKey),
     responses((status = OK, body = Vec<Category>)),
 )]
 async fn reorder_categories(
     State(state): State<AppState>,
-    _admin: AdminUser,
+    AdminUser(admin): AdminUser,
+    idempotency_key: IdempotencyKey,
     Json(request): Json<ReorderCategoriesRequest>,
 ) -> ApiResult<Json<Vec<Category>>> {
     let mut db_transaction = state.pool.begin().await?;
-    queries::lock_categories(&mut db_transaction).await?;
-    let transaction_type = queries::find_common_type(&mut db_transaction, &request.category_ids)
-        .await?
-        .ok_or_else(|| {
-            let message = "category_ids must be distinct ids of categories of one type";
-            ApiError::invalid_value("category_ids", message)
-        })?;
-    queries::reorder_categories(&mut db_transaction, transaction_type, &request.category_ids)
-        .await?;
+    if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
+        apply_order(&mut db_transaction, &request.category_ids).await?;
+    }
     let categories = queries::list_categories(&mut *db_transaction).await?;
-    live::notify(&mut db_transaction, Change::Categories).await?;
     db_transaction.commit().await?;
     Ok(Json(categories))
+}
+
+async fn apply_order(connection: &mut PgConnection, requested_ids: &[Uuid]) -> ApiResult<()> {
+    queries::lock_categories(connection).await?;
+    let current_ids = queries::list_ids_of_same_type(connection, requested_ids.first()).await?;
+    let ids = parse_order("category_ids", requested_ids, current_ids.into_iter())?;
+    save_order(connection, "categories", &ids).await?;
+    live::notify(connection, Change::Categories).await?;
+    Ok(())
 }

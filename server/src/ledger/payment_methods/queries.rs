@@ -39,19 +39,18 @@ pub async fn update_payment_method(
     connection: &mut PgConnection,
     id: Uuid,
     request: &UpdatePaymentMethodRequest,
-) -> sqlx::Result<Option<PaymentMethod>> {
-    sqlx::query_as!(
-        PaymentMethod,
+) -> sqlx::Result<()> {
+    sqlx::query!(
         "UPDATE payment_methods
         SET name = coalesce($2, name), archived = coalesce($3, archived)
-        WHERE id = $1
-        RETURNING id, name, archived",
+        WHERE id = $1",
         id,
         request.name,
         request.archived,
     )
-    .fetch_optional(connection)
-    .await
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 pub async fn has_unarchived_payment_method(connection: &mut PgConnection) -> sqlx::Result<bool> {

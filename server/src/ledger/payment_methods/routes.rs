@@ -1,24 +1,32 @@
 use axum::extract::State;
 use axum::http::StatusCode;
+use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::models::{CreatePaymentMethodRequest, PaymentMethod, UpdatePaymentMethodRequest};
+use super::models::{
+    CreatePaymentMethodRequest, PaymentMethod, ReorderPaymentMethodsRequest,
+    UpdatePaymentMethodRequest,
+};
 use super::queries;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Json, Path};
+use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::{AdminUser, CurrentUser};
 use crate::ledger::names::{map_name_conflict, parse_record_name};
+use crate::ledger::ordering::{parse_order, save_order};
 use crate::live::{self, Change};
+use crate::stale_state::RecordEdit;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(list_payment_methods, create_payment_method))
         .routes(routes!(update_payment_method))
+        .routes(routes!(reorder_payment_methods))
 }
 
-/// Lists every payment method, archived ones too, in creation order.
+/// Lists every payment method, archived ones too, in their sort order.
 #[utoipa::path(
     get,
     path = "/payment-methods",
@@ -38,19 +46,34 @@ async fn list_payment_methods(
     path = "/payment-methods",
     tag = "payment methods",
     security(("bearer" = ["admin"])),
-    responses((status = CREATED, body = PaymentMethod)),
+    params(IdempotencyKey),
+    responses(
+        (status = CREATED, body = PaymentMethod),
+        (status = OK, body = PaymentMethod, description = "`Idempotency-Key` was already used"),
+    ),
 )]
 async fn create_payment_method(
     State(state): State<AppState>,
-    _admin: AdminUser,
+    AdminUser(admin): AdminUser,
+    idempotency_key: IdempotencyKey,
     Json(request): Json<CreatePaymentMethodRequest>,
 ) -> ApiResult<(StatusCode, Json<PaymentMethod>)> {
-    let name = parse_record_name(&request.name)?;
-
     let mut db_transaction = state.pool.begin().await?;
+    if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
+        let id = idempotency_key
+            .load_result(&mut db_transaction, admin.id)
+            .await?;
+        let payment_method = load_payment_method(&mut db_transaction, id).await?;
+        return Ok((StatusCode::OK, Json(payment_method)));
+    }
+
+    let name = parse_record_name(&request.name)?;
     let payment_method = queries::insert_payment_method(&mut db_transaction, &name)
         .await
         .map_err(map_name_conflict)?;
+    idempotency_key
+        .save_result(&mut db_transaction, admin.id, &payment_method.id)
+        .await?;
     live::notify(&mut db_transaction, Change::PaymentMethods).await?;
     db_transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(payment_method)))
@@ -62,23 +85,48 @@ async fn create_payment_method(
     path = "/payment-methods/{id}",
     tag = "payment methods",
     security(("bearer" = ["admin"])),
+    params(IdempotencyKey),
     responses((status = OK, body = PaymentMethod)),
 )]
 async fn update_payment_method(
     State(state): State<AppState>,
-    _admin: AdminUser,
+    AdminUser(admin): AdminUser,
     Path(id): Path<Uuid>,
-    Json(mut request): Json<UpdatePaymentMethodRequest>,
+    idempotency_key: IdempotencyKey,
+    Json(request): Json<UpdatePaymentMethodRequest>,
 ) -> ApiResult<Json<PaymentMethod>> {
-    request.name = request.name.as_deref().map(parse_record_name).transpose()?;
-
     let mut db_transaction = state.pool.begin().await?;
-    queries::lock_payment_methods(&mut db_transaction).await?;
-    let payment_method = queries::update_payment_method(&mut db_transaction, id, &request)
+    if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
+        apply_update(&mut db_transaction, &admin, id, request).await?;
+    }
+    let payment_method = load_payment_method(&mut db_transaction, id).await?;
+    db_transaction.commit().await?;
+    Ok(Json(payment_method))
+}
+
+async fn load_payment_method(connection: &mut PgConnection, id: Uuid) -> ApiResult<PaymentMethod> {
+    queries::find_payment_method(connection, id)
+        .await?
+        .ok_or(ApiError::NotFound)
+}
+
+async fn apply_update(
+    connection: &mut PgConnection,
+    admin: &CurrentUser,
+    id: Uuid,
+    mut request: UpdatePaymentMethodRequest,
+) -> ApiResult<()> {
+    request.name = request.name.as_deref().map(parse_record_name).transpose()?;
+    queries::lock_payment_methods(connection).await?;
+    let current = load_payment_method(connection, id).await?;
+    let mut edit = RecordEdit::new(connection, id, admin.id);
+    edit.register_change("name", &current.name, &request.expected_name, &request.name)
+        .await?;
+
+    queries::update_payment_method(connection, id, &request)
         .await
-        .map_err(map_name_conflict)?
-        .ok_or(ApiError::NotFound)?;
-    if !queries::has_unarchived_payment_method(&mut db_transaction).await? {
+        .map_err(map_name_conflict)?;
+    if !queries::has_unarchived_payment_method(connection).await? {
         let message = "at least one payment method must stay unarchived";
         return Err(ApiError::validation(
             ErrorCode::LastPaymentMethod,
@@ -86,7 +134,40 @@ async fn update_payment_method(
             message,
         ));
     }
-    live::notify(&mut db_transaction, Change::PaymentMethods).await?;
+    live::notify(connection, Change::PaymentMethods).await?;
+    Ok(())
+}
+
+/// Reorders the payment methods. The response lists all of them.
+#[utoipa::path(
+    put,
+    path = "/payment-methods/order",
+    tag = "payment methods",
+    security(("bearer" = ["admin"])),
+    params(IdempotencyKey),
+    responses((status = OK, body = Vec<PaymentMethod>)),
+)]
+async fn reorder_payment_methods(
+    State(state): State<AppState>,
+    AdminUser(admin): AdminUser,
+    idempotency_key: IdempotencyKey,
+    Json(request): Json<ReorderPaymentMethodsRequest>,
+) -> ApiResult<Json<Vec<PaymentMethod>>> {
+    let mut db_transaction = state.pool.begin().await?;
+    if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
+        apply_order(&mut db_transaction, &request.payment_method_ids).await?;
+    }
+    let payment_methods = queries::list_payment_methods(&mut *db_transaction).await?;
     db_transaction.commit().await?;
-    Ok(Json(payment_method))
+    Ok(Json(payment_methods))
+}
+
+async fn apply_order(connection: &mut PgConnection, requested_ids: &[Uuid]) -> ApiResult<()> {
+    queries::lock_payment_methods(connection).await?;
+    let payment_methods = queries::list_payment_methods(&mut *connection).await?;
+    let current_ids = payment_methods.iter().map(|method| method.id);
+    let ids = parse_order("payment_method_ids", requested_ids, current_ids)?;
+    save_order(connection, "payment_methods", &ids).await?;
+    live::notify(connection, Change::PaymentMethods).await?;
+    Ok(())
 }

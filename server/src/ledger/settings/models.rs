@@ -50,6 +50,7 @@ impl Settings {
     }
 }
 
+/// Changing a field whose value is not `expected_<field>` returns 409 `stale_state`.
 #[derive(Deserialize, ToSchema)]
 pub struct UpdateSettingsRequest {
     /// Saving the name also sets `setup_completed`.
@@ -62,4 +63,13 @@ pub struct UpdateSettingsRequest {
     /// A past date. `null` or an earlier date reopens a closed period.
     #[serde(default, deserialize_with = "deserialize_nullable")]
     pub closed_through_date: Option<Option<NaiveDate>>,
+    #[schema(nullable = false)]
+    pub expected_school_name: Option<String>,
+    #[schema(nullable = false)]
+    pub expected_currency: Option<String>,
+    #[schema(nullable = false, value_type = Option<String>)]
+    pub expected_time_zone: Option<Tz>,
+    /// `null` expects that nothing is closed.
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    pub expected_closed_through_date: Option<Option<NaiveDate>>,
 }

@@ -3,19 +3,24 @@ use chrono::{DateTime, Days, Utc};
 use chrono_tz::TZ_VARIANTS;
 use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
+use uuid::Uuid;
 
 use super::models::{Settings, UpdateSettingsRequest};
 use super::{queries, utc_offsets};
 use crate::error::ApiResult;
 use crate::extract::Json;
+use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::{AdminUser, CurrentUser};
 use crate::ledger::closings::queries::insert_closing_event;
 use crate::ledger::currencies::{Currency, list_current_currencies, register_currency};
 use crate::ledger::dates::check_ledger_date;
 use crate::live::{self, Change};
+use crate::stale_state::RecordEdit;
 use crate::state::AppState;
 use crate::validation::parse_name;
 
+/// The settings are a single row without an id.
+const SETTINGS_RECORD_ID: Uuid = Uuid::nil();
 const MAX_SCHOOL_NAME_LENGTH: usize = 80;
 
 /// Excludes legacy names such as `EST` and `US/Eastern`, which `PATCH /settings` still accepts.
@@ -61,15 +66,22 @@ async fn get_settings(
     path = "/settings",
     tag = "settings",
     security(("bearer" = ["admin"])),
+    params(IdempotencyKey),
     responses((status = OK, body = Settings)),
 )]
 async fn update_settings(
     State(state): State<AppState>,
     AdminUser(admin): AdminUser,
+    idempotency_key: IdempotencyKey,
     Json(request): Json<UpdateSettingsRequest>,
 ) -> ApiResult<Json<Settings>> {
     let mut db_transaction = state.pool.begin().await?;
     let current_settings = queries::lock_settings_for_update(&mut db_transaction).await?;
+    if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
+        return Ok(Json(current_settings));
+    }
+
+    register_changes(&mut db_transaction, &admin, &current_settings, &request).await?;
     let previous_date = current_settings.closed_through_date;
     let settings = apply_update(
         &mut db_transaction,
@@ -92,6 +104,43 @@ async fn update_settings(
     live::notify(&mut db_transaction, Change::Settings).await?;
     db_transaction.commit().await?;
     Ok(Json(settings))
+}
+
+async fn register_changes(
+    connection: &mut PgConnection,
+    admin: &CurrentUser,
+    current: &Settings,
+    request: &UpdateSettingsRequest,
+) -> ApiResult<()> {
+    let mut edit = RecordEdit::new(connection, SETTINGS_RECORD_ID, admin.id);
+    edit.register_change(
+        "school_name",
+        &current.school_name,
+        &request.expected_school_name,
+        &request.school_name,
+    )
+    .await?;
+    edit.register_change(
+        "currency",
+        &current.currency,
+        &request.expected_currency,
+        &request.currency,
+    )
+    .await?;
+    edit.register_change(
+        "time_zone",
+        &current.time_zone,
+        &request.expected_time_zone,
+        &request.time_zone,
+    )
+    .await?;
+    edit.register_change(
+        "closed_through_date",
+        &current.closed_through_date,
+        &request.expected_closed_through_date,
+        &request.closed_through_date,
+    )
+    .await
 }
 
 async fn apply_update(

@@ -1,13 +1,16 @@
 //! Reads the transactions that live messages have named.
 
+use std::collections::HashMap;
+
 use axum::extract::State;
 use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::filter::can_access_transaction;
-use super::models::{PossibleDuplicate, Transaction};
+use super::models::{Attachment, PossibleDuplicate, Transaction};
 use super::queries::{build_select_query, find_possible_duplicates};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
@@ -24,9 +27,10 @@ struct LookupParameters {
 
 /// A transaction with every field that any list shows.
 #[derive(Serialize, ToSchema)]
-struct TransactionRecord {
+pub struct TransactionRecord {
     #[serde(flatten)]
     transaction: Transaction,
+    attachments: Vec<Attachment>,
     /// Always `null` for staff.
     #[schema(required)]
     possible_duplicate: Option<PossibleDuplicate>,
@@ -54,21 +58,72 @@ async fn look_up_transactions(
     let mut query = build_select_query();
     query.push(" WHERE id = ANY(").push_bind(&ids);
     query.push(") ORDER BY number");
-    let transactions: Vec<Transaction> = query.build_query_as().fetch_all(&mut *connection).await?;
-    let mut duplicates = if user.is_admin() {
-        find_possible_duplicates(&mut connection, &ids).await?
-    } else {
-        Default::default()
-    };
+    let mut transactions: Vec<Transaction> =
+        query.build_query_as().fetch_all(&mut *connection).await?;
+    transactions.retain(|transaction| can_access_transaction(&user, transaction.created_by));
+    let records = load_records(&mut connection, &user, transactions).await?;
+    Ok(Json(records))
+}
 
+/// Adds the fields that are not columns of `transactions`.
+pub async fn load_records(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    transactions: Vec<Transaction>,
+) -> sqlx::Result<Vec<TransactionRecord>> {
+    let ids: Vec<Uuid> = transactions.iter().map(|item| item.id).collect();
+    let mut duplicates = if user.is_admin() {
+        find_possible_duplicates(connection, &ids).await?
+    } else {
+        HashMap::new()
+    };
+    let mut attachments = list_attachments_by_transaction(connection, &transactions).await?;
     let records = transactions
         .into_iter()
-        .filter(|transaction| can_access_transaction(&user, transaction.created_by))
         .map(|transaction| TransactionRecord {
+            attachments: attachments.remove(&transaction.id).unwrap_or_default(),
             possible_duplicate: duplicates.remove(&transaction.id),
             transaction,
         });
-    Ok(Json(records.collect()))
+    Ok(records.collect())
+}
+
+/// Maps the id of each transaction that has attachments to them, in upload order.
+async fn list_attachments_by_transaction(
+    connection: &mut PgConnection,
+    transactions: &[Transaction],
+) -> sqlx::Result<HashMap<Uuid, Vec<Attachment>>> {
+    let ids: Vec<Uuid> = transactions
+        .iter()
+        .filter(|transaction| transaction.attachment_count > 0)
+        .map(|transaction| transaction.id)
+        .collect();
+    let mut attachments: HashMap<Uuid, Vec<Attachment>> = HashMap::new();
+    if ids.is_empty() {
+        return Ok(attachments);
+    }
+    let rows = sqlx::query!(
+        "SELECT transaction_id, id, media_public_id, mime, bytes
+        FROM attachments
+        WHERE transaction_id = ANY($1)
+        ORDER BY created_at",
+        &ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    for row in rows {
+        let attachment = Attachment {
+            id: row.id,
+            media_public_id: row.media_public_id,
+            mime: row.mime,
+            bytes: row.bytes,
+        };
+        attachments
+            .entry(row.transaction_id)
+            .or_default()
+            .push(attachment);
+    }
+    Ok(attachments)
 }
 
 fn parse_ids(text: &str) -> ApiResult<Vec<Uuid>> {

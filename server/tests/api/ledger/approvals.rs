@@ -1,6 +1,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
+use crate::files::fixtures::{JPEG, PDF, upload_file};
 use crate::ledger::fixtures::{
     TestSchool, assert_fields, collect_field, list_page_numbers, post_action,
 };
@@ -74,4 +75,21 @@ async fn the_creator_filter_narrows_the_items_but_not_the_counts(pool: PgPool) {
             {"id": school.staff.id, "display_name": "Sam Staff", "pending_count": 2},
         ]),
     );
+}
+
+#[sqlx::test]
+async fn each_item_has_its_attachments_in_upload_order(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    school.create_pending(json!({})).await;
+    let draft = school.create_draft().await;
+    let first = upload_file(&school.staff, &draft, PDF).await.json();
+    let second = upload_file(&school.staff, &draft, JPEG).await.json();
+    post_action(&school.staff, &draft, "submit")
+        .await
+        .assert_success();
+
+    let queue = school.admin.get("/approvals").await.json();
+
+    assert_eq!(queue["items"][0]["attachments"], json!([]));
+    assert_eq!(queue["items"][1]["attachments"], json!([first, second]));
 }

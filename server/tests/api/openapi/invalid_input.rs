@@ -39,7 +39,7 @@ async fn send_in_each_body_field(school: &TestSchool, value: Value) -> Outcomes 
     for operation in list_operations() {
         for (name, _) in operation.list_body_fields() {
             let mut request = SampleRequest::new(school, &operation).await;
-            request.body[name] = value.clone();
+            request.body.insert(name.clone(), value.clone());
             let description = format!("{operation} with {name} = {:.40}", value.to_string());
             outcomes.push((description, request.send().await));
         }
@@ -130,6 +130,8 @@ async fn every_input_rejects_a_nul_character(pool: PgPool) {
 
     // Logout succeeds for every unknown token.
     outcomes.retain(|(description, _)| !description.starts_with("POST /auth/logout"));
+    // The sample requests the current currency, so its expected value is not read.
+    outcomes.retain(|(description, _)| !description.contains("with expected_currency"));
     assert_all(outcomes, is_client_error);
 }
 

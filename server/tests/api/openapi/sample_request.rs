@@ -50,7 +50,9 @@ impl<'a> SampleRequest<'a> {
             },
             path_parameters: build_parameters("path").collect(),
             query_parameters: build_parameters("query").collect(),
+            // A generated precondition would fail before the replaced input is used.
             body: fields
+                .filter(|(name, _)| !name.starts_with("expected_"))
                 .map(|(name, schema)| (name.clone(), get_value(name, schema)))
                 .collect(),
         }

@@ -12,6 +12,7 @@ import {createThemedStyles} from '../../../styles/theme';
 import {AppText} from '../../common/AppText';
 import {Button} from '../../common/Button';
 import {TextLink} from '../../common/TextLink';
+import {useChangeAnnouncement} from '../../feedback/useAnnouncement';
 import {ButtonRow} from '../../layout/ButtonRow';
 import {DECISIONS} from '../DecisionButtons';
 
@@ -42,20 +43,23 @@ export function SelectionFooter({
     shownCount > MAX_SELECTION_SIZE
       ? t('bulkReview.selectOldest', {count: MAX_SELECTION_SIZE})
       : t('bulkReview.selectAll', {count: shownCount});
+  const countText = t('bulkReview.selected', {count: selection.size});
+  const totals = sumSelection(selection);
+  useChangeAnnouncement(
+    [countText, ...totals.map(total => formatTransactionAmount(total))].join(
+      ', ',
+    ),
+  );
 
   return (
     <View style={styles.footer}>
       <View style={styles.row}>
-        <View
-          accessible
-          testID="selection-summary"
-          aria-live="polite"
-          style={styles.summary}>
+        <View accessible testID="selection-summary" style={styles.summary}>
           <AppText variant="section" maxFontSizeMultiplier={1.4}>
-            {t('bulkReview.selected', {count: selection.size})}
+            {countText}
           </AppText>
           <View style={styles.row}>
-            {sumSelection(selection).map(total => (
+            {totals.map(total => (
               <AppText
                 key={`${total.currency}/${total.type}`}
                 variant="label"

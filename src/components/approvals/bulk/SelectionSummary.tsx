@@ -4,14 +4,16 @@ import {
   sumSelection,
   type Selection,
 } from '../../../domain/approvals/selection';
+import type {RowContext} from '../../../domain/transactions/rowContext';
 import {isInClosedPeriod} from '../../../domain/transactions/transactionActions';
 import {useFormatters} from '../../../i18n/formatters';
 import type {ReviewDecision} from '../../../types/api.generated';
 import {AppText} from '../../common/AppText';
 import {Notice} from '../../feedback/Notice';
 import {SheetSummary} from '../../sheets/SheetSummary';
+import {PaymentMethodSubtotals} from './PaymentMethodSubtotals';
 
-interface SelectionSummaryProps {
+interface SelectionSummaryProps extends Pick<RowContext, 'paymentMethodsById'> {
   selection: Selection;
   decision: ReviewDecision;
   closedThroughDate: string | null;
@@ -21,6 +23,7 @@ interface SelectionSummaryProps {
 export function SelectionSummary({
   selection,
   decision,
+  paymentMethodsById,
   closedThroughDate,
 }: SelectionSummaryProps) {
   const {t} = useTranslation();
@@ -49,6 +52,10 @@ export function SelectionSummary({
               </AppText>
             </View>
           ))}
+          <PaymentMethodSubtotals
+            selection={selection}
+            paymentMethods={[...paymentMethodsById.values()]}
+          />
           <AppText variant="caption" color="onSurfaceVariant">
             {t('bulkReview.addedBy', {names: [...names].join(', ')})}
           </AppText>

@@ -2,48 +2,43 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {LinearTransition} from 'react-native-reanimated';
 import {moveItem} from '../../domain/school/ordering';
-import type {Category} from '../../types/api.generated';
 import {spacing} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';
-import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
-import {CategoryAvatar} from '../transactions/CategoryAvatar';
+import {ItemIcon, type SchoolListItem} from './ItemIcon';
 
 const MOVE_TRANSITION = LinearTransition.duration(180);
 
-interface CategoryOrderListProps {
-  categories: Category[];
-  onChange: (categories: Category[]) => void;
+interface OrderListProps {
+  items: SchoolListItem[];
+  onChange: (items: SchoolListItem[]) => void;
 }
 
-export function CategoryOrderList({
-  categories,
-  onChange,
-}: CategoryOrderListProps) {
+export function OrderList({items, onChange}: OrderListProps) {
   const {t} = useTranslation();
   return (
     <View style={styles.list}>
-      {categories.map((category, index) => (
-        <Animated.View key={category.id} layout={MOVE_TRANSITION}>
+      {items.map((item, index) => (
+        <Animated.View key={item.id} layout={MOVE_TRANSITION}>
           <Card style={styles.row}>
-            <CategoryAvatar category={category} size={LIST_ROW_ICON_SIZE} />
+            <ItemIcon item={item} />
             <AppText variant="bodyStrong" style={styles.name}>
-              {category.name}
+              {item.name}
             </AppText>
             <IconButton
               icon="arrow-up"
-              label={t('categories.moveUp', {name: category.name})}
+              label={t('ordering.moveUp', {name: item.name})}
               color="primary"
               isDisabled={index === 0}
-              onPress={() => onChange(moveItem(categories, index, index - 1))}
+              onPress={() => onChange(moveItem(items, index, index - 1))}
             />
             <IconButton
               icon="arrow-down"
-              label={t('categories.moveDown', {name: category.name})}
+              label={t('ordering.moveDown', {name: item.name})}
               color="primary"
-              isDisabled={index === categories.length - 1}
-              onPress={() => onChange(moveItem(categories, index, index + 1))}
+              isDisabled={index === items.length - 1}
+              onPress={() => onChange(moveItem(items, index, index + 1))}
             />
           </Card>
         </Animated.View>
