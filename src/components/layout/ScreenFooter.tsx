@@ -17,7 +17,7 @@ export function ScreenFooter({children}: {children: ReactNode}) {
         styles.footer,
         {paddingBottom: insets.bottom + VERTICAL_PADDING},
       ]}>
-      <FixedBarTextScale>{children}</FixedBarTextScale>{' '}
+      <FixedBarTextScale>{children}</FixedBarTextScale>
     </TouchGuard>
   );
 }
