@@ -108,7 +108,7 @@ pub enum ApiError {
     RequestTimeout,
     #[error("the transaction's current status does not permit this operation")]
     StatusConflict,
-    #[error("the transaction's version differs from expected_version")]
+    #[error("the transaction differs from expected_version or expected_values")]
     VersionConflict,
     #[error("{field} differs from expected_{field}", field = .0.field)]
     StaleState(Conflict),

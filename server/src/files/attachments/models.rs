@@ -1,4 +1,5 @@
-use utoipa::ToSchema;
+use serde::Deserialize;
+use utoipa::{IntoParams, ToSchema};
 
 /// Returns `None` for a media type that is not accepted as a receipt.
 pub fn find_file_extension(mime: &str) -> Option<&'static str> {
@@ -13,6 +14,14 @@ pub fn find_file_extension(mime: &str) -> Option<&'static str> {
 pub fn build_file_name(stem: &str, mime: &str) -> String {
     let extension = find_file_extension(mime).expect("the attachments table constrains mime");
     format!("{stem}.{extension}")
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct UploadParameters {
+    /// Lists the upload in the history even if the transaction has never been submitted.
+    #[serde(default)]
+    pub is_edit: bool,
 }
 
 #[derive(ToSchema)]

@@ -3,16 +3,19 @@ use axum::http::StatusCode;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::models::AttachmentUpload;
+use super::models::{AttachmentUpload, UploadParameters};
 use super::queries;
 use super::upload::{MAX_BODY_BYTES, receive_file};
 use crate::error::ApiResult;
-use crate::extract::{Json, Path};
+use crate::extract::{Json, Path, Query};
 use crate::files::storage::{MediaStorage, run_blocking};
 use crate::idempotency::IdempotencyKey;
 use crate::identity::CurrentUser;
 use crate::ledger::transactions::detail::load_transaction_detail;
-use crate::ledger::transactions::models::{Attachment, TransactionDetail};
+use crate::ledger::transactions::edits::{FieldChange, has_been_submitted, record_edit};
+use crate::ledger::transactions::models::{
+    Attachment, ExpectedStatusParameters, TransactionDetail,
+};
 use crate::ledger::transactions::transitions::Action;
 use crate::ledger::transactions::writes::{
     WriteRequest, WriteStart, apply_transition, begin_write,
@@ -31,7 +34,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     post,
     path = "/transactions/{id}/attachments",
     tag = "attachments",
-    params(IdempotencyKey),
+    params(ExpectedStatusParameters, UploadParameters, IdempotencyKey),
     request_body(content = AttachmentUpload, content_type = "multipart/form-data"),
     responses(
         (status = CREATED, body = Attachment),
@@ -42,6 +45,8 @@ async fn upload_attachment(
     State(state): State<AppState>,
     user: CurrentUser,
     Path(id): Path<Uuid>,
+    Query(ExpectedStatusParameters { expected_status }): Query<ExpectedStatusParameters>,
+    Query(UploadParameters { is_edit }): Query<UploadParameters>,
     idempotency_key: IdempotencyKey,
     request: Request,
 ) -> ApiResult<(StatusCode, Json<Attachment>)> {
@@ -54,6 +59,7 @@ async fn upload_attachment(
 
     let write = WriteRequest {
         idempotency_key: idempotency_key.clone(),
+        expected_status,
         ..WriteRequest::new(id, Action::Edit)
     };
     let mut db_transaction = state.pool.begin().await?;
@@ -71,6 +77,10 @@ async fn upload_attachment(
         .save_result(&mut db_transaction, user.id, &attachment)
         .await?;
     apply_transition(&mut db_transaction, transition).await?;
+    if is_edit || has_been_submitted(&mut db_transaction, id).await? {
+        let change = FieldChange::from_added_attachment(attachment.id);
+        record_edit(&mut db_transaction, id, user.id, &[change]).await?;
+    }
     // The file is persisted before the commit, and kept if that fails with an unknown outcome.
     run_blocking(move || storage.persist_receipt(file.path, attachment.media_public_id)).await?;
     db_transaction.commit().await?;
@@ -84,17 +94,19 @@ async fn upload_attachment(
     delete,
     path = "/transactions/{id}/attachments/{attachment_id}",
     tag = "attachments",
-    params(IdempotencyKey),
+    params(ExpectedStatusParameters, IdempotencyKey),
     responses((status = OK, body = TransactionDetail)),
 )]
 async fn delete_attachment(
     State(state): State<AppState>,
     user: CurrentUser,
     Path((id, attachment_id)): Path<(Uuid, Uuid)>,
+    Query(ExpectedStatusParameters { expected_status }): Query<ExpectedStatusParameters>,
     idempotency_key: IdempotencyKey,
 ) -> ApiResult<Json<TransactionDetail>> {
     let write = WriteRequest {
         idempotency_key,
+        expected_status,
         ..WriteRequest::new(id, Action::Edit)
     };
     let mut db_transaction = state.pool.begin().await?;
@@ -105,6 +117,8 @@ async fn delete_attachment(
         && queries::delete_attachment(&mut db_transaction, attachment_id).await?
     {
         apply_transition(&mut db_transaction, transition).await?;
+        let change = FieldChange::from_removed_attachment(attachment_id);
+        record_edit(&mut db_transaction, id, user.id, &[change]).await?;
     }
     let detail = load_transaction_detail(&mut db_transaction, &user, id).await?;
     db_transaction.commit().await?;

@@ -1,5 +1,6 @@
 mod creation;
 pub mod detail;
+pub mod edits;
 pub mod filter;
 pub mod lookup;
 pub mod models;

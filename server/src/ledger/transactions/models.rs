@@ -1,8 +1,10 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
+use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use super::edits::TransactionEdit;
 use super::values::TransactionValues;
 
 #[derive(
@@ -77,6 +79,10 @@ pub struct StatusEvent {
     #[schema(required)]
     pub note: Option<String>,
     pub at: DateTime<Utc>,
+    /// The edits made before the next status event, oldest first. Absent if there are none.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(value_type = Option<Vec<TransactionEdit>>, nullable = false)]
+    pub edits: Option<Json<Vec<TransactionEdit>>>,
 }
 
 /// Another pending or approved transaction with the same type, amount, date, category and description.
@@ -110,15 +116,25 @@ pub struct TransactionPage {
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-pub struct DeleteTransactionParameters {
+pub struct ExpectedStatusParameters {
     /// Any other current status returns 409.
     pub expected_status: Option<TransactionStatus>,
 }
 
-#[derive(Deserialize, ToSchema)]
+#[derive(Default, Deserialize, ToSchema)]
 pub struct DeleteTransactionRequest {
     #[schema(nullable = false, max_length = 500)]
     pub reason: Option<String>,
+    /// Any other current values return 409.
+    #[schema(nullable = false)]
+    pub expected_values: Option<TransactionValues>,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct ExpectedValuesRequest {
+    /// Any other current values return 409.
+    #[schema(nullable = false)]
+    pub expected_values: Option<TransactionValues>,
 }
 
 #[derive(Default, Deserialize, ToSchema)]

@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::creation::{Creation, create_or_replay};
 use super::detail::load_transaction_detail;
+use super::edits::record_edit;
 use super::filter::{FilterParameters, TransactionFilter};
 use super::models::{TransactionDetail, TransactionPage};
 use super::transitions::Action;
@@ -105,11 +106,12 @@ async fn update_transaction(
     user: CurrentUser,
     Path(id): Path<Uuid>,
     idempotency_key: IdempotencyKey,
-    Json(request): Json<UpdateTransactionRequest>,
+    Json(mut request): Json<UpdateTransactionRequest>,
 ) -> ApiResult<Json<TransactionDetail>> {
     let write = WriteRequest {
         idempotency_key,
         expected_status: request.expected_status,
+        expected_values: request.expected_values.take(),
         ..WriteRequest::new(id, Action::Edit)
     };
     let mut db_transaction = state.pool.begin().await?;
@@ -131,6 +133,8 @@ async fn update_transaction(
         .await?;
         queries::update_values(&mut db_transaction, id, &values).await?;
         apply_transition(&mut db_transaction, transition).await?;
+        let changes = current.values.list_changes(&values);
+        record_edit(&mut db_transaction, id, user.id, &changes).await?;
     }
     let detail = load_transaction_detail(&mut db_transaction, &user, id).await?;
     db_transaction.commit().await?;

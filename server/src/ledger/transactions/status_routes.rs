@@ -7,7 +7,8 @@ use uuid::Uuid;
 
 use super::detail::load_transaction_detail;
 use super::models::{
-    DeleteTransactionParameters, DeleteTransactionRequest, ReviewRequest, TransactionDetail,
+    DeleteTransactionRequest, ExpectedStatusParameters, ExpectedValuesRequest, ReviewRequest,
+    TransactionDetail,
 };
 use super::transitions::Action;
 use super::validation::parse_free_text;
@@ -33,6 +34,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     path = "/transactions/{id}/submit",
     tag = "transactions",
     params(IdempotencyKey),
+    request_body = Option<ExpectedValuesRequest>,
     responses((status = OK, body = TransactionDetail)),
 )]
 async fn submit_transaction(
@@ -40,9 +42,11 @@ async fn submit_transaction(
     user: CurrentUser,
     Path(id): Path<Uuid>,
     idempotency_key: IdempotencyKey,
+    body: Option<Json<ExpectedValuesRequest>>,
 ) -> ApiResult<Json<TransactionDetail>> {
     let write = WriteRequest {
         idempotency_key,
+        expected_values: body.and_then(|Json(request)| request.expected_values),
         ..WriteRequest::new(id, Action::Submit)
     };
     change_status(&state.pool, &user, write).await
@@ -54,6 +58,7 @@ async fn submit_transaction(
     path = "/transactions/{id}/withdraw",
     tag = "transactions",
     params(IdempotencyKey),
+    request_body = Option<ExpectedValuesRequest>,
     responses((status = OK, body = TransactionDetail)),
 )]
 async fn withdraw_transaction(
@@ -61,9 +66,11 @@ async fn withdraw_transaction(
     user: CurrentUser,
     Path(id): Path<Uuid>,
     idempotency_key: IdempotencyKey,
+    body: Option<Json<ExpectedValuesRequest>>,
 ) -> ApiResult<Json<TransactionDetail>> {
     let write = WriteRequest {
         idempotency_key,
+        expected_values: body.and_then(|Json(request)| request.expected_values),
         ..WriteRequest::new(id, Action::Withdraw)
     };
     change_status(&state.pool, &user, write).await
@@ -119,7 +126,7 @@ async fn reject_transaction(
     delete,
     path = "/transactions/{id}",
     tag = "transactions",
-    params(DeleteTransactionParameters, IdempotencyKey),
+    params(ExpectedStatusParameters, IdempotencyKey),
     request_body = Option<DeleteTransactionRequest>,
     responses((status = OK, body = TransactionDetail)),
 )]
@@ -127,15 +134,16 @@ async fn delete_transaction(
     State(state): State<AppState>,
     user: CurrentUser,
     Path(id): Path<Uuid>,
-    Query(parameters): Query<DeleteTransactionParameters>,
+    Query(parameters): Query<ExpectedStatusParameters>,
     idempotency_key: IdempotencyKey,
     body: Option<Json<DeleteTransactionRequest>>,
 ) -> ApiResult<Json<TransactionDetail>> {
-    let reason = body.and_then(|Json(request)| request.reason);
+    let request = body.map(|Json(request)| request).unwrap_or_default();
     let write = WriteRequest {
         idempotency_key,
         expected_status: parameters.expected_status,
-        note: parse_free_text("reason", reason.as_deref())?,
+        expected_values: request.expected_values,
+        note: parse_free_text("reason", request.reason.as_deref())?,
         ..WriteRequest::new(id, Action::Delete)
     };
     change_status(&state.pool, &user, write).await

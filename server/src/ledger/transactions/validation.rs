@@ -62,7 +62,7 @@ pub fn parse_free_text(field: &'static str, text: Option<&str>) -> ApiResult<Opt
 }
 
 /// Applies the rules that depend on neither the database nor the clock.
-fn parse_values(mut values: TransactionValues) -> ApiResult<TransactionValues> {
+pub(super) fn parse_values(mut values: TransactionValues) -> ApiResult<TransactionValues> {
     check_amount(values.amount_minor)?;
     values.description = parse_free_text("description", values.description.as_deref())?;
     Ok(values)

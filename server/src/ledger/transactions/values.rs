@@ -6,6 +6,7 @@ use sqlx::{FromRow, Postgres, QueryBuilder};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::edits::FieldChange;
 use super::models::{TransactionStatus, TransactionType};
 use super::values_macro::declare_transaction_values;
 use crate::ledger::partial_update::deserialize_nullable;

@@ -7,7 +7,7 @@ macro_rules! declare_transaction_values {
         required { $($(#[schema $schema:tt])? $(#[sqlx $sqlx:tt])? $name:ident: $type:ty,)* }
         optional { $($(#[schema $optional_schema:tt])? $optional_name:ident: $optional_type:ty,)* }
     ) => {
-        #[derive(Serialize, ToSchema, FromRow)]
+        #[derive(PartialEq, Serialize, Deserialize, ToSchema, FromRow)]
         pub struct TransactionValues {
             $(
                 $(#[sqlx $sqlx])?
@@ -52,6 +52,9 @@ macro_rules! declare_transaction_values {
             /// Any other current status returns 409.
             #[schema(nullable = false)]
             pub expected_status: Option<TransactionStatus>,
+            /// Any other current values return 409.
+            #[schema(nullable = false)]
+            pub expected_values: Option<TransactionValues>,
         }
 
         impl CreateTransactionRequest {
@@ -73,6 +76,14 @@ macro_rules! declare_transaction_values {
         }
 
         impl TransactionValues {
+            pub fn list_changes(&self, updated: &Self) -> Vec<FieldChange> {
+                let changes = [
+                    $(FieldChange::new(stringify!($name), &self.$name, &updated.$name),)*
+                    $(FieldChange::new(stringify!($optional_name), &self.$optional_name, &updated.$optional_name),)*
+                ];
+                changes.into_iter().filter(|change| change.from != change.to).collect()
+            }
+
             /// Returns the column names, separated by commas.
             pub fn format_columns() -> String {
                 stringify!($($name),*, $($optional_name),*).replace("r#", "")

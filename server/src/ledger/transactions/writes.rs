@@ -12,6 +12,8 @@ use super::filter::can_access_transaction;
 use super::models::{LockedTransaction, TransactionStatus};
 use super::queries;
 use super::transitions::{Action, TransitionContext, get_next_status};
+use super::validation::parse_values;
+use super::values::TransactionValues;
 use crate::error::{ApiError, ApiResult};
 use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::CurrentUser;
@@ -25,6 +27,7 @@ pub struct WriteRequest {
     pub idempotency_key: IdempotencyKey,
     pub expected_status: Option<TransactionStatus>,
     pub expected_version: Option<i32>,
+    pub expected_values: Option<TransactionValues>,
     /// Recorded on the status event, and as the review note of a review.
     pub note: Option<String>,
 }
@@ -37,6 +40,7 @@ impl WriteRequest {
             idempotency_key: IdempotencyKey::default(),
             expected_status: None,
             expected_version: None,
+            expected_values: None,
             note: None,
         }
     }
@@ -64,7 +68,7 @@ pub enum WriteStart {
 pub async fn begin_write(
     connection: &mut PgConnection,
     user: &CurrentUser,
-    request: WriteRequest,
+    mut request: WriteRequest,
 ) -> ApiResult<WriteStart> {
     let transactions = queries::lock_transactions(connection, &[request.transaction_id]).await?;
     let transaction = get_accessible_transaction(user, &transactions, request.transaction_id)?;
@@ -73,7 +77,11 @@ pub async fn begin_write(
         return Ok(WriteStart::Replay);
     }
 
+    let expected_values = request.expected_values.take();
     let transition = check_write(user, transaction, request)?;
+    if let Some(expected_values) = expected_values {
+        check_values(connection, transaction.id, expected_values).await?;
+    }
     if let Some(date) = transition.totals_date {
         let settings = lock_settings_for_share(connection).await?;
         settings.check_period_is_open(date)?;
@@ -91,7 +99,7 @@ pub async fn apply_transition(
 
 /// Applies the permitted ones among `requests`, and returns each request's outcome in order.
 ///
-/// The requests must have distinct transaction ids and no idempotency keys.
+/// The requests must have distinct transaction ids, and neither idempotency keys nor expected values.
 pub async fn apply_writes(
     connection: &mut PgConnection,
     user: &CurrentUser,
@@ -155,6 +163,22 @@ fn get_accessible_transaction<'a>(
         .find(|transaction| transaction.id == id)
         .filter(|transaction| can_access_transaction(user, transaction.created_by))
         .ok_or(ApiError::NotFound)
+}
+
+/// `expected` is normalized first, because a client remembers the values as it sent them.
+async fn check_values(
+    connection: &mut PgConnection,
+    id: Uuid,
+    expected: TransactionValues,
+) -> ApiResult<()> {
+    let current = queries::find_transaction(connection, id)
+        .await?
+        .ok_or(ApiError::NotFound)?;
+    if current.values == parse_values(expected)? {
+        Ok(())
+    } else {
+        Err(ApiError::VersionConflict)
+    }
 }
 
 /// Applies the status rules and the request's preconditions.

@@ -22,17 +22,32 @@ pub async fn upload_file(user: &TestClient, transaction: &Value, content: &[u8])
     upload_file_with_key(user, transaction, content, &key).await
 }
 
-/// The part declares a JPEG type and a relative path as its file name, regardless of `content`.
 pub async fn upload_file_with_key(
     user: &TestClient,
     transaction: &Value,
     content: &[u8],
     key: &str,
 ) -> TestResponse {
+    upload_file_to_path(
+        user,
+        &get_action_path(transaction, "attachments"),
+        content,
+        key,
+    )
+    .await
+}
+
+/// The part declares a JPEG type and a relative path as its file name, regardless of `content`.
+pub async fn upload_file_to_path(
+    user: &TestClient,
+    path: &str,
+    content: &[u8],
+    key: &str,
+) -> TestResponse {
     let part_header = "--boundary\r\n\
         Content-Disposition: form-data; name=\"file\"; filename=\"../receipt.jpg\"\r\n\
         Content-Type: image/jpeg\r\n\r\n";
-    user.request(Method::POST, &get_action_path(transaction, "attachments"))
+    user.request(Method::POST, path)
         .header("content-type", "multipart/form-data; boundary=boundary")
         .header("idempotency-key", key)
         .body([part_header.as_bytes(), content, b"\r\n--boundary--\r\n"].concat())

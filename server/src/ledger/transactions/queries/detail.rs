@@ -54,7 +54,18 @@ pub async fn list_status_events(
     sqlx::query_as!(
         StatusEvent,
         r#"SELECT id, from_status AS "from_status: _", to_status AS "to_status: _", actor_id, note, at,
-            (SELECT display_name FROM users WHERE users.id = actor_id) AS "actor_name!"
+            (SELECT display_name FROM users WHERE users.id = actor_id) AS "actor_name!",
+            (
+                SELECT jsonb_agg(
+                    jsonb_build_object(
+                        'actor_id', edits.actor_id, 'at', edits.at, 'changes', changes,
+                        'actor_name', (SELECT display_name FROM users WHERE id = edits.actor_id)
+                    )
+                    ORDER BY edits.sequence_number
+                )
+                FROM transaction_edits AS edits
+                WHERE status_event_id = status_events.id
+            ) AS "edits: _"
         FROM status_events
         WHERE transaction_id = $1
         ORDER BY sequence_number"#,

@@ -42,9 +42,10 @@ async fn an_edit_of_a_draft_increments_the_version_without_an_event(pool: PgPool
         .await
         .json();
 
-    assert_fields(
-        &edited,
-        json!({"date": "2026-10-01", "version": 2, "status_events": draft["status_events"]}),
+    assert_fields(&edited, json!({"date": "2026-10-01", "version": 2}));
+    assert_eq!(
+        collect_field(&edited["status_events"], "id"),
+        collect_field(&draft["status_events"], "id")
     );
 }
 

@@ -1,7 +1,9 @@
 mod creation;
+mod edit_history;
 mod editing;
 mod isolation;
 mod listing;
+mod preconditions;
 mod replay;
 mod review;
 mod search;
