@@ -5,6 +5,7 @@ import {
   type PermittedActions,
 } from '../../src/domain/transactions/transactionActions';
 import type {
+  FieldChange,
   PossibleDuplicate,
   Transaction,
   TransactionDetail,
@@ -115,6 +116,30 @@ export function recordChange(
   }
 }
 
+export function listStatusEvents(state: ServerState, {id}: Transaction) {
+  return state.statusEvents
+    .filter(({transactionId}) => transactionId === id)
+    .map(({event}) => event);
+}
+
+/** Records `changes` under the latest status event. Ignores an empty list. */
+export function recordEdit(
+  {state, user}: Viewer,
+  transaction: Transaction,
+  changes: FieldChange[],
+) {
+  const event = listStatusEvents(state, transaction).at(-1);
+  if (event && changes.length > 0) {
+    event.edits ??= [];
+    event.edits.push({
+      actor_id: user.id,
+      actor_name: user.display_name,
+      at: getTimestamp(state),
+      changes,
+    });
+  }
+}
+
 export function isSubmitted({status}: Transaction): boolean {
   return status === 'pending' || status === 'approved';
 }
@@ -151,9 +176,7 @@ export function buildDetail(
     attachments: viewer.state.mediaFiles
       .filter(({transactionId}) => transactionId === transaction.id)
       .map(({attachment}) => attachment),
-    status_events: viewer.state.statusEvents
-      .filter(({transactionId}) => transactionId === transaction.id)
-      .map(({event}) => event),
+    status_events: listStatusEvents(viewer.state, transaction),
     possible_duplicate: findPossibleDuplicate(viewer, transaction),
   };
 }

@@ -10,7 +10,7 @@ import {
   openTransaction,
   selectMenuAction,
 } from '../pages/transactionDetail';
-import {startTransaction} from '../pages/transactionForm';
+import {fillForm, startTransaction} from '../pages/transactionForm';
 import {pickFiles} from '../support/device';
 import {createPdfFile, createPhotoFile} from '../support/files';
 import {
@@ -131,6 +131,60 @@ test('transaction detail of an unsent transaction', async ({page}) => {
     page.getByRole('progressbar', {name: 'Sending receipt 1'}),
   ).toBeVisible();
   await captureScreen(page, 'detail/uploading');
+});
+
+test('transaction detail after a dropped change', async ({page, server}) => {
+  const admin = await UserClient.signIn(server.url, DEMO_USERS.elena);
+  const staff = await UserClient.signIn(server.url, DEMO_USERS.priya);
+  const {id} = await staff.createTransaction({
+    amount_minor: 6000,
+    category: 'Supplies',
+    description: 'Theory books',
+  });
+
+  async function dropOfflineChange(
+    amount: string,
+    sendReview: () => Promise<unknown>,
+  ) {
+    await setOffline(page, true);
+    await getButton(page, 'Withdraw').click();
+    await getSheetButton(page, 'Withdraw').click();
+    await getButton(page, 'Edit').click();
+    await fillForm(page, {amount});
+    await pickFiles(getButton(page, 'Camera'), createPhotoFile());
+    await getButton(page, 'Submit').click();
+    await expect(getButton(page, 'Done')).toBeVisible();
+    await sendReview();
+    await setOffline(page, false);
+    await expect(getButton(page, 'Discard')).toBeVisible();
+    await expect(getScreenText(page, '1 change wasn’t saved')).toBeHidden();
+  }
+
+  await signIn(page, DEMO_USERS.priya);
+  await openLoadedTransaction(page, 'Theory books');
+  await dropOfflineChange('62', () =>
+    admin.post(`/transactions/${id}/reject`, {
+      note: 'Please attach the receipt.',
+    }),
+  );
+  await captureScreen(page, 'detail/dropped-change');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'dashboard/dropped-change');
+
+  await getButton(page, /Your change wasn’t saved/).click();
+  await getButton(page, 'Use my changes').click();
+  await getButton(page, 'Submit').click();
+  await expect(getDetailHeader(page)).toContainText('Pending');
+  await captureScreen(page, 'detail/just-saved');
+  await getScreenText(page, 'Submitted by Priya Nair').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail/edit-history');
+
+  await dropOfflineChange('64', async () => {
+    await admin.approveTransaction(id);
+    await admin.delete(`/transactions/${id}`, {reason: 'Paid twice'});
+  });
+  await getButton(page, 'Save photo').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail/dropped-change-locked');
 });
 
 test('transaction detail that cannot be loaded', async ({page}) => {

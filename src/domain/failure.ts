@@ -10,6 +10,8 @@ type LocalFailureCode =
   | 'session_ended'
   /** The file of a queued attachment is no longer on the device. */
   | 'file_missing'
+  /** The changes that the user tried to discard have reached the server. */
+  | 'already_sent'
   /** The device's storage, keychain or another adapter threw an exception. */
   | 'device_error'
   /** The app's own code threw an exception. */

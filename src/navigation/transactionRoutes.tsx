@@ -8,12 +8,14 @@ import {TransactionFormLoader} from '../containers/transactionForm/TransactionFo
 import type {AttachmentView} from '../domain/attachments/attachments';
 import type {FormSource} from '../domain/transactionForm/formSource';
 import type {TransactionReference} from '../domain/transactions/transactionView';
+import type {TransactionStatus} from '../types/api.generated';
 import {AppStack} from './stacks';
 
 export type TransactionRouteParams = {
   /** Without parameters, the form is blank. */
   TransactionForm: FormSource | undefined;
-  TransactionDetail: TransactionReference;
+  /** `savedStatus` is set by the form that has just saved the transaction. */
+  TransactionDetail: TransactionReference & {savedStatus?: TransactionStatus};
   AttachmentViewer: {attachments: AttachmentView[]; initialIndex: number};
 };
 

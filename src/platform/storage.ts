@@ -27,6 +27,8 @@ export interface FileDownload {
 export interface FileStore {
   /** Moves a picker's temporary file to `destination`. */
   importFile(sourceUri: string, destination: FileLocation): Promise<void>;
+  /** Replaces any file at `destination`. */
+  copyFile(source: FileLocation, destination: FileLocation): Promise<void>;
   /** Returns a URI that `Image` and `PdfViewer` can display, or null if the file is missing. */
   findFileUri(location: FileLocation): Promise<string | null>;
   /** Returns the names of the files in `directory`, which may be missing. */

@@ -17,9 +17,12 @@ import {authenticateRequest} from '../sessions';
 import {
   buildDetail,
   findOwnTransaction,
+  listStatusEvents,
   listVisibleTransactions,
   recordChange,
+  recordEdit,
 } from '../transactions';
+import {assertPreconditions} from './transactionWrites';
 
 export const FILE_SIGNATURES = {
   'image/jpeg': [0xff, 0xd8, 0xff],
@@ -38,6 +41,7 @@ function detectMime(content: Uint8Array): string {
 
 function addAttachment(context: UserContext): Attachment {
   const transaction = findOwnTransaction(context, 'canEdit');
+  assertPreconditions(context, transaction);
   const content = context.request.file;
   if (!content) {
     throw new ApiError('invalid_value', 'file');
@@ -61,22 +65,34 @@ function addAttachment(context: UserContext): Attachment {
   });
   transaction.attachment_count += 1;
   recordChange(context, transaction, 'draft');
+  const hasBeenSubmitted = listStatusEvents(context.state, transaction).some(
+    event => event.to_status !== 'draft',
+  );
+  if (context.request.query.is_edit === 'true' || hasBeenSubmitted) {
+    recordEdit(context, transaction, [
+      {field: 'attachment', from: null, to: attachment.id},
+    ]);
+  }
   return attachment;
 }
 
 function removeAttachment(context: UserContext): Transaction {
   const {state, params} = context;
   const transaction = findOwnTransaction(context, 'canEdit');
+  assertPreconditions(context, transaction);
   const index = state.mediaFiles.findIndex(
     ({transactionId, attachment}) =>
       transactionId === transaction.id && attachment.id === params.attachmentId,
   );
   if (index === -1) {
-    throw new ApiError('not_found');
+    return transaction;
   }
   state.mediaFiles.splice(index, 1);
   transaction.attachment_count -= 1;
   recordChange(context, transaction, 'draft');
+  recordEdit(context, transaction, [
+    {field: 'attachment', from: params.attachmentId, to: null},
+  ]);
   return transaction;
 }
 

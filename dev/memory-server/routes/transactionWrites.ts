@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {v4 as generateUuid} from 'uuid';
 import {z} from 'zod';
 import {
@@ -7,10 +8,7 @@ import {
 import {MAX_AMOUNT_MINOR} from '../../../src/domain/money';
 import {getSubmittedStatus} from '../../../src/domain/outbox/userChanges';
 import {isEditableStatus} from '../../../src/domain/transactions/transactionActions';
-import type {
-  Transaction,
-  TransactionStatus,
-} from '../../../src/types/api.generated';
+import type {FieldChange, Transaction} from '../../../src/types/api.generated';
 import {getTimestamp, getToday} from '../clock';
 import {ApiError, parseBody, parseInput} from '../http';
 import {makeIdempotent} from '../idempotency';
@@ -22,6 +20,7 @@ import {
   findVisibleTransaction,
   isActionPermitted,
   recordChange,
+  recordEdit,
   UNSUBMITTED_FIELDS,
 } from '../transactions';
 import {dateSchema, noteSchema, statusSchema, typeSchema} from './schemas';
@@ -40,7 +39,10 @@ const createSchema = valuesSchema.extend({
   currency: z.string(),
   is_draft: z.boolean().optional(),
 });
-const expectationSchema = z.object({expected_status: statusSchema.optional()});
+const expectationSchema = z.object({
+  expected_status: statusSchema.optional(),
+  expected_values: valuesSchema.optional(),
+});
 
 type Values = z.infer<typeof valuesSchema>;
 
@@ -91,12 +93,30 @@ function validateValues(
   }
 }
 
-function assertExpectedStatus(
-  {status}: Transaction,
-  expectedStatus: TransactionStatus | undefined,
+function listChanges(
+  stored: Transaction,
+  values: Partial<Values>,
+): FieldChange[] {
+  return valuesSchema
+    .keyof()
+    .options.map(field => ({field, from: stored[field], to: values[field]}))
+    .filter(({from, to}) => to !== undefined && !isEqual(from, to));
+}
+
+/** Checks `expected_status` and `expected_values`, from the query or the body. */
+export function assertPreconditions(
+  {request}: UserContext,
+  transaction: Transaction,
 ) {
-  if (expectedStatus !== undefined && expectedStatus !== status) {
+  const {expected_status = transaction.status, expected_values = {}} = {
+    ...parseInput(expectationSchema, request.query),
+    ...parseBody(expectationSchema, request),
+  };
+  if (expected_status !== transaction.status) {
     throw new ApiError('status_conflict');
+  }
+  if (listChanges(transaction, expected_values).length > 0) {
+    throw new ApiError('version_conflict');
   }
 }
 
@@ -138,22 +158,25 @@ function createTransaction(context: UserContext): Transaction {
 
 function updateTransaction(context: UserContext): Transaction {
   const changes = parseBody(valuesSchema.partial(), context.request);
-  const {expected_status} = parseBody(expectationSchema, context.request);
   const transaction = findOwnTransaction(context, 'canEdit');
-  assertExpectedStatus(transaction, expected_status);
+  assertPreconditions(context, transaction);
   validateValues(context.state, {...transaction, ...changes}, transaction);
+  const fieldChanges = listChanges(transaction, changes);
   recordChange(context, Object.assign(transaction, changes), 'draft');
+  recordEdit(context, transaction, fieldChanges);
   return transaction;
 }
 
 function submitTransaction(context: UserContext): Transaction {
   const transaction = findOwnTransaction(context, 'canSubmit');
+  assertPreconditions(context, transaction);
   recordChange(context, transaction, getSubmittedStatus(context.user.role));
   return transaction;
 }
 
 function withdrawTransaction(context: UserContext): Transaction {
   const transaction = findOwnTransaction(context, 'canWithdraw');
+  assertPreconditions(context, transaction);
   recordChange(context, transaction, 'draft');
   return transaction;
 }
@@ -161,9 +184,8 @@ function withdrawTransaction(context: UserContext): Transaction {
 function deleteTransaction(context: UserContext): Transaction {
   const {request} = context;
   const {reason} = parseBody(z.object({reason: noteSchema}), request);
-  const {expected_status} = parseInput(expectationSchema, request.query);
   const transaction = findVisibleTransaction(context);
-  assertExpectedStatus(transaction, expected_status);
+  assertPreconditions(context, transaction);
   if (!isActionPermitted(context, transaction, 'canDelete')) {
     const {status} = transaction;
     const isDeletableStatus = isEditableStatus(status) || status === 'approved';

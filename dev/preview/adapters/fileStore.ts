@@ -22,6 +22,14 @@ function readBlob({area, path}: FileLocation): Promise<Blob | undefined> {
   return get<Blob>(path, STORES[area]);
 }
 
+async function requireBlob(location: FileLocation): Promise<Blob> {
+  const blob = await readBlob(location);
+  if (blob === undefined) {
+    throw new Error(`No file exists at ${location.area}/${location.path}.`);
+  }
+  return blob;
+}
+
 async function writeBlob({area, path}: FileLocation, blob: Blob) {
   await set(path, blob, STORES[area]);
   objectUrls[area].delete(path);
@@ -61,6 +69,10 @@ export const fileStore: FileStore = {
     URL.revokeObjectURL(sourceUri);
   },
 
+  async copyFile(source, destination) {
+    await writeBlob(destination, await requireBlob(source));
+  },
+
   async findFileUri(location) {
     const blob = await readBlob(location);
     if (blob === undefined) {
@@ -85,10 +97,7 @@ export const fileStore: FileStore = {
   },
 
   async createUploadBody(location, mime) {
-    const blob = await readBlob(location);
-    if (blob === undefined) {
-      throw new Error(`No file exists at ${location.area}/${location.path}.`);
-    }
+    const blob = await requireBlob(location);
     const body = new FormData();
     const fileName = getFileName(location.path);
     body.append('file', new File([blob], fileName, {type: mime}));

@@ -51,6 +51,14 @@ export function createFakeFileStore(network: FakeNetwork): FakeFileStore {
       filesByArea[destination.area].set(destination.path, content);
       return Promise.resolve();
     },
+    copyFile(source, destination) {
+      const content = readFile(getUri(source));
+      if (!content) {
+        return Promise.reject(new Error(`No file at ${getUri(source)}`));
+      }
+      filesByArea[destination.area].set(destination.path, content);
+      return Promise.resolve();
+    },
     findFileUri(location) {
       const uri = getUri(location);
       return Promise.resolve(readFile(uri) ? uri : null);

@@ -1,5 +1,7 @@
 import {MAX_ATTACHMENT_COUNT} from '../../../src/domain/attachments/attachments';
 import {toApiFailure} from '../../../src/domain/failure';
+import {reapplyValues} from '../../../src/domain/outbox/droppedChanges';
+import type {DroppedChange} from '../../../src/domain/outbox/outbox';
 import type {
   TransactionDetailView,
   TransactionReference,
@@ -12,6 +14,8 @@ import type {
 import {transactionsApi} from '../../../src/store/transactions/transactionsApi';
 import {
   deleteTransaction,
+  discardChanges,
+  discardDroppedChange,
   saveTransaction,
   submitTransaction,
   withdrawTransaction,
@@ -40,6 +44,12 @@ interface FormInput {
 export class OutboxModel {
   /** By `client_id`, without deleted transactions. */
   readonly expected = new Map<string, ExpectedTransaction>();
+  /** The `client_id`s whose outcome depends on timing, after a remote change or a discard. */
+  readonly contestedIds = new Set<string>();
+  /** The amount of each transaction's last saved form, until the user discards it. */
+  readonly savedAmounts = new Map<string, number>();
+  /** The sizes of the saved files that the user has not removed or discarded. */
+  private readonly keptFileSizes = new Set<number>();
   private fileCount = 0;
 
   constructor(
@@ -104,6 +114,9 @@ export class OutboxModel {
         status: input.isDraft ? 'draft' : this.submittedStatus,
         fileSizes: [...kept, ...addedAttachments].map(({bytes}) => bytes),
       });
+      this.savedAmounts.set(client_id, input.amountMinor);
+      addedAttachments.forEach(({bytes}) => this.keptFileSizes.add(bytes));
+      this.releaseFiles(removed ? [removed] : []);
     } catch (error) {
       // The one legitimate rejection: an admin's save was sent while the form was open.
       if (
@@ -134,6 +147,61 @@ export class OutboxModel {
   async deleteTransaction(view: TransactionDetailView) {
     await this.phone.dispatch(deleteTransaction(view));
     this.expected.delete(view.client_id);
+    this.savedAmounts.delete(view.client_id);
+    this.releaseFiles(view.attachments);
+  }
+
+  async discardChanges(view: TransactionDetailView) {
+    try {
+      await this.phone.dispatch(discardChanges(view));
+      this.contestedIds.add(view.client_id);
+      this.savedAmounts.delete(view.client_id);
+      this.releaseFiles(
+        view.attachments.filter(file => file.media_public_id === null),
+      );
+    } catch (error) {
+      if (toApiFailure(error).code !== 'already_sent') {
+        throw error;
+      }
+    }
+  }
+
+  async reapplyDroppedChange(
+    original: TransactionDetailView,
+    change: DroppedChange,
+  ) {
+    const form = this.phone.buildForm({
+      formId: change.id,
+      original,
+      values: reapplyValues(original, change),
+      addedAttachments: change.addedAttachments,
+    });
+    await this.phone.dispatch(saveTransaction(form));
+    this.savedAmounts.set(original.client_id, form.values.amount_minor);
+  }
+
+  async discardDroppedChange(change: DroppedChange) {
+    await this.phone.dispatch(discardDroppedChange(change));
+    this.savedAmounts.delete(change.transaction.client_id);
+    this.releaseFiles(change.addedAttachments);
+  }
+
+  releaseFiles(files: {bytes: number}[]) {
+    files.forEach(({bytes}) => this.keptFileSizes.delete(bytes));
+  }
+
+  /** Returns the sizes of the kept files that are neither in durable storage nor on the server. */
+  listLostFileSizes(): number[] {
+    const {fileStore} = this.phone.platform;
+    const contents = [
+      ...fileStore
+        .listPaths('documents')
+        .map(path => fileStore.readFile(`file:///documents/${path}`)),
+      ...this.server.state.mediaFiles.map(({content}) => content),
+    ];
+    return [...this.keptFileSizes].filter(
+      size => !contents.some(content => content?.length === size),
+    );
   }
 
   private createFileContent() {

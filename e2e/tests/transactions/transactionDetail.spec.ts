@@ -9,7 +9,12 @@ import {
   openTransaction,
   selectMenuAction,
 } from '../../pages/transactionDetail';
-import {fillForm} from '../../pages/transactionForm';
+import {
+  fillForm,
+  getAmountInput,
+  pickFormDate,
+  startTransaction,
+} from '../../pages/transactionForm';
 import {expect, test} from '../../support/fixtures';
 import {setOffline} from '../../support/network';
 
@@ -184,5 +189,54 @@ test.describe('approving a transaction in a closed period', () => {
     await expect(getHistoryItems(page).first()).toHaveText(
       /Rejected by Elena Rossi.*change the date/,
     );
+  });
+});
+
+test('staff see who deleted their transaction, and why', async ({
+  page,
+  admin,
+  staff,
+}) => {
+  const {id} = await staff.createTransaction();
+  await admin.approveTransaction(id);
+  await signIn(page, staff);
+  await openTransaction(page, 'Rent');
+  await admin.delete(`/transactions/${id}`, {reason: 'Paid twice'});
+
+  await expect(page.getByRole('alert')).toHaveText(
+    /Elena Rossi deleted this entry.*Paid twice/,
+  );
+});
+
+test.describe('straight after a save', () => {
+  test.beforeEach(async ({page, staff}) => {
+    await staff.createTransaction({description: 'Hall'});
+    await signIn(page, staff);
+  });
+
+  test('"Add another" opens a blank form with the same date', async ({
+    page,
+  }) => {
+    await startTransaction(page);
+    await pickFormDate(page, '2026-10-01');
+    await getButton(page, 'Submit').click();
+    await getButton(page, 'Add another').click();
+
+    await expect(getButton(page, /^Date: .*Oct 1/)).toBeVisible();
+    await expect(getAmountInput(page)).toHaveValue('');
+  });
+
+  test('Done returns to the screen that opened the first form', async ({
+    page,
+  }) => {
+    await openTransaction(page, 'Hall');
+    await selectMenuAction(page, 'Add again');
+    await getButton(page, 'Submit').click();
+    await getButton(page, 'Add another').click();
+    await fillForm(page, {amount: '10', category: 'Rent'});
+    await getButton(page, 'Submit').click();
+    await getButton(page, 'Done').click();
+
+    await expect(page.getByRole('heading', {name: 'Expense #1'})).toBeVisible();
   });
 });

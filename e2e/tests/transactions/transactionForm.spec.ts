@@ -145,7 +145,7 @@ test.describe('in America/Los_Angeles', () => {
     await pickFormDate(page, '2026-10-01');
     await getButton(page, 'Save draft').click();
     await expect(getDetailHeader(page)).toContainText('Draft');
-    await getButton(page, 'Edit').click();
+    await selectMenuAction(page, 'Edit');
     await expect(getButton(page, /^Date: .*Oct 1/)).toBeVisible();
     await getButton(page, 'Save').click();
 
@@ -229,7 +229,7 @@ test('"Add again" creates a copy dated today', async ({page, staff}) => {
   await expect(getButton(page, /^Date: Today/)).toBeVisible();
   await getButton(page, 'Submit').click();
 
-  await expect(getDetailField(page, 'Entry number')).toContainText('#2');
+  await expect(page.getByRole('heading', {name: 'Expense #2'})).toBeVisible();
   await expect(getDetailHeader(page)).toHaveText('−$45.50HallPending');
 });
 

@@ -1,7 +1,11 @@
 import type {Page} from '@playwright/test';
 import {getButton, getScreenText} from '../../pages/app';
 import {signIn} from '../../pages/signIn';
-import {getDetailHeader, getSheetButton} from '../../pages/transactionDetail';
+import {
+  getDetailHeader,
+  getSheetButton,
+  selectMenuAction,
+} from '../../pages/transactionDetail';
 import {
   fillForm,
   getChoice,
@@ -19,11 +23,6 @@ async function submitOffline(page: Page) {
   await setOffline(page, true);
   await getButton(page, 'Submit').click();
   await expect(getDetailHeader(page)).toContainText('Queued');
-}
-
-async function discardTransaction(page: Page) {
-  await getButton(page, 'Discard').click();
-  await getSheetButton(page, 'Discard').click();
 }
 
 test.beforeEach(async ({page, staff}) => {
@@ -51,7 +50,7 @@ test('a queued transaction is sent with its edited amount', async ({
   staff,
 }) => {
   await submitOffline(page);
-  await getButton(page, 'Edit').click();
+  await selectMenuAction(page, 'Edit');
   await fillForm(page, {amount: '50'});
   await getButton(page, 'Submit').click();
   await expect(getDetailHeader(page)).toHaveText('−$50.00RentQueued');
@@ -66,7 +65,8 @@ test('a queued transaction that is discarded is not sent', async ({
   staff,
 }) => {
   await submitOffline(page);
-  await discardTransaction(page);
+  await selectMenuAction(page, 'Discard');
+  await getSheetButton(page, 'Discard').click();
   await setOffline(page, false);
   await startTransaction(page, {amount: '10'});
   await getButton(page, 'Submit').click();
@@ -118,7 +118,8 @@ test.describe('a queued transaction whose category was archived', () => {
   });
 
   test('can be discarded', async ({page}) => {
-    await discardTransaction(page);
+    await getButton(page, 'Discard').click();
+    await getSheetButton(page, 'Discard').click();
 
     await expect(getScreenText(page, EMPTY_DASHBOARD_TEXT)).toBeVisible();
   });

@@ -4,10 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import type {AttachmentView} from '../../domain/attachments/attachments';
 import {spacing} from '../../styles/metrics';
 import {FieldMessage} from '../forms/FieldText';
-import {AttachmentThumbnail} from './AttachmentThumbnail';
+import {AttachmentThumbnail, type ThumbnailSize} from './AttachmentThumbnail';
 
 interface AttachmentGridProps {
   attachments: AttachmentView[];
+  size: ThumbnailSize;
   renderPreview: (attachment: AttachmentView) => ReactNode;
   /** Content after the thumbnails, on their last line if it fits. */
   children?: ReactNode;
@@ -18,6 +19,7 @@ interface AttachmentGridProps {
 /** Thumbnails, followed by the error of each file that could not be uploaded. */
 export function AttachmentGrid({
   attachments,
+  size,
   renderPreview,
   children,
   onOpen,
@@ -31,6 +33,7 @@ export function AttachmentGrid({
           <AttachmentThumbnail
             key={attachment.id}
             attachment={attachment}
+            size={size}
             number={index + 1}
             onOpen={() => onOpen(index)}
             onRemove={onRemove && (() => onRemove(attachment.id))}>

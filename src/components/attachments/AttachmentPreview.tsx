@@ -5,8 +5,13 @@ import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 
+interface ImagePreviewProps {
+  query: QueryState<string>;
+  resizeMode: 'contain' | 'cover';
+}
+
 /** Fills a thumbnail with the image at `query.data`. */
-export function ImagePreview({query}: {query: QueryState<string>}) {
+export function ImagePreview({query, resizeMode}: ImagePreviewProps) {
   const {colors} = useAppTheme();
   return (
     <View style={styles.placeholder}>
@@ -18,6 +23,7 @@ export function ImagePreview({query}: {query: QueryState<string>}) {
       {query.data !== undefined && (
         <Image
           source={{uri: query.data}}
+          resizeMode={resizeMode}
           resizeMethod="resize"
           aria-hidden
           style={StyleSheet.absoluteFill}

@@ -1,20 +1,26 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {AttachmentView} from '../../domain/attachments/attachments';
+import {
+  PDF_MIME,
+  type AttachmentView,
+} from '../../domain/attachments/attachments';
 import {radii, sizes} from '../../styles/metrics';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {IconCircle} from '../common/IconCircle';
 import {RatioBar} from '../common/RatioBar';
 import {Touchable} from '../common/Touchable';
 
-const THUMBNAIL_SIZE = 72;
 export const FORM_THUMBNAIL_SIZE = 58;
 /** The distance that the remove button's touch target extends beyond the thumbnail. */
 const REMOVE_BUTTON_OVERHANG = 16;
 
+/** `large` has the full width, so that a receipt's total is legible. */
+export type ThumbnailSize = 'small' | 'medium' | 'large';
+
 interface AttachmentThumbnailProps {
   attachment: AttachmentView;
+  size: ThumbnailSize;
   /** The attachment's 1-based index. */
   number: number;
   children: ReactNode;
@@ -24,6 +30,7 @@ interface AttachmentThumbnailProps {
 
 export function AttachmentThumbnail({
   attachment,
+  size,
   number,
   children,
   onOpen,
@@ -33,15 +40,29 @@ export function AttachmentThumbnail({
   const styles = useStyles();
   const {colors, tones} = useAppTheme();
   const {upload_progress: progress, upload_error: error} = attachment;
-  const size = onRemove ? FORM_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
+  const isLarge = size === 'large';
+  const isLargePdf = isLarge && attachment.mime === PDF_MIME;
   return (
-    <View style={onRemove && styles.removableCell}>
+    <View
+      style={[isLarge && styles.largeCell, onRemove && styles.removableCell]}>
       <View>
         <Touchable
           aria-label={t('attachments.name', {number})}
           onPress={onOpen}
-          style={[styles.thumbnail, {width: size, height: size}]}>
+          style={[
+            styles.thumbnail,
+            isLargePdf ? styles.largePdf : styles[size],
+          ]}>
           {children}
+          {isLarge && (
+            <View style={styles.expandIcon}>
+              <IconCircle
+                icon="arrow-expand"
+                size={32}
+                tint={{background: colors.backdrop, foreground: colors.onFill}}
+              />
+            </View>
+          )}
         </Touchable>
         {progress !== null && (
           <View
@@ -100,6 +121,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  small: {width: sizes.touchTarget, height: sizes.touchTarget},
+  medium: {width: FORM_THUMBNAIL_SIZE, height: FORM_THUMBNAIL_SIZE},
+  large: {height: 300, backgroundColor: colors.outline},
+  largePdf: {height: 88},
+  largeCell: {width: '100%'},
+  expandIcon: {position: 'absolute', end: 10, bottom: 10},
   overlay: {
     position: 'absolute',
     inset: 0,

@@ -20,6 +20,7 @@ const VARIANT_COLORS = {
     text: 'onPrimaryContainer',
   },
   outlined: {fill: 'surface', border: 'outline', text: 'onSurface'},
+  warning: {fill: 'warningFill', border: 'warningFill', text: 'onFill'},
   danger: {fill: 'dangerFill', border: 'dangerFill', text: 'onFill'},
   dangerOutlined: {fill: 'surface', border: 'outline', text: 'error'},
   header: {fill: 'headerCard', border: 'headerCardOutline', text: 'onHeader'},

@@ -10,13 +10,12 @@ import {AppText} from '../common/AppText';
 import type {IconName} from '../common/Icon';
 import {IconCircle} from '../common/IconCircle';
 
-const SUCCESS_DURATION_MS = 2500;
-const ERROR_DURATION_MS = 7000;
+const DURATIONS_MS = {success: 2500, info: 4000, error: 7000};
 /** The offset that positions a toast above the tab bar or a screen's footer. */
 const BOTTOM_OFFSET = 88;
 
 function showToast(
-  type: 'success' | 'error',
+  type: keyof typeof DURATIONS_MS,
   title: string,
   detail: string | undefined,
 ) {
@@ -24,8 +23,7 @@ function showToast(
     type,
     text1: title,
     text2: detail,
-    visibilityTime:
-      type === 'success' ? SUCCESS_DURATION_MS : ERROR_DURATION_MS,
+    visibilityTime: DURATIONS_MS[type],
   });
   AccessibilityInfo.announceForAccessibility(
     detail ? `${title}. ${detail}` : title,
@@ -34,6 +32,10 @@ function showToast(
 
 export function showSuccessToast(title: string, detail?: string) {
   showToast('success', title, detail);
+}
+
+export function showInfoToast(title: string, detail?: string) {
+  showToast('info', title, detail);
 }
 
 export function showErrorToast(title: string, detail?: string) {
@@ -76,6 +78,15 @@ const toastConfig: ToastConfig = {
   success: ({isVisible, text1, text2}) =>
     isVisible && (
       <ToastCard icon="check" tone="success" title={text1} detail={text2} />
+    ),
+  info: ({isVisible, text1, text2}) =>
+    isVisible && (
+      <ToastCard
+        icon="clock-outline"
+        tone="info"
+        title={text1}
+        detail={text2}
+      />
     ),
   error: ({isVisible, text1, text2}) =>
     isVisible && (

@@ -4,8 +4,12 @@ import type {RowContext} from '../../domain/transactions/rowContext';
 import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import {spacing} from '../../styles/metrics';
+import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
+import {Icon, type IconName} from '../common/Icon';
 import {ListGroup} from '../layout/ListGroup';
+import {CATEGORY_ICONS} from '../transactions/CategoryAvatar';
+import {getPaymentMethodIcon} from '../transactions/paymentMethodIcon';
 
 interface DetailFieldsProps {
   transaction: TransactionView;
@@ -20,7 +24,11 @@ export function DetailFields({
 }: DetailFieldsProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const {categoriesById, paymentMethodsById} = rowContext;
+  const {colors, tints} = useAppTheme();
+  const category = rowContext.categoriesById.get(transaction.category_id);
+  const paymentMethod = rowContext.paymentMethodsById.get(
+    transaction.payment_method_id,
+  );
   return (
     <ListGroup dividerInset={spacing.cardPadding}>
       {showsDescription && (
@@ -35,7 +43,13 @@ export function DetailFields({
       )}
       <FieldRow
         label={t('transactionForm.category')}
-        value={categoriesById.get(transaction.category_id)?.name}
+        value={category?.name}
+        icon={
+          category && {
+            name: CATEGORY_ICONS[category.icon],
+            color: tints[category.color].foreground,
+          }
+        }
       />
       <FieldRow
         label={t('transactionForm.date')}
@@ -43,32 +57,39 @@ export function DetailFields({
       />
       <FieldRow
         label={t('transactionForm.paymentMethod')}
-        value={paymentMethodsById.get(transaction.payment_method_id)?.name}
+        value={paymentMethod?.name}
+        icon={
+          paymentMethod && {
+            name: getPaymentMethodIcon(paymentMethod.name),
+            color: colors.primary,
+          }
+        }
       />
       <FieldRow
         label={t('transactionDetail.addedBy')}
         value={transaction.created_by_name}
       />
-      <FieldRow
-        label={t('transactionDetail.number')}
-        value={
-          transaction.number === null
-            ? t('transactionDetail.noNumber')
-            : `#${transaction.number}`
-        }
-      />
     </ListGroup>
   );
 }
 
+interface FieldRowProps {
+  label: string;
+  value: string | undefined;
+  icon?: {name: IconName; color: string};
+}
+
 /** `value` wraps to the next line if it does not fit beside `label`. */
-function FieldRow({label, value}: {label: string; value: string | undefined}) {
+function FieldRow({label, value, icon}: FieldRowProps) {
   return (
     <View accessible testID="transaction-field" style={styles.row}>
       <AppText color="onSurfaceVariant">{label}</AppText>
-      <AppText variant="bodyStrong" style={styles.value}>
-        {value}
-      </AppText>
+      <View style={styles.valueRow}>
+        {icon && <Icon {...icon} size={18} />}
+        <AppText variant="bodyStrong" style={styles.value}>
+          {value}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -83,5 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.cardPadding,
     paddingVertical: 11,
   },
+  valueRow: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
   value: {flexShrink: 1},
 });

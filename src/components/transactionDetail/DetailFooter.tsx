@@ -41,7 +41,7 @@ export function DetailFooter({
               label={t(`transactionDetail.actions.${action}`)}
               variant={ACTION_APPEARANCES[action].variant}
               icon={
-                isDestructiveAction(action)
+                isDestructiveAction(action) || action === 'done'
                   ? undefined
                   : ACTION_APPEARANCES[action].icon
               }

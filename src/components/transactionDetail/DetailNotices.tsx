@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {DelayCause} from '../../domain/outbox/syncNotice';
 import type {
   TransactionDetailView,
   TransactionReference,
@@ -6,18 +7,19 @@ import type {
 import {Notice} from '../feedback/Notice';
 import {ClosedPeriodNotice} from './ClosedPeriodNotice';
 import {CorrectionNotice} from './CorrectionNotice';
+import {DeletionNotice} from './DeletionNotice';
 
 interface DetailNoticesProps {
   transaction: TransactionDetailView;
   closedThroughDate: string | null;
-  isSending: boolean;
+  delayCause: DelayCause | null;
   onOpenDuplicate: (reference: TransactionReference) => void;
 }
 
 export function DetailNotices({
   transaction,
   closedThroughDate,
-  isSending,
+  delayCause,
   onOpenDuplicate,
 }: DetailNoticesProps) {
   const {t} = useTranslation();
@@ -25,16 +27,17 @@ export function DetailNotices({
   return (
     <>
       <CorrectionNotice transaction={transaction} />
-      {display_status === 'queued' && !isSending && (
+      <DeletionNotice transaction={transaction} />
+      {display_status === 'queued' && delayCause && (
         <Notice
           tone="info"
           icon="cellphone-check"
-          title={t('transactionDetail.notices.queued')}
-          detail={
+          title={
             status === 'deleted'
               ? t('transactionDetail.notices.queuedDeletion')
-              : t('transactionDetail.notices.queuedDetail')
+              : t('transactionDetail.notices.queued')
           }
+          detail={t(`sendDelays.${delayCause}`)}
         />
       )}
       {duplicate && (

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -5,8 +6,9 @@ import {
   type HistoryAction,
   type HistoryItem,
 } from '../../domain/transactionDetail/history';
+import type {RowContext} from '../../domain/transactions/rowContext';
+import type {TransactionDetailView} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
-import type {StatusEvent} from '../../types/api.generated';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
@@ -14,6 +16,7 @@ import type {IconName} from '../common/Icon';
 import {IconCircle} from '../common/IconCircle';
 import {Section} from '../layout/Section';
 import {STATUS_TONES} from '../transactions/StatusBadge';
+import {FieldChangeList} from './FieldChangeList';
 
 const ACTION_ICONS: Record<HistoryAction, IconName> = {
   created: 'plus',
@@ -21,30 +24,55 @@ const ACTION_ICONS: Record<HistoryAction, IconName> = {
   resubmitted: 'send-outline',
   withdrawn: 'undo-variant',
   edited: 'pencil-outline',
+  reopened: 'undo-variant',
   recorded: 'check',
   approved: 'check',
   rejected: 'close',
   deleted: 'trash-can-outline',
 };
 
-export function History({events}: {events: StatusEvent[]}) {
+interface HistoryProps {
+  transaction: TransactionDetailView;
+  rowContext: RowContext;
+  link?: {label: string; onPress: () => void};
+}
+
+export function History({transaction, rowContext, link}: HistoryProps) {
   const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const items = buildHistory(transaction.status_events);
   return (
-    <Section title={t('transactionDetail.history.title')}>
+    <Section title={t('transactionDetail.history.title')} link={link}>
       <Card role="list">
-        {buildHistory(events).map((item, index) => (
+        {items.map((item, index) => (
           <HistoryRow
             key={item.id}
             item={item}
-            isLast={index === events.length - 1}
-          />
+            isLast={index === items.length - 1}>
+            {item.action === 'edited' ? (
+              <FieldChangeList
+                changes={item.changes}
+                currencyUnit={transaction}
+                rowContext={rowContext}
+                color={colors.onSurface}
+              />
+            ) : (
+              item.note !== null && <AppText selectable>{item.note}</AppText>
+            )}
+          </HistoryRow>
         ))}
       </Card>
     </Section>
   );
 }
 
-function HistoryRow({item, isLast}: {item: HistoryItem; isLast: boolean}) {
+interface HistoryRowProps {
+  item: HistoryItem;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+function HistoryRow({item, isLast, children}: HistoryRowProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {tones} = useAppTheme();
@@ -55,7 +83,7 @@ function HistoryRow({item, isLast}: {item: HistoryItem; isLast: boolean}) {
         <IconCircle
           icon={ACTION_ICONS[item.action]}
           tint={tones[STATUS_TONES[item.to_status]]}
-          size={30}
+          size={36}
         />
         {!isLast && <View style={styles.connector} />}
       </View>
@@ -68,11 +96,7 @@ function HistoryRow({item, isLast}: {item: HistoryItem; isLast: boolean}) {
         <AppText variant="caption" color="onSurfaceVariant">
           {formatTimestamp(item.at)}
         </AppText>
-        {item.note !== null && (
-          <View style={styles.note}>
-            <AppText selectable>{item.note}</AppText>
-          </View>
-        )}
+        {children && <View style={styles.note}>{children}</View>}
       </View>
     </View>
   );
@@ -80,7 +104,7 @@ function HistoryRow({item, isLast}: {item: HistoryItem; isLast: boolean}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   row: {flexDirection: 'row', gap: 12},
-  marker: {alignItems: 'center', gap: 4, paddingTop: 4},
+  marker: {alignItems: 'center', gap: 4, paddingVertical: 2},
   connector: {
     flex: 1,
     width: 2,

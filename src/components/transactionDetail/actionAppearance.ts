@@ -16,6 +16,8 @@ export const ACTION_APPEARANCES: Record<DetailAction, ActionAppearance> = {
   retry: {icon: 'refresh', variant: 'filled'},
   withdraw: {icon: 'undo-variant', variant: 'outlined'},
   add_again: {icon: 'repeat', variant: 'outlined'},
+  add_another: {icon: 'plus', variant: 'outlined'},
+  done: {icon: 'check', variant: 'filled'},
   delete: {icon: 'trash-can-outline', variant: 'dangerOutlined'},
   discard: {icon: 'trash-can-outline', variant: 'dangerOutlined'},
   discard_changes: {icon: 'pencil-off-outline', variant: 'dangerOutlined'},

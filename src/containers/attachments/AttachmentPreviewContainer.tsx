@@ -30,5 +30,10 @@ function ImagePreviewContainer({
   size,
 }: AttachmentPreviewContainerProps) {
   const query = useAttachmentUri(attachment, size);
-  return <ImagePreview query={query} />;
+  return (
+    <ImagePreview
+      query={query}
+      resizeMode={size === 'original' ? 'contain' : 'cover'}
+    />
+  );
 }

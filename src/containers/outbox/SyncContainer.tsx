@@ -5,6 +5,7 @@ import {showErrorToast} from '../../components/feedback/toast';
 import {BannerLayout} from '../../components/feedback/BannerLayout';
 import {useSyncNotices} from '../../hooks/outbox/useSyncNotices';
 import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
+import {useAppSelector} from '../../hooks/useAppStore';
 import {useFormatters} from '../../i18n/formatters';
 
 /** Reports the connection and the outbox on every signed-in screen. */
@@ -13,20 +14,24 @@ export function SyncContainer({children}: {children: ReactNode}) {
   const {formatMoney} = useFormatters();
   const {isOnline, isRetrying, isSyncing, unsentCount, flushOutbox} =
     useSyncStatus();
+  const droppedCount = useAppSelector(
+    state => state.outbox.stored.droppedChanges.length,
+  );
 
   useSyncNotices(notice => {
-    if (notice.kind === 'outbox_unreadable') {
-      showErrorToast(t('sync.unreadableTitle'), t('sync.unreadableDetail'));
+    if (notice.kind === 'conflict') {
+      // A toast replaces the previous one, so it counts every dropped change.
+      showErrorToast(
+        t('droppedChange.toast', {count: droppedCount}),
+        t('droppedChange.toastDetail'),
+      );
       return;
     }
     const amount = formatMoney(
       notice.transaction.amount_minor,
       notice.transaction,
     );
-    showErrorToast(
-      t(`sync.${notice.kind}`, {amount}),
-      t(`failures.${notice.code}`),
-    );
+    showErrorToast(t('sync.rejected', {amount}), t(`failures.${notice.code}`));
   });
 
   const banner =

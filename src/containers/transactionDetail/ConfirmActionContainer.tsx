@@ -4,10 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {NoteSheet} from '../../components/sheets/NoteSheet';
 import {AppText} from '../../components/common/AppText';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
-import {
-  showErrorToast,
-  showSuccessToast,
-} from '../../components/feedback/toast';
+import {showInfoToast, showSuccessToast} from '../../components/feedback/toast';
 import {
   ACTION_APPEARANCES,
   isDestructiveAction,
@@ -20,6 +17,7 @@ import {
   deleteTransaction,
   discardChanges,
   submitTransaction,
+  waitForOutcome,
   withdrawTransaction,
 } from '../../store/outbox/transactionWrites';
 import {SheetSummaryContainer} from '../approvals/SheetSummaryContainer';
@@ -35,7 +33,7 @@ interface ConfirmActionContainerProps {
 
 /** Asks for confirmation of `action`, performs it and reports the result. */
 export function ConfirmActionContainer({
-  transaction,
+  transaction: latestTransaction,
   action,
   onClose,
 }: ConfirmActionContainerProps) {
@@ -44,7 +42,8 @@ export function ConfirmActionContainer({
   const {role} = useCurrentUser();
   const dispatch = useAppDispatch();
   const {submitRequest, isSubmitting, failure} = useSubmission();
-  const [expectedStatus] = useState(transaction.status);
+  // The write expects what the user saw, not a live update that arrives behind this sheet.
+  const [transaction] = useState(latestTransaction);
 
   async function writeChange(deletionReason: string | undefined) {
     switch (action) {
@@ -61,15 +60,22 @@ export function ConfirmActionContainer({
     }
   }
 
-  async function performAction(deletionReason?: string) {
-    // A live update can deliver a review while this sheet is open.
-    if (transaction.status === expectedStatus) {
-      await writeChange(deletionReason);
+  async function reportOutcome() {
+    const outcome = await dispatch(waitForOutcome(transaction));
+    if (outcome === 'sent') {
       showSuccessToast(t(`transactionDetail.confirmations.${action}.done`));
-    } else {
-      showErrorToast(t('failures.status_conflict'));
+    } else if (outcome === 'queued') {
+      showInfoToast(
+        t(`transactionDetail.confirmations.${action}.queued`),
+        t('transactionDetail.queuedToastDetail'),
+      );
     }
+  }
+
+  async function performAction(deletionReason?: string) {
+    await writeChange(deletionReason);
     onClose();
+    await reportOutcome();
   }
 
   const sheetProps = {

@@ -1,29 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {
-  createTestServer,
-  type TestServer,
-} from '../../../dev/testing/createTestServer';
+import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
-import type {Role} from '../../types/api.generated';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
-/** The Dashboard lists a transaction under both Today and Recent. */
-async function pressFirstRow() {
-  const [row] = await screen.findAllByTestId('transaction-row');
-  if (row) {
-    fireEvent.press(row);
-  }
-}
-
-async function openOnlyTransaction(role: Role, server: TestServer) {
-  const app = await renderSignedInApp(role, server);
-  await pressFirstRow();
-  await screen.findByText('History');
-  return app;
-}
+import {
+  openOnlyTransaction,
+  pressButton,
+  pressRow,
+} from '../../../dev/testing/transactionDetail';
 
 async function typeReviewNote(note: string) {
   const server = createTestServer();
@@ -76,7 +58,7 @@ test('a transaction that the server no longer returns is reported as not found',
     {errorCode: 'not_found'},
     'GET /transactions/{id}',
   );
-  await pressFirstRow();
+  await pressRow(0);
 
   expect(await screen.findByText('This entry is gone')).toBeOnTheScreen();
 });
@@ -112,4 +94,36 @@ test('cancelling a review requires confirmation before discarding its note', asy
   await pressButton('Keep editing');
 
   expect(await screen.findByDisplayValue('Wrong amount')).toBeOnTheScreen();
+});
+
+test('the history of a resubmission says what changed', async () => {
+  const server = createTestServer();
+  const {id} = server.addTransaction(server.staff, {amount_minor: 3550});
+  server.requestAs(server.admin, 'POST', `/transactions/${id}/reject`);
+  await openOnlyTransaction('staff', server);
+  await pressButton('Edit entry');
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '355');
+  await pressButton('Submit');
+
+  await screen.findByText('Submitted again by Sam Staff');
+  expect(screen.getByText('Amount: $35.50 → $355.00')).toBeOnTheScreen();
+});
+
+test('a full server disk is named as the reason for a delay', async () => {
+  const server = createTestServer();
+  server.addTransaction(server.staff, {is_draft: true});
+  const {platform} = await openOnlyTransaction('staff', server);
+  const {attachmentPicker, network} = platform;
+  attachmentPicker.results.camera = {
+    status: 'picked',
+    files: [attachmentPicker.createPickedFile()],
+  };
+  network.selectFault = ({file}) => file && {errorCode: 'storage_unavailable'};
+  await pressButton('Edit');
+  await pressButton('Camera');
+  await screen.findByRole('button', {name: 'Receipt 1'});
+  await pressButton('Submit');
+
+  expect(await screen.findByText(/can’t store receipts/)).toBeOnTheScreen();
+  expect(screen.queryByText(/when you’re connected/)).toBeNull();
 });

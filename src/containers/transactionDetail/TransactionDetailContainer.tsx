@@ -8,10 +8,12 @@ import {
 import type {ApiFailure} from '../../domain/failure';
 import {createPrefilledSource} from '../../domain/transactionForm/formSource';
 import type {TransactionDetailView} from '../../domain/transactions/transactionView';
-import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
+import {useDelayCause} from '../../hooks/outbox/useDelayCause';
+import {useDroppedChanges} from '../../hooks/outbox/useDroppedChanges';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useAppDispatch} from '../../hooks/useAppStore';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {AppNavigation} from '../../navigation/routes';
@@ -20,9 +22,13 @@ import {
   retryTransaction,
   submitTransaction,
 } from '../../store/outbox/transactionWrites';
-import type {ReviewDecision} from '../../types/api.generated';
+import type {
+  ReviewDecision,
+  TransactionStatus,
+} from '../../types/api.generated';
 import {ReviewSheetContainer} from '../approvals/ReviewSheetContainer';
 import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
+import {DroppedChangesContainer} from '../outbox/DroppedChangesContainer';
 import {
   ConfirmActionContainer,
   type ConfirmedAction,
@@ -31,19 +37,23 @@ import {usePermittedActions} from '../../hooks/transactionDetail/usePermittedAct
 
 interface TransactionDetailContainerProps {
   transaction: TransactionDetailView;
+  savedStatus: TransactionStatus | undefined;
   failure: ApiFailure | null;
   onRefresh: () => Promise<void>;
 }
 
 export function TransactionDetailContainer({
   transaction,
+  savedStatus,
   ...screenProps
 }: TransactionDetailContainerProps) {
   const navigation = useNavigation<AppNavigation>();
   const user = useCurrentUser();
   const rowContext = useRowContext();
   const {data: settings} = useOfflineQuery('settings');
-  const {isOnline, isRetrying} = useSyncStatus();
+  const isOnline = useIsOnline();
+  const delayCause = useDelayCause(transaction.client_id);
+  const droppedChanges = useDroppedChanges(transaction.client_id);
   const dispatch = useAppDispatch();
   const {submitRequest} = useSubmission(showFailureToast);
   const [reviewDecision, setReviewDecision] = useState<ReviewDecision | null>(
@@ -53,7 +63,8 @@ export function TransactionDetailContainer({
     useState<ConfirmedAction | null>(null);
   const closedThroughDate = settings?.closed_through_date ?? null;
   const permittedActions = usePermittedActions(transaction, closedThroughDate);
-  const isSending = isOnline && !isRetrying;
+  const isJustSaved =
+    transaction.status === savedStatus && droppedChanges.length === 0;
 
   function startAction(action: DetailAction) {
     switch (action) {
@@ -69,6 +80,15 @@ export function TransactionDetailContainer({
           'TransactionForm',
           createPrefilledSource(transaction, settings?.currency),
         );
+        break;
+      case 'add_another':
+        navigation.replace('TransactionForm', {
+          kind: 'new',
+          prefilledFields: {date: transaction.date},
+        });
+        break;
+      case 'done':
+        navigation.goBack();
         break;
       case 'submit':
         submitRequest(() => dispatch(submitTransaction(transaction)));
@@ -92,15 +112,24 @@ export function TransactionDetailContainer({
         transaction={transaction}
         actions={arrangeDetailActions(transaction, permittedActions, {
           role: user.role,
-          isSending,
+          isSending: delayCause === null,
+          isJustSaved,
         })}
         rowContext={rowContext}
         closedThroughDate={closedThroughDate}
-        isOwn={transaction.created_by === user.id}
         isOnline={isOnline}
-        isSending={isSending}
+        delayCause={delayCause}
+        droppedChanges={
+          <DroppedChangesContainer
+            clientId={transaction.client_id}
+            transaction={transaction}
+          />
+        }
         attachmentGrid={
-          <AttachmentGridContainer attachments={transaction.attachments} />
+          <AttachmentGridContainer
+            attachments={transaction.attachments}
+            size="large"
+          />
         }
         onAction={startAction}
         onOpenDuplicate={({id, client_id}) =>

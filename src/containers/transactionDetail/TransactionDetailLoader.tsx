@@ -1,17 +1,17 @@
 import {useTransactionDetail} from '../../hooks/transactionDetail/useTransactionDetail';
 import type {AppRouteProps} from '../../navigation/routes';
 import {TransactionDetailPlaceholder} from '../../screens/transactionDetail/TransactionDetailPlaceholder';
+import {DroppedChangesContainer} from '../outbox/DroppedChangesContainer';
 import {TransactionDetailContainer} from './TransactionDetailContainer';
 
 export function TransactionDetailLoader({
   navigation,
-  route: {params: reference},
+  route: {params},
 }: AppRouteProps<'TransactionDetail'>) {
-  const {data: transaction, failure, refetch} = useTransactionDetail(reference);
+  const {data: transaction, failure, refetch} = useTransactionDetail(params);
   return transaction ? (
-    // After "Add again", this route shows the new transaction.
     <TransactionDetailContainer
-      key={reference.client_id}
+      savedStatus={params.savedStatus}
       transaction={transaction}
       failure={failure}
       onRefresh={refetch}
@@ -19,6 +19,12 @@ export function TransactionDetailLoader({
   ) : (
     <TransactionDetailPlaceholder
       failure={failure}
+      droppedChanges={
+        <DroppedChangesContainer
+          clientId={params.client_id}
+          transaction={undefined}
+        />
+      }
       onRetry={refetch}
       onBack={() => navigation.goBack()}
     />

@@ -8,7 +8,11 @@ import {isWriteObsolete, planNextWrite, putItem} from './writePlanning';
 export type WriteResponse = Attachment | TransactionDetail;
 
 // Gateways also return 400, 403 and 404, so those statuses count only with the API's own codes.
-const CONFLICT_CODES: FailureCode[] = ['not_found', 'status_conflict'];
+const CONFLICT_CODES: FailureCode[] = [
+  'not_found',
+  'status_conflict',
+  'version_conflict',
+];
 const REJECTION_CODES: FailureCode[] = [
   'malformed_request',
   'forbidden',
@@ -23,12 +27,17 @@ export function isAttachment(response: WriteResponse): response is Attachment {
 }
 
 export function classifyFailure(
+  item: OutboxItem,
   write: Write,
   {code, status}: ApiFailure,
 ): 'retryable' | 'rejected' | 'conflict' {
   if (CONFLICT_CODES.includes(code)) {
     // Before its creation, the outbox holds the only copy of a transaction.
     return write.kind === 'create' ? 'rejected' : 'conflict';
+  }
+  // The server did not store the file, so a receipt that the user has removed needs no retry.
+  if (code === 'storage_unavailable' && isWriteObsolete(item, write)) {
+    return 'rejected';
   }
   const isValidationError = status === 422 && code !== 'unexpected_response';
   return isValidationError || REJECTION_CODES.includes(code)

@@ -2,6 +2,7 @@
 import type {Attachment, TransactionStatus} from '../../types/api.generated';
 import type {LocalAttachment} from '../attachments/attachments';
 import type {FailureCode} from '../failure';
+import type {HistoryAction} from '../transactionDetail/history';
 import type {TransactionValues} from '../transactions/transactionValues';
 import type {LocalTransaction} from '../transactions/transactionView';
 
@@ -37,7 +38,7 @@ export interface OutboxItem {
   transaction: LocalTransaction;
   /** The status that the next write expects on the server; null before creation. */
   syncedStatus: TransactionStatus | null;
-  /** The values that the server has; null if they must be sent. */
+  /** The values that the next write expects on the server; null before creation. */
   syncedValues: TransactionValues | null;
   addedAttachments: LocalAttachment[];
   /** Server ids. */
@@ -48,10 +49,26 @@ export interface OutboxItem {
   error: SyncError | null;
 }
 
+/** The unsent remainder of an item that met a conflict. It is kept until the user reapplies or discards it. */
+export interface DroppedChange {
+  /** Also the `formId` of the form that reapplies it. */
+  id: string;
+  /** The transaction as the user last saved it, with its target status. */
+  transaction: LocalTransaction;
+  /** The values that the change was based on. */
+  originalValues: TransactionValues;
+  addedAttachments: LocalAttachment[];
+  removedAttachmentIds: string[];
+  /** The server's latest change to the transaction; null if it was not found. */
+  cause: {action: HistoryAction; actorId: string; actorName: string} | null;
+}
+
 /** One user's unsent changes. */
 export interface Outbox {
   /** By `client_id`, in the order of their first change. */
   entries: Record<string, OutboxItem>;
+  /** Oldest first. */
+  droppedChanges: DroppedChange[];
   /** Server ids by `client_id`, for screens that were opened before the creation. */
   createdTransactionIds: Record<string, string>;
   /** Server records by local attachment id, for forms that were opened before the upload. */
@@ -62,6 +79,7 @@ export interface Outbox {
 
 export const EMPTY_OUTBOX: Outbox = {
   entries: {},
+  droppedChanges: [],
   createdTransactionIds: {},
   uploadedAttachments: {},
   lastSavedFormId: null,
@@ -77,20 +95,25 @@ export function getAttemptedUpload({
 
 /** Returns the attachments whose files `outbox` still needs. */
 export function listLocalAttachments(outbox: Outbox): LocalAttachment[] {
-  return Object.values(outbox.entries).flatMap(item => {
+  const queued = Object.values(outbox.entries).flatMap(item => {
     const upload = getAttemptedUpload(item);
     const others = item.addedAttachments.filter(({id}) => id !== upload?.id);
     return upload ? [upload, ...others] : others;
   });
+  const dropped = outbox.droppedChanges.flatMap(
+    change => change.addedAttachments,
+  );
+  return [...queued, ...dropped];
 }
 
-/** Whether the server has approved the transaction, or may have. */
+/** Whether the server has approved or deleted the transaction, or may have. */
 export function mayBeLocked({syncedStatus, attempt}: OutboxItem): boolean {
   const isApproving =
     attempt !== null &&
     'status' in attempt.write &&
     attempt.write.status === 'approved';
-  return isApproving || syncedStatus === 'approved';
+  const isDeleting = attempt?.write.kind === 'delete';
+  return isApproving || isDeleting || syncedStatus === 'approved';
 }
 
 /** Whether the server has the transaction, or may have. Its currency is then immutable. */

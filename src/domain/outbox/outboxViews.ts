@@ -32,7 +32,7 @@ export function toUnsentView(item: OutboxItem): TransactionView {
     display_status: item.error ? 'sync_failed' : 'queued',
     sync_error: item.error?.code ?? null,
     may_be_created: mayBeCreated(item),
-    may_be_locked: mayBeLocked(item),
+    may_be_locked: item.attempt !== null && mayBeLocked(item),
   };
 }
 

@@ -3,8 +3,9 @@ import {createLocalFailure, ApiError} from '../failure';
 import type {CompletedForm} from '../transactionForm/transactionForm';
 import {getTransactionValues} from '../transactions/transactionValues';
 import type {LocalTransaction} from '../transactions/transactionView';
+import {removeDroppedChange} from './droppedChanges';
 import {mayBeCreated, mayBeLocked} from './outbox';
-import type {Outbox, OutboxItem} from './outbox';
+import type {Attempt, Outbox, OutboxItem} from './outbox';
 import {putItem, removeItem} from './writePlanning';
 
 const NO_CHANGES = {
@@ -48,7 +49,7 @@ function createNewItem(
   };
 }
 
-/** Returns the item for `original`. A new item expects the status that the user saw. */
+/** Returns the item for `original`. A new item expects the status and values that the user saw. */
 function getOrCreateItem(
   outbox: Outbox,
   original: LocalTransaction,
@@ -125,7 +126,7 @@ export function saveForm(
   const addedCount =
     form.addedAttachments.length - form.removedAttachmentIds.length;
   return putItem(
-    {...outbox, lastSavedFormId: form.formId},
+    {...removeDroppedChange(outbox, form.formId), lastSavedFormId: form.formId},
     {
       ...item,
       ...mergeAttachmentChanges(outbox, item, form),
@@ -161,8 +162,38 @@ export function clearSyncError(outbox: Outbox, clientId: string): Outbox {
   return item ? putItem(outbox, {...item, error: null}) : outbox;
 }
 
-export function discardFailedChanges(outbox: Outbox, clientId: string): Outbox {
-  return outbox.entries[clientId]?.error
-    ? removeItem(outbox, clientId)
-    : outbox;
+/** Targets the acknowledged state, so that a later write reverses the item's attempt. */
+function revertItem(item: OutboxItem, {write}: Attempt): OutboxItem {
+  const {transaction, syncedStatus, syncedValues} = item;
+  // A removal cannot be reversed, because the server deletes the file.
+  const removedAttachmentIds =
+    write.kind === 'remove_attachment' ? [write.attachmentId] : [];
+  const restoredCount =
+    item.removedAttachmentIds.length - removedAttachmentIds.length;
+  return {
+    ...item,
+    addedAttachments: [],
+    removedAttachmentIds,
+    transaction: {
+      ...transaction,
+      ...syncedValues,
+      status: syncedStatus === 'pending' ? 'pending' : 'draft',
+      attachment_count:
+        transaction.attachment_count -
+        item.addedAttachments.length +
+        restoredCount,
+    },
+  };
+}
+
+/** Returns a created transaction to the server's record. Throws `already_sent` if it is too late. */
+export function discardUnsentChanges(outbox: Outbox, clientId: string): Outbox {
+  const item = outbox.entries[clientId];
+  if (item && (item.error || !item.attempt)) {
+    return removeItem(outbox, clientId);
+  }
+  if (!item?.attempt || mayBeLocked(item)) {
+    throw new ApiError(createLocalFailure('already_sent'));
+  }
+  return putItem(outbox, revertItem(item, item.attempt));
 }

@@ -13,12 +13,18 @@ const pendingView = toTransactionView(server.addTransaction(server.staff));
 interface Scenario {
   role?: Role;
   isSending?: boolean;
+  isJustSaved?: boolean;
   closedThroughDate?: string | null;
 }
 
 function arrangeActions(
   overrides: Partial<TransactionView>,
-  {role = 'staff', isSending = false, closedThroughDate = null}: Scenario = {},
+  {
+    role = 'staff',
+    isSending = false,
+    isJustSaved = false,
+    closedThroughDate = null,
+  }: Scenario = {},
 ) {
   const view = {
     ...pendingView,
@@ -30,7 +36,7 @@ function arrangeActions(
     closedThroughDate,
     isCreatorActive: true,
   });
-  return arrangeDetailActions(view, permitted, {role, isSending});
+  return arrangeDetailActions(view, permitted, {role, isSending, isJustSaved});
 }
 
 test('a draft has Submit as its main action and Delete in the menu', () => {
@@ -77,4 +83,27 @@ test('a transaction that is being sent keeps its actions in the menu', () => {
     footer: [],
     menu: ['add_again', 'edit', 'discard'],
   });
+});
+
+test('a queued change to a stored transaction can be discarded', () => {
+  expect(arrangeActions({display_status: 'queued'}).footer).toEqual([
+    'discard_changes',
+    'edit',
+  ]);
+});
+
+test('a transaction that was just saved has Done as its main action', () => {
+  expect(arrangeActions({}, {isJustSaved: true})).toEqual({
+    footer: ['add_another', 'done'],
+    menu: ['add_again', 'withdraw'],
+  });
+});
+
+test('a rejected save offers its fix instead of Done', () => {
+  expect(
+    arrangeActions(
+      {display_status: 'sync_failed', sync_error: 'category_archived'},
+      {isJustSaved: true},
+    ).footer,
+  ).toEqual(['discard_changes', 'fix']);
 });

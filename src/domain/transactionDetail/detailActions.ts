@@ -14,6 +14,9 @@ export type DetailAction =
   | 'retry'
   | 'withdraw'
   | 'add_again'
+  /** Opens a blank form with the same date. */
+  | 'add_another'
+  | 'done'
   | 'delete'
   /** `delete` for a transaction that the server does not have. */
   | 'discard'
@@ -30,6 +33,8 @@ interface ActionLayoutContext {
   role: Role;
   /** Queued changes are being sent now, so the queued state is transient. */
   isSending: boolean;
+  /** The screen follows the form that saved the transaction. */
+  isJustSaved: boolean;
 }
 
 function listActions(
@@ -67,7 +72,7 @@ function listNextSteps(
     return ['edit', 'submit', 'save'];
   }
   if (transaction.display_status === 'queued') {
-    return isSending ? [] : ['discard', 'edit'];
+    return isSending ? [] : ['discard', 'discard_changes', 'edit'];
   }
   return ['withdraw', 'fix', 'reject', 'approve'];
 }
@@ -76,9 +81,12 @@ function listNextSteps(
 export function arrangeDetailActions(
   transaction: TransactionView,
   permitted: PermittedActions,
-  {role, isSending}: ActionLayoutContext,
+  {role, isSending, isJustSaved}: ActionLayoutContext,
 ): DetailActions {
   const actions = listActions(transaction, permitted, role);
+  if (isJustSaved && !transaction.sync_error) {
+    return {footer: ['add_another', 'done'], menu: actions};
+  }
   const footer = listNextSteps(transaction, permitted, isSending).filter(
     action => actions.includes(action),
   );

@@ -1,4 +1,4 @@
-import type {StatusEvent} from '../../types/api.generated';
+import type {FieldChange, StatusEvent} from '../../types/api.generated';
 
 export type HistoryAction =
   | 'created'
@@ -6,14 +6,21 @@ export type HistoryAction =
   | 'resubmitted'
   | 'withdrawn'
   | 'edited'
+  /** A rejected transaction was saved as a draft without a change. */
+  | 'reopened'
   /** An admin saved their own transaction, which needs no review. */
   | 'recorded'
   | 'approved'
   | 'rejected'
   | 'deleted';
 
-export interface HistoryItem extends StatusEvent {
+export interface HistoryItem extends Omit<StatusEvent, 'edits'> {
   action: HistoryAction;
+  changes: FieldChange[];
+}
+
+export function isAttachmentChange({field}: FieldChange): boolean {
+  return field === 'attachment';
 }
 
 function getHistoryAction(
@@ -25,7 +32,7 @@ function getHistoryAction(
       if (from_status === null) {
         return 'created';
       }
-      return from_status === 'pending' ? 'withdrawn' : 'edited';
+      return from_status === 'pending' ? 'withdrawn' : 'reopened';
     case 'pending':
       return earlierEvents.some(event => event.to_status === 'pending')
         ? 'resubmitted'
@@ -37,12 +44,33 @@ function getHistoryAction(
   }
 }
 
-/** Derives the action of each of `events`, which are oldest first, and returns the newest first. */
+/** One save sends its values and then each attachment, so an attachment joins the preceding edit. */
+function listEditItems({edits = [], ...event}: StatusEvent): HistoryItem[] {
+  const items: HistoryItem[] = [];
+  for (const edit of edits) {
+    const previous = items.at(-1);
+    if (
+      previous?.actor_id === edit.actor_id &&
+      edit.changes.every(isAttachmentChange)
+    ) {
+      previous.changes = [...previous.changes, ...edit.changes];
+      previous.at = edit.at;
+    } else {
+      const id = `${event.id}/${items.length}`;
+      items.push({...event, ...edit, id, action: 'edited', note: null});
+    }
+  }
+  return items;
+}
+
+/** Lists the status changes and edits in `events`, which are oldest first. Returns the newest first. */
 export function buildHistory(events: StatusEvent[]): HistoryItem[] {
-  return events
-    .map((event, index) => ({
-      ...event,
-      action: getHistoryAction(event, events.slice(0, index)),
-    }))
-    .reverse();
+  const items = events.flatMap((event, index): HistoryItem[] => {
+    const action = getHistoryAction(event, events.slice(0, index));
+    return [{...event, action, changes: []}, ...listEditItems(event)];
+  });
+  // A later edit or submission implies the return to draft.
+  return items
+    .reverse()
+    .filter(({action}, index) => action !== 'reopened' || index === 0);
 }

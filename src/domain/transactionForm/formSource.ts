@@ -1,3 +1,5 @@
+import {reapplyValues} from '../outbox/droppedChanges';
+import type {DroppedChange} from '../outbox/outbox';
 import type {
   FormDefaults,
   PrefillValues,
@@ -12,6 +14,7 @@ export type FormSource =
   | {kind: 'new'; prefilledFields: Partial<TransactionFormFields>}
   | {kind: 'copy'; values: PrefillValues; hasAmount: boolean}
   | {kind: 'edit'; original: TransactionDetailView}
+  | {kind: 'reapplied'; original: TransactionDetailView; change: DroppedChange}
   | {kind: 'restored'; form: OpenForm};
 
 interface BlankFormDefaults extends FormDefaults {
@@ -64,6 +67,22 @@ export function createOpenForm(
         fields: {
           ...toUndatedFields(original, defaults.decimalSeparator),
           date: original.date,
+        },
+      };
+    }
+    case 'reapplied': {
+      const {original, change} = source;
+      const values = reapplyValues(original, change);
+      return {
+        formId: change.id,
+        original,
+        addedAttachments: change.addedAttachments,
+        removedAttachmentIds: original.attachments
+          .map(({id}) => id)
+          .filter(id => change.removedAttachmentIds.includes(id)),
+        fields: {
+          ...toUndatedFields(values, defaults.decimalSeparator),
+          date: values.date,
         },
       };
     }

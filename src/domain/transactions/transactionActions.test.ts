@@ -81,7 +81,7 @@ describe('getPermittedActions', () => {
   it('lets a queued submission be edited or discarded', () => {
     expect(
       listActions(staff, {status: 'pending', display_status: 'queued'}),
-    ).toEqual(['canEdit', 'canDelete']);
+    ).toEqual(['canEdit', 'canDelete', 'canDiscardChanges']);
   });
 
   it('does not offer an edit that the server may have locked', () => {

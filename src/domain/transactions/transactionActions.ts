@@ -8,7 +8,7 @@ export interface PermittedActions {
   canDelete: boolean;
   /** Whether the changes that the server rejected can be resent unmodified. */
   canRetry: boolean;
-  /** Whether those changes can be discarded in favour of the server's record. */
+  /** Whether the unsent changes can be discarded in favour of the server's record. */
   canDiscardChanges: boolean;
   canApprove: boolean;
   canReject: boolean;
@@ -51,7 +51,8 @@ function getUnsentActions(transaction: TransactionView): PermittedActions {
     canSubmit: status === 'draft' && !hasFailed,
     canDelete: status !== 'deleted',
     canRetry: hasFailed,
-    canDiscardChanges: hasFailed && transaction.id !== null,
+    canDiscardChanges:
+      transaction.id !== null && (hasFailed || !transaction.may_be_locked),
   };
 }
 

@@ -1,5 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import type {
   CreateTransactionRequest,
+  FieldChange,
   TransactionStatus,
   UpdateTransactionRequest,
 } from '../../types/api.generated';
@@ -14,7 +16,10 @@ export type TransactionValues = Required<
 > &
   CurrencyUnit;
 
-type EditableField = Exclude<keyof TransactionValues, keyof CurrencyUnit>;
+export type EditableField = Exclude<
+  keyof TransactionValues,
+  keyof CurrencyUnit
+>;
 
 /** Copies the values out of a larger record, such as a transaction or a view. */
 export function getTransactionValues(
@@ -32,6 +37,18 @@ export function getTransactionValues(
   };
 }
 
+export function listValueChanges(
+  previous: TransactionValues,
+  current: TransactionValues,
+): FieldChange[] {
+  const fields = Object.keys(
+    getTransactionValues(current),
+  ) as (keyof TransactionValues)[];
+  return fields
+    .map(field => ({field, from: previous[field], to: current[field]}))
+    .filter(({from, to}) => !isEqual(from, to));
+}
+
 export function toCreateRequest(
   {currency_exponent, ...fields}: TransactionValues,
   clientId: string,
@@ -41,12 +58,10 @@ export function toCreateRequest(
 }
 
 /** The `Pick` fails to compile if the update request lacks a field of the create request. */
-export function toUpdateRequest(
-  {currency, currency_exponent, ...fields}: TransactionValues,
-  expectedStatus: TransactionStatus,
-): Required<UpdateTransactionRequest> {
-  return {
-    ...(fields satisfies Pick<UpdateTransactionRequest, EditableField>),
-    expected_status: expectedStatus,
-  };
+export function toEditableValues({
+  currency,
+  currency_exponent,
+  ...fields
+}: TransactionValues): Required<Pick<UpdateTransactionRequest, EditableField>> {
+  return fields;
 }

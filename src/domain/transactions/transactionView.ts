@@ -29,7 +29,7 @@ export interface TransactionView extends LocalTransaction {
   sync_error: FailureCode | null;
   /** The creation was sent, so the currency is immutable even while `id` is null. */
   may_be_created?: boolean;
-  /** An admin's save was sent without a response, so the server may have locked the record. */
+  /** A deletion or an admin's save was sent without a response, so the server may have locked the record. */
   may_be_locked?: boolean;
 }
 

@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
+import {getSubmittedStatus} from '../../domain/outbox/userChanges';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import type {TransactionValues} from '../../domain/transactions/transactionValues';
-import type {TransactionReference} from '../../domain/transactions/transactionView';
-import type {AppNavigation} from '../../navigation/routes';
+import type {AppNavigation, AppStackParams} from '../../navigation/routes';
 import {saveTransaction} from '../../store/outbox/transactionWrites';
+import {useCurrentUser} from '../auth/useCurrentUser';
 import {useAppDispatch} from '../useAppStore';
 import {useSubmission} from '../useSubmission';
 
@@ -17,15 +18,19 @@ export function useFormSubmission(
   const dispatch = useAppDispatch();
   const navigation = useNavigation<AppNavigation>();
   const {submitRequest, isSubmitting, failure} = useSubmission();
-  const [savedReference, setSavedReference] =
-    useState<TransactionReference | null>(null);
+  const {role} = useCurrentUser();
+  const [detailParams, setDetailParams] = useState<
+    AppStackParams['TransactionDetail'] | null
+  >(null);
 
   // An effect runs after the render that disables `DiscardGuard`.
   useEffect(() => {
-    if (savedReference) {
-      navigation.popTo('TransactionDetail', savedReference);
+    if (detailParams && original) {
+      navigation.popTo('TransactionDetail', detailParams);
+    } else if (detailParams) {
+      navigation.replace('TransactionDetail', detailParams);
     }
-  }, [navigation, savedReference]);
+  }, [navigation, detailParams, original]);
 
   async function saveValues(values: TransactionValues, isDraft: boolean) {
     const {addedAttachments, removedAttachmentIds} = getValues();
@@ -37,7 +42,11 @@ export function useFormSubmission(
       removedAttachmentIds,
       isDraft,
     };
-    setSavedReference(await dispatch(saveTransaction(form)));
+    const reference = await dispatch(saveTransaction(form));
+    setDetailParams({
+      ...reference,
+      savedStatus: isDraft ? 'draft' : getSubmittedStatus(role),
+    });
   }
 
   function submitForm(isDraft: boolean, onInvalid: () => void) {
@@ -46,5 +55,5 @@ export function useFormSubmission(
     );
   }
 
-  return {submitForm, isSubmitting, isSaved: savedReference !== null, failure};
+  return {submitForm, isSubmitting, isSaved: detailParams !== null, failure};
 }

@@ -58,7 +58,8 @@ export const sync = {
   retrying_one: 'Not sent yet. {{count}} entry is saved on this phone.',
   retrying_other: 'Not sent yet. {{count}} entries are saved on this phone.',
   tryNow: 'Try now',
-  conflict: 'Your change to the {{amount}} entry wasn’t saved',
+  failed: 'An entry couldn’t be sent',
+  delayedDeletion: 'A deletion is waiting to be sent',
   rejected: 'Your {{amount}} entry needs attention',
   unreadableTitle: 'Some unsent entries couldn’t be opened',
   unreadableDetail:

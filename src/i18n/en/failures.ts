@@ -37,6 +37,7 @@ export const failures: Record<FailureCode, string> = {
     'Something went wrong in the app. Try again, or update Ledgerline.',
   file_missing:
     'This receipt is no longer on the phone. Remove it and add it again.',
+  already_sent: 'These changes have already been sent.',
   malformed_request: UPDATE_APP,
   method_not_allowed: UPDATE_APP,
   unauthorized: SIGN_IN_AGAIN,

@@ -10,6 +10,7 @@ import * as settings from './settings';
 import * as users from './users';
 import * as approvals from './approvals';
 import * as attachments from './attachments';
+import * as outbox from './outbox';
 import * as transactionDetail from './transactionDetail';
 import * as transactionForm from './transactionForm';
 import * as transactionList from './transactionList';
@@ -28,6 +29,7 @@ export const en = {
   ...users,
   ...approvals,
   ...attachments,
+  ...outbox,
   ...transactionDetail,
   ...transactionForm,
   ...transactionList,

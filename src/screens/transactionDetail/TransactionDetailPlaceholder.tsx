@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {LoadFailure} from '../../components/feedback/LoadFailure';
@@ -11,6 +12,7 @@ import type {ApiFailure} from '../../domain/failure';
 interface TransactionDetailPlaceholderProps {
   /** Null while the transaction is loading. */
   failure: ApiFailure | null;
+  droppedChanges: ReactNode;
   onRetry: () => Promise<void>;
   onBack: () => void;
 }
@@ -18,6 +20,7 @@ interface TransactionDetailPlaceholderProps {
 /** The detail screen of a transaction that is loading, failed to load or was not found. */
 export function TransactionDetailPlaceholder({
   failure,
+  droppedChanges,
   onRetry,
   onBack,
 }: TransactionDetailPlaceholderProps) {
@@ -27,7 +30,7 @@ export function TransactionDetailPlaceholder({
     <Screen>
       <StackHeader title={t('transactionDetail.title')} onBack={onBack} />
       <ScrollContent header={!failure && <DetailHeaderSkeleton />}>
-        {!failure && <ListSkeleton rowCount={4} />}
+        {failure ? droppedChanges : <ListSkeleton rowCount={4} />}
         {isNotFound && (
           <EmptyState
             icon="file-remove-outline"

@@ -1,6 +1,5 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/common/Button';
 import {IconButton} from '../../components/common/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
@@ -13,6 +12,8 @@ import {DetailHeader} from '../../components/transactionDetail/DetailHeader';
 import {DetailNotices} from '../../components/transactionDetail/DetailNotices';
 import {History} from '../../components/transactionDetail/History';
 import {MissingHistory} from '../../components/transactionDetail/MissingHistory';
+import {formatTransactionTitle} from '../../components/transactionDetail/transactionTitle';
+import type {DelayCause} from '../../domain/outbox/syncNotice';
 import type {
   DetailAction,
   DetailActions,
@@ -35,9 +36,9 @@ interface TransactionDetailScreenProps {
   actions: DetailActions;
   rowContext: RowContext;
   closedThroughDate: string | null;
-  isOwn: boolean;
   isOnline: boolean;
-  isSending: boolean;
+  delayCause: DelayCause | null;
+  droppedChanges: ReactNode;
   attachmentGrid: ReactNode;
   onAction: (action: DetailAction) => void;
   onOpenDuplicate: (reference: TransactionReference) => void;
@@ -51,9 +52,9 @@ export function TransactionDetailScreen({
   actions,
   rowContext,
   closedThroughDate,
-  isOwn,
   isOnline,
-  isSending,
+  delayCause,
+  droppedChanges,
   attachmentGrid,
   onAction,
   onOpenDuplicate,
@@ -69,9 +70,10 @@ export function TransactionDetailScreen({
   const isDescriptionLong =
     (description?.length ?? 0) > MAX_HEADER_DESCRIPTION_LENGTH;
   const isPeriodClosed = isInClosedPeriod(transaction.date, closedThroughDate);
-  const isSubmitted =
-    ['pending', 'approved'].includes(transaction.status) &&
-    !transaction.sync_error;
+  const withdrawLink = {
+    label: t('transactionDetail.actions.withdraw'),
+    onPress: () => onAction('withdraw'),
+  };
 
   function selectMenuAction(action: DetailAction) {
     setIsMenuOpen(false);
@@ -81,7 +83,7 @@ export function TransactionDetailScreen({
   return (
     <Screen>
       <StackHeader
-        title={t(`types.${transaction.type}`)}
+        title={formatTransactionTitle(transaction)}
         onBack={onBack}
         action={
           <IconButton
@@ -104,10 +106,11 @@ export function TransactionDetailScreen({
             isPeriodClosed={isPeriodClosed}
           />
         }>
+        {droppedChanges}
         <DetailNotices
           transaction={transaction}
           closedThroughDate={closedThroughDate}
-          isSending={isSending}
+          delayCause={delayCause}
           onOpenDuplicate={onOpenDuplicate}
         />
         <DetailFields
@@ -116,21 +119,22 @@ export function TransactionDetailScreen({
           showsDescription={isDescriptionLong}
         />
         {transaction.attachments.length > 0 && (
-          <Section title={t('attachments.title')}>{attachmentGrid}</Section>
+          <Section
+            title={t('transactionDetail.receipts', {
+              count: transaction.attachments.length,
+            })}>
+            {attachmentGrid}
+          </Section>
         )}
-        {events.length > 0 && <History events={events} />}
+        {events.length > 0 && (
+          <History
+            transaction={transaction}
+            rowContext={rowContext}
+            link={actions.menu.includes('withdraw') ? withdrawLink : undefined}
+          />
+        )}
         {!transaction.is_complete && (
           <MissingHistory failure={failure} onRetry={() => void onRefresh()} />
-        )}
-        {/* In the footer, this button would receive the second tap of a double tap on the form's Submit. */}
-        {isOwn && isSubmitted && (
-          <Button
-            label={t('transactionDetail.actions.add_again')}
-            icon="repeat"
-            variant="tonal"
-            isSmall
-            onPress={() => onAction('add_again')}
-          />
         )}
       </ScrollContent>
       <DetailFooter

@@ -6,10 +6,12 @@ import type {Attempt, Write} from '../../domain/outbox/outbox';
 import type {UploadProgress} from '../../domain/outbox/outboxViews';
 import {
   toCreateRequest,
-  toUpdateRequest,
+  toEditableValues,
 } from '../../domain/transactions/transactionValues';
+import type {TransactionValues} from '../../domain/transactions/transactionValues';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import type {FileStore} from '../../platform/storage';
+import type {TransactionDetail} from '../../types/api.generated';
 import type {ApiRequest} from '../apiRequest';
 import type {ApiSession} from '../apiSession';
 import {getOutboxFileLocation} from '../storage/fileLocations';
@@ -18,6 +20,7 @@ interface WriteContext {
   apiSession: ApiSession;
   fileStore: FileStore;
   transaction: LocalTransaction;
+  syncedValues: TransactionValues | null;
   onUploadProgress: (progress: UploadProgress) => void;
 }
 
@@ -35,6 +38,8 @@ async function buildUploadRequest(
     method: 'post',
     url: '/transactions/{id}/attachments',
     pathParams: {id},
+    // Version 0 means that the attachment was saved with the new transaction.
+    params: {expected_status: 'draft', is_edit: transaction.version > 0},
     data: await fileStore.createUploadBody(location, attachment.mime),
     headers: {'Content-Type': 'multipart/form-data'},
     onUploadProgress: ({progress = 0}) =>
@@ -54,18 +59,23 @@ async function buildRequest(
       data: toCreateRequest(write.values, client_id, write.status),
     };
   }
-  if (id === null) {
+  if (id === null || context.syncedValues === null) {
     throw new Error(
-      `Write ${write.kind} needs the id of client_id ${client_id}`,
+      `Write ${write.kind} needs the id and syncedValues of client_id ${client_id}`,
     );
   }
+  const expected_values = toEditableValues(context.syncedValues);
   switch (write.kind) {
     case 'update':
       return {
         method: 'patch',
         url: '/transactions/{id}',
         pathParams: {id},
-        data: toUpdateRequest(write.values, write.expectedStatus),
+        data: {
+          ...toEditableValues(write.values),
+          expected_status: write.expectedStatus,
+          expected_values,
+        },
       };
     case 'upload_attachment':
       return buildUploadRequest(id, write.attachment, context);
@@ -74,18 +84,21 @@ async function buildRequest(
         method: 'delete',
         url: '/transactions/{id}/attachments/{attachment_id}',
         pathParams: {id, attachment_id: write.attachmentId},
+        params: {expected_status: 'draft'},
       };
     case 'submit':
       return {
         method: 'post',
         url: '/transactions/{id}/submit',
         pathParams: {id},
+        data: {expected_values},
       };
     case 'withdraw':
       return {
         method: 'post',
         url: '/transactions/{id}/withdraw',
         pathParams: {id},
+        data: {expected_values},
       };
     case 'delete':
       return {
@@ -93,9 +106,20 @@ async function buildRequest(
         url: '/transactions/{id}',
         pathParams: {id},
         params: {expected_status: write.expectedStatus},
-        data: {reason: write.reason ?? undefined},
+        data: {reason: write.reason ?? undefined, expected_values},
       };
   }
+}
+
+function isObject(body: unknown): body is object {
+  return typeof body === 'object' && body !== null;
+}
+
+function isTransaction(
+  body: unknown,
+  clientId: string,
+): body is TransactionDetail {
+  return isObject(body) && 'client_id' in body && body.client_id === clientId;
 }
 
 /** A non-API 2xx response must not dequeue a write, so the body has to be the expected record. */
@@ -104,12 +128,30 @@ function isExpectedResponse(
   clientId: string,
   body: unknown,
 ): body is WriteResponse {
-  if (typeof body !== 'object' || body === null) {
-    return false;
-  }
   return write.kind === 'upload_attachment'
-    ? 'media_public_id' in body
-    : 'client_id' in body && body.client_id === clientId;
+    ? isObject(body) && 'media_public_id' in body
+    : isTransaction(body, clientId);
+}
+
+/** Loads the server's record after a conflict. The data is null if the server has none. */
+export async function fetchCurrentRecord(
+  apiSession: ApiSession,
+  {id, client_id}: LocalTransaction,
+): Promise<ApiResult<TransactionDetail | null>> {
+  if (id === null) {
+    return {data: null};
+  }
+  const {data, error} = await apiSession.sendRequest<unknown>({
+    method: 'get',
+    url: '/transactions/{id}',
+    pathParams: {id},
+  });
+  if (error) {
+    return error.code === 'not_found' ? {data: null} : {error};
+  }
+  return isTransaction(data, client_id)
+    ? {data}
+    : {error: createLocalFailure('unexpected_response')};
 }
 
 export async function sendWrite(

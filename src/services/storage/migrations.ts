@@ -2,7 +2,9 @@
 import type {MigrationManifest} from 'redux-persist';
 import type {Migration} from './storedValue';
 
-export const OUTBOX_MIGRATIONS: Migration[] = [];
+export const OUTBOX_MIGRATIONS: Migration[] = [
+  outbox => ({...(outbox as object), droppedChanges: []}),
+];
 
 function addAmountCurrency(value: unknown) {
   const form = value as {fields: object; original: {currency: string} | null};

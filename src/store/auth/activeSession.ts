@@ -10,7 +10,7 @@ import type {ActiveSession, AppServices} from '../appServices';
 import {cacheOwnerChanged} from '../offlineCacheSlice';
 import {loadOutbox} from '../outbox/loadOutbox';
 import {
-  noticeAdded,
+  outboxReadFailed,
   outboxStored,
   replayStatusChanged,
 } from '../outbox/outboxSlice';
@@ -53,8 +53,7 @@ function createActiveSession(
         userId,
         enqueueTask: services.enqueueStorageTask,
         onStored: outbox => dispatchWhileOpen(outboxStored(outbox)),
-        onUnreadable: () =>
-          dispatchWhileOpen(noticeAdded({kind: 'outbox_unreadable'})),
+        onUnreadable: () => dispatchWhileOpen(outboxReadFailed()),
       }),
       replayScheduler: createReplayScheduler({
         listSendableIds: () => selectSendableIds(getState()),

@@ -99,7 +99,7 @@ describe('an unreadable outbox', () => {
       keyValueStore.items.get(`users/${server.staff.id}/outbox-unreadable`),
     ).toBe(`${text}\n`);
     expect(fileStore.listPaths('documents')).toHaveLength(1);
-    expect(phone.state.outbox.notices).toEqual([{kind: 'outbox_unreadable'}]);
+    expect(phone.state.outbox.isUnreadable).toBe(true);
     expectLoggedError('parseOutbox failed');
   });
 

@@ -2,7 +2,7 @@ import type {Outbox} from '../../domain/outbox/outbox';
 import {logRejections, reportError} from '../../services/errorReporting';
 import type {ActiveSession} from '../appServices';
 import type {AppThunk} from '../rootReducer';
-import {noticeAdded} from './outboxSlice';
+import {outboxReadFailed} from './outboxSlice';
 
 function removeServerIds(outbox: Outbox): Outbox {
   return {...outbox, createdTransactionIds: {}, uploadedAttachments: {}};
@@ -27,7 +27,7 @@ export function loadOutbox(session: ActiveSession): AppThunk {
     const isInUse =
       session.openForm !== null || getState().session.status === 'relocked';
     if (outbox === null) {
-      dispatch(noticeAdded({kind: 'outbox_unreadable'}));
+      dispatch(outboxReadFailed());
     } else if (!isInUse) {
       void logRejections(logger, 'Removing unused outbox data', [
         enqueueStorageTask(() => userStorage.openForm.remove()),

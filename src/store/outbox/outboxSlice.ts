@@ -1,6 +1,7 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
+import type {FailureCode} from '../../domain/failure';
 import {EMPTY_OUTBOX} from '../../domain/outbox/outbox';
 import type {Outbox} from '../../domain/outbox/outbox';
 import type {UploadProgress} from '../../domain/outbox/outboxViews';
@@ -11,14 +12,20 @@ import {sessionEnded} from '../auth/sessionSlice';
 interface OutboxState {
   /** A read-only copy of the signed-in user's outbox on disk. */
   stored: Outbox;
+  isUnreadable: boolean;
   replayStatus: ReplayStatus;
+  /** The code of each item's latest retryable failure, by `client_id`. */
+  retryCodes: Partial<Record<string, FailureCode>>;
   upload: UploadProgress | null;
+  /** The events that have not been announced yet. */
   notices: SyncNotice[];
 }
 
 const initialState: OutboxState = {
   stored: EMPTY_OUTBOX,
+  isUnreadable: false,
   replayStatus: {isSyncing: false, isRetrying: false},
+  retryCodes: {},
   upload: null,
   notices: [],
 };
@@ -30,8 +37,20 @@ const outboxSlice = createSlice({
     outboxStored(state, {payload}: PayloadAction<Outbox>) {
       state.stored = copyWithStructuralSharing(original(state).stored, payload);
     },
+    outboxReadFailed(state) {
+      state.isUnreadable = true;
+    },
     replayStatusChanged(state, {payload}: PayloadAction<ReplayStatus>) {
       Object.assign(state.replayStatus, payload);
+    },
+    writeDeferred(
+      state,
+      {payload}: PayloadAction<{clientId: string; code: FailureCode}>,
+    ) {
+      state.retryCodes[payload.clientId] = payload.code;
+    },
+    writeSettled(state, {payload: clientId}: PayloadAction<string>) {
+      delete state.retryCodes[clientId];
     },
     uploadProgressed(state, {payload}: PayloadAction<UploadProgress | null>) {
       state.upload = payload;
@@ -49,7 +68,10 @@ const outboxSlice = createSlice({
 export const outboxReducer = outboxSlice.reducer;
 export const {
   outboxStored,
+  outboxReadFailed,
   replayStatusChanged,
+  writeDeferred,
+  writeSettled,
   uploadProgressed,
   noticeAdded,
   noticesShown,

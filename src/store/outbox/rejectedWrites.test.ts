@@ -195,7 +195,7 @@ describe('a conflict', () => {
       display_status: 'pending',
       amount_minor: 4550,
     });
-    expect(fileStore.listPaths('documents')).toEqual([]);
+    expect(fileStore.listPaths('documents')).toHaveLength(1);
   });
 
   it('never drops a transaction that the server does not have', async () => {

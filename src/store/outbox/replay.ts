@@ -1,5 +1,5 @@
 import {v4 as generateUuid} from 'uuid';
-import type {FailureCode} from '../../domain/failure';
+import type {ApiFailure, FailureCode} from '../../domain/failure';
 import {
   beginAttempt,
   classifyFailure,
@@ -9,11 +9,11 @@ import {
   suspendItem,
 } from '../../domain/outbox/attempts';
 import type {WriteResponse} from '../../domain/outbox/attempts';
-import {removeItem} from '../../domain/outbox/writePlanning';
+import {dropItem} from '../../domain/outbox/droppedChanges';
 import type {LocalTransaction} from '../../domain/transactions/transactionView';
 import {reportError} from '../../services/errorReporting';
 import type {TransactionDetail} from '../../types/api.generated';
-import {sendWrite} from '../../services/outbox/sendWrite';
+import {fetchCurrentRecord, sendWrite} from '../../services/outbox/sendWrite';
 import {dataChanged} from '../cache/cacheActions';
 import {
   cacheWrittenTransaction,
@@ -23,7 +23,12 @@ import {requireActiveSession} from '../appServices';
 import type {ActiveSession} from '../appServices';
 import type {AppThunk, RootState} from '../rootReducer';
 import {selectCachedDetail} from '../transactions/transactionSelectors';
-import {noticeAdded, uploadProgressed} from './outboxSlice';
+import {
+  noticeAdded,
+  uploadProgressed,
+  writeDeferred,
+  writeSettled,
+} from './outboxSlice';
 
 /** Offline, nothing is attempted, so that a later edit still replaces the queued values. */
 export function selectSendableIds({device, outbox}: RootState): string[] {
@@ -100,19 +105,36 @@ function handleRejection(
   };
 }
 
+/** Resolves with the failure of loading the server's record, without which nothing is dropped. */
 function handleConflict(
   session: ActiveSession,
   transaction: LocalTransaction,
   code: FailureCode,
-): AppThunk {
+): AppThunk<Promise<ApiFailure | null>> {
   return async dispatch => {
-    await session.outboxStorage.updateOutbox(outbox =>
-      removeItem(outbox, transaction.client_id),
+    const {data: current, error} = await fetchCurrentRecord(
+      session.apiSession,
+      transaction,
     );
-    if (!session.apiSession.isClosed) {
-      dispatch(noticeAdded({kind: 'conflict', code, transaction}));
+    if (error) {
+      return error;
+    }
+    if (current) {
+      dispatch(cacheWrittenTransaction(current));
+    } else {
       dispatch(dataChanged({topics: ['transactions']}));
     }
+    const changeId = generateUuid();
+    const {droppedChanges} = await session.outboxStorage.updateOutbox(outbox =>
+      dropItem(outbox, transaction.client_id, current, changeId),
+    );
+    if (
+      droppedChanges.some(({id}) => id === changeId) &&
+      !session.apiSession.isClosed
+    ) {
+      dispatch(noticeAdded({kind: 'conflict', code, transaction}));
+    }
+    return null;
   };
 }
 
@@ -134,10 +156,11 @@ function handleProgrammingError(
   };
 }
 
+/** Resolves with the failure if the write must be repeated. */
 function attemptNextWrite(
   session: ActiveSession,
   clientId: string,
-): AppThunk<Promise<boolean>> {
+): AppThunk<Promise<ApiFailure | null>> {
   return async (dispatch, _getState, services) => {
     const {fileStore, connectivityMonitor} = services.platform;
     // The attempt is on disk before its request is sent, so a restart repeats the same request.
@@ -146,30 +169,30 @@ function attemptNextWrite(
     );
     const item = entries[clientId];
     if (!item?.attempt) {
-      return true;
+      return null;
     }
 
-    const {transaction, attempt} = item;
+    const {transaction, syncedValues, attempt} = item;
     const {data, error} = await sendWrite(attempt, {
       apiSession: session.apiSession,
       fileStore,
       transaction,
+      syncedValues,
       onUploadProgress: progress => dispatch(uploadProgressed(progress)),
     }).finally(() => dispatch(uploadProgressed(null)));
     if (!error) {
       await dispatch(handleSuccess(session, transaction, data));
-      return true;
+      return null;
     }
-    switch (classifyFailure(attempt.write, error)) {
+    switch (classifyFailure(item, attempt.write, error)) {
       case 'rejected':
         await dispatch(handleRejection(session, transaction, error.code));
-        return true;
+        return null;
       case 'conflict':
-        await dispatch(handleConflict(session, transaction, error.code));
-        return true;
+        return dispatch(handleConflict(session, transaction, error.code));
       case 'retryable':
         await connectivityMonitor.checkConnection();
-        return false;
+        return error;
     }
   };
 }
@@ -178,16 +201,17 @@ function attemptNextWrite(
 export function sendNextWrite(clientId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, services) => {
     const session = requireActiveSession(services);
-    try {
-      return await dispatch(attemptNextWrite(session, clientId));
-    } catch (error) {
-      const {code} = reportError(services.logger, 'sendNextWrite', error);
-      if (code !== 'unexpected_error') {
-        return false;
-      }
+    const failure = await dispatch(attemptNextWrite(session, clientId)).catch(
+      (error: unknown) => reportError(services.logger, 'sendNextWrite', error),
+    );
+    if (failure?.code === 'unexpected_error') {
       await dispatch(handleProgrammingError(session, clientId));
-      return true;
+    } else if (failure) {
+      dispatch(writeDeferred({clientId, code: failure.code}));
+      return false;
     }
+    dispatch(writeSettled(clientId));
+    return true;
   };
 }
 

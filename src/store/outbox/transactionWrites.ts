@@ -1,8 +1,12 @@
-import type {Outbox} from '../../domain/outbox/outbox';
+import {
+  listDroppedChanges,
+  removeDroppedChange,
+} from '../../domain/outbox/droppedChanges';
+import type {DroppedChange, Outbox} from '../../domain/outbox/outbox';
 import {
   changeStatus,
   clearSyncError,
-  discardFailedChanges,
+  discardUnsentChanges,
   getSubmittedStatus,
   saveForm,
 } from '../../domain/outbox/userChanges';
@@ -85,5 +89,33 @@ export function retryTransaction(view: TransactionView): AppThunk {
 }
 
 export function discardChanges(view: TransactionView): AppThunk {
-  return changeOutbox(outbox => discardFailedChanges(outbox, view.client_id));
+  return changeOutbox(outbox => discardUnsentChanges(outbox, view.client_id));
+}
+
+/** Also removes the files of `change`. */
+export function discardDroppedChange(change: DroppedChange): AppThunk {
+  return changeOutbox(outbox => removeDroppedChange(outbox, change.id));
+}
+
+/** Resolves with the state of the change just made to `view`, once nothing more can be sent. */
+export function waitForOutcome(
+  view: TransactionView,
+): AppThunk<Promise<'sent' | 'queued' | 'failed'>> {
+  return async (_dispatch, getState, services) => {
+    const {replayScheduler, apiSession} = requireActiveSession(services);
+    const countDroppedChanges = () =>
+      listDroppedChanges(getState().outbox.stored, view.client_id).length;
+    const droppedCount = countDroppedChanges();
+    await replayScheduler.replayDueItems();
+
+    const item = getState().outbox.stored.entries[view.client_id];
+    if (
+      apiSession.isClosed ||
+      item?.error ||
+      countDroppedChanges() > droppedCount
+    ) {
+      return 'failed';
+    }
+    return item ? 'queued' : 'sent';
+  };
 }

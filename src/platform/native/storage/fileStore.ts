@@ -1,4 +1,4 @@
-import {exists, readDir} from '@dr.pogodin/react-native-fs';
+import {copyFile, exists, readDir} from '@dr.pogodin/react-native-fs';
 import type {FileStore} from '../../storage';
 import {downloadFile} from './downloadFile';
 import {
@@ -15,6 +15,13 @@ export const fileStore: FileStore = {
     const path = getAbsolutePath(destination);
     await createParentDirectory(path);
     await replaceFile(convertUriToPath(sourceUri), path);
+  },
+
+  async copyFile(source, destination) {
+    const path = getAbsolutePath(destination);
+    await createParentDirectory(path);
+    await removeIfExists(path);
+    await copyFile(getAbsolutePath(source), path);
   },
 
   async findFileUri(location) {
