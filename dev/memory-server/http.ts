@@ -38,6 +38,7 @@ const ERROR_STATUSES: Partial<Record<ErrorCode, number>> = {
   status_conflict: 409,
   version_conflict: 409,
   stale_state: 409,
+  user_active: 409,
   body_too_large: 413,
   file_too_large: 413,
   receipt_missing: 410,

@@ -8,6 +8,9 @@ import type {ServerState, Session} from './state';
 const ACCESS_TOKEN_LIFETIME_MS = 15 * millisecondsInMinute;
 
 function assertSessionUsable(state: ServerState, session: Session) {
+  if (state.erasedUserIds.includes(session.user.id)) {
+    throw new ApiError('session_expired');
+  }
   if (!session.user.active) {
     throw new ApiError('deactivated');
   }
@@ -36,6 +39,7 @@ export function refreshSession(
   return {
     access_token: accessToken,
     refresh_token: refreshToken,
+    session_id: session.id,
     user: session.user,
   };
 }
@@ -44,9 +48,15 @@ export function startSession(
   state: ServerState,
   userId: string,
   rememberMe: boolean,
+  deviceId = generateUuid(),
 ): SessionTokens {
+  for (const session of listSessions(state, userId)) {
+    session.isRevoked ||= session.deviceId === deviceId;
+  }
   const refreshToken = generateUuid();
   state.sessionsByRefreshToken.set(refreshToken, {
+    id: generateUuid(),
+    deviceId,
     user: findById(state.users, userId),
     expiresAt: getTime(state) + (rememberMe ? 30 : 1) * millisecondsInDay,
     isRevoked: false,
@@ -54,11 +64,15 @@ export function startSession(
   return refreshSession(state, refreshToken);
 }
 
+export function listSessions(state: ServerState, userId: string): Session[] {
+  return [...state.sessionsByRefreshToken.values()].filter(
+    session => session.user.id === userId,
+  );
+}
+
 export function revokeSessions(state: ServerState, userId: string) {
-  for (const session of state.sessionsByRefreshToken.values()) {
-    if (session.user.id === userId) {
-      session.isRevoked = true;
-    }
+  for (const session of listSessions(state, userId)) {
+    session.isRevoked = true;
   }
 }
 

@@ -14,6 +14,8 @@ import type {
 } from '../../src/types/api.generated';
 
 export interface Session {
+  id: string;
+  deviceId: string;
   user: User;
   expiresAt: number;
   isRevoked: boolean;
@@ -32,6 +34,7 @@ export interface ServerState {
   categories: Category[];
   paymentMethods: PaymentMethod[];
   users: User[];
+  erasedUserIds: string[];
   passwordsByUserId: Map<string, string>;
   sessionsByRefreshToken: Map<string, Session>;
   accessTokens: Map<string, {session: Session; expiresAt: number}>;
@@ -95,6 +98,7 @@ export function createInitialState(): ServerState {
       name => ({id: generateUuid(), name, archived: false}),
     ),
     users: [],
+    erasedUserIds: [],
     passwordsByUserId: new Map(),
     sessionsByRefreshToken: new Map(),
     accessTokens: new Map(),

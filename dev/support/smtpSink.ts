@@ -14,7 +14,7 @@ export interface MailMessage {
   text: string;
 }
 
-/** An SMTP server on loopback that accepts every message and delivers none. */
+/** An SMTP server on loopback that delivers nothing. It rejects an `.invalid` domain with 550. */
 export class SmtpSink extends EventEmitter<{message: [MailMessage]}> {
   /** The messages that `waitForMessage` has not returned yet, oldest first. */
   readonly unreadMessages: MailMessage[] = [];
@@ -23,6 +23,9 @@ export class SmtpSink extends EventEmitter<{message: [MailMessage]}> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onRcptTo: ({address}, _session, callback) => {
+      callback(address.endsWith('.invalid') ? new Error('No such user') : null);
+    },
     onData: (stream, {envelope}, callback) => {
       this.receiveMessage(stream, envelope).then(() => callback(), callback);
     },

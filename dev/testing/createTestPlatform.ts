@@ -49,6 +49,9 @@ export function createTestPlatform(server: MemoryServer) {
     attachmentPicker: createFakeAttachmentPicker(fileStore),
     connectivityMonitor,
     shareSheet: {
+      shareText: jest.fn<Promise<void>, [text: string]>(() =>
+        Promise.resolve(),
+      ),
       shareFile: jest.fn<Promise<void>, [location: FileLocation, mime: string]>(
         () => Promise.resolve(),
       ),

@@ -91,12 +91,18 @@ export function createTestServer() {
   const admin = addTestUser('Ada Admin', 'admin');
   const staff = addTestUser('Sam Staff', 'staff');
 
+  function eraseUser({id}: User) {
+    requestAs(admin, 'PATCH', `/users/${id}`, {active: false});
+    requestAs(admin, 'DELETE', `/users/${id}`);
+  }
+
   return {
     ...server,
     admin,
     staff,
     addTestUser,
     addTransaction,
+    eraseUser,
     requestAs,
     getCategoryId,
     getPaymentMethodId,

@@ -66,9 +66,19 @@ export async function submitPasswordChange(
   await getButton(page, 'Save password').click();
 }
 
-/** Requires a virtual authenticator. Leaves the Passkeys screen open. */
-export async function addPasskey(page: Page): Promise<void> {
-  await openSettingsRow(page, 'Passkeys');
+/** Starts on the Passkeys screen. */
+export async function submitPasskeyForm(
+  page: Page,
+  password: string,
+): Promise<void> {
   await getButton(page, 'Add a passkey').click();
+  await getField(page, 'Current password').fill(password);
+  await getButton(page, 'Continue').click();
+}
+
+/** Requires a virtual authenticator. Leaves the Passkeys screen open. */
+export async function addPasskey(page: Page, password: string): Promise<void> {
+  await openSettingsRow(page, 'Passkeys');
+  await submitPasskeyForm(page, password);
   await expect(getButton(page, /^Remove the passkey/)).toBeVisible();
 }

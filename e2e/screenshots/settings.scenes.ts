@@ -59,11 +59,12 @@ test('sign-out with an unsent transaction', async ({page}) => {
 
 test('settings with an open deletion request', async ({page}) => {
   await signIn(page, DEMO_USERS.nora);
+  await expect(getButton(page, 'Keep my account')).toBeVisible();
+  await captureScreen(page, 'settings/cancel-deletion');
+
+  await completeSheet(page, 'Continue with deletion');
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings/deletion-requested');
-
-  await getRow(page, 'You asked to delete your account').click();
-  await captureScreen(page, 'settings/cancel-deletion');
 });
 
 test('profile', async ({page}) => {
@@ -100,6 +101,10 @@ test('passkeys', async ({page}) => {
   await captureScreen(page, 'passkeys/empty');
 
   await getButton(page, 'Add a passkey').click();
+  await captureScreen(page, 'passkeys/add');
+
+  await getField(page, 'Current password').fill(DEMO_USERS.priya.password);
+  await getButton(page, 'Continue').click();
   await expect(getButton(page, /^Remove the passkey/)).toBeVisible();
   await captureScreen(page, 'passkeys/filled');
 
@@ -113,6 +118,10 @@ test('signed-in devices', async ({page}) => {
   await expect(getButton(page, 'Sign out iPhone')).toBeVisible();
   await captureScreen(page, 'devices/filled');
 
+  await getButton(page, 'Sign out all others').click();
+  await captureScreen(page, 'devices/revoke-others');
+
+  await completeSheet(page, 'Cancel');
   await getButton(page, 'Sign out iPhone').click();
   await captureScreen(page, 'devices/revoke');
 

@@ -33,6 +33,30 @@ test('user list and invitations', async ({page}) => {
   await captureScreen(page, 'users/invite');
 });
 
+test('undeliverable invitation', async ({page}) => {
+  const invitee = {name: 'Zoë Müller', email: 'zoe@riverside.invalid'};
+  await submitInvitation(page, invitee);
+  await expect(getUserRow(page, invitee)).toContainText('Not delivered');
+  await getUserRow(page, invitee).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'users/undeliverable');
+
+  await getUserRow(page, invitee).click();
+  await captureScreen(page, 'users/detail-undeliverable');
+
+  await getRow(page, 'Withdraw invitation').click();
+  await captureScreen(page, 'users/withdraw-invitation');
+
+  await completeSheet(page, 'Cancel');
+  await getRow(page, 'Correct invitation').click();
+  await captureScreen(page, 'users/correct-invitation');
+});
+
+test('deactivated user', async ({page}) => {
+  await openUser(page, DEMO_USERS.dan);
+  await getRow(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'users/detail-deactivated');
+});
+
 test('user detail', async ({page}) => {
   await openUser(page, DEMO_USERS.priya);
   await captureScreen(page, 'users/detail');

@@ -27,6 +27,8 @@ pub enum ErrorCode {
     StatusConflict,
     VersionConflict,
     StaleState,
+    InvitationAccepted,
+    UserActive,
     BodyTooLarge,
     FileTooLarge,
     ReceiptMissing,
@@ -43,6 +45,8 @@ pub enum ErrorCode {
     PeriodClosed,
     NameTaken,
     EmailTaken,
+    DisplayNameTaken,
+    DisplayNameUnreadable,
     LastCategory,
     LastPaymentMethod,
     LastAdmin,
@@ -112,6 +116,10 @@ pub enum ApiError {
     VersionConflict,
     #[error("{field} differs from expected_{field}", field = .0.field)]
     StaleState(Conflict),
+    #[error("the user has already accepted the invitation")]
+    InvitationAccepted,
+    #[error("only a deactivated user can be erased")]
+    UserActive,
     #[error("the request body exceeds {max_bytes} bytes")]
     BodyTooLarge { max_bytes: usize },
     #[error("the file exceeds {max_bytes} bytes")]
@@ -178,6 +186,8 @@ impl ApiError {
             Self::StatusConflict => (Status::CONFLICT, Code::StatusConflict),
             Self::VersionConflict => (Status::CONFLICT, Code::VersionConflict),
             Self::StaleState(_) => (Status::CONFLICT, Code::StaleState),
+            Self::InvitationAccepted => (Status::CONFLICT, Code::InvitationAccepted),
+            Self::UserActive => (Status::CONFLICT, Code::UserActive),
             Self::BodyTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::BodyTooLarge),
             Self::FileTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::FileTooLarge),
             Self::ReceiptMissing => (Status::GONE, Code::ReceiptMissing),

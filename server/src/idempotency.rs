@@ -5,8 +5,8 @@ use axum::http::HeaderValue;
 use axum::http::request::Parts;
 use serde::Serialize;
 use serde::de::DeserializeOwned;
-use sqlx::PgConnection;
 use sqlx::types::Json;
+use sqlx::{PgConnection, PgExecutor};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
@@ -77,6 +77,24 @@ impl IdempotencyKey {
             return Err(build_key_reuse_error());
         }
         Ok(KeyUse::Replay)
+    }
+
+    /// Detects a replay without claiming the key, for a write that first checks a credential.
+    pub async fn is_committed(
+        &self,
+        executor: impl PgExecutor<'_>,
+        user_id: Uuid,
+    ) -> sqlx::Result<bool> {
+        sqlx::query_scalar!(
+            r#"SELECT EXISTS (
+                SELECT FROM idempotency_keys WHERE user_id = $1 AND key = $2 AND scope = $3
+            ) AS "is_committed!""#,
+            user_id,
+            self.value,
+            self.scope,
+        )
+        .fetch_one(executor)
+        .await
     }
 
     /// Stores what a replay of the claimed key cannot derive from its request, such as a new id.

@@ -19,24 +19,28 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 const MAX_BADGE_COUNT = 99;
 
-function useApprovalsTabOptions(): BottomTabNavigationOptions {
+function useBadgeOptions(
+  tab: keyof TabParams,
+  count: number,
+): BottomTabNavigationOptions {
   const {t} = useTranslation();
-  const count = useOfflineQuery('dashboard').data?.pending_count ?? 0;
   if (count === 0) {
     return {};
   }
   return {
     tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
     tabBarAccessibilityLabel: t('tabs.labelWithCount', {
-      label: t('tabs.Approvals'),
+      label: t(`tabs.${tab}`),
       count,
     }),
   };
 }
 
 export function MainTabs() {
-  const {role} = useCurrentUser();
-  const approvalsOptions = useApprovalsTabOptions();
+  const {role, open_deletion_count: deletionCount} = useCurrentUser();
+  const pendingCount = useOfflineQuery('dashboard').data?.pending_count ?? 0;
+  const approvalsOptions = useBadgeOptions('Approvals', pendingCount);
+  const settingsOptions = useBadgeOptions('Settings', deletionCount);
   const {detachInactiveScreens} = usePlatform();
   const screenOptions = useTabScreenOptions();
   useFormRestoration();
@@ -55,7 +59,11 @@ export function MainTabs() {
         />
       )}
       <Tabs.Screen name="Reports" component={ReportsContainer} />
-      <Tabs.Screen name="Settings" component={SettingsContainer} />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsContainer}
+        options={settingsOptions}
+      />
     </Tabs.Navigator>
   );
 }

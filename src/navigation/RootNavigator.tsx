@@ -1,4 +1,6 @@
+import {DeletedAccountContainer} from '../containers/auth/DeletedAccountContainer';
 import {SyncContainer} from '../containers/outbox/SyncContainer';
+import {KeepAccountPrompt} from '../containers/settings/accountSheets';
 import {useSession} from '../hooks/auth/useSession';
 import {LaunchScreen} from '../screens/auth/LaunchScreen';
 import {SignedInNavigator} from './SignedInNavigator';
@@ -6,7 +8,7 @@ import {AuthNavigator} from './AuthNavigator';
 import {NavigationLayer} from './NavigationLayer';
 
 export function RootNavigator() {
-  const {status, user} = useSession();
+  const {status, user, deletedAccount} = useSession();
   if (status === 'starting') {
     return <LaunchScreen />;
   }
@@ -20,11 +22,16 @@ export function RootNavigator() {
           <SyncContainer>
             <SignedInNavigator />
           </SyncContainer>
+          <KeepAccountPrompt />
         </NavigationLayer>
       )}
       {status !== 'signed_in' && (
         <NavigationLayer>
-          <AuthNavigator isLocked={status !== 'signed_out'} />
+          {deletedAccount ? (
+            <DeletedAccountContainer account={deletedAccount} />
+          ) : (
+            <AuthNavigator isLocked={status !== 'signed_out'} />
+          )}
         </NavigationLayer>
       )}
     </>

@@ -13,16 +13,18 @@ import {
 } from '../containers/school/pickerContainers';
 import {SchoolContainer} from '../containers/school/SchoolContainer';
 import {SchoolSetupContainer} from '../containers/school/SchoolSetupContainer';
+import {AddPasskeyContainer} from '../containers/settings/AddPasskeyContainer';
 import {ChangePasswordContainer} from '../containers/settings/ChangePasswordContainer';
 import {DevicesContainer} from '../containers/settings/DevicesContainer';
 import {PasskeysContainer} from '../containers/settings/PasskeysContainer';
 import {ProfileContainer} from '../containers/settings/ProfileContainer';
 import {SupportContainer} from '../containers/settings/SupportContainer';
+import {CorrectInvitationContainer} from '../containers/users/CorrectInvitationContainer';
 import {DeletionRequestsContainer} from '../containers/users/DeletionRequestsContainer';
 import {InviteUserContainer} from '../containers/users/InviteUserContainer';
 import {UserDetailContainer} from '../containers/users/UserDetailContainer';
 import {UsersContainer} from '../containers/users/UsersContainer';
-import type {Settings, TransactionType} from '../types/api.generated';
+import type {Settings, TransactionType, User} from '../types/api.generated';
 import {AppStack} from './stacks';
 
 export type SchoolFormRoute = 'School' | 'SchoolSetup';
@@ -36,11 +38,13 @@ export type SettingsRouteParams = {
   Profile: undefined;
   ChangePassword: undefined;
   Passkeys: undefined;
+  AddPasskey: undefined;
   Devices: undefined;
   Support: undefined;
   Users: undefined;
   UserDetail: {userId: string};
   InviteUser: undefined;
+  CorrectInvitation: {user: User};
   DeletionRequests: undefined;
   Categories: undefined;
   CategoryForm: {type: TransactionType; categoryId?: string};
@@ -62,6 +66,7 @@ export const accountRoutes = (
     <Screen name="Profile" component={ProfileContainer} />
     <Screen name="ChangePassword" component={ChangePasswordContainer} />
     <Screen name="Passkeys" component={PasskeysContainer} />
+    <Screen name="AddPasskey" component={AddPasskeyContainer} />
     <Screen name="Devices" component={DevicesContainer} />
     <Screen name="Support" component={SupportContainer} />
   </>
@@ -82,6 +87,7 @@ export const adminRoutes = (
     <Screen name="Users" component={UsersContainer} />
     <Screen name="UserDetail" component={UserDetailContainer} />
     <Screen name="InviteUser" component={InviteUserContainer} />
+    <Screen name="CorrectInvitation" component={CorrectInvitationContainer} />
     <Screen name="DeletionRequests" component={DeletionRequestsContainer} />
     <Screen name="Categories" component={CategoriesContainer} />
     <Screen name="CategoryForm" component={CategoryFormContainer} />

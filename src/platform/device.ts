@@ -25,4 +25,6 @@ export interface ShareSheet {
    * cancelled. `location` is in the `cache` area.
    */
   shareFile(location: FileLocation, mime: string): Promise<void>;
+  /** Resolves when the sheet closes, also on cancellation. */
+  shareText(text: string): Promise<void>;
 }

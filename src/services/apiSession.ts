@@ -2,7 +2,7 @@ import {createLocalFailure} from '../domain/failure';
 import type {ApiResult, FailureCode} from '../domain/failure';
 import type {SessionEndReason} from '../domain/auth/session';
 import type {ApiRequest} from './apiRequest';
-import type {SessionTokens, User} from '../types/api.generated';
+import type {SessionTokens} from '../types/api.generated';
 import type {SendRequest} from './httpClient';
 
 const END_REASONS: Partial<Record<FailureCode, SessionEndReason>> = {
@@ -20,7 +20,7 @@ interface ApiSessionOptions {
   refreshToken: string;
   /** Null after a launch; the first request then refreshes. */
   accessToken: string | null;
-  onUserReceived: (user: User) => void;
+  onRefreshed: (tokens: SessionTokens) => void;
   /** Called when the server rejects the session. A network error never calls it. */
   onRejected: (reason: SessionEndReason) => void;
 }
@@ -60,13 +60,11 @@ export class ApiSession {
     );
   }
 
-  /** For a request that revokes this session: a concurrent request's 401 must not end it first. */
-  async sendRevokingRequest<Data>(
-    request: ApiRequest,
-  ): Promise<ApiResult<Data>> {
+  /** For a call that revokes this session: a concurrent request's 401 must not end it first. */
+  async runRevokingCall<Result>(call: () => Promise<Result>): Promise<Result> {
     this.expectsRevocation = true;
     try {
-      return await this.sendRequest<Data>(request);
+      return await call();
     } finally {
       this.expectsRevocation = false;
     }
@@ -114,7 +112,7 @@ export class ApiSession {
       return result;
     }
     this.accessToken = result.data.access_token;
-    this.options.onUserReceived(result.data.user);
+    this.options.onRefreshed(result.data);
     return {data: this.accessToken};
   }
 

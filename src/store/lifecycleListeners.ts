@@ -9,6 +9,8 @@ import type {AppStore} from './createAppStore';
 import {detectBiometryType, deviceChanged} from './deviceSlice';
 import {cacheOwnerChanged} from './offlineCacheSlice';
 import type {RootState} from './rootReducer';
+import {checkDeletionStates} from './auth/deletedAccounts';
+import {revokeEndedSessions} from './auth/deviceRecords';
 import {endSessionIfExpired} from './auth/launch';
 import {updateRememberedUser} from './auth/rememberedSession';
 import {
@@ -59,6 +61,10 @@ export function startLifecycleListeners(
         dispatch(liveChangeReceived(change)),
       );
     void session?.replayScheduler.replayWithoutBackoff();
+    void logRejections(logger, 'reconnectSession', [
+      dispatch(revokeEndedSessions()),
+      dispatch(checkDeletionStates()),
+    ]);
   }
 
   function resumeSync() {

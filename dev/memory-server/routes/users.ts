@@ -5,11 +5,18 @@ import type {
   DeletionRequest,
   InviteUserRequest,
   User,
+  UserDeletionState,
 } from '../../../src/types/api.generated';
 import {getTimestamp} from '../clock';
 import {ApiError, findById, parseBody} from '../http';
-import {defineAdminRoute, defineUserRoute, type UserContext} from '../route';
-import {revokeSessions} from '../sessions';
+import {
+  defineAdminRoute,
+  definePublicRoute,
+  defineUserRoute,
+  type PublicContext,
+  type UserContext,
+} from '../route';
+import {listSessions, revokeSessions} from '../sessions';
 import type {ServerState} from '../state';
 import {emailSchema} from './schemas';
 
@@ -24,6 +31,10 @@ const invitationSchema = profileSchema.extend({
 const updateSchema = z
   .object({role: roleSchema, active: z.boolean()})
   .partial();
+const deletionStatesSchema = z.object({
+  user_ids: z.array(z.string()),
+  device_id: z.string().optional(),
+});
 
 export function insertUser(state: ServerState, fields: InviteUserRequest) {
   if (state.users.some(({email}) => email === fields.email)) {
@@ -35,6 +46,7 @@ export function insertUser(state: ServerState, fields: InviteUserRequest) {
     active: true,
     invitation_state: 'queued',
     deletion_requested_at: null,
+    open_deletion_count: 0,
     created_at: getTimestamp(state),
   };
   state.users.push(user);
@@ -68,6 +80,13 @@ function updateProfile({state, request, user}: UserContext): User {
   return user;
 }
 
+function setDeletionRequests(state: ServerState, requests: DeletionRequest[]) {
+  state.deletionRequests = requests;
+  for (const user of state.users) {
+    user.open_deletion_count = user.role === 'admin' ? requests.length : 0;
+  }
+}
+
 function requestDeletion({state, user}: UserContext): DeletionRequest {
   revokeSessions(state, user.id);
   const openRequest = state.deletionRequests.find(
@@ -85,8 +104,43 @@ function requestDeletion({state, user}: UserContext): DeletionRequest {
     requested_at: user.deletion_requested_at,
     state: 'open',
   };
-  state.deletionRequests.push(deletionRequest);
+  setDeletionRequests(state, [...state.deletionRequests, deletionRequest]);
   return deletionRequest;
+}
+
+function removeDeletionRequest(state: ServerState, user: User) {
+  user.deletion_requested_at = null;
+  setDeletionRequests(
+    state,
+    state.deletionRequests.filter(({user_id}) => user_id !== user.id),
+  );
+  return null;
+}
+
+function eraseUser({state, params}: UserContext) {
+  const user = findById(state.users, params.id);
+  if (user.active) {
+    throw new ApiError('user_active');
+  }
+  state.users = state.users.filter(other => other !== user);
+  state.erasedUserIds.push(user.id);
+  return removeDeletionRequest(state, user);
+}
+
+function listDeletionStates({state, request}: PublicContext) {
+  const {user_ids, device_id} = parseBody(deletionStatesSchema, request);
+  return user_ids.flatMap((id): UserDeletionState[] => {
+    if (state.erasedUserIds.includes(id)) {
+      return [{user_id: id, state: 'done'}];
+    }
+    const isRequested = state.deletionRequests.some(
+      ({user_id}) => user_id === id,
+    );
+    const isKnownDevice = listSessions(state, id).some(
+      ({deviceId}) => deviceId === device_id,
+    );
+    return isRequested && isKnownDevice ? [{user_id: id, state: 'open'}] : [];
+  });
 }
 
 export const userRoutes = [
@@ -97,6 +151,11 @@ export const userRoutes = [
     insertUser(state, parseBody(invitationSchema, request)),
   ),
   defineAdminRoute('PATCH /users/{id}', updateUser),
+  defineAdminRoute('DELETE /users/{id}', eraseUser),
+  definePublicRoute('POST /auth/deletion-states', listDeletionStates),
+  defineUserRoute('DELETE /me/deletion-request', ({state, user}) =>
+    removeDeletionRequest(state, user),
+  ),
   defineUserRoute('POST /deletion-requests', requestDeletion),
   defineAdminRoute(
     'GET /deletion-requests',

@@ -1,7 +1,7 @@
 import type {ShareSheet} from '../../../src/platform/device';
 import {fileStore, getFileName} from './fileStore';
 
-/** Saves the file as a browser download. */
+/** Saves the file as a browser download, and copies text to the clipboard. */
 export const shareSheet: ShareSheet = {
   async shareFile(location) {
     const uri = await fileStore.findFileUri(location);
@@ -13,4 +13,5 @@ export const shareSheet: ShareSheet = {
     link.download = getFileName(location.path);
     link.click();
   },
+  shareText: text => navigator.clipboard.writeText(text),
 };

@@ -1,5 +1,6 @@
 // phone.json holds every value that version 1.0.0 stores on a phone, as that version wrote it, and
 // server.json the server's records at the same time. Never edit them: add a migration instead.
+import {v4 as generateUuid} from 'uuid';
 import type {TestPlatform} from '../createTestPlatform';
 import {TEST_PASSWORD, createTestServer} from '../createTestServer';
 import type {TestServer} from '../createTestServer';
@@ -29,6 +30,8 @@ export function createReleasedServer(): TestServer {
   state.sessionsByRefreshToken.set(releasedPhone.keychain.password, {
     user: server.staff,
     expiresAt: Infinity,
+    id: generateUuid(),
+    deviceId: generateUuid(),
     isRevoked: false,
   });
   state.mediaFiles = releasedServer.mediaFiles.map(file => ({

@@ -39,6 +39,7 @@ test('a user cancels their open deletion request', async ({
   await staff.post('/deletion-requests');
   await signIn(page, staff);
 
+  await completeSheet(page, 'Continue with deletion');
   await openSettingsRow(page, 'Cancel deletion request');
   await completeSheet(page, 'Keep my account');
 

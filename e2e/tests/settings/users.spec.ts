@@ -184,3 +184,29 @@ test('the user list loads when the connection is restored', async ({page}) => {
 
   await expect(getRow(page, 'Elena Rossi (you)')).toBeVisible();
 });
+
+test.describe('an invitation that the mail server rejects', () => {
+  const invitee = {name: 'Zoë Müller', email: 'zoe@riverside.invalid'};
+
+  test.beforeEach(async ({page}) => {
+    await submitInvitation(page, invitee);
+    await expect(getUserRow(page, invitee)).toContainText('Not delivered');
+    await getUserRow(page, invitee).click();
+  });
+
+  test('is sent once its address is corrected', async ({page}) => {
+    await getRow(page, 'Correct invitation').click();
+    await getField(page, 'Email').fill('zoe@riverside.example');
+    await getButton(page, 'Save').click();
+
+    await expect(getScreenText(page, 'Sent, not accepted yet')).toBeVisible();
+  });
+
+  test('leaves the list once it is withdrawn', async ({page}) => {
+    await getRow(page, 'Withdraw invitation').click();
+    await completeSheet(page, 'Withdraw invitation');
+
+    await expect(getButton(page, 'Invite someone')).toBeVisible();
+    await expect(getUserRow(page, invitee)).toBeHidden();
+  });
+});

@@ -3,6 +3,8 @@
 mod codes;
 mod current_user;
 mod deletion;
+mod devices;
+mod invitations;
 pub mod operator;
 mod passkeys;
 mod passwords;
@@ -27,6 +29,8 @@ use crate::state::AppState;
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(deletion::routes::build_router())
+        .merge(devices::routes::build_router())
+        .merge(invitations::build_router())
         .merge(passkeys::association::build_router())
         .merge(passkeys::routes::build_router())
         .merge(passwords::routes::build_router())
@@ -35,10 +39,12 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(users::routes::build_router())
 }
 
-/// Deletes expired sessions, challenges, rate-limit counters, and codes with their unsent mail.
+/// Deletes expired sessions, known devices, challenges, rate-limit counters, and codes with their
+/// unsent mail.
 pub async fn delete_expired_rows(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH expired_sessions AS (DELETE FROM sessions WHERE expires_at <= $1),
+              expired_devices AS (DELETE FROM known_devices WHERE expires_at <= $1),
               expired_challenges AS (DELETE FROM passkey_challenges WHERE expires_at <= $1),
               expired_limits AS (DELETE FROM rate_limits WHERE expires_at <= $1)
          DELETE FROM verification_codes WHERE expires_at <= $1",

@@ -4,6 +4,7 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use sha2::{Digest, Sha256};
 use sqlx::PgExecutor;
+use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 
@@ -12,6 +13,30 @@ pub struct RateLimit {
     action: &'static str,
     max_attempts: i32,
     window: TimeDelta,
+}
+
+/// Identifies one count of attempts.
+pub struct Counter<'a> {
+    pub email: &'a str,
+    scope: String,
+}
+
+impl<'a> Counter<'a> {
+    /// The counter that anyone who knows `email` can exhaust.
+    pub fn for_email(email: &'a str) -> Self {
+        let scope = String::new();
+        Self { email, scope }
+    }
+
+    pub fn for_known_device(email: &'a str, device_id: &str) -> Self {
+        let scope = format!("device:{device_id}");
+        Self { email, scope }
+    }
+
+    pub fn for_session(email: &'a str, session_id: Uuid) -> Self {
+        let scope = format!("session:{session_id}");
+        Self { email, scope }
+    }
 }
 
 pub const SIGN_IN_LIMIT: RateLimit = RateLimit {
@@ -37,23 +62,24 @@ impl RateLimit {
     pub async fn record_attempt(
         &self,
         executor: impl PgExecutor<'_>,
-        email: &str,
+        counter: &Counter<'_>,
         now: DateTime<Utc>,
     ) -> ApiResult<()> {
         let result = sqlx::query!(
-            "INSERT INTO rate_limits AS stored (action, email_hash, attempt_count, expires_at)
-             VALUES ($1, $2, 1, $3)
-             ON CONFLICT (action, email_hash) DO UPDATE SET
+            "INSERT INTO rate_limits AS stored (action, email_hash, scope, attempt_count, expires_at)
+             VALUES ($1, $2, $6, 1, $3)
+             ON CONFLICT (action, email_hash, scope) DO UPDATE SET
                  attempt_count =
                      CASE WHEN stored.expires_at <= $5 THEN 1 ELSE stored.attempt_count + 1 END,
                  expires_at =
                      CASE WHEN stored.expires_at <= $5 THEN $3 ELSE stored.expires_at END
              WHERE stored.expires_at <= $5 OR stored.attempt_count < $4",
             self.action,
-            hash_email(email),
+            hash_email(counter.email),
             now + self.window,
             self.max_attempts,
             now,
+            counter.scope,
         )
         .execute(executor)
         .await?;
@@ -67,14 +93,15 @@ impl RateLimit {
     pub async fn check_not_reached(
         &self,
         executor: impl PgExecutor<'_>,
-        email: &str,
+        counter: &Counter<'_>,
         now: DateTime<Utc>,
     ) -> ApiResult<()> {
         let attempt_count = sqlx::query_scalar!(
             "SELECT attempt_count FROM rate_limits
-             WHERE action = $1 AND email_hash = $2 AND expires_at > $3",
+             WHERE action = $1 AND email_hash = $2 AND scope = $3 AND expires_at > $4",
             self.action,
-            hash_email(email),
+            hash_email(counter.email),
+            counter.scope,
             now,
         )
         .fetch_optional(executor)
@@ -86,7 +113,23 @@ impl RateLimit {
         Ok(())
     }
 
-    pub async fn clear_attempts(
+    pub async fn clear_counter(
+        &self,
+        executor: impl PgExecutor<'_>,
+        counter: &Counter<'_>,
+    ) -> sqlx::Result<()> {
+        sqlx::query!(
+            "DELETE FROM rate_limits WHERE action = $1 AND email_hash = $2 AND scope = $3",
+            self.action,
+            hash_email(counter.email),
+            counter.scope,
+        )
+        .execute(executor)
+        .await?;
+        Ok(())
+    }
+
+    pub async fn clear_all_counters(
         &self,
         executor: impl PgExecutor<'_>,
         email: &str,

@@ -8,11 +8,12 @@ use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::CurrentUser;
-use super::rate_limit::SUPPORT_MESSAGE_LIMIT;
+use super::rate_limit::{Counter, SUPPORT_MESSAGE_LIMIT};
 use super::users::models::User;
 use super::users::queries::lock_user;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::Json;
+use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::ledger::settings::queries::load_settings;
 use crate::mail::{NewMail, enqueue_mail};
 use crate::state::AppState;
@@ -44,11 +45,13 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     post,
     path = "/support-messages",
     tag = "support",
+    params(IdempotencyKey),
     responses((status = NO_CONTENT)),
 )]
 async fn send_support_message(
     State(state): State<AppState>,
     user: CurrentUser,
+    key: IdempotencyKey,
     Json(request): Json<SupportMessageRequest>,
 ) -> ApiResult<NoContent> {
     let now = state.clock.now();
@@ -57,8 +60,15 @@ async fn send_support_message(
 
     let mut db_transaction = state.pool.begin().await?;
     let profile = lock_user(&mut db_transaction, user.id, now).await?;
+    if key.claim(&mut db_transaction, user.id).await? == KeyUse::Replay {
+        return Ok(NoContent);
+    }
     SUPPORT_MESSAGE_LIMIT
-        .record_attempt(&mut *db_transaction, &profile.email, now)
+        .record_attempt(
+            &mut *db_transaction,
+            &Counter::for_email(&profile.email),
+            now,
+        )
         .await?;
     let school_name = load_settings(&mut *db_transaction).await?.school_name;
     let template = SupportMail {
@@ -66,13 +76,15 @@ async fn send_support_message(
         school_name,
         message,
     };
+    let recipient = state.config.support_email.email.to_string();
     let mail = NewMail {
-        user_id: profile.id,
-        verification_code_id: None,
-        recipient: state.config.support_email.email.to_string(),
         reply_to: Some(profile.email.clone()),
-        subject: format!("[Ledgerline] {subject}"),
-        body: template.render().map_err(ApiError::internal)?,
+        ..NewMail::new(
+            user.id,
+            &recipient,
+            &format!("[Ledgerline] {subject}"),
+            &template,
+        )?
     };
     enqueue_mail(&mut db_transaction, mail, now).await?;
     db_transaction.commit().await?;

@@ -3,10 +3,12 @@ use std::time::Duration;
 use anyhow::{Context, anyhow};
 use lettre::message::Mailbox;
 use lettre::message::header::{ContentType, MIME_VERSION_1_0};
+use lettre::transport::smtp::{self, PoolConfig};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use tokio::sync::Notify;
+use tokio::task::JoinSet;
 
-use super::queue::{self, QueuedMail};
+use super::queue::{self, DeliveryOutcome, QueuedMail};
 use crate::config::Config;
 use crate::state::AppState;
 
@@ -15,6 +17,10 @@ const SEND_TIMEOUT: Duration = Duration::from_mins(1);
 const CLAIM_LEASE: Duration = Duration::from_mins(2);
 const RETRY_DELAY_PER_ATTEMPT: Duration = Duration::from_secs(10);
 const MAX_RETRY_DELAY: Duration = Duration::from_mins(15);
+const MAX_CONCURRENT_DELIVERIES: usize = 8;
+/// The SMTP reply codes that reject an address. Other 5xx codes, such as 535 for an incorrect
+/// password, concern the configuration, and their mail is retried.
+const REJECTED_RECIPIENT_CODES: [u16; 4] = [550, 551, 553, 556];
 
 pub struct Mailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
@@ -27,6 +33,9 @@ impl Mailer {
         // lettre's own error can repeat part of the URL, which contains a password.
         let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(&config.smtp_url)
             .map_err(|_| anyhow!("SMTP_URL is invalid: expected an smtp:// or smtps:// URL"))?
+            // A pool sends QUIT in the background, so a stalled QUIT cannot time out a message
+            // that was already accepted. With a size of 0 it keeps no idle connection.
+            .pool_config(PoolConfig::new().max_size(0))
             .build();
         Ok(Self {
             transport,
@@ -39,7 +48,7 @@ impl Mailer {
         self.wake_signal.notify_one();
     }
 
-    async fn send_mail(&self, mail: &QueuedMail) -> anyhow::Result<()> {
+    async fn send_mail(&self, mail: &QueuedMail) -> anyhow::Result<DeliveryOutcome> {
         // A stable id lets the recipient's provider discard a message repeated after a crash.
         let message_id = format!("<{}@{}>", mail.id, self.sender.email.domain());
         let mut builder = Message::builder()
@@ -53,11 +62,23 @@ impl Mailer {
             builder = builder.reply_to(reply_to.parse()?);
         }
         let message = builder.body(mail.body.clone())?;
-        tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
+        let result = tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
             .await
-            .context("the SMTP server timed out")??;
-        Ok(())
+            .context("the SMTP server timed out")?;
+        match result {
+            Ok(_) => Ok(DeliveryOutcome::Accepted),
+            Err(error) if is_recipient_rejected(&error) => {
+                tracing::warn!(%mail.id, %error, "the SMTP server rejected the recipient");
+                Ok(DeliveryOutcome::Rejected)
+            }
+            Err(error) => Err(error.into()),
+        }
     }
+}
+
+fn is_recipient_rejected(error: &smtp::Error) -> bool {
+    let code = error.status().map(u16::from);
+    code.is_some_and(|code| REJECTED_RECIPIENT_CODES.contains(&code))
 }
 
 /// Sends due mail at start-up and after each [`Mailer::wake_worker`], until shutdown.
@@ -74,20 +95,57 @@ pub async fn run_worker(state: AppState) {
 }
 
 /// Attempts each due message once, and reschedules those that fail.
-pub async fn send_due_mail(state: &AppState) -> sqlx::Result<()> {
-    while !state.shutdown.is_cancelled()
-        && let Some(mail) =
-            queue::claim_next_mail(&state.pool, CLAIM_LEASE, state.clock.now()).await?
-    {
-        match state.mailer.send_mail(&mail).await {
-            Ok(()) => queue::delete_sent_mail(&state.pool, mail.id).await?,
-            Err(error) => {
-                tracing::warn!(%mail.id, mail.attempt_count, %error, "cannot send mail");
-                let delay = RETRY_DELAY_PER_ATTEMPT * mail.attempt_count.unsigned_abs();
-                let next_attempt_at = state.clock.now() + delay.min(MAX_RETRY_DELAY);
-                queue::reschedule_mail(&state.pool, mail.id, next_attempt_at).await?;
+///
+/// Deliveries run concurrently, but only one for each recipient, so that a recipient who stalls
+/// cannot occupy all of them.
+pub async fn send_due_mail(state: &AppState) -> anyhow::Result<()> {
+    let mut deliveries = JoinSet::new();
+    let result = run_deliveries(state, &mut deliveries).await;
+    // Dropping the set after an error would abort its deliveries, which would then be repeated.
+    deliveries.detach_all();
+    result
+}
+
+/// Each task in `deliveries` returns its recipient.
+async fn run_deliveries(
+    state: &AppState,
+    deliveries: &mut JoinSet<sqlx::Result<String>>,
+) -> anyhow::Result<()> {
+    let mut busy_recipients = Vec::new();
+    loop {
+        while !state.shutdown.is_cancelled()
+            && deliveries.len() < MAX_CONCURRENT_DELIVERIES
+            && let Some(mail) = queue::claim_next_mail(
+                &state.pool,
+                CLAIM_LEASE,
+                &busy_recipients,
+                state.clock.now(),
+            )
+            .await?
+        {
+            busy_recipients.push(mail.recipient.clone());
+            deliveries.spawn(state.tasks.track_future(deliver_mail(state.clone(), mail)));
+        }
+        tokio::select! {
+            finished = deliveries.join_next() => {
+                let Some(result) = finished else { return Ok(()) };
+                let recipient = result??;
+                busy_recipients.retain(|busy_recipient| *busy_recipient != recipient);
             }
+            () = state.mailer.wake_signal.notified() => {}
         }
     }
-    Ok(())
+}
+
+async fn deliver_mail(state: AppState, mail: QueuedMail) -> sqlx::Result<String> {
+    match state.mailer.send_mail(&mail).await {
+        Ok(outcome) => queue::dequeue_mail(&state.pool, mail.id, outcome).await?,
+        Err(error) => {
+            tracing::warn!(%mail.id, mail.attempt_count, %error, "cannot send mail");
+            let delay = RETRY_DELAY_PER_ATTEMPT * mail.attempt_count.unsigned_abs();
+            let next_attempt_at = state.clock.now() + delay.min(MAX_RETRY_DELAY);
+            queue::reschedule_mail(&state.pool, mail.id, next_attempt_at).await?;
+        }
+    }
+    Ok(mail.recipient)
 }

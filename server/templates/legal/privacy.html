@@ -23,7 +23,8 @@
     </li>
     <li>
       <strong>Your sign-ins:</strong> the name of each signed-in device, when it was last used, and
-      the name and public key of any passkey that you add.
+      the name and public key of any passkey that you add. The app gives each phone a random number,
+      which records the phones that you have signed in on and used each passkey on.
     </li>
     <li>
       <strong>Server logs:</strong> the time, kind and result of each request, without passwords,
@@ -43,8 +44,9 @@
     </li>
     <li><strong>Whoever runs the server</strong> for the school can access what it stores.</li>
     <li>
-      <strong>The school’s mail provider</strong> delivers invitations, reset codes and the messages
-      that you send to support, which include your name and email address.
+      <strong>The school’s mail provider</strong> delivers invitations, reset codes, notices of a
+      new passkey or a deletion request, and the messages that you send to support. They include
+      your name and email address.
     </li>
   </ul>
 </section>
@@ -57,7 +59,12 @@
     <li>With Remember me, your phone’s secure storage keeps you signed in for up to 30 days.</li>
     <li>
       Recent entries are kept for use offline and erased when you sign out. Entries that are not yet
-      sent stay on the phone until you send or discard them.
+      sent stay on the phone until you send or discard them, with the names of their categories and
+      payment methods.
+    </li>
+    <li>
+      While signed out, the app asks the school’s server whether your account was deleted. If so, it
+      shows any unsent entries to whoever holds the phone, and offers to remove them.
     </li>
   </ul>
 </section>
@@ -67,7 +74,8 @@
   <p>
     Entries and receipts, including deleted entries, are part of the school’s financial records and
     stay for as long as the school keeps its books. The record of a sign-in is removed within 30
-    days. Your account stays until it is deleted.
+    days, and a phone’s random number a year after its last sign-in, or later with a passkey that
+    was used on it. Your account stays until it is deleted.
   </p>
 </section>
 
@@ -79,9 +87,10 @@
   </p>
   <p>
     You can request deletion of your account in Settings at any time. When an admin completes the
-    request, your name, email address, password, passkeys and sign-ins are erased. Your entries stay
-    in the books under “Former user”, with their descriptions, notes and receipts unchanged. Backups
-    and exports made earlier are not altered.
+    request, your name, email address, password, passkeys and sign-ins are erased. An admin can
+    also erase a deactivated account. Your entries stay in the books under “Former user”, with their
+    descriptions, notes and receipts unchanged. Backups, exports and emails from before are not
+    altered.
   </p>
 </section>
 {% endblock %}

@@ -5,8 +5,8 @@ use ledgerline_server::mail::send_due_mail;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::identity::create_app_with_smtp;
-use crate::support::{SmtpServer, TestApp, TestResponse, TestUser};
+use crate::identity::{create_app_with_smtp, request_reset};
+use crate::support::{SmtpFault, SmtpServer, TestApp, TestResponse, TestUser};
 
 async fn send_support_message(user: &TestUser, subject: &str) -> TestResponse {
     let body = json!({"subject": subject, "message": "My receipt won’t upload."});
@@ -104,4 +104,50 @@ async fn two_instances_send_each_message_once(pool: PgPool) {
 
     assert_eq!(smtp.count_unread_mail(), 20);
     assert_eq!(first_app.count_rows("queued_mail").await, 0);
+}
+
+#[sqlx::test]
+async fn a_stalled_recipient_does_not_delay_other_mail(pool: PgPool) {
+    let (app, mut smtp) = create_app_with_smtp(pool).await;
+    smtp.add_fault("RCPT TO:<support@", SmtpFault::Stall);
+    app.start_server().await;
+    for _ in 0..10 {
+        send_support_message(&app.create_staff().await, "Help").await;
+    }
+    let staff = app.create_staff().await;
+
+    request_reset(&app, &staff.email).await.assert_success();
+
+    assert_eq!(smtp.receive_mail().await.recipients, [staff.email.as_str()]);
+}
+
+#[sqlx::test]
+async fn a_message_is_sent_once_if_the_server_stalls_on_quit(pool: PgPool) {
+    let (app, smtp) = create_app_with_smtp(pool).await;
+    smtp.add_fault("QUIT", SmtpFault::Stall);
+    send_support_message(&app.create_staff().await, "Help").await;
+
+    send_due_mail(&app.state).await.unwrap();
+
+    assert_eq!(smtp.count_unread_mail(), 1);
+    assert_eq!(app.count_rows("queued_mail").await, 0);
+}
+
+#[sqlx::test]
+async fn only_a_permanently_rejected_recipient_is_not_retried(pool: PgPool) {
+    for (reply, expected_row_count) in [
+        ("550 no such user", 0),
+        ("450 try again later", 1),
+        ("530 authentication required", 1),
+    ] {
+        let (app, smtp) = create_app_with_smtp(pool.clone()).await;
+        app.execute_sql("DELETE FROM queued_mail").await;
+        smtp.add_fault("RCPT", SmtpFault::Reply(reply));
+        send_support_message(&app.create_staff().await, "Help").await;
+
+        send_due_mail(&app.state).await.unwrap();
+
+        let row_count = app.count_rows("queued_mail").await;
+        assert_eq!(row_count, expected_row_count, "{reply}");
+    }
 }

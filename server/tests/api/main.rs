@@ -7,6 +7,7 @@ mod ledger;
 mod legal;
 mod live;
 mod mail;
+mod mail_tls;
 mod openapi;
 mod operation;
 mod released_data;

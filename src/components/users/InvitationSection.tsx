@@ -12,15 +12,23 @@ type UnacceptedState = Exclude<InvitationState, 'accepted'>;
 const STATE_STYLES: Record<UnacceptedState, {tone: Tone; icon: IconName}> = {
   queued: {tone: 'info', icon: 'email-fast-outline'},
   sent: {tone: 'warning', icon: 'clock-outline'},
+  failed: {tone: 'danger', icon: 'email-remove-outline'},
   expired: {tone: 'danger', icon: 'email-alert-outline'},
 };
 
 interface InvitationSectionProps {
   state: UnacceptedState;
   onResend: () => void;
+  onCorrect: () => void;
+  onWithdraw: () => void;
 }
 
-export function InvitationSection({state, onResend}: InvitationSectionProps) {
+export function InvitationSection({
+  state,
+  onResend,
+  onCorrect,
+  onWithdraw,
+}: InvitationSectionProps) {
   const {t} = useTranslation();
   return (
     <Section title={t('invitation.title')}>
@@ -31,10 +39,23 @@ export function InvitationSection({state, onResend}: InvitationSectionProps) {
       />
       <ListGroup>
         <ListRow
+          icon="pencil-outline"
+          title={t('invitation.correct')}
+          subtitle={t('invitation.correctHint')}
+          onPress={onCorrect}
+        />
+        <ListRow
           icon="email-sync-outline"
           title={t('invitation.resend')}
           subtitle={t('invitation.resendHint')}
           onPress={onResend}
+        />
+        <ListRow
+          icon="email-off-outline"
+          title={t('invitation.withdraw')}
+          subtitle={t('invitation.withdrawHint')}
+          isDestructive
+          onPress={onWithdraw}
         />
       </ListGroup>
     </Section>

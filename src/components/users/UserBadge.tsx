@@ -9,6 +9,7 @@ const STATUS_TONES: Record<UserStatus, Tone> = {
   staff: 'neutral',
   invited: 'warning',
   invitation_expired: 'danger',
+  invitation_failed: 'danger',
   inactive: 'neutral',
 };
 

@@ -14,8 +14,8 @@ export function ForgotPasswordContainer({
     navigation.navigate('SetPassword', {purpose: 'reset', email});
   }
 
-  async function requestCode(email: string) {
-    await requestPasswordReset({email}).unwrap();
+  async function requestCode(email: string, submissionId: string) {
+    await requestPasswordReset({email, submissionId}).unwrap();
     openCodeForm(email);
   }
 
@@ -23,7 +23,9 @@ export function ForgotPasswordContainer({
     <ForgotPasswordScreen
       {...submission}
       initialEmail={route.params.email}
-      onSubmit={email => submitRequest(() => requestCode(email))}
+      onSubmit={email =>
+        submitRequest(submissionId => requestCode(email, submissionId))
+      }
       onEnterCode={openCodeForm}
       onBack={() => navigation.goBack()}
     />

@@ -22,13 +22,16 @@ export function SetPasswordContainer({
   const reportError = useErrorReporter('signInWithPassword');
   const {submitRequest, ...submission} = useSubmission();
 
-  async function setPasswordAndSignIn({
-    email,
-    code,
-    password,
-    rememberMe,
-  }: SetPasswordValues) {
-    await setPassword({email, code: normalizeCode(code), password}).unwrap();
+  async function setPasswordAndSignIn(
+    {email, code, password, rememberMe}: SetPasswordValues,
+    submissionId: string,
+  ) {
+    await setPassword({
+      email,
+      code: normalizeCode(code),
+      password,
+      submissionId,
+    }).unwrap();
     try {
       await dispatch(signInWithPassword({email, password, rememberMe}));
     } catch (error) {
@@ -48,7 +51,11 @@ export function SetPasswordContainer({
       {...submission}
       purpose={route.params.purpose}
       initialEmail={route.params.email}
-      onSubmit={values => submitRequest(() => setPasswordAndSignIn(values))}
+      onSubmit={values =>
+        submitRequest(submissionId =>
+          setPasswordAndSignIn(values, submissionId),
+        )
+      }
       onBack={() => navigation.goBack()}
     />
   );

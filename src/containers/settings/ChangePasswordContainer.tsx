@@ -8,9 +8,11 @@ import {useFormRoute} from '../../hooks/settings/useFormRoute';
 export function ChangePasswordContainer() {
   const {t} = useTranslation();
   const [changePassword] = useChangePasswordMutation();
-  const {formProps} = useFormRoute(async (values: ChangePasswordRequest) => {
-    await changePassword(values).unwrap();
-    showSuccessToast(t('changePassword.changed'));
-  });
+  const {formProps} = useFormRoute(
+    async (values: ChangePasswordRequest, submissionId) => {
+      await changePassword({...values, submissionId}).unwrap();
+      showSuccessToast(t('changePassword.changed'));
+    },
+  );
   return <ChangePasswordScreen {...formProps} />;
 }

@@ -9,6 +9,7 @@ import {
 import {
   useListDeviceSessionsQuery,
   useRevokeDeviceSessionMutation,
+  useRevokeOtherSessionsMutation,
 } from '../../store/settings/profileApi';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
@@ -17,6 +18,8 @@ export function DevicesContainer({navigation}: AppRouteProps<'Devices'>) {
   const result = useListDeviceSessionsQuery();
   const query = useOnlineQueryState(result, result.data);
   const [revokeDeviceSession] = useRevokeDeviceSessionMutation();
+  const [revokeOtherSessions] = useRevokeOtherSessionsMutation();
+  const [isRevokingOthers, setIsRevokingOthers] = useState(false);
   const [sessionToRevoke, setSessionToRevoke] = useState<NamedSession | null>(
     null,
   );
@@ -26,6 +29,7 @@ export function DevicesContainer({navigation}: AppRouteProps<'Devices'>) {
       <DevicesScreen
         query={query}
         onRevoke={setSessionToRevoke}
+        onRevokeOthers={() => setIsRevokingOthers(true)}
         onBack={() => navigation.goBack()}
       />
       {sessionToRevoke && (
@@ -38,6 +42,18 @@ export function DevicesContainer({navigation}: AppRouteProps<'Devices'>) {
           sendRequest={() => revokeDeviceSession(sessionToRevoke.id).unwrap()}
           successMessage={t('devices.revoked', {name: sessionToRevoke.name})}
           onDismiss={() => setSessionToRevoke(null)}
+        />
+      )}
+      {isRevokingOthers && (
+        <ConfirmRequestSheet
+          icon="cellphone-off"
+          title={t('devices.revokeOthersTitle')}
+          message={t('devices.revokeOthersMessage')}
+          confirmLabel={t('devices.revokeOthers')}
+          isDestructive
+          sendRequest={() => revokeOtherSessions().unwrap()}
+          successMessage={t('devices.revokedOthers')}
+          onDismiss={() => setIsRevokingOthers(false)}
         />
       )}
     </>

@@ -10,9 +10,11 @@ export function SupportContainer() {
   const {t} = useTranslation();
   const {email} = useCurrentUser();
   const [sendSupportMessage] = useSendSupportMessageMutation();
-  const {formProps} = useFormRoute(async (values: SupportMessageRequest) => {
-    await sendSupportMessage(values).unwrap();
-    showSuccessToast(t('support.sent'), t('support.replyAddress', {email}));
-  });
+  const {formProps} = useFormRoute(
+    async (values: SupportMessageRequest, submissionId) => {
+      await sendSupportMessage({...values, submissionId}).unwrap();
+      showSuccessToast(t('support.sent'), t('support.replyAddress', {email}));
+    },
+  );
   return <SupportScreen {...formProps} replyAddress={email} />;
 }

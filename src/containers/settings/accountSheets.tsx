@@ -1,16 +1,24 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/feedback/Notice';
+import {isOnlyAdmin} from '../../domain/users/users';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {requestAccountDeletion, signOut} from '../../store/auth/authentication';
 import {useCancelDeletionRequestMutation} from '../../store/settings/profileApi';
+import {useListUsersQuery} from '../../store/users/usersApi';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 interface AccountSheetProps {
   onDismiss: () => void;
 }
 
-function UnsentTransactionsNotice() {
+function UnsentTransactionsNotice({
+  sheet,
+}: {
+  sheet: 'signOut' | 'accountDeletion';
+}) {
   const {t} = useTranslation();
   const {unsentCount: count} = useSyncStatus();
   return (
@@ -19,7 +27,25 @@ function UnsentTransactionsNotice() {
         tone="warning"
         icon="cloud-alert-outline"
         title={t('signOut.unsent', {count})}
-        detail={t('signOut.unsentDetail', {count})}
+        detail={t(`${sheet}.unsentDetail`, {count})}
+      />
+    )
+  );
+}
+
+function OnlyAdminNotice() {
+  const {t} = useTranslation();
+  const {id, role} = useCurrentUser();
+  const {data: users = []} = useListUsersQuery(undefined, {
+    skip: role !== 'admin',
+  });
+  return (
+    isOnlyAdmin(id, users) && (
+      <Notice
+        tone="warning"
+        icon="shield-account-outline"
+        title={t('accountDeletion.onlyAdmin')}
+        detail={t('accountDeletion.onlyAdminDetail')}
       />
     )
   );
@@ -36,7 +62,7 @@ export function SignOutSheet({onDismiss}: AccountSheetProps) {
       confirmLabel={t('signOut.action')}
       sendRequest={() => dispatch(signOut())}
       onDismiss={onDismiss}>
-      <UnsentTransactionsNotice />
+      <UnsentTransactionsNotice sheet="signOut" />
     </ConfirmRequestSheet>
   );
 }
@@ -44,6 +70,13 @@ export function SignOutSheet({onDismiss}: AccountSheetProps) {
 export function RequestDeletionSheet({onDismiss}: AccountSheetProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {isSyncing, unsentCount, flushOutbox} = useSyncStatus();
+
+  // The warning then names only the transactions that cannot be sent.
+  useEffect(() => {
+    void flushOutbox();
+  }, [flushOutbox]);
+
   return (
     <ConfirmRequestSheet
       icon="account-remove-outline"
@@ -53,7 +86,16 @@ export function RequestDeletionSheet({onDismiss}: AccountSheetProps) {
       isDestructive
       sendRequest={() => dispatch(requestAccountDeletion())}
       onDismiss={onDismiss}>
-      <UnsentTransactionsNotice />
+      {isSyncing ? (
+        <Notice
+          tone="info"
+          icon="cloud-upload-outline"
+          title={t('accountDeletion.sending', {count: unsentCount})}
+        />
+      ) : (
+        <UnsentTransactionsNotice sheet="accountDeletion" />
+      )}
+      <OnlyAdminNotice />
     </ConfirmRequestSheet>
   );
 }
@@ -73,7 +115,18 @@ export function CancelDeletionSheet({onDismiss}: AccountSheetProps) {
       }}
       sendRequest={() => cancelDeletionRequest().unwrap()}
       successMessage={t('accountDeletion.cancelled')}
-      onDismiss={onDismiss}
-    />
+      onDismiss={onDismiss}>
+      <OnlyAdminNotice />
+    </ConfirmRequestSheet>
+  );
+}
+
+/** Asks a user who enters the app with an open deletion request whether to keep their account. */
+export function KeepAccountPrompt() {
+  const isRequested = useCurrentUser().deletion_requested_at !== null;
+  const [isOpen, setIsOpen] = useState(isRequested);
+  return (
+    isOpen &&
+    isRequested && <CancelDeletionSheet onDismiss={() => setIsOpen(false)} />
   );
 }

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
 import type {AppRouteProps} from '../../navigation/routes';
 import {DeletionRequestsScreen} from '../../screens/users/DeletionRequestsScreen';
@@ -8,12 +7,11 @@ import {
   useCompleteDeletionRequestMutation,
   useListDeletionRequestsQuery,
 } from '../../store/users/usersApi';
-import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
+import {DeleteAccountSheet} from './DeleteAccountSheet';
 
 export function DeletionRequestsContainer({
   navigation,
 }: AppRouteProps<'DeletionRequests'>) {
-  const {t} = useTranslation();
   const result = useListDeletionRequestsQuery();
   const query = useOnlineQueryState(result, result.data);
   const [completeRequest] = useCompleteDeletionRequestMutation();
@@ -28,16 +26,9 @@ export function DeletionRequestsContainer({
         onBack={() => navigation.goBack()}
       />
       {requestToComplete && (
-        <ConfirmRequestSheet
-          icon="account-remove-outline"
-          title={t('deletionRequests.completeTitle', {
-            name: requestToComplete.display_name,
-          })}
-          message={t('deletionRequests.completeMessage')}
-          confirmLabel={t('deletionRequests.complete')}
-          isDestructive
+        <DeleteAccountSheet
+          name={requestToComplete.display_name}
           sendRequest={() => completeRequest(requestToComplete.id).unwrap()}
-          successMessage={t('deletionRequests.completed')}
           onDismiss={() => setRequestToComplete(null)}
         />
       )}

@@ -8,9 +8,11 @@ import {useFormRoute} from '../../hooks/settings/useFormRoute';
 export function InviteUserContainer() {
   const {t} = useTranslation();
   const [inviteUser] = useInviteUserMutation();
-  const {formProps} = useFormRoute(async (values: InviteUserRequest) => {
-    const user = await inviteUser(values).unwrap();
-    showSuccessToast(t('invitation.sent'), user.email);
-  });
+  const {formProps} = useFormRoute(
+    async (values: InviteUserRequest, submissionId) => {
+      const user = await inviteUser({...values, submissionId}).unwrap();
+      showSuccessToast(t('invitation.sent'), user.email);
+    },
+  );
   return <InviteUserScreen {...formProps} />;
 }

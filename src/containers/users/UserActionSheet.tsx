@@ -4,20 +4,27 @@ import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import type {UserAction} from '../../screens/users/UserDetailScreen';
 import type {Role, User} from '../../types/api.generated';
 import {
+  useEraseUserMutation,
   useResendInvitationMutation,
   useUpdateUserMutation,
+  useWithdrawInvitationMutation,
 } from '../../store/users/usersApi';
 import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
+import {DeleteAccountSheet} from './DeleteAccountSheet';
 
 interface UserSheetProps {
   user: User;
   onDismiss: () => void;
 }
 
+interface RemovalSheetProps extends UserSheetProps {
+  onRemoved: () => void;
+}
+
 export function UserActionSheet({
   action,
   ...sheetProps
-}: UserSheetProps & {action: UserAction}) {
+}: RemovalSheetProps & {action: UserAction}) {
   switch (action) {
     case 'make_admin':
       return <RoleSheet newRole="admin" {...sheetProps} />;
@@ -25,6 +32,10 @@ export function UserActionSheet({
       return <RoleSheet newRole="staff" {...sheetProps} />;
     case 'resend_invitation':
       return <ResendSheet {...sheetProps} />;
+    case 'withdraw_invitation':
+      return <WithdrawSheet {...sheetProps} />;
+    case 'erase':
+      return <EraseSheet {...sheetProps} />;
     case 'deactivate':
       return <DeactivateSheet {...sheetProps} />;
     case 'reactivate':
@@ -71,9 +82,39 @@ function ResendSheet({user, onDismiss}: UserSheetProps) {
       title={t('invitation.resendTitle')}
       message={t('invitation.resendMessage', {email: user.email})}
       confirmLabel={t('invitation.resendConfirm')}
-      sendRequest={() => resendInvitation(user.id).unwrap()}
+      sendRequest={submissionId =>
+        resendInvitation({id: user.id, submissionId}).unwrap()
+      }
       successMessage={t('invitation.sent')}
       successDetail={user.email}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+function WithdrawSheet({user, onRemoved, onDismiss}: RemovalSheetProps) {
+  const {t} = useTranslation();
+  const [withdrawInvitation] = useWithdrawInvitationMutation();
+  return (
+    <ConfirmRequestSheet
+      icon="email-off-outline"
+      title={t('invitation.withdrawTitle')}
+      message={t('invitation.withdrawMessage', {email: user.email})}
+      confirmLabel={t('invitation.withdraw')}
+      isDestructive
+      sendRequest={() => withdrawInvitation(user.id).unwrap().then(onRemoved)}
+      successMessage={t('invitation.withdrawn')}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+function EraseSheet({user, onRemoved, onDismiss}: RemovalSheetProps) {
+  const [eraseUser] = useEraseUserMutation();
+  return (
+    <DeleteAccountSheet
+      name={user.display_name}
+      sendRequest={() => eraseUser(user.id).unwrap().then(onRemoved)}
       onDismiss={onDismiss}
     />
   );

@@ -21,11 +21,18 @@ export function UserDetailContainer({
   );
   const user = query.data;
 
+  function openInvitationForm() {
+    if (user) {
+      navigation.navigate('CorrectInvitation', {user});
+    }
+  }
+
   return (
     <>
       <UserDetailScreen
         query={query}
         onSelectAction={setAction}
+        onCorrectInvitation={openInvitationForm}
         onOpenDeletionRequests={() => navigation.navigate('DeletionRequests')}
         onBack={() => navigation.goBack()}
       />
@@ -33,6 +40,7 @@ export function UserDetailContainer({
         <UserActionSheet
           action={action}
           user={user}
+          onRemoved={() => navigation.popTo('Users')}
           onDismiss={() => setAction(null)}
         />
       )}

@@ -1,6 +1,7 @@
 import type {Role, User} from '../../types/api.generated';
 
-export type UserStatus = Role | 'invited' | 'invitation_expired' | 'inactive';
+export type UserStatus =
+  Role | 'invited' | 'invitation_expired' | 'invitation_failed' | 'inactive';
 
 /** Returns the role of a user who can sign in, and otherwise the reason why they cannot. */
 export function getUserStatus(
@@ -14,6 +15,8 @@ export function getUserStatus(
       return user.role;
     case 'expired':
       return 'invitation_expired';
+    case 'failed':
+      return 'invitation_failed';
     case 'queued':
     case 'sent':
       return 'invited';
@@ -40,4 +43,10 @@ export function getTintIndex(displayName: string, tintCount: number): number {
 
 export function countDeletionRequests(users: readonly User[]): number {
   return users.filter(user => user.deletion_requested_at !== null).length;
+}
+
+/** Counts only the admins who can sign in. */
+export function isOnlyAdmin(userId: string, users: readonly User[]): boolean {
+  const admins = users.filter(user => getUserStatus(user) === 'admin');
+  return admins.length === 1 && admins[0]?.id === userId;
 }

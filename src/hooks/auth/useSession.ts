@@ -9,6 +9,7 @@ export function useSession() {
       isRemembered: session.isRemembered,
       isBiometricEnabled: session.isBiometricEnabled,
       endReason: session.endReason,
+      deletedAccount: session.deletedAccount,
       biometryType: device.biometryType,
     }),
     shallowEqual,

@@ -14,7 +14,7 @@ export const auth = {
     revoked: 'This phone was signed out of your account. Sign in again.',
     deactivated: '$t(failures.deactivated)',
     deletion_requested:
-      'Your deletion request was sent to the school’s admins. To cancel it, sign in again.',
+      'Your deletion request was sent. To cancel it, sign in and choose “Keep my account”.',
   },
   validation: {
     emailRequired: 'Enter an email address.',
@@ -64,6 +64,28 @@ export const auth = {
     face: 'Unlock with your face',
     other: 'Unlock with biometrics',
   },
+};
+
+export const deletedAccount = {
+  title: 'Your account was deleted',
+  message:
+    'An admin erased your name, email and password. The entries you sent stay in the school’s books.',
+  unsent_one: '{{count}} entry is only on this phone',
+  unsent_other: '{{count}} entries are only on this phone',
+  unsentDetail_one: 'Share it with your school so that it can be recorded.',
+  unsentDetail_other:
+    'Share them with your school so that they can be recorded.',
+  share: 'Share with the school',
+  shareHeading: 'Entries by {{name}} that Ledgerline didn’t finish sending:',
+  shareReceipts_one: 'Share receipt',
+  shareReceipts_other: 'Share {{count}} receipts',
+  close: 'Done',
+  remove: 'Remove from this phone',
+  removeTitle_one: 'Remove the unsent entry?',
+  removeTitle_other: 'Remove {{count}} unsent entries?',
+  removeMessage:
+    'Anything you haven’t shared, including receipts, is lost. This can’t be undone.',
+  removeConfirm: 'Remove',
 };
 
 export const legal = {

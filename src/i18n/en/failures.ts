@@ -19,6 +19,8 @@ export const conflicts = {
   },
   fields: {
     name: '{{name}} has changed the name to “{{value}}”',
+    display_name: '{{name}} has changed the name to “{{value}}”',
+    email: '{{name}} has changed the email to {{value}}',
     icon: '{{name}} has changed the icon',
     color: '{{name}} has changed the colour',
     school_name: '{{name}} has renamed the school to “{{value}}”',
@@ -73,6 +75,11 @@ export const failures: Record<FailureCode, string> = {
   period_closed: 'The books are closed for that date.',
   name_taken: 'That name is already in use. It may be archived.',
   email_taken: 'Someone at the school already uses that email.',
+  display_name_taken:
+    'Someone at the school already has that name. Add a middle name or an initial.',
+  display_name_unreadable: 'That name has hidden characters. Type it again.',
+  invitation_accepted: 'They’ve accepted the invitation in the meantime.',
+  user_active: 'An admin has reactivated this account in the meantime.',
   last_category: 'Keep at least one income and one expense category.',
   last_payment_method: 'Keep at least one payment method.',
   last_admin:

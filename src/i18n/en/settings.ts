@@ -37,14 +37,23 @@ export const accountDeletion = {
   requestMessage:
     'You’ll be signed out everywhere. An admin then erases your name, email and password. Your entries stay in the school’s books, without your name.',
   requestConfirm: 'Request deletion',
+  sending_one: 'Sending {{count}} entry first',
+  sending_other: 'Sending {{count}} entries first',
+  unsentDetail_one:
+    'Once an admin deletes your account, it can’t be sent. You can then only share it from this phone.',
+  unsentDetail_other:
+    'Once an admin deletes your account, they can’t be sent. You can then only share them from this phone.',
+  onlyAdmin: 'You’re the only admin',
+  onlyAdminDetail:
+    'Your request can’t be completed until you make someone else an admin.',
   requested: 'You asked to delete your account',
   requestedDetail: 'There’s still time to cancel.',
   cancel: 'Cancel deletion request',
   cancelTitle: 'Keep your account?',
   cancelMessage:
-    'Your deletion request is withdrawn, and your account stays as it is.',
+    'You asked to delete your account. Unless you keep it, an admin can erase it at any time.',
   cancelConfirm: 'Keep my account',
-  cancelDismiss: 'Not now',
+  cancelDismiss: 'Continue with deletion',
   cancelled: 'Deletion request cancelled',
 };
 
@@ -61,7 +70,8 @@ export const profile = {
 export const changePassword = {
   title: 'Change password',
   heading: 'Choose a new password',
-  message: 'You stay signed in here. Your other devices are signed out.',
+  message:
+    'You stay signed in here. Your other devices are signed out, and their passkeys stop working.',
   currentPassword: 'Current password',
   submit: 'Save password',
   changed: 'Password changed',
@@ -75,11 +85,12 @@ export const passkeys = {
   unsupported: 'This phone can’t create passkeys.',
   offline: 'Your passkeys load when you’re back online.',
   add: 'Add a passkey',
+  addHeading: 'Confirm it’s you',
+  addMessage:
+    'Enter your password to add a passkey on this phone. We’ll email you once it’s added.',
+  addSubmit: 'Continue',
   added: 'Passkey added',
   addedDetail: 'Next time, tap “Use a passkey” to sign in.',
-  addFailed: 'The passkey wasn’t added',
-  addFailedDetail:
-    'This phone may already have one for your account, or may need a screen lock.',
   addedAt: 'Added {{time}}',
   lastUsedAt: 'Last used {{time}}',
   removeLabel: 'Remove the passkey for {{name}}',
@@ -95,7 +106,8 @@ export const devices = {
   current: 'This phone',
   others: 'Other devices',
   noOthers: 'You aren’t signed in anywhere else.',
-  explanation: 'Lost a phone? Sign it out here, then change your password.',
+  explanation:
+    'Lost a phone? Sign it out here, which also removes its passkeys. If it isn’t listed, change your password, which does the same.',
   offline: 'Your devices load when you’re back online.',
   unnamed: 'Unknown device',
   signedInAt: 'Signed in {{time}}',
@@ -103,8 +115,13 @@ export const devices = {
   revokeLabel: 'Sign out {{name}}',
   revokeTitle: 'Sign out {{name}}?',
   revokeMessage:
-    'It loses access to your account right away. Any unsent entries stay on that device.',
+    'It loses access to your account right away, and passkeys added or used on it stop working. Any unsent entries stay on that device.',
   revoked: '{{name}} is signed out',
+  revokeOthers: 'Sign out all others',
+  revokeOthersTitle: 'Sign out all other devices?',
+  revokeOthersMessage:
+    'They lose access to your account right away, and passkeys added or used on them stop working. You stay signed in here.',
+  revokedOthers: 'Your other devices are signed out',
 };
 
 export const support = {

@@ -9,6 +9,7 @@ export const users = {
     admin: '$t(roles.admin)',
     invited: 'Invited',
     invitation_expired: 'Expired',
+    invitation_failed: 'Not delivered',
     inactive: 'Inactive',
   },
   detailTitle: 'User',
@@ -49,7 +50,7 @@ export const userAccess = {
   deactivateTitle: 'Deactivate {{name}}?',
   deactivateTitle_self: 'Deactivate yourself?',
   deactivateMessage:
-    'They’re signed out right away and can’t sign in until an admin reactivates them. Their entries stay in the books.',
+    'They’re signed out right away and can’t sign in until an admin reactivates them. Their passkeys are removed, and their entries stay in the books.',
   deactivateMessage_self:
     'You’re signed out right away and can’t sign in until another admin reactivates you.',
   deactivated: '{{name}} is deactivated',
@@ -61,6 +62,7 @@ export const userAccess = {
     admin: 'They get their access back, as an admin who sees every entry.',
   },
   reactivated: '{{name}} is active again',
+  eraseHint: 'Erases their details, keeps their entries',
 };
 
 export const invitation = {
@@ -80,6 +82,18 @@ export const invitation = {
   resendMessage:
     '{{email}} gets a new code, and the earlier one stops working.',
   resendConfirm: 'Send new code',
+  correct: 'Correct invitation',
+  correctHint: 'Changes the name or email',
+  correctHeading: 'Check their details',
+  correctMessage:
+    'A new email address gets a new code, and the earlier one stops working.',
+  corrected: 'Invitation updated',
+  withdraw: 'Withdraw invitation',
+  withdrawHint: 'Removes them from the list',
+  withdrawTitle: 'Withdraw the invitation?',
+  withdrawMessage:
+    'The code for {{email}} stops working, and their details are erased. You can invite them again later.',
+  withdrawn: 'Invitation withdrawn',
   states: {
     queued: {
       title: 'Sending the email',
@@ -88,6 +102,10 @@ export const invitation = {
     sent: {
       title: 'Sent, not accepted yet',
       detail: 'They tap “I have an invitation code” on the sign-in screen.',
+    },
+    failed: {
+      title: 'The email couldn’t be delivered',
+      detail: 'The mail server refused this address. Check its spelling.',
     },
     expired: {
       title: 'The code no longer works',

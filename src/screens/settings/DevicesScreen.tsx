@@ -19,10 +19,16 @@ export interface NamedSession {
 interface DevicesScreenProps {
   query: QueryState<DeviceSession[]>;
   onRevoke: (session: NamedSession) => void;
+  onRevokeOthers: () => void;
   onBack: () => void;
 }
 
-export function DevicesScreen({query, onRevoke, onBack}: DevicesScreenProps) {
+export function DevicesScreen({
+  query,
+  onRevoke,
+  onRevokeOthers,
+  onBack,
+}: DevicesScreenProps) {
   const {t} = useTranslation();
 
   function renderGroup(sessions: DeviceSession[]) {
@@ -58,6 +64,14 @@ export function DevicesScreen({query, onRevoke, onBack}: DevicesScreenProps) {
               renderGroup(sessions.filter(session => !session.is_current))
             )}
           </Section>
+          {sessions.some(session => !session.is_current) && (
+            <Button
+              label={t('devices.revokeOthers')}
+              icon="logout"
+              variant="dangerOutlined"
+              onPress={onRevokeOthers}
+            />
+          )}
           <Footnote text={t('devices.explanation')} />
         </>
       )}

@@ -14,7 +14,6 @@ import type {Passkey} from '../../types/api.generated';
 interface PasskeysScreenProps {
   query: QueryState<Passkey[]>;
   isSupported: boolean;
-  isAdding: boolean;
   onAdd: () => void;
   onRemove: (passkey: Passkey) => void;
   onBack: () => void;
@@ -23,19 +22,13 @@ interface PasskeysScreenProps {
 export function PasskeysScreen({
   query,
   isSupported,
-  isAdding,
   onAdd,
   onRemove,
   onBack,
 }: PasskeysScreenProps) {
   const {t} = useTranslation();
   const footer = isSupported ? (
-    <Button
-      label={t('passkeys.add')}
-      icon="key-plus"
-      isLoading={isAdding}
-      onPress={onAdd}
-    />
+    <Button label={t('passkeys.add')} icon="key-plus" onPress={onAdd} />
   ) : (
     <Notice
       tone="neutral"

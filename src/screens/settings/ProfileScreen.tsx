@@ -17,9 +17,11 @@ import {InitialsAvatar} from '../../components/common/InitialsAvatar';
 import {formatCalendarDate} from '../../domain/dates';
 import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
 import {useFormatters} from '../../i18n/formatters';
-import type {UpdateProfileRequest, User} from '../../types/api.generated';
+import type {User} from '../../types/api.generated';
 
-interface ProfileScreenProps extends FormRouteProps<UpdateProfileRequest> {
+export type ProfileValues = Pick<User, 'display_name'>;
+
+interface ProfileScreenProps extends FormRouteProps<ProfileValues> {
   user: User;
 }
 
@@ -34,7 +36,11 @@ export function ProfileScreen({user, ...formProps}: ProfileScreenProps) {
       {...formProps}
       form={form}
       title={t('profile.title')}
-      submitLabel={t('common.save')}>
+      submitLabel={t('common.save')}
+      fieldsByFailureCode={{
+        display_name_taken: 'display_name',
+        display_name_unreadable: 'display_name',
+      }}>
       <View style={styles.avatar}>
         <InitialsAvatar name={user.display_name} size={80} />
       </View>

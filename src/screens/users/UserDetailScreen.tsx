@@ -12,10 +12,16 @@ import type {QueryState} from '../../hooks/useQueryState';
 import type {Role, User} from '../../types/api.generated';
 
 export type UserAction =
-  `make_${Role}` | 'resend_invitation' | 'deactivate' | 'reactivate';
+  | `make_${Role}`
+  | 'resend_invitation'
+  | 'withdraw_invitation'
+  | 'deactivate'
+  | 'reactivate'
+  | 'erase';
 
 interface UserCallbacks {
   onSelectAction: (action: UserAction) => void;
+  onCorrectInvitation: () => void;
   onOpenDeletionRequests: () => void;
 }
 
@@ -56,6 +62,7 @@ export function UserDetailScreen({
 function UserControls({
   user,
   onSelectAction,
+  onCorrectInvitation,
   onOpenDeletionRequests,
 }: UserCallbacks & {user: User}) {
   const {t} = useTranslation();
@@ -80,6 +87,8 @@ function UserControls({
         <InvitationSection
           state={user.invitation_state}
           onResend={() => onSelectAction('resend_invitation')}
+          onCorrect={onCorrectInvitation}
+          onWithdraw={() => onSelectAction('withdraw_invitation')}
         />
       )}
       <Section title={t('profile.role')}>
@@ -101,6 +110,15 @@ function UserControls({
               title={t('userAccess.reactivate')}
               subtitle={t('userAccess.reactivateHint')}
               onPress={() => onSelectAction('reactivate')}
+            />
+          )}
+          {!user.active && (
+            <ListRow
+              icon="account-remove-outline"
+              title={t('deletionRequests.complete')}
+              subtitle={t('userAccess.eraseHint')}
+              isDestructive
+              onPress={() => onSelectAction('erase')}
             />
           )}
         </ListGroup>

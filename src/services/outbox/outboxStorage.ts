@@ -4,6 +4,7 @@ import type {Outbox} from '../../domain/outbox/outbox';
 import type {AppPlatform} from '../../platform/platform';
 import {reportError} from '../errorReporting';
 import {getUserKey} from '../storage/deviceStorage';
+import {getOutboxDirectory} from '../storage/fileLocations';
 import {OUTBOX_MIGRATIONS} from '../storage/migrations';
 import {parseVersioned, serializeVersioned} from '../storage/storedValue';
 import type {EnqueueTask} from '../taskQueue';
@@ -23,6 +24,8 @@ export interface OutboxStorage {
   updateOutbox(change: (outbox: Outbox) => Outbox): Promise<Outbox>;
   /** Removes the files that the outbox does not refer to. No form may be open. */
   removeUnusedFiles(): Promise<void>;
+  /** Removes the outbox, its backup and its files. */
+  removeOutbox(): Promise<void>;
 }
 
 function parseOutbox(text: string): Outbox {
@@ -80,6 +83,13 @@ export function createOutboxStorage({
         }
         onStored(current);
         return current;
+      }),
+
+    removeOutbox: () =>
+      enqueueTask(async () => {
+        await keyValueStore.removeItem(outboxKey);
+        await keyValueStore.removeItem(backupKey);
+        await fileStore.removePath(getOutboxDirectory(userId));
       }),
 
     removeUnusedFiles: () =>

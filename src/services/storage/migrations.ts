@@ -26,5 +26,9 @@ export const FORM_DEFAULTS_MIGRATIONS: Migration[] = [
   copyPaymentMethodToEachType,
 ];
 
+export const REMEMBERED_USER_MIGRATIONS: Migration[] = [
+  user => ({open_deletion_count: 0, ...(user as object)}),
+];
+
 /** Keyed by the version that each migration produces, starting at 2. */
 export const CACHE_MIGRATIONS: MigrationManifest = {};

@@ -15,7 +15,9 @@ import {
   replayStatusChanged,
 } from '../outbox/outboxSlice';
 import {selectSendableIds, sendNextWrite} from '../outbox/replay';
-import type {AppThunk} from '../rootReducer';
+import type {AppThunk, RootState} from '../rootReducer';
+import {storeOutboxReferences} from './deletedAccounts';
+import {appendId} from './deviceRecords';
 import {deleteStoredSession} from './rememberedSession';
 import {sessionEnded, sessionOpened, userReceived} from './sessionSlice';
 import type {SessionProperties} from './sessionSlice';
@@ -33,7 +35,15 @@ function createActiveSession(
     const apiSession = new ApiSession({
       ...tokens,
       sendPublicRequest: services.sendPublicRequest,
-      onUserReceived: user => dispatch(userReceived(user)),
+      onRefreshed: ({user, session_id}) => {
+        dispatch(userReceived(user));
+        // The id is not stored yet if its write failed or the session predates `sessionIds`.
+        void services.enqueueSessionTask(async () => {
+          if (!apiSession.isClosed) {
+            await appendId(services, 'sessionIds', session_id);
+          }
+        });
+      },
       onRejected: reason => void dispatch(endSession(reason)),
     });
 
@@ -82,6 +92,7 @@ export function openSession(
     closeActiveSession(services);
     const session = dispatch(createActiveSession(properties.user.id, tokens));
     const formDefaults = await session.userStorage.formDefaults.read();
+    await appendId(services, 'userIds', session.userId);
     await dispatch(loadOutbox(session));
 
     dispatch(cacheOwnerChanged(properties.user));
@@ -91,17 +102,28 @@ export function openSession(
   };
 }
 
-function clearSessionState(reason: SessionEndReason | null): AppThunk<void> {
-  return (dispatch, _getState, services) => {
+type OfflineCache = RootState['offlineCache'];
+
+/** Returns the cache that it cleared. */
+function clearSessionState(
+  reason: SessionEndReason | null,
+): AppThunk<OfflineCache> {
+  return (dispatch, getState, services) => {
+    const {offlineCache} = getState();
     closeActiveSession(services);
     dispatch(sessionEnded(reason));
     dispatch(baseApi.util.resetApiState());
+    return offlineCache;
   };
 }
 
-async function eraseStoredSession(services: AppServices): Promise<void> {
+async function eraseStoredSession(
+  services: AppServices,
+  clearedCache: OfflineCache,
+): Promise<void> {
   await logRejections(services.logger, 'eraseStoredSession', [
     deleteStoredSession(services),
+    storeOutboxReferences(services, clearedCache),
     services.flushCache(),
     services.platform.fileStore.removePath(DOWNLOAD_DIRECTORY),
   ]);
@@ -110,15 +132,17 @@ async function eraseStoredSession(services: AppServices): Promise<void> {
 /** Ends the session at once, and resolves when its data is erased. The outbox is kept. */
 export function endSession(reason: SessionEndReason | null): AppThunk {
   return (dispatch, _getState, services) => {
-    dispatch(clearSessionState(reason));
-    return services.enqueueSessionTask(() => eraseStoredSession(services));
+    const cache = dispatch(clearSessionState(reason));
+    return services.enqueueSessionTask(() =>
+      eraseStoredSession(services, cache),
+    );
   };
 }
 
 /** `endSession` for a running session task, which would deadlock waiting for another. */
 export function endSessionInTask(reason: SessionEndReason | null): AppThunk {
   return (dispatch, _getState, services) => {
-    dispatch(clearSessionState(reason));
-    return eraseStoredSession(services);
+    const cache = dispatch(clearSessionState(reason));
+    return eraseStoredSession(services, cache);
   };
 }

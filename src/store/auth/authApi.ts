@@ -1,3 +1,4 @@
+import type {Submission} from '../../services/apiRequest';
 import type {
   PasswordResetRequest,
   SetPasswordRequest,
@@ -6,20 +7,25 @@ import {baseApi, getServices} from '../baseApi';
 
 export const authApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    requestPasswordReset: build.mutation<unknown, PasswordResetRequest>({
-      queryFn: (data, queryApi) =>
+    requestPasswordReset: build.mutation<
+      unknown,
+      Submission<PasswordResetRequest>
+    >({
+      queryFn: ({submissionId, ...data}, queryApi) =>
         getServices(queryApi).sendPublicRequest({
           method: 'post',
           url: '/auth/password-reset',
           data,
+          submissionId,
         }),
     }),
-    setPassword: build.mutation<unknown, SetPasswordRequest>({
-      queryFn: (data, queryApi) =>
+    setPassword: build.mutation<unknown, Submission<SetPasswordRequest>>({
+      queryFn: ({submissionId, ...data}, queryApi) =>
         getServices(queryApi).sendPublicRequest({
           method: 'post',
           url: '/auth/set-password',
           data,
+          submissionId,
         }),
     }),
   }),

@@ -4,14 +4,13 @@ import {
   getDataOrThrow,
   toApiFailure,
 } from '../../domain/failure';
-import {logRejections} from '../../services/errorReporting';
 import type {
   LoginRequest,
   PasskeyChallenge,
   SessionTokens,
 } from '../../types/api.generated';
 import {requireActiveSession} from '../appServices';
-import type {AppServices} from '../appServices';
+import {flushOutbox} from '../outbox/replay';
 import type {AppThunk} from '../rootReducer';
 import {
   closeActiveSession,
@@ -19,6 +18,7 @@ import {
   endSessionInTask,
   openSession,
 } from './activeSession';
+import {appendId, getDeviceId} from './deviceRecords';
 import {deleteStoredSession, rememberSession} from './rememberedSession';
 
 const INVALID_PASSKEY = createLocalFailure('invalid_passkey');
@@ -32,21 +32,11 @@ export interface PasswordSignIn extends PasskeySignIn {
   password: string;
 }
 
-/** Does not wait for the server. Offline, the token is discarded and expires unused. */
-function revokeActiveSession(services: AppServices) {
-  if (services.activeSession) {
-    const data = {
-      refresh_token: services.activeSession.apiSession.refreshToken,
-    };
-    closeActiveSession(services);
-    void logRejections(services.logger, 'revokeActiveSession', [
-      services.sendPublicRequest({method: 'post', url: '/auth/logout', data}),
-    ]);
-  }
-}
-
 /** Also replaces a locked session. If its user signs in again, the cache and the screens stay. */
-function signIn(credentials: LoginRequest, rememberMe: boolean): AppThunk {
+function startSession(
+  credentials: LoginRequest,
+  rememberMe: boolean,
+): AppThunk {
   return async (dispatch, getState, services) => {
     const tokens = getDataOrThrow(
       await services.sendPublicRequest<SessionTokens>({
@@ -56,13 +46,15 @@ function signIn(credentials: LoginRequest, rememberMe: boolean): AppThunk {
           ...credentials,
           remember_me: rememberMe,
           device_name: services.platform.device.name,
+          device_id: await getDeviceId(services),
         },
       }),
     );
     await services.enqueueSessionTask(async () => {
       const {user} = tokens;
       const lockedUser = getState().session.user;
-      revokeActiveSession(services);
+      closeActiveSession(services);
+      await appendId(services, 'sessionIds', tokens.session_id);
       if (lockedUser && lockedUser.id !== user.id) {
         await dispatch(endSessionInTask(null));
       } else {
@@ -78,6 +70,16 @@ function signIn(credentials: LoginRequest, rememberMe: boolean): AppThunk {
         }),
       );
     });
+  };
+}
+
+/** The server revokes this device's earlier session, which may be running behind the unlock screen. */
+function signIn(credentials: LoginRequest, rememberMe: boolean): AppThunk {
+  return (dispatch, _getState, {activeSession}) => {
+    const call = () => dispatch(startSession(credentials, rememberMe));
+    return activeSession
+      ? activeSession.apiSession.runRevokingCall(call)
+      : call();
   };
 }
 
@@ -117,22 +119,24 @@ export function signInWithPasskey({rememberMe}: PasskeySignIn): AppThunk {
   };
 }
 
+/** Does not wait for the server: `revokeEndedSessions` follows the end of every session. */
 export function signOut(): AppThunk {
-  return (dispatch, _getState, services) => {
-    revokeActiveSession(services);
-    return dispatch(endSession(null));
-  };
+  return endSession(null);
 }
 
 export function requestAccountDeletion(): AppThunk {
   return async (dispatch, _getState, services) => {
     const {apiSession} = requireActiveSession(services);
-    getDataOrThrow(
-      await apiSession.sendRevokingRequest({
-        method: 'post',
-        url: '/deletion-requests',
-      }),
+    await dispatch(flushOutbox());
+    const result = await apiSession.runRevokingCall(() =>
+      apiSession.sendRequest({method: 'post', url: '/deletion-requests'}),
     );
+    if (result.error?.code === 'session_revoked') {
+      // `checkDeletionStates` finds out whether an earlier attempt caused this.
+      await dispatch(endSession('revoked'));
+      return;
+    }
+    getDataOrThrow(result);
     await dispatch(endSession('deletion_requested'));
   };
 }

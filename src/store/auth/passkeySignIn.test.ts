@@ -40,6 +40,7 @@ describe('signInWithPasskey', () => {
       challenge_id: 'challenge-1',
       credential: {id: 'key-1'},
       remember_me: true,
+      device_id: expect.any(String) as string,
       device_name: 'iPhone',
     });
     expect(phone.state.session.status).toBe('signed_in');

@@ -1,5 +1,6 @@
 import {createAction, createSlice, isAnyOf} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
+import type {DeletedAccount} from '../../domain/auth/deletedAccount';
 import type {SessionEndReason, SessionStatus} from '../../domain/auth/session';
 import type {FormDefaults} from '../../domain/transactionForm/formFields';
 import type {User} from '../../types/api.generated';
@@ -13,6 +14,8 @@ interface SessionState {
   isBiometricEnabled: boolean;
   /** Null after a sign-out that the user chose. */
   endReason: SessionEndReason | null;
+  /** Set while a signed-out device holds the data of an erased user. */
+  deletedAccount: DeletedAccount | null;
   formDefaults: FormDefaults;
 }
 
@@ -28,6 +31,7 @@ const initialState: SessionState = {
   isRemembered: false,
   isBiometricEnabled: false,
   endReason: null,
+  deletedAccount: null,
   formDefaults: {type: null, paymentMethodIds: {}},
 };
 
@@ -64,6 +68,15 @@ const sessionSlice = createSlice({
       status: 'signed_out',
       endReason: payload,
     }),
+    /** Explains a revocation whose deletion request came from another device or got no response. */
+    deletionRequestConfirmed(state) {
+      if (state.endReason === 'revoked') {
+        state.endReason = 'deletion_requested';
+      }
+    },
+    deletedAccountFound(state, {payload}: PayloadAction<DeletedAccount>) {
+      state.deletedAccount = payload;
+    },
     relockTimeoutElapsed(state) {
       if (
         state.status === 'signed_in' &&
@@ -106,6 +119,8 @@ export const {
   lockedSessionFound,
   sessionOpened,
   sessionEnded,
+  deletionRequestConfirmed,
+  deletedAccountFound,
   relockTimeoutElapsed,
   sessionUnlocked,
   biometricSettingChanged,

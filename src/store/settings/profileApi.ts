@@ -1,47 +1,15 @@
-import type {ApiResult} from '../../domain/failure';
-import {createLocalFailure} from '../../domain/failure';
+import type {Submission} from '../../services/apiRequest';
 import type {
   ChangePasswordRequest,
   DeviceSession,
   Passkey,
-  PasskeyChallenge,
+  RegisterPasskeyRequest,
   SupportMessageRequest,
   UpdateProfileRequest,
   User,
 } from '../../types/api.generated';
-import type {AppServices} from '../appServices';
-import {requireActiveSession} from '../appServices';
-import {baseApi, getServices} from '../baseApi';
+import {baseApi} from '../baseApi';
 import {invalidateTopics} from '../cache/cacheActions';
-
-/** The data is null if the user cancels the system dialog. */
-async function registerPasskey(
-  services: AppServices,
-  name: string,
-): Promise<ApiResult<Passkey | null>> {
-  const {apiSession} = requireActiveSession(services);
-  const challenge = await apiSession.sendRequest<PasskeyChallenge>({
-    method: 'post',
-    url: '/me/passkeys/challenge',
-  });
-  if (challenge.error) {
-    return challenge;
-  }
-  const {challenge_id, options} = challenge.data;
-  const result =
-    await services.platform.passkeyClient.createCredential(options);
-  if (result.status === 'cancelled') {
-    return {data: null};
-  }
-  if (result.status === 'failed') {
-    return {error: createLocalFailure(result.code)};
-  }
-  return apiSession.sendRequest<Passkey>({
-    method: 'post',
-    url: '/me/passkeys',
-    data: {challenge_id, credential: result.credential, name},
-  });
-}
 
 export const profileApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -53,9 +21,14 @@ export const profileApi = baseApi.injectEndpoints({
       query: data => ({method: 'patch', url: '/me', data}),
       onQueryStarted: invalidateTopics('profile', 'users', 'transactions'),
     }),
-    changePassword: build.mutation<void, ChangePasswordRequest>({
-      query: data => ({method: 'post', url: '/me/password', data}),
-      invalidatesTags: ['device_sessions'],
+    changePassword: build.mutation<void, Submission<ChangePasswordRequest>>({
+      query: ({submissionId, ...data}) => ({
+        method: 'post',
+        url: '/me/password',
+        data,
+        submissionId,
+      }),
+      invalidatesTags: ['device_sessions', 'passkeys'],
     }),
     listDeviceSessions: build.query<DeviceSession[], void>({
       query: () => ({method: 'get', url: '/me/sessions'}),
@@ -69,21 +42,26 @@ export const profileApi = baseApi.injectEndpoints({
         url: '/me/sessions/{id}',
         pathParams: {id},
       }),
-      invalidatesTags: ['device_sessions'],
+      invalidatesTags: ['device_sessions', 'passkeys'],
+    }),
+    revokeOtherSessions: build.mutation<void, void>({
+      query: () => ({method: 'delete', url: '/me/sessions'}),
+      invalidatesTags: ['device_sessions', 'passkeys'],
     }),
     listPasskeys: build.query<Passkey[], void>({
       query: () => ({method: 'get', url: '/me/passkeys'}),
       providesTags: ['passkeys'],
     }),
-    addPasskey: build.mutation<Passkey | null, string>({
-      queryFn: (name, queryApi) => registerPasskey(getServices(queryApi), name),
+    registerPasskey: build.mutation<Passkey, RegisterPasskeyRequest>({
+      query: data => ({method: 'post', url: '/me/passkeys', data}),
       invalidatesTags: ['passkeys'],
     }),
-    removePasskey: build.mutation<void, string>({
-      query: id => ({
+    removePasskey: build.mutation<void, Submission<{id: string}>>({
+      query: ({id, submissionId}) => ({
         method: 'delete',
         url: '/me/passkeys/{id}',
         pathParams: {id},
+        submissionId,
       }),
       invalidatesTags: ['passkeys'],
     }),
@@ -91,9 +69,16 @@ export const profileApi = baseApi.injectEndpoints({
       query: () => ({method: 'delete', url: '/me/deletion-request'}),
       onQueryStarted: invalidateTopics('profile', 'users'),
     }),
-    sendSupportMessage: build.mutation<void, SupportMessageRequest>({
-      query: data => ({method: 'post', url: '/support-messages', data}),
-    }),
+    sendSupportMessage: build.mutation<void, Submission<SupportMessageRequest>>(
+      {
+        query: ({submissionId, ...data}) => ({
+          method: 'post',
+          url: '/support-messages',
+          data,
+          submissionId,
+        }),
+      },
+    ),
   }),
 });
 
@@ -102,8 +87,9 @@ export const {
   useChangePasswordMutation,
   useListDeviceSessionsQuery,
   useRevokeDeviceSessionMutation,
+  useRevokeOtherSessionsMutation,
   useListPasskeysQuery,
-  useAddPasskeyMutation,
+  useRegisterPasskeyMutation,
   useRemovePasskeyMutation,
   useCancelDeletionRequestMutation,
   useSendSupportMessageMutation,

@@ -1,6 +1,8 @@
+import type {Submission} from '../../services/apiRequest';
 import type {
   DeletionRequest,
   InviteUserRequest,
+  UpdateInvitationRequest,
   UpdateUserRequest,
   User,
 } from '../../types/api.generated';
@@ -13,8 +15,13 @@ const usersApi = baseApi.injectEndpoints({
       query: () => ({method: 'get', url: '/users'}),
       providesTags: ['users'],
     }),
-    inviteUser: build.mutation<User, InviteUserRequest>({
-      query: data => ({method: 'post', url: '/users', data}),
+    inviteUser: build.mutation<User, Submission<InviteUserRequest>>({
+      query: ({submissionId, ...data}) => ({
+        method: 'post',
+        url: '/users',
+        data,
+        submissionId,
+      }),
       onQueryStarted: invalidateTopics('users'),
     }),
     updateUser: build.mutation<User, UpdateUserRequest & {id: string}>({
@@ -26,13 +33,38 @@ const usersApi = baseApi.injectEndpoints({
       }),
       onQueryStarted: invalidateTopics('users', 'profile'),
     }),
-    resendInvitation: build.mutation<User, string>({
-      query: id => ({
+    resendInvitation: build.mutation<User, Submission<{id: string}>>({
+      query: ({id, submissionId}) => ({
         method: 'post',
+        url: '/users/{id}/invitation',
+        pathParams: {id},
+        submissionId,
+      }),
+      onQueryStarted: invalidateTopics('users'),
+    }),
+    updateInvitation: build.mutation<
+      User,
+      UpdateInvitationRequest & {id: string}
+    >({
+      query: ({id, ...data}) => ({
+        method: 'patch',
+        url: '/users/{id}/invitation',
+        pathParams: {id},
+        data,
+      }),
+      onQueryStarted: invalidateTopics('users'),
+    }),
+    withdrawInvitation: build.mutation<void, string>({
+      query: id => ({
+        method: 'delete',
         url: '/users/{id}/invitation',
         pathParams: {id},
       }),
       onQueryStarted: invalidateTopics('users'),
+    }),
+    eraseUser: build.mutation<void, string>({
+      query: id => ({method: 'delete', url: '/users/{id}', pathParams: {id}}),
+      onQueryStarted: invalidateTopics('users', 'profile', 'transactions'),
     }),
     listDeletionRequests: build.query<DeletionRequest[], void>({
       query: () => ({method: 'get', url: '/deletion-requests'}),
@@ -44,7 +76,7 @@ const usersApi = baseApi.injectEndpoints({
         url: '/deletion-requests/{id}/complete',
         pathParams: {id},
       }),
-      onQueryStarted: invalidateTopics('users', 'transactions'),
+      onQueryStarted: invalidateTopics('users', 'profile', 'transactions'),
     }),
   }),
 });
@@ -54,6 +86,9 @@ export const {
   useInviteUserMutation,
   useUpdateUserMutation,
   useResendInvitationMutation,
+  useUpdateInvitationMutation,
+  useWithdrawInvitationMutation,
+  useEraseUserMutation,
   useListDeletionRequestsQuery,
   useCompleteDeletionRequestMutation,
 } = usersApi;

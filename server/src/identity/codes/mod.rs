@@ -8,7 +8,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::users::models::User;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::ledger::settings::queries::load_settings;
 use crate::mail::{NewMail, enqueue_mail};
 use crate::state::AppState;
@@ -66,13 +66,10 @@ pub async fn issue_code(
         purpose,
         code: &code,
     };
+    let subject = purpose.format_subject(&school_name);
     let mail = NewMail {
-        user_id: user.id,
         verification_code_id: Some(code_id),
-        recipient: user.email.clone(),
-        reply_to: None,
-        subject: purpose.format_subject(&school_name),
-        body: template.render().map_err(ApiError::internal)?,
+        ..NewMail::new(user.id, &user.email, &subject, &template)?
     };
     Ok(enqueue_mail(connection, mail, now).await?)
 }

@@ -1,5 +1,6 @@
 //! Account deletion: a user requests it, and an admin completes it by anonymizing them.
+//! An admin can also anonymize a deactivated user without a request.
 
 mod models;
-mod queries;
+pub mod queries;
 pub mod routes;

@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -20,5 +20,19 @@ pub struct DeletionRequest {
     #[schema(required)]
     pub email: Option<String>,
     pub requested_at: DateTime<Utc>,
+    pub state: DeletionState,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct DeletionStatesRequest {
+    /// The users whose data the device stores.
+    pub user_ids: Vec<Uuid>,
+    #[schema(nullable = false)]
+    pub device_id: Option<String>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct UserDeletionState {
+    pub user_id: Uuid,
     pub state: DeletionState,
 }

@@ -1,26 +1,39 @@
+use askama::Template;
 use axum::extract::State;
 use axum::response::NoContent;
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::models::{DeletionRequest, DeletionState};
+use super::models::{DeletionRequest, DeletionState, DeletionStatesRequest, UserDeletionState};
 use super::queries;
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
+use crate::identity::devices::parse_device_id;
 use crate::identity::sessions::queries::revoke_user_sessions;
+use crate::identity::users::models::User;
 use crate::identity::users::queries::{check_not_last_admin, lock_user};
 use crate::identity::{AdminUser, CurrentUser};
-use crate::live::{self, Change};
+use crate::mail::{NewMail, enqueue_mail};
 use crate::state::AppState;
+
+#[derive(Template)]
+#[template(path = "mail/deletion_request.txt")]
+struct DeletionRequestMail<'a> {
+    user: &'a User,
+}
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(request_deletion, list_deletion_requests))
         .routes(routes!(cancel_deletion_request))
         .routes(routes!(complete_deletion_request))
+        .routes(routes!(erase_user))
+        .routes(routes!(list_deletion_states))
 }
 
-/// Requests deletion of the caller's account and revokes their sessions.
+/// Requests deletion of the caller's account, revokes their sessions and mails the admins.
 ///
 /// A repeat returns the open request.
 #[utoipa::path(
@@ -35,13 +48,37 @@ async fn request_deletion(
 ) -> ApiResult<Json<DeletionRequest>> {
     let now = state.clock.now();
     let mut db_transaction = state.pool.begin().await?;
-    lock_user(&mut db_transaction, user.id, now).await?;
+    let profile = lock_user(&mut db_transaction, user.id, now).await?;
+    if profile.deletion_requested_at.is_none() {
+        mail_other_admins(&mut db_transaction, &profile, now).await?;
+    }
     let request_id = queries::upsert_request(&mut db_transaction, user.id).await?;
     revoke_user_sessions(&mut db_transaction, user.id, None).await?;
-    live::notify(&mut db_transaction, Change::User { user_id: user.id }).await?;
+    queries::notify_request_change(&mut db_transaction, user.id).await?;
     let request = queries::load_request(&mut db_transaction, request_id).await?;
     db_transaction.commit().await?;
+    state.mailer.wake_worker();
     Ok(Json(request))
+}
+
+async fn mail_other_admins(
+    connection: &mut PgConnection,
+    user: &User,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    let subject = format!("{} asked to delete their account", user.display_name);
+    for admin in queries::list_admins(connection).await? {
+        if admin.id != user.id {
+            let mail = NewMail::new(
+                user.id,
+                &admin.email,
+                &subject,
+                &DeletionRequestMail { user },
+            )?;
+            enqueue_mail(connection, mail, now).await?;
+        }
+    }
+    Ok(())
 }
 
 /// Cancels the caller's open request. Succeeds without one too.
@@ -59,7 +96,7 @@ async fn cancel_deletion_request(
     let mut db_transaction = state.pool.begin().await?;
     lock_user(&mut db_transaction, user.id, now).await?;
     queries::delete_open_request(&mut db_transaction, user.id).await?;
-    live::notify(&mut db_transaction, Change::User { user_id: user.id }).await?;
+    queries::notify_request_change(&mut db_transaction, user.id).await?;
     db_transaction.commit().await?;
     Ok(NoContent)
 }
@@ -103,16 +140,54 @@ async fn complete_deletion_request(
     check_not_last_admin(&mut db_transaction, user_id, "id").await?;
     lock_user(&mut db_transaction, user_id, now).await?;
     queries::anonymize_user(&mut db_transaction, user_id).await?;
-    for change in [
-        Change::User { user_id },
-        Change::Transactions {
-            created_by: user_id,
-        },
-    ] {
-        live::notify(&mut db_transaction, change).await?;
-    }
     // Fails, and so rolls back, if the user cancelled the request before their row was locked.
     let completed_request = queries::load_request(&mut db_transaction, id).await?;
     db_transaction.commit().await?;
     Ok(Json(completed_request))
+}
+
+/// Anonymizes a deactivated user and keeps their transactions. A repeat changes nothing.
+#[utoipa::path(
+    delete,
+    path = "/users/{id}",
+    tag = "users",
+    security(("bearer" = ["admin"])),
+    responses((status = NO_CONTENT)),
+)]
+async fn erase_user(
+    State(state): State<AppState>,
+    _admin: AdminUser,
+    Path(id): Path<Uuid>,
+) -> ApiResult<NoContent> {
+    let mut db_transaction = state.pool.begin().await?;
+    if queries::is_anonymized(&mut db_transaction, id).await? {
+        return Ok(NoContent);
+    }
+    let user = lock_user(&mut db_transaction, id, state.clock.now()).await?;
+    if user.active {
+        return Err(ApiError::UserActive);
+    }
+    queries::anonymize_user(&mut db_transaction, id).await?;
+    db_transaction.commit().await?;
+    Ok(NoContent)
+}
+
+/// Tells a signed-out device which of its users are erased (`done`) or have a request (`open`).
+///
+/// An open request is reported only to a device that has signed in to that account.
+#[utoipa::path(
+    post,
+    path = "/auth/deletion-states",
+    tag = "deletion requests",
+    security(()),
+    responses((status = OK, body = Vec<UserDeletionState>)),
+)]
+async fn list_deletion_states(
+    State(state): State<AppState>,
+    Json(request): Json<DeletionStatesRequest>,
+) -> ApiResult<Json<Vec<UserDeletionState>>> {
+    let device_id = parse_device_id(request.device_id.as_deref())?;
+    let states =
+        queries::list_deletion_states(&state.pool, &request.user_ids, device_id.as_deref()).await?;
+    Ok(Json(states))
 }

@@ -1,20 +1,31 @@
 //! WebAuthn's two ceremonies. Their state is in the database, so any instance can finish one.
 
+use askama::Template;
 use serde_json::json;
 use sqlx::PgTransaction;
 use uuid::Uuid;
 use webauthn_rs::Webauthn;
-use webauthn_rs::prelude::{PublicKeyCredential, WebauthnError};
+use webauthn_rs::prelude::{Passkey as Credential, PublicKeyCredential, WebauthnError};
 
 use super::models::{Passkey, PasskeyChallenge, RegisterPasskeyRequest};
 use super::queries;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::identity::CurrentUser;
+use crate::identity::devices::queries::load_session_device;
 use crate::identity::users::models::User;
 use crate::identity::users::queries::{load_user, lock_user};
+use crate::mail::{NewMail, enqueue_mail};
 use crate::state::AppState;
 use crate::validation::parse_name;
 
 const MAX_PASSKEY_NAME_LENGTH: usize = 200;
+
+#[derive(Template)]
+#[template(path = "mail/passkey_added.txt")]
+struct PasskeyAddedMail<'a> {
+    user: &'a User,
+    passkey_name: &'a str,
+}
 
 pub async fn start_registration(state: &AppState, user_id: Uuid) -> ApiResult<PasskeyChallenge> {
     let now = state.clock.now();
@@ -39,12 +50,19 @@ pub async fn start_registration(state: &AppState, user_id: Uuid) -> ApiResult<Pa
     })
 }
 
+/// Stores the passkey and mails its user. A repeat returns the stored passkey.
 pub async fn finish_registration(
     state: &AppState,
-    user_id: Uuid,
+    caller: CurrentUser,
     request: RegisterPasskeyRequest,
 ) -> ApiResult<Passkey> {
     let now = state.clock.now();
+    let user_id = caller.id;
+    if let Some(passkey) =
+        queries::find_passkey(&state.pool, user_id, &request.credential.raw_id).await?
+    {
+        return Ok(passkey);
+    }
     let name = parse_name("name", &request.name, MAX_PASSKEY_NAME_LENGTH)?;
     let ceremony_state =
         queries::take_challenge(&state.pool, request.challenge_id, Some(user_id), now)
@@ -57,11 +75,30 @@ pub async fn finish_registration(
         .map_err(|error| build_passkey_error(&error.to_string()))?;
 
     let mut db_transaction = state.pool.begin().await?;
-    lock_user(&mut db_transaction, user_id, now).await?;
-    let passkey = queries::insert_passkey(&mut db_transaction, user_id, &name, &credential)
-        .await?
-        .ok_or_else(|| build_passkey_error("the credential is already registered"))?;
+    let user = lock_user(&mut db_transaction, user_id, now).await?;
+    let session = load_session_device(&mut db_transaction, user_id, caller.session_id).await?;
+    // The passkey must not outlive a sign-out that committed before the lock was acquired.
+    if session.is_revoked {
+        return Err(ApiError::SessionRevoked);
+    }
+    let passkey = queries::insert_passkey(
+        &mut db_transaction,
+        user_id,
+        &session.device_id,
+        &name,
+        &credential,
+    )
+    .await?
+    .ok_or_else(|| build_passkey_error("the credential is already registered"))?;
+    let template = PasskeyAddedMail {
+        user: &user,
+        passkey_name: &name,
+    };
+    let subject = "A passkey was added to your Ledgerline account";
+    let mail = NewMail::new(user_id, &user.email, subject, &template)?;
+    enqueue_mail(&mut db_transaction, mail, now).await?;
     db_transaction.commit().await?;
+    state.mailer.wake_worker();
     Ok(passkey)
 }
 
@@ -77,12 +114,13 @@ pub async fn start_authentication(state: &AppState) -> ApiResult<PasskeyChalleng
     })
 }
 
-/// Verifies `assertion`, and returns its user and a database transaction that locks their row.
+/// Verifies `assertion`. Returns its user, its updated credential, and a database transaction that
+/// locks the user's row.
 pub async fn finish_authentication(
     state: &AppState,
     challenge_id: Uuid,
     assertion: &PublicKeyCredential,
-) -> ApiResult<(User, PgTransaction<'static>)> {
+) -> ApiResult<(User, Credential, PgTransaction<'static>)> {
     let now = state.clock.now();
     let relying_party = get_relying_party(state)?;
     let ceremony_state = queries::take_challenge(&state.pool, challenge_id, None, now)
@@ -104,8 +142,7 @@ pub async fn finish_authentication(
         .finish_discoverable_authentication_v2(assertion, ceremony_state, &credential)
         .map_err(reject_assertion)?;
     credential.update_credential(&result);
-    queries::record_credential_use(&mut db_transaction, &credential).await?;
-    Ok((user, db_transaction))
+    Ok((user, credential, db_transaction))
 }
 
 fn get_relying_party(state: &AppState) -> ApiResult<&Webauthn> {

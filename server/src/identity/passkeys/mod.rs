@@ -3,6 +3,6 @@
 pub mod association;
 pub mod ceremonies;
 mod models;
-mod queries;
+pub mod queries;
 pub mod relying_party;
 pub mod routes;

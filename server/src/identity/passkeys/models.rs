@@ -22,6 +22,11 @@ pub struct PasskeyChallenge {
 }
 
 #[derive(Deserialize, ToSchema)]
+pub struct RegistrationChallengeRequest {
+    pub current_password: String,
+}
+
+#[derive(Deserialize, ToSchema)]
 pub struct RegisterPasskeyRequest {
     pub challenge_id: Uuid,
     /// The WebAuthn attestation.

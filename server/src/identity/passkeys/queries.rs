@@ -86,22 +86,41 @@ pub async fn find_user_id(
         .await
 }
 
+pub async fn find_passkey(
+    pool: &PgPool,
+    user_id: Uuid,
+    credential_id: &[u8],
+) -> sqlx::Result<Option<Passkey>> {
+    sqlx::query_as!(
+        Passkey,
+        "SELECT id, name, created_at, last_used_at FROM passkeys
+         WHERE user_id = $1 AND credential_id = $2",
+        user_id,
+        credential_id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
 /// Returns `None` if the credential is already registered.
 pub async fn insert_passkey(
     connection: &mut PgConnection,
     user_id: Uuid,
+    device_id: &str,
     name: &str,
     credential: &Credential,
 ) -> sqlx::Result<Option<Passkey>> {
     sqlx::query_as!(
         Passkey,
-        "INSERT INTO passkeys (user_id, name, credential_id, credential) VALUES ($1, $2, $3, $4)
+        "INSERT INTO passkeys (user_id, name, credential_id, credential, device_ids)
+         VALUES ($1, $2, $3, $4, ARRAY[$5])
          ON CONFLICT (credential_id) DO NOTHING
          RETURNING id, name, created_at, last_used_at",
         user_id,
         name,
         credential.cred_id(),
         Json(credential) as _,
+        device_id,
     )
     .fetch_optional(connection)
     .await
@@ -123,15 +142,24 @@ pub async fn find_credential(
     Ok(credential.map(|Json(credential)| credential))
 }
 
-/// Stores the credential's new signature counter and the time of its use.
+/// Stores the credential's new signature counter, and the time and device of its use.
 pub async fn record_credential_use(
     connection: &mut PgConnection,
     credential: &Credential,
+    session_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE passkeys SET credential = $2, last_used_at = now() WHERE credential_id = $1",
+        "UPDATE passkeys
+         SET credential = $2, last_used_at = now(),
+             device_ids = CASE
+                 WHEN device_id <> ALL(device_ids) THEN device_ids || device_id
+                 ELSE device_ids
+             END
+         FROM sessions
+         WHERE credential_id = $1 AND sessions.id = $3",
         credential.cred_id(),
         Json(credential) as _,
+        session_id,
     )
     .execute(connection)
     .await?;
@@ -139,13 +167,51 @@ pub async fn record_credential_use(
 }
 
 /// Returns whether the user had a passkey with `id`.
-pub async fn delete_passkey(pool: &PgPool, user_id: Uuid, id: Uuid) -> sqlx::Result<bool> {
+pub async fn delete_passkey(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    id: Uuid,
+) -> sqlx::Result<bool> {
     let result = sqlx::query!(
         "DELETE FROM passkeys WHERE id = $1 AND user_id = $2",
         id,
         user_id
     )
-    .execute(pool)
+    .execute(connection)
     .await?;
     Ok(result.rows_affected() > 0)
+}
+
+/// Deletes the passkeys that were, or may have been, added or used on the device.
+pub async fn delete_device_passkeys(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    device_id: &str,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM passkeys WHERE user_id = $1 AND (device_ids IS NULL OR $2 = ANY(device_ids))",
+        user_id,
+        device_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Keeps only the passkeys that no device but that of `kept_session_id` has used.
+pub async fn delete_user_passkeys(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    kept_session_id: Option<Uuid>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM passkeys
+         WHERE user_id = $1
+           AND NOT EXISTS (SELECT FROM sessions WHERE id = $2 AND device_ids = ARRAY[device_id])",
+        user_id,
+        kept_session_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }

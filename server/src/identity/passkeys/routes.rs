@@ -3,11 +3,15 @@ use axum::response::NoContent;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::models::{Passkey, PasskeyChallenge, RegisterPasskeyRequest};
+use super::models::{
+    Passkey, PasskeyChallenge, RegisterPasskeyRequest, RegistrationChallengeRequest,
+};
 use super::{ceremonies, queries};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
+use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::CurrentUser;
+use crate::identity::passwords::verification::verify_current_password;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -32,7 +36,7 @@ async fn create_login_challenge(
     Ok(Json(ceremonies::start_authentication(&state).await?))
 }
 
-/// Starts a passkey registration, which `POST /me/passkeys` finishes.
+/// Checks the caller's password and starts a passkey registration, which `POST /me/passkeys` finishes.
 #[utoipa::path(
     post,
     path = "/me/passkeys/challenge",
@@ -42,12 +46,16 @@ async fn create_login_challenge(
 async fn create_registration_challenge(
     State(state): State<AppState>,
     user: CurrentUser,
+    Json(request): Json<RegistrationChallengeRequest>,
 ) -> ApiResult<Json<PasskeyChallenge>> {
+    let (_, db_transaction) =
+        verify_current_password(&state, user, request.current_password).await?;
+    db_transaction.commit().await?;
     let challenge = ceremonies::start_registration(&state, user.id).await?;
     Ok(Json(challenge))
 }
 
-/// Adds a passkey to the caller's account.
+/// Adds a passkey to the caller's account and mails them. A repeat returns the same passkey.
 #[utoipa::path(
     post,
     path = "/me/passkeys",
@@ -59,7 +67,7 @@ async fn register_passkey(
     user: CurrentUser,
     Json(request): Json<RegisterPasskeyRequest>,
 ) -> ApiResult<Json<Passkey>> {
-    let passkey = ceremonies::finish_registration(&state, user.id, request).await?;
+    let passkey = ceremonies::finish_registration(&state, user, request).await?;
     Ok(Json(passkey))
 }
 
@@ -83,15 +91,21 @@ async fn list_passkeys(
     delete,
     path = "/me/passkeys/{id}",
     tag = "passkeys",
+    params(IdempotencyKey),
     responses((status = NO_CONTENT)),
 )]
 async fn delete_passkey(
     State(state): State<AppState>,
     user: CurrentUser,
+    key: IdempotencyKey,
     Path(id): Path<Uuid>,
 ) -> ApiResult<NoContent> {
-    if !queries::delete_passkey(&state.pool, user.id, id).await? {
+    let mut db_transaction = state.pool.begin().await?;
+    if key.claim(&mut db_transaction, user.id).await? == KeyUse::First
+        && !queries::delete_passkey(&mut db_transaction, user.id, id).await?
+    {
         return Err(ApiError::NotFound);
     }
+    db_transaction.commit().await?;
     Ok(NoContent)
 }

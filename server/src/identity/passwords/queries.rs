@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use crate::identity::rate_limit::SIGN_IN_LIMIT;
 use crate::identity::users::models::User;
-use crate::identity::{codes, sessions};
+use crate::identity::{codes, devices};
 use crate::live::{self, Change};
 
 /// Returns `None` for an unknown address and for an invitation that is not yet accepted.
@@ -17,7 +17,8 @@ pub async fn find_password_hash(
         .map(Option::flatten)
 }
 
-/// Stores `password_hash`, and invalidates the user's codes and every session but `kept_session_id`.
+/// Stores `password_hash`, invalidates the user's codes, and signs out every device but that of
+/// `kept_session_id`.
 pub async fn replace_password(
     connection: &mut PgConnection,
     user: &User,
@@ -32,9 +33,9 @@ pub async fn replace_password(
     .execute(&mut *connection)
     .await?;
     codes::queries::delete_user_codes(connection, user.id).await?;
-    sessions::queries::revoke_user_sessions(connection, user.id, kept_session_id).await?;
+    devices::sign_out_all_devices(connection, user.id, kept_session_id).await?;
     SIGN_IN_LIMIT
-        .clear_attempts(&mut *connection, &user.email)
+        .clear_all_counters(&mut *connection, &user.email)
         .await?;
     live::notify(connection, Change::User { user_id: user.id }).await
 }

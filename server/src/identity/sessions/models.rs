@@ -5,6 +5,7 @@ use uuid::Uuid;
 use webauthn_rs::prelude::PublicKeyCredential;
 
 use crate::error::ApiResult;
+use crate::identity::devices::parse_device_id;
 use crate::identity::users::models::User;
 use crate::validation::parse_optional_text;
 
@@ -26,10 +27,8 @@ pub enum LoginRequest {
 pub struct PasswordLogin {
     pub email: String,
     pub password: String,
-    #[serde(default)]
-    pub remember_me: bool,
-    #[schema(nullable = false)]
-    pub device_name: Option<String>,
+    #[serde(flatten)]
+    pub options: SessionOptions,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -38,10 +37,27 @@ pub struct PasskeyLogin {
     /// The WebAuthn assertion.
     #[schema(value_type = Value)]
     pub credential: Box<PublicKeyCredential>,
+    #[serde(flatten)]
+    pub options: SessionOptions,
+}
+
+#[derive(Default, Deserialize, ToSchema)]
+pub struct SessionOptions {
     #[serde(default)]
     pub remember_me: bool,
     #[schema(nullable = false)]
     pub device_name: Option<String>,
+    /// A random value for each installation. The sign-in replaces that device's earlier session.
+    #[schema(nullable = false)]
+    pub device_id: Option<String>,
+}
+
+/// A client that signs out offline keeps `session_id` for later, because it is not a credential.
+#[derive(Deserialize, ToSchema)]
+#[serde(untagged, expecting = "expected refresh_token or session_id")]
+pub enum LogoutRequest {
+    RefreshToken { refresh_token: String },
+    SessionId { session_id: Uuid },
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -53,6 +69,7 @@ pub struct RefreshTokenRequest {
 pub struct SessionTokens {
     pub access_token: String,
     pub refresh_token: String,
+    pub session_id: Uuid,
     pub user: User,
 }
 
@@ -71,23 +88,25 @@ pub struct DeviceSession {
 pub struct NewSession {
     pub refresh_token: String,
     pub device_name: Option<String>,
+    pub device_id: Option<String>,
     pub expires_at: DateTime<Utc>,
 }
 
 impl NewSession {
-    pub fn new(
-        remember_me: bool,
-        device_name: Option<&str>,
-        now: DateTime<Utc>,
-    ) -> ApiResult<Self> {
-        let lifetime = if remember_me {
+    pub fn new(options: &SessionOptions, now: DateTime<Utc>) -> ApiResult<Self> {
+        let lifetime = if options.remember_me {
             REMEMBERED_SESSION_LIFETIME
         } else {
             DEFAULT_SESSION_LIFETIME
         };
         Ok(Self {
             refresh_token: hex::encode(rand::random::<[u8; 32]>()),
-            device_name: parse_optional_text("device_name", device_name, MAX_DEVICE_NAME_LENGTH)?,
+            device_name: parse_optional_text(
+                "device_name",
+                options.device_name.as_deref(),
+                MAX_DEVICE_NAME_LENGTH,
+            )?,
+            device_id: parse_device_id(options.device_id.as_deref())?,
             expires_at: now + lifetime,
         })
     }

@@ -7,35 +7,29 @@ use super::models::{DeviceSession, NewSession};
 use crate::identity::CurrentUser;
 use crate::live::{self, Change};
 
-pub struct SessionRow {
-    pub id: Uuid,
-    pub user_id: Uuid,
-}
-
 pub async fn insert_session(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     session: &NewSession,
 ) -> sqlx::Result<Uuid> {
     sqlx::query_scalar!(
-        "INSERT INTO sessions (user_id, refresh_token_hash, device_name, expires_at)
-         VALUES ($1, $2, $3, $4)
+        "INSERT INTO sessions (user_id, refresh_token_hash, device_name, device_id, expires_at)
+         VALUES ($1, $2, $3, coalesce($4, gen_random_uuid()::text), $5)
          RETURNING id",
         user_id,
         hash_refresh_token(&session.refresh_token),
         session.device_name,
+        session.device_id,
         session.expires_at,
     )
     .fetch_one(executor)
     .await
 }
 
-/// Finds the session of `refresh_token`, valid or not, and updates its `last_used_at`.
-pub async fn touch_session(pool: &PgPool, refresh_token: &str) -> sqlx::Result<Option<SessionRow>> {
-    sqlx::query_as!(
-        SessionRow,
-        "UPDATE sessions SET last_used_at = now() WHERE refresh_token_hash = $1
-         RETURNING id, user_id",
+/// Returns the id of the session of `refresh_token`, valid or not, and updates its `last_used_at`.
+pub async fn touch_session(pool: &PgPool, refresh_token: &str) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "UPDATE sessions SET last_used_at = now() WHERE refresh_token_hash = $1 RETURNING id",
         hash_refresh_token(refresh_token),
     )
     .fetch_optional(pool)
@@ -62,20 +56,35 @@ pub async fn list_device_sessions(
     .await
 }
 
-/// Returns whether the user has a session with `session_id`.
-pub async fn revoke_session(pool: &PgPool, user_id: Uuid, session_id: Uuid) -> sqlx::Result<bool> {
+pub async fn revoke_session(pool: &PgPool, session_id: Uuid) -> sqlx::Result<()> {
     let mut db_transaction = pool.begin().await?;
-    let result = sqlx::query!(
-        "UPDATE sessions SET revoked_at = coalesce(revoked_at, now())
-         WHERE id = $1 AND user_id = $2",
+    let user_id = sqlx::query_scalar!(
+        "UPDATE sessions SET revoked_at = now() WHERE id = $1 AND revoked_at IS NULL
+         RETURNING user_id",
         session_id,
-        user_id,
     )
-    .execute(&mut *db_transaction)
+    .fetch_optional(&mut *db_transaction)
     .await?;
-    live::notify(&mut db_transaction, Change::Sessions { user_id }).await?;
-    db_transaction.commit().await?;
-    Ok(result.rows_affected() > 0)
+    if let Some(user_id) = user_id {
+        live::notify(&mut db_transaction, Change::Sessions { user_id }).await?;
+    }
+    db_transaction.commit().await
+}
+
+pub async fn revoke_device_sessions(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    device_id: &str,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE sessions SET revoked_at = now()
+         WHERE user_id = $1 AND device_id = $2 AND revoked_at IS NULL",
+        user_id,
+        device_id,
+    )
+    .execute(&mut *connection)
+    .await?;
+    live::notify(connection, Change::Sessions { user_id }).await
 }
 
 pub async fn revoke_user_sessions(

@@ -1,12 +1,11 @@
 use axum::extract::State;
 use axum::response::NoContent;
 use utoipa_axum::{router::OpenApiRouter, routes};
-use uuid::Uuid;
 
-use super::models::{DeviceSession, LoginRequest, RefreshTokenRequest, SessionTokens};
+use super::models::{LoginRequest, LogoutRequest, RefreshTokenRequest, SessionTokens};
 use super::{login, queries};
 use crate::error::{ApiError, ApiResult};
-use crate::extract::{Json, Path};
+use crate::extract::Json;
 use crate::identity::{CurrentUser, users};
 use crate::state::AppState;
 
@@ -15,8 +14,6 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(log_in))
         .routes(routes!(refresh_session))
         .routes(routes!(log_out))
-        .routes(routes!(list_sessions))
-        .routes(routes!(revoke_session))
 }
 
 /// Starts a session.
@@ -51,18 +48,19 @@ async fn refresh_session(
     Json(request): Json<RefreshTokenRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
     let now = state.clock.now();
-    let session = queries::touch_session(&state.pool, &request.refresh_token)
+    let session_id = queries::touch_session(&state.pool, &request.refresh_token)
         .await?
         .ok_or(ApiError::SessionExpired)?;
-    let user = CurrentUser::from_session(&state, session.id).await?;
+    let user = CurrentUser::from_session(&state, session_id).await?;
     Ok(Json(SessionTokens {
-        access_token: state.signing_keys.sign_access_token(session.id, now)?,
+        access_token: state.signing_keys.sign_access_token(session_id, now)?,
         refresh_token: request.refresh_token,
+        session_id,
         user: users::queries::load_user(&state.pool, user.id, now).await?,
     }))
 }
 
-/// Ends a session. Succeeds for an unknown token too.
+/// Ends a session and keeps its passkeys. Succeeds for an unknown session too.
 #[utoipa::path(
     post,
     path = "/auth/logout",
@@ -72,44 +70,16 @@ async fn refresh_session(
 )]
 async fn log_out(
     State(state): State<AppState>,
-    Json(request): Json<RefreshTokenRequest>,
+    Json(request): Json<LogoutRequest>,
 ) -> ApiResult<NoContent> {
-    if let Some(session) = queries::touch_session(&state.pool, &request.refresh_token).await? {
-        queries::revoke_session(&state.pool, session.user_id, session.id).await?;
-    }
-    Ok(NoContent)
-}
-
-/// Lists the caller's signed-in devices.
-#[utoipa::path(
-    get,
-    path = "/me/sessions",
-    tag = "sessions",
-    responses((status = OK, body = Vec<DeviceSession>)),
-)]
-async fn list_sessions(
-    State(state): State<AppState>,
-    user: CurrentUser,
-) -> ApiResult<Json<Vec<DeviceSession>>> {
-    Ok(Json(
-        queries::list_device_sessions(&state.pool, user, state.clock.now()).await?,
-    ))
-}
-
-/// Signs one of the caller's devices out.
-#[utoipa::path(
-    delete,
-    path = "/me/sessions/{id}",
-    tag = "sessions",
-    responses((status = NO_CONTENT)),
-)]
-async fn revoke_session(
-    State(state): State<AppState>,
-    user: CurrentUser,
-    Path(id): Path<Uuid>,
-) -> ApiResult<NoContent> {
-    if !queries::revoke_session(&state.pool, user.id, id).await? {
-        return Err(ApiError::NotFound);
+    let session_id = match request {
+        LogoutRequest::RefreshToken { refresh_token } => {
+            queries::touch_session(&state.pool, &refresh_token).await?
+        }
+        LogoutRequest::SessionId { session_id } => Some(session_id),
+    };
+    if let Some(session_id) = session_id {
+        queries::revoke_session(&state.pool, session_id).await?;
     }
     Ok(NoContent)
 }

@@ -3,10 +3,13 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::validation::{parse_email, parse_name};
 
 const MAX_DISPLAY_NAME_LENGTH: usize = 80;
+pub const ANONYMIZED_DISPLAY_NAME: &str = "Former user";
+/// Reverses the characters that follow it, so that one name is displayed as another.
+const RIGHT_TO_LEFT_OVERRIDE: char = '\u{202e}';
 
 #[derive(
     Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type, clap::ValueEnum,
@@ -24,6 +27,8 @@ pub enum Role {
 pub enum InvitationState {
     Queued,
     Sent,
+    /// The SMTP server permanently rejected the address.
+    Failed,
     Expired,
     Accepted,
 }
@@ -38,19 +43,18 @@ pub struct User {
     pub invitation_state: InvitationState,
     #[schema(required)]
     pub deletion_requested_at: Option<DateTime<Utc>>,
+    /// The number of open deletion requests that this user can complete; 0 for staff.
+    pub open_deletion_count: i64,
     pub created_at: DateTime<Utc>,
 }
 
 #[derive(Deserialize, ToSchema)]
 pub struct UpdateProfileRequest {
-    pub display_name: String,
-}
-
-#[derive(Deserialize, ToSchema)]
-pub struct InviteUserRequest {
-    pub display_name: String,
-    pub email: String,
-    pub role: Role,
+    #[schema(nullable = false)]
+    pub display_name: Option<String>,
+    /// The name that the user saw. Another current name is a `stale_state` error.
+    #[schema(nullable = false)]
+    pub expected_display_name: Option<String>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -79,5 +83,13 @@ impl NewUser {
 }
 
 pub fn parse_display_name(value: &str) -> ApiResult<String> {
+    if value.contains(RIGHT_TO_LEFT_OVERRIDE) {
+        return Err(build_unreadable_name_error());
+    }
     parse_name("display_name", value, MAX_DISPLAY_NAME_LENGTH)
+}
+
+pub fn build_unreadable_name_error() -> ApiError {
+    let message = "display_name must have a visible character and no right-to-left override";
+    ApiError::validation(ErrorCode::DisplayNameUnreadable, "display_name", message)
 }

@@ -7,9 +7,13 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::models::{InvitationState, NewUser, Role, User};
+use super::models::{
+    ANONYMIZED_DISPLAY_NAME, InvitationState, NewUser, Role, UpdateProfileRequest, User,
+    build_unreadable_name_error, parse_display_name,
+};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::live::{self, Change};
+use crate::stale_state::RecordEdit;
 
 /// Returns every user by name, or only the one with `user_id`.
 pub async fn list_users(
@@ -22,9 +26,12 @@ pub async fn list_users(
         r#"SELECT users.id, display_name, email AS "email!", role AS "role: Role", active, created_at,
                   (SELECT requested_at FROM deletion_requests WHERE user_id = users.id)
                       AS deletion_requested_at,
+                  (SELECT count(*) FROM deletion_requests WHERE state = 'open' AND role = 'admin')
+                      AS "open_deletion_count!",
                   CASE
                       WHEN password_hash IS NOT NULL THEN 'accepted'
                       WHEN code.id IS NULL THEN 'expired'
+                      WHEN code.is_undeliverable THEN 'failed'
                       WHEN EXISTS (SELECT FROM queued_mail WHERE verification_code_id = code.id)
                           THEN 'queued'
                       ELSE 'sent'
@@ -95,15 +102,91 @@ pub async fn insert_user(
     )
     .fetch_optional(&mut *connection)
     .await?
-    .ok_or_else(|| {
-        ApiError::validation(
-            ErrorCode::EmailTaken,
-            "email",
-            "another user has this email",
-        )
-    })?;
+    .ok_or_else(build_email_taken_error)?;
     live::notify(connection, Change::User { user_id }).await?;
     Ok(user_id)
+}
+
+pub async fn update_email(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    email: &str,
+) -> ApiResult<()> {
+    let query = sqlx::query!("UPDATE users SET email = $2 WHERE id = $1", user_id, email);
+    match query.execute(connection).await {
+        Ok(_) => Ok(()),
+        Err(sqlx::Error::Database(error)) if error.is_unique_violation() => {
+            Err(build_email_taken_error())
+        }
+        Err(error) => Err(error.into()),
+    }
+}
+
+fn build_email_taken_error() -> ApiError {
+    ApiError::validation(
+        ErrorCode::EmailTaken,
+        "email",
+        "another user has this email",
+    )
+}
+
+/// Fails if `display_name` is invisible or looks like the name of a user other than `user_id`.
+///
+/// A unique index would reject existing namesakes, so an advisory lock serializes these checks
+/// until the database transaction ends.
+pub async fn check_name_available(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    display_name: &str,
+) -> ApiResult<()> {
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtext('users.display_name'))")
+        .execute(&mut *connection)
+        .await?;
+    let name = sqlx::query!(
+        r#"SELECT name = '' AS "is_invisible!",
+                  name = normalize_display_name($3) OR EXISTS (
+                      SELECT FROM users WHERE id <> $1 AND normalize_display_name(display_name) = name
+                  ) AS "is_taken!"
+           FROM normalize_display_name($2) AS name"#,
+        user_id,
+        display_name,
+        ANONYMIZED_DISPLAY_NAME,
+    )
+    .fetch_one(connection)
+    .await?;
+    if name.is_invisible {
+        return Err(build_unreadable_name_error());
+    }
+    if name.is_taken {
+        let message = "another user has this display_name";
+        return Err(ApiError::validation(
+            ErrorCode::DisplayNameTaken,
+            "display_name",
+            message,
+        ));
+    }
+    Ok(())
+}
+
+/// Renames a user whose row the caller has locked. Their current name is always available to them.
+pub async fn rename_user(
+    connection: &mut PgConnection,
+    user: &mut User,
+    editor_id: Uuid,
+    request: UpdateProfileRequest,
+) -> ApiResult<()> {
+    let requested = request.display_name.as_deref();
+    let requested = requested.map(parse_display_name).transpose()?;
+    let expected = request.expected_display_name;
+    RecordEdit::new(connection, user.id, editor_id)
+        .register_change("display_name", &user.display_name, &expected, &requested)
+        .await?;
+    if let Some(display_name) = requested.filter(|name| *name != user.display_name) {
+        check_name_available(connection, user.id, &display_name).await?;
+        user.display_name = display_name;
+        save_user(connection, user).await?;
+    }
+    Ok(())
 }
 
 /// Stores the name, role and active flag of a user whose row the caller has locked.

@@ -1,26 +1,20 @@
 use axum::extract::State;
-use sqlx::PgTransaction;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::models::{
-    InvitationState, InviteUserRequest, NewUser, Role, UpdateProfileRequest, UpdateUserRequest,
-    User, parse_display_name,
-};
+use super::models::{Role, UpdateProfileRequest, UpdateUserRequest, User};
 use super::queries;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::{Json, Path};
-use crate::identity::codes::{self, CodePurpose};
-use crate::identity::{AdminUser, CurrentUser, sessions};
+use crate::identity::{AdminUser, CurrentUser, codes, devices};
 use crate::live::{self, Change};
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(get_profile, update_profile))
-        .routes(routes!(list_users, invite_user))
+        .routes(routes!(list_users))
         .routes(routes!(update_user))
-        .routes(routes!(resend_invitation))
 }
 
 /// Returns the caller.
@@ -51,8 +45,7 @@ async fn update_profile(
     let now = state.clock.now();
     let mut db_transaction = state.pool.begin().await?;
     let mut profile = queries::lock_user(&mut db_transaction, user.id, now).await?;
-    profile.display_name = parse_display_name(&request.display_name)?;
-    queries::save_user(&mut db_transaction, &profile).await?;
+    queries::rename_user(&mut db_transaction, &mut profile, user.id, request).await?;
     // Transactions carry their creator's name.
     let created_by = profile.id;
     live::notify(&mut db_transaction, Change::Transactions { created_by }).await?;
@@ -77,63 +70,7 @@ async fn list_users(
     ))
 }
 
-/// Creates a user and mails them an invitation code.
-#[utoipa::path(
-    post,
-    path = "/users",
-    tag = "users",
-    security(("bearer" = ["admin"])),
-    responses((status = OK, body = User)),
-)]
-async fn invite_user(
-    State(state): State<AppState>,
-    _admin: AdminUser,
-    Json(request): Json<InviteUserRequest>,
-) -> ApiResult<Json<User>> {
-    let new_user = NewUser::parse(&request.display_name, &request.email, request.role)?;
-    let mut db_transaction = state.pool.begin().await?;
-    let user_id = queries::insert_user(&mut db_transaction, &new_user, None).await?;
-    Ok(Json(
-        commit_invitation(&state, db_transaction, user_id).await?,
-    ))
-}
-
-/// Mails a new invitation code, which replaces the previous one.
-#[utoipa::path(
-    post,
-    path = "/users/{id}/invitation",
-    tag = "users",
-    security(("bearer" = ["admin"])),
-    responses((status = OK, body = User)),
-)]
-async fn resend_invitation(
-    State(state): State<AppState>,
-    _admin: AdminUser,
-    Path(id): Path<Uuid>,
-) -> ApiResult<Json<User>> {
-    let db_transaction = state.pool.begin().await?;
-    Ok(Json(commit_invitation(&state, db_transaction, id).await?))
-}
-
-async fn commit_invitation(
-    state: &AppState,
-    mut db_transaction: PgTransaction<'_>,
-    user_id: Uuid,
-) -> ApiResult<User> {
-    let now = state.clock.now();
-    let mut user = queries::lock_user(&mut db_transaction, user_id, now).await?;
-    if !user.active || user.invitation_state == InvitationState::Accepted {
-        let message = "the user is deactivated or has already accepted an invitation";
-        return Err(ApiError::invalid_value("id", message));
-    }
-    codes::issue_code(state, &mut db_transaction, &user, CodePurpose::Invitation).await?;
-    db_transaction.commit().await?;
-    state.mailer.wake_worker();
-    user.invitation_state = InvitationState::Queued;
-    Ok(user)
-}
-
-/// Changes a user's role or active flag. Deactivation revokes their sessions and codes.
+/// Changes a user's role or active flag. Deactivation removes their sessions, passkeys and codes.
 #[utoipa::path(
     patch,
     path = "/users/{id}",
@@ -161,8 +98,8 @@ async fn update_user(
     user.active = request.active.unwrap_or(user.active);
     queries::save_user(&mut db_transaction, &user).await?;
     if !user.active {
-        // Otherwise a reactivation would also restore the session on a lost phone.
-        sessions::queries::revoke_user_sessions(&mut db_transaction, id, None).await?;
+        // Otherwise a reactivation would also restore access on a lost phone.
+        devices::sign_out_all_devices(&mut db_transaction, id, None).await?;
         codes::queries::delete_user_codes(&mut db_transaction, id).await?;
     }
 

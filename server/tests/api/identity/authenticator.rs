@@ -3,7 +3,7 @@ use url::Url;
 use webauthn_authenticator_rs::WebauthnAuthenticator;
 use webauthn_authenticator_rs::softpasskey::SoftPasskey;
 
-use crate::support::{TestApp, TestResponse, TestUser};
+use crate::support::{PASSWORD, TestApp, TestClient, TestResponse};
 
 /// A software authenticator with one discoverable credential. `SoftPasskey` has no discoverable
 /// credentials, so this wrapper stores the credential id and the user handle for it.
@@ -12,6 +12,11 @@ pub struct Authenticator {
     soft_passkey: SoftPasskey,
     credential_id: Value,
     user_handle: Value,
+}
+
+pub async fn request_challenge(user: &TestClient, current_password: &str) -> TestResponse {
+    let body = json!({"current_password": current_password});
+    user.post("/me/passkeys/challenge", body).await
 }
 
 impl Authenticator {
@@ -24,7 +29,7 @@ impl Authenticator {
         }
     }
 
-    pub async fn register_passkey(&mut self, user: &TestUser) -> TestResponse {
+    pub async fn register_passkey(&mut self, user: &TestClient) -> TestResponse {
         user.post("/me/passkeys", self.build_registration(user).await)
             .await
     }
@@ -35,8 +40,8 @@ impl Authenticator {
             .await
     }
 
-    pub async fn build_registration(&mut self, user: &TestUser) -> Value {
-        let mut challenge = user.post_empty("/me/passkeys/challenge").await.json();
+    pub async fn build_registration(&mut self, user: &TestClient) -> Value {
+        let mut challenge = request_challenge(user, PASSWORD).await.json();
         let mut options = challenge["options"].take();
         options["authenticatorSelection"] =
             json!({"requireResidentKey": false, "userVerification": "required"});

@@ -1,8 +1,9 @@
+use ledgerline_server::mail::send_due_mail;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::authenticator::Authenticator;
-use super::{get_id, invite_user, request_reset};
+use super::{create_app_with_smtp, get_id, invite_user, request_reset};
 use crate::ledger::fixtures::TestSchool;
 use crate::support::{PASSWORD, TestApp, TestResponse, TestUser};
 
@@ -63,6 +64,36 @@ async fn a_repeated_request_returns_the_open_one(pool: PgPool) {
     let second_id = request_deletion(&app.add_session(&staff).await).await;
 
     assert_eq!(second_id, first_id);
+}
+
+#[sqlx::test]
+async fn a_request_is_mailed_once_to_each_other_admin(pool: PgPool) {
+    let (app, mut smtp) = create_app_with_smtp(pool).await;
+    let requester = app.create_admin().await;
+    let other_admin = app.create_admin().await;
+    app.create_staff().await;
+
+    request_deletion(&requester).await;
+    request_deletion(&app.add_session(&requester).await).await;
+    send_due_mail(&app.state).await.unwrap();
+
+    assert_eq!(smtp.count_unread_mail(), 1);
+    let mail = smtp.receive_mail().await;
+    assert_eq!(mail.recipients, [other_admin.email.as_str()]);
+    assert_eq!(mail.subject, "Ada Admin asked to delete their account");
+}
+
+#[sqlx::test]
+async fn only_an_admins_profile_counts_open_requests(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let admin = app.create_admin().await;
+    let staff = app.create_staff().await;
+
+    delete_account(&admin, &app.create_staff().await).await;
+    request_deletion(&app.create_staff().await).await;
+
+    assert_eq!(admin.get("/me").await.json()["open_deletion_count"], 1);
+    assert_eq!(staff.get("/me").await.json()["open_deletion_count"], 0);
 }
 
 #[sqlx::test]

@@ -11,13 +11,13 @@ use super::{
 use crate::support::{TestApp, TestUser};
 
 /// Returns a new admin and the path of the user whom they invited.
-async fn create_invitation(app: &TestApp) -> (TestUser, String) {
+pub async fn create_invitation(app: &TestApp) -> (TestUser, String) {
     let admin = app.create_admin().await;
     let user_id = get_id(&invite_user(&admin, INVITED_EMAIL, "staff").await);
     (admin, format!("/users/{user_id}"))
 }
 
-async fn get_invitation_state(admin: &TestUser) -> Value {
+pub async fn get_invitation_state(admin: &TestUser) -> Value {
     let users = admin.get("/users").await.json();
     assert_eq!(users[1]["email"], INVITED_EMAIL);
     users[1]["invitation_state"].clone()

@@ -1,8 +1,13 @@
 mod authenticator;
 mod deletion;
+mod devices;
+mod display_names;
+mod erasure;
+mod invitation_changes;
 mod invitations;
 mod passkeys;
 mod passwords;
+mod replay;
 mod sessions;
 mod sign_in;
 mod users;
@@ -34,7 +39,7 @@ async fn invite_user(admin: &TestUser, email: &str, role: &str) -> TestResponse 
     admin.post("/users", body).await
 }
 
-async fn request_reset(app: &TestApp, email: &str) -> TestResponse {
+pub async fn request_reset(app: &TestApp, email: &str) -> TestResponse {
     let body = json!({"email": email});
     app.anonymous.post("/auth/password-reset", body).await
 }

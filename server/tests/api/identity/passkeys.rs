@@ -1,9 +1,11 @@
 use chrono::TimeDelta;
+use ledgerline_server::mail::send_due_mail;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::authenticator::Authenticator;
-use crate::support::{TestApp, TestUser};
+use super::authenticator::{Authenticator, request_challenge};
+use super::{create_app_with_smtp, receive_code, request_reset, set_password};
+use crate::support::{PASSWORD, TestApp, TestUser};
 
 const ANDROID_FINGERPRINT: &str = "FA:C6:17:45:DC:09:03:78:6F:B9:ED:E6:2A:96:2B:39:\
                                    9F:73:48:F0:BB:6F:89:9B:83:32:66:75:91:03:3B:9C";
@@ -55,12 +57,62 @@ async fn registration_requests_a_new_discoverable_credential(pool: PgPool) {
     let app = TestApp::new(pool);
     let (staff, _) = create_staff_with_passkey(&app).await;
 
-    let challenge = staff.post_empty("/me/passkeys/challenge").await.json();
+    let challenge = request_challenge(&staff, PASSWORD).await.json();
 
     let options = &challenge["options"];
     assert_eq!(options["rp"]["id"], "ledger.school.test");
     assert_eq!(options["authenticatorSelection"]["residentKey"], "required");
     assert_eq!(options["excludeCredentials"].as_array().unwrap().len(), 1);
+}
+
+#[sqlx::test]
+async fn registration_requires_the_current_password(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let staff = app.create_staff().await;
+
+    let response = request_challenge(&staff, "incorrect").await;
+
+    response.assert_invalid_field("incorrect_password", "current_password");
+}
+
+#[sqlx::test]
+async fn registration_mails_the_user(pool: PgPool) {
+    let (app, mut smtp) = create_app_with_smtp(pool).await;
+    let (staff, _) = create_staff_with_passkey(&app).await;
+
+    send_due_mail(&app.state).await.unwrap();
+
+    let mail = smtp.receive_mail().await;
+    assert_eq!(mail.recipients, [staff.email.as_str()]);
+    assert!(mail.body.contains(r#"A passkey named "iPhone" was added"#));
+}
+
+#[sqlx::test]
+async fn a_password_reset_removes_every_passkey(pool: PgPool) {
+    let (app, mut smtp) = create_app_with_smtp(pool).await;
+    let (staff, mut authenticator) = create_staff_with_passkey(&app).await;
+    app.execute_sql("DELETE FROM queued_mail").await;
+    request_reset(&app, &staff.email).await;
+    let code = receive_code(&app, &mut smtp).await;
+
+    set_password(&app, &staff.email, &code).await;
+
+    let response = authenticator.log_in(&app).await;
+    response.assert_error(401, "invalid_credentials");
+}
+
+#[sqlx::test]
+async fn reactivation_restores_no_passkey(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (staff, mut authenticator) = create_staff_with_passkey(&app).await;
+    let admin = app.create_admin().await;
+    let path = format!("/users/{}", staff.id);
+
+    admin.patch(&path, json!({"active": false})).await;
+    admin.patch(&path, json!({"active": true})).await;
+
+    let response = authenticator.log_in(&app).await;
+    response.assert_error(401, "invalid_credentials");
 }
 
 #[sqlx::test]

@@ -1,3 +1,5 @@
+use std::time::{Duration, Instant};
+
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::json;
@@ -148,6 +150,52 @@ async fn known_and_unknown_emails_both_get_five_reset_requests(pool: PgPool) {
         assert_eq!(count_status(&responses, 204), 5);
         assert_eq!(count_status(&responses, 429), 2);
     }
+}
+
+#[sqlx::test]
+async fn the_reset_response_is_delayed_for_known_and_unknown_emails(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let staff = app.create_staff().await;
+
+    for email in [&staff.email, "unknown@school.test"] {
+        let start_time = Instant::now();
+
+        request_reset(&app, email).await.assert_success();
+
+        // A lower bound holds under any load.
+        assert!(start_time.elapsed() >= Duration::from_millis(100));
+    }
+}
+
+#[sqlx::test]
+async fn failed_sign_ins_do_not_block_a_password_change(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let staff = app.create_staff().await;
+    join_all((0..20).map(|_| app.log_in(&staff.email, "incorrect"))).await;
+
+    let response = change_password(&staff, PASSWORD, NEW_PASSWORD).await;
+
+    response.assert_success();
+}
+
+#[sqlx::test]
+async fn ten_incorrect_current_passwords_block_that_session_only(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let phone = app.create_staff().await;
+    let tablet = app.add_session(&phone).await;
+
+    join_all((0..10).map(|_| change_password(&phone, "incorrect", NEW_PASSWORD))).await;
+
+    assert_eq!(
+        change_password(&phone, PASSWORD, NEW_PASSWORD).await.status,
+        429
+    );
+    assert_eq!(
+        change_password(&tablet, PASSWORD, NEW_PASSWORD)
+            .await
+            .status,
+        204
+    );
 }
 
 #[sqlx::test]

@@ -15,6 +15,7 @@ fn only_the_expected_routes_are_public() {
     let expected_routes = [
         "GET /.well-known/apple-app-site-association",
         "GET /.well-known/assetlinks.json",
+        "POST /auth/deletion-states",
         "POST /auth/login",
         "POST /auth/logout",
         "POST /auth/passkey-challenge",

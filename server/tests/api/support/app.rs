@@ -6,7 +6,7 @@ use std::sync::Arc;
 use argon2::{Argon2, Params, PasswordHasher};
 use ledgerline_server::config::{Config, Environment};
 use ledgerline_server::identity::Role;
-use ledgerline_server::identity::sessions::models::NewSession;
+use ledgerline_server::identity::sessions::models::{NewSession, SessionOptions};
 use ledgerline_server::identity::sessions::queries::insert_session;
 use ledgerline_server::router::build_router;
 use ledgerline_server::server::serve;
@@ -144,7 +144,7 @@ impl TestApp {
 
     async fn start_session(&self, user_id: Uuid, email: String) -> TestUser {
         let now = self.state.clock.now();
-        let session = NewSession::new(false, None, now).unwrap();
+        let session = NewSession::new(&SessionOptions::default(), now).unwrap();
         let session_id = insert_session(&self.pool, user_id, &session).await.unwrap();
         let access_token = self
             .state

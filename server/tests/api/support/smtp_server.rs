@@ -1,18 +1,34 @@
-use std::sync::Arc;
 use std::sync::atomic::{AtomicBool, Ordering};
+use std::sync::{Arc, Mutex};
 
 use mail_parser::{Address, MessageParser};
-use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
+use tokio::io::{AsyncBufRead, AsyncBufReadExt, AsyncWrite, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
 use tokio::sync::mpsc::{UnboundedReceiver, UnboundedSender, unbounded_channel};
+use tokio_rustls::TlsAcceptor;
 
 use super::with_timeout;
 
 /// An SMTP server on a loopback port that records what it receives.
 pub struct SmtpServer {
     pub url: String,
-    is_available: Arc<AtomicBool>,
+    state: Arc<SharedState>,
     messages: UnboundedReceiver<ReceivedMail>,
+}
+
+struct SharedState {
+    tls_acceptor: Option<TlsAcceptor>,
+    is_available: AtomicBool,
+    /// Each fault, with the prefix of the commands that it applies to.
+    faults: Mutex<Vec<(String, SmtpFault)>>,
+    commands: Mutex<Vec<String>>,
+    sender: UnboundedSender<ReceivedMail>,
+}
+
+#[derive(Clone, Copy)]
+pub enum SmtpFault {
+    Stall,
+    Reply(&'static str),
 }
 
 #[derive(Debug)]
@@ -25,21 +41,42 @@ pub struct ReceivedMail {
 
 impl SmtpServer {
     pub async fn start() -> Self {
+        Self::start_with_tls(None).await
+    }
+
+    pub async fn start_with_tls(tls_acceptor: Option<TlsAcceptor>) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let url = format!("smtp://{}", listener.local_addr().unwrap());
-        let is_available = Arc::new(AtomicBool::new(true));
         let (sender, messages) = unbounded_channel();
-        tokio::spawn(accept_connections(listener, is_available.clone(), sender));
+        let state = Arc::new(SharedState {
+            tls_acceptor,
+            is_available: AtomicBool::new(true),
+            faults: Mutex::default(),
+            commands: Mutex::default(),
+            sender,
+        });
+        tokio::spawn(accept_connections(listener, state.clone()));
         Self {
             url,
-            is_available,
+            state,
             messages,
         }
     }
 
+    pub fn add_fault(&self, command_prefix: &str, fault: SmtpFault) {
+        let mut faults = self.state.faults.lock().unwrap();
+        faults.push((command_prefix.to_owned(), fault));
+    }
+
+    pub fn list_commands(&self) -> Vec<String> {
+        self.state.commands.lock().unwrap().clone()
+    }
+
     /// An unavailable server closes each connection without a greeting.
     pub fn set_available(&self, is_available: bool) {
-        self.is_available.store(is_available, Ordering::SeqCst);
+        self.state
+            .is_available
+            .store(is_available, Ordering::SeqCst);
     }
 
     pub async fn receive_mail(&mut self) -> ReceivedMail {
@@ -48,6 +85,16 @@ impl SmtpServer {
 
     pub fn count_unread_mail(&self) -> usize {
         self.messages.len()
+    }
+}
+
+impl SharedState {
+    fn find_fault(&self, command: &str) -> Option<SmtpFault> {
+        let faults = self.faults.lock().unwrap();
+        let entry = faults
+            .iter()
+            .find(|(prefix, _)| command.starts_with(prefix));
+        entry.map(|(_, fault)| *fault)
     }
 }
 
@@ -76,35 +123,52 @@ fn list_addresses(header: Option<&Address>) -> Vec<String> {
         .collect()
 }
 
-async fn accept_connections(
-    listener: TcpListener,
-    is_available: Arc<AtomicBool>,
-    sender: UnboundedSender<ReceivedMail>,
-) {
+async fn accept_connections(listener: TcpListener, state: Arc<SharedState>) {
     while let Ok((stream, _)) = listener.accept().await {
-        if is_available.load(Ordering::SeqCst) {
-            tokio::spawn(handle_commands(BufReader::new(stream), sender.clone()));
+        if state.is_available.load(Ordering::SeqCst) {
+            tokio::spawn(handle_connection(stream, state.clone()));
         }
+    }
+}
+
+async fn handle_connection(stream: TcpStream, state: Arc<SharedState>) -> anyhow::Result<()> {
+    match &state.tls_acceptor {
+        Some(acceptor) => {
+            handle_commands(BufReader::new(acceptor.accept(stream).await?), &state).await
+        }
+        None => handle_commands(BufReader::new(stream), &state).await,
     }
 }
 
 async fn handle_commands(
-    mut stream: BufReader<TcpStream>,
-    sender: UnboundedSender<ReceivedMail>,
+    mut stream: impl AsyncBufRead + AsyncWrite + Unpin,
+    state: &SharedState,
 ) -> anyhow::Result<()> {
     stream.write_all(b"220 ready\r\n").await?;
     loop {
         let command = read_until(&mut stream, "\r\n").await?;
-        if command == "DATA" {
-            stream.write_all(b"354 continue\r\n").await?;
-            let data = read_until(&mut stream, "\r\n.\r\n").await?;
-            sender.send(ReceivedMail::parse(&data))?;
-        }
-        stream.write_all(b"250 ok\r\n").await?;
+        state.commands.lock().unwrap().push(command.clone());
+        let reply = match state.find_fault(&command) {
+            Some(SmtpFault::Stall) => continue,
+            Some(SmtpFault::Reply(reply)) => reply,
+            None if command.starts_with("EHLO") => "250-ready\r\n250 AUTH PLAIN",
+            None if command.starts_with("AUTH") => "235 ok",
+            None if command == "DATA" => {
+                stream.write_all(b"354 continue\r\n").await?;
+                let data = read_until(&mut stream, "\r\n.\r\n").await?;
+                state.sender.send(ReceivedMail::parse(&data))?;
+                "250 ok"
+            }
+            None => "250 ok",
+        };
+        stream.write_all(format!("{reply}\r\n").as_bytes()).await?;
     }
 }
 
-async fn read_until(stream: &mut BufReader<TcpStream>, terminator: &str) -> anyhow::Result<String> {
+async fn read_until(
+    stream: &mut (impl AsyncBufRead + Unpin),
+    terminator: &str,
+) -> anyhow::Result<String> {
     let mut text = String::new();
     while !text.ends_with(terminator) {
         anyhow::ensure!(

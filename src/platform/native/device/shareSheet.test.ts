@@ -23,3 +23,11 @@ test('a file is shared by its encoded URI, and cancelling is not an error', asyn
     ],
   ]);
 });
+
+test('text is shared as the message', async () => {
+  await shareSheet.shareText('Rent · $45.50');
+
+  expect(jest.mocked(Share).open.mock.lastCall).toEqual([
+    {message: 'Rent · $45.50', failOnCancel: false},
+  ]);
+});

@@ -12,4 +12,8 @@ export const shareSheet: ShareSheet = {
       showAppsToView: true,
     });
   },
+
+  async shareText(text) {
+    await Share.open({message: text, failOnCancel: false});
+  },
 };

@@ -1,0 +1,64 @@
+//! The real binary sends mail, because a process reads its trusted certificates from its environment.
+
+use std::process::Stdio;
+use std::sync::Arc;
+
+use base64::prelude::{BASE64_STANDARD, Engine};
+use sqlx::{ConnectOptions, PgPool};
+use tempfile::NamedTempFile;
+use tokio::process::Command;
+use tokio_rustls::rustls::ServerConfig;
+use tokio_rustls::rustls::crypto::ring::default_provider;
+
+use crate::identity::request_reset;
+use crate::support::{SmtpServer, TestApp, build_environment};
+
+/// Returns the server and its self-signed certificate.
+async fn start_tls_server() -> (SmtpServer, NamedTempFile) {
+    let key = rcgen::generate_simple_self_signed(["127.0.0.1".to_owned()]).unwrap();
+    let certificate_file = NamedTempFile::new().unwrap();
+    std::fs::write(&certificate_file, key.cert.pem()).unwrap();
+    let config = ServerConfig::builder_with_provider(Arc::new(default_provider()))
+        .with_safe_default_protocol_versions()
+        .unwrap()
+        .with_no_client_auth()
+        .with_single_cert(
+            vec![key.cert.into()],
+            key.signing_key.serialize_der().try_into().unwrap(),
+        )
+        .unwrap();
+    let smtp = SmtpServer::start_with_tls(Some(Arc::new(config).into())).await;
+    (smtp, certificate_file)
+}
+
+#[sqlx::test]
+async fn mail_is_sent_over_tls_with_a_percent_encoded_password(pool: PgPool) {
+    let app = TestApp::new(pool);
+    request_reset(&app, &app.create_staff().await.email).await;
+    let (mut smtp, certificate_file) = start_tls_server().await;
+    let smtp_url = smtp.url.replace("smtp://", "smtps://ledger:p%40ss%2Fword@");
+    let database_url = app.pool.connect_options().to_url_lossy();
+    let variables = [
+        ("DATABASE_URL", database_url.as_str()),
+        ("SMTP_URL", &smtp_url),
+        ("SSL_CERT_FILE", certificate_file.path().to_str().unwrap()),
+    ];
+
+    let _process = Command::new(env!("CARGO_BIN_EXE_ledgerline-server"))
+        .arg("serve")
+        .envs(build_environment(&app.state.config.media_directory, &variables).0)
+        .stdout(Stdio::null())
+        .kill_on_drop(true)
+        .spawn()
+        .unwrap();
+
+    assert_eq!(
+        smtp.receive_mail().await.subject,
+        "Reset your Ledgerline password"
+    );
+    let credentials = BASE64_STANDARD.encode("\0ledger\0p@ss/word");
+    assert!(
+        smtp.list_commands()
+            .contains(&format!("AUTH PLAIN {credentials}"))
+    );
+}

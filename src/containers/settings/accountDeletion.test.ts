@@ -1,0 +1,98 @@
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
+import {
+  createTestServer,
+  TEST_PASSWORD,
+} from '../../../dev/testing/createTestServer';
+import {renderApp, renderSignedInApp} from '../../../dev/testing/renderApp';
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+async function openDeletionSheet() {
+  fireEvent.press(await screen.findByLabelText('Settings'));
+  fireEvent.press(await screen.findByText('Request account deletion'));
+}
+
+async function renderAppWithUnsentTransaction() {
+  const app = await renderSignedInApp('staff');
+  app.platform.network.selectFault = ({method, path}) =>
+    method === 'POST' && path === '/transactions' ? 'lose_request' : undefined;
+  await pressButton('Add entry');
+  fireEvent.press(await screen.findByRole('radio', {name: 'Rent'}));
+  fireEvent.changeText(screen.getByLabelText(/^Amount/), '45.50');
+  await pressButton('Submit');
+  await pressButton('Back');
+  return app;
+}
+
+async function renderErasedAccount() {
+  const {server, platform} = await renderAppWithUnsentTransaction();
+  act(() => platform.connectivityMonitor.setOnline(false));
+  server.eraseUser(server.staff);
+  act(() => platform.connectivityMonitor.setOnline(true));
+  await screen.findByText('Your account was deleted');
+  return platform;
+}
+
+test('a sign-in with an open request asks whether to keep the account', async () => {
+  const server = createTestServer();
+  server.requestAs(server.staff, 'POST', '/deletion-requests');
+  renderApp(createTestPlatform(server));
+  fireEvent.changeText(
+    await screen.findByLabelText('Email'),
+    server.staff.email,
+  );
+  fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
+  await pressButton('Sign in');
+
+  await pressButton('Keep my account');
+
+  await screen.findByText('Deletion request cancelled');
+  expect(server.state.deletionRequests).toEqual([]);
+});
+
+test('an open request adds a badge to an admin’s Settings tab', async () => {
+  const server = createTestServer();
+  server.requestAs(server.staff, 'POST', '/deletion-requests');
+
+  await renderSignedInApp('admin', server);
+
+  expect(screen.getByLabelText(/^Settings.*1/)).toBeOnTheScreen();
+});
+
+test('the only admin is told that their request needs another admin', async () => {
+  await renderSignedInApp('admin');
+
+  await openDeletionSheet();
+
+  expect(await screen.findByText('You’re the only admin')).toBeOnTheScreen();
+});
+
+test('the request warns of a transaction that cannot be sent', async () => {
+  await renderAppWithUnsentTransaction();
+
+  await openDeletionSheet();
+
+  expect(await screen.findByText(/it can’t be sent/)).toBeOnTheScreen();
+});
+
+test('an erased user shares an unsent transaction with its category and payment method', async () => {
+  const {shareSheet} = await renderErasedAccount();
+
+  await userEvent.press(screen.getByText('Share with the school'));
+
+  expect(shareSheet.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('Expense · $45.50 · Rent · Cash'),
+  );
+});
+
+test('removing an erased user’s data returns to Sign-in', async () => {
+  await renderErasedAccount();
+
+  await pressButton('Remove from this phone');
+  await pressButton('Remove');
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
