@@ -1,4 +1,5 @@
 import {v4 as generateUuid} from 'uuid';
+import {removeCaseAndAccents} from '../../src/domain/text';
 import {
   getStoredActions,
   isInClosedPeriod,
@@ -156,9 +157,9 @@ export function findPossibleDuplicate(
       other.amount_minor === transaction.amount_minor &&
       other.currency === transaction.currency &&
       other.category_id === transaction.category_id &&
-      other.description !== null &&
-      other.description.toLowerCase() ===
-        transaction.description?.toLowerCase(),
+      (other.type === 'expense' || other.description !== null) &&
+      removeCaseAndAccents(other.description ?? '') ===
+        removeCaseAndAccents(transaction.description ?? ''),
   );
   if (!duplicate || !isSubmitted(transaction) || user.role !== 'admin') {
     return null;

@@ -90,12 +90,25 @@ test('possible_duplicate is returned only to an admin', async ({
 }) => {
   const original = await admin.createTransaction({description: 'Studio rent'});
 
-  const copy = await staff.createTransaction({description: 'studio RENT'});
+  const copy = await staff.createTransaction({description: 'stúdio  RENT'});
 
   expect(copy.possible_duplicate).toBeNull();
   expect(await admin.getTransaction(copy.id)).toMatchObject({
     possible_duplicate: {id: original.id},
   });
+});
+
+test('an expense without a description has duplicates, but a fee does not', async ({
+  admin,
+}) => {
+  const {id} = await admin.createTransaction({category: 'Rent'});
+  await admin.createTransaction({category: 'Student Fee'});
+
+  const expense = await admin.createTransaction({category: 'Rent'});
+  const fee = await admin.createTransaction({category: 'Student Fee'});
+
+  expect(expense.possible_duplicate).toMatchObject({id});
+  expect(fee.possible_duplicate).toBeNull();
 });
 
 test('a bulk review skips a transaction that is not pending', async ({

@@ -11,6 +11,18 @@ interface SearchCase {
 
 const SEARCH_CASES: SearchCase[] = [
   {
+    title: 'each word matches the description or the category, in any order',
+    fields: {description: 'Violin and cello strings', category: 'Utilities'},
+    matchingQueries: ['strings violin', 'Utilities', 'cello util'],
+    otherQueries: [
+      'strings viola',
+      'salary violin',
+      'stringsutil',
+      'qx',
+      '...',
+    ],
+  },
+  {
     title: 'case and accents are ignored',
     fields: {description: 'Étude books, Straße, Işık, οδός'},
     matchingQueries: [
@@ -132,6 +144,21 @@ test('a number with the # prefix matches that transaction only', async ({
   for (const query of ['7', '#', '#70', '#7a']) {
     expect.soft(await searchIds(staff, query), query).toEqual([]);
   }
+});
+
+test('a number matches a deleted transaction, for staff only if an admin deleted it', async ({
+  admin,
+  staff,
+  pending,
+}) => {
+  const draft = await staff.createTransaction({is_draft: true});
+  await staff.delete(`/transactions/${draft.id}`);
+  await admin.approveTransaction(pending.id);
+  await admin.delete(`/transactions/${pending.id}`);
+
+  expect(await searchIds(admin, `#${draft.number}`)).toEqual([draft.id]);
+  expect(await searchIds(staff, `#${draft.number}`)).toEqual([]);
+  expect(await searchIds(staff, `#${pending.number}`)).toEqual([pending.id]);
 });
 
 test('an amount is compared in major units, whatever the currency exponent', async ({

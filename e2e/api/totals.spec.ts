@@ -122,3 +122,43 @@ test('a report covers one currency and lists the others', async ({admin}) => {
     other_currencies: ['JPY'],
   });
 });
+
+test('a report has no comparison before the first transaction', async ({
+  admin,
+}) => {
+  await admin.createTransaction({date: '2020-01-01'});
+
+  expect(
+    await admin.get('/reports?period=month&start=2020-01-01'),
+  ).toMatchObject({previous: null, previous_to: '2019-12-31'});
+});
+
+test("only an admin's report has the totals of each person", async ({
+  admin,
+  staff,
+  pending,
+}) => {
+  await admin.approveTransaction(pending.id);
+  const path = `/reports?period=day&start=${pending.date}`;
+
+  expect(await admin.get(path)).toMatchObject({
+    people: [{created_by: pending.created_by, transaction_count: 1}],
+  });
+  expect(await staff.get(path)).toMatchObject({people: []});
+});
+
+test('the totals of a search keep pending transactions separate', async ({
+  admin,
+  staff,
+}) => {
+  await admin.createTransaction({description: 'Hall', amount_minor: 100});
+  await admin.createTransaction({description: 'Reeds', amount_minor: 200});
+  await staff.createTransaction({description: 'Hall', amount_minor: 400});
+
+  expect(await admin.get('/transaction-totals?q=hall')).toMatchObject({
+    expense_minor: 100,
+    approved_count: 1,
+    pending: {expense_minor: 400},
+    pending_count: 1,
+  });
+});

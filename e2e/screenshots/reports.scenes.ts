@@ -26,6 +26,12 @@ test('reports of each period', async ({page}) => {
   await expect(getReportTotal(page, 'net')).toBeVisible();
   await captureScreen(page, 'reports/whole-month');
 
+  await page
+    .getByTestId('report-donut')
+    .last()
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
+  await captureScreen(page, 'reports/donut');
+
   await selectPeriod(page, 'Year');
   await expect(getChartColumns(page)).toHaveCount(12);
   await captureScreen(page, 'reports/year');

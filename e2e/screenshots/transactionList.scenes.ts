@@ -48,16 +48,20 @@ test('transaction list of a staff member', async ({page}) => {
   await signIn(page, DEMO_USERS.priya);
   await openTab(page, 'Transactions');
   await selectFilter(page, 'Date', 'This month');
-  await expect(getListRows(page).first()).toBeVisible();
+  await expect(page.getByTestId('list-totals')).toBeVisible();
   await captureScreen(page, 'transaction-list/staff');
+
+  await getButton(page, 'All filters').click();
+  await captureScreen(page, 'transaction-list/all-filters');
+  await getButton(page, 'Dismiss').click();
 
   await getSearchField(page).fill('harpsichord');
   await expect(getScreenText(page, 'No matches')).toBeVisible();
   await captureScreen(page, 'transaction-list/no-matches');
 
   await setOffline(page, true);
-  await getSearchField(page).fill('piano');
-  await expect(getScreenText(page, 'Needs connection')).toBeVisible();
+  await getSearchField(page).fill('fee');
+  await expect(getScreenText(page, 'Only entries on this phone')).toBeVisible();
   await captureScreen(page, 'transaction-list/offline-search');
 });
 

@@ -147,3 +147,21 @@ test.describe('a breakdown row opens exactly the transactions that it sums', () 
     await expectListRows(page, ['Unreviewed']);
   });
 });
+
+test('the period stays in view while the report scrolls', async ({
+  page,
+  admin,
+}) => {
+  await admin.createTransaction();
+  await admin.createTransaction({category: 'Student Fee'});
+  await signIn(page, admin);
+  await openTab(page, 'Reports');
+
+  await getScreenText(
+    page,
+    'Expense by payment method',
+  ).scrollIntoViewIfNeeded();
+
+  await expect(getReportTotal(page, 'net')).not.toBeInViewport();
+  await expect(getPeriodTitle(page)).toBeInViewport();
+});

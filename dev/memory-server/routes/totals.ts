@@ -8,15 +8,17 @@ import type {
   ReportPeriod,
   Totals,
   Transaction,
+  TransactionTotals,
 } from '../../../src/types/api.generated';
 import {getToday} from '../clock';
-import {parseInput} from '../http';
+import {findById, parseInput} from '../http';
 import {addPercentages, sumAmounts} from '../percentages';
 import {defineUserRoute, type UserContext} from '../route';
-import {listVisibleTransactions} from '../transactions';
+import {isSubmitted, listVisibleTransactions} from '../transactions';
 import {listApprovalQueue} from './approvals';
 import {dateSchema, typeSchema} from './schemas';
 import {getCurrencyExponent} from './school';
+import {listFilteredTransactions} from './transactionReads';
 
 const reportSchema = z.object({
   period: z.enum(['day', 'week', 'month', 'year']),
@@ -57,6 +59,22 @@ function summarizeCurrency(rows: Transaction[], currency: string) {
   };
 }
 
+function getTransactionTotals(context: UserContext): TransactionTotals {
+  const {state, request} = context;
+  const currency = request.query.currency ?? state.settings.currency;
+  const rows = listFilteredTransactions(context).filter(isSubmitted);
+  const currencyRows = filterBy(rows, 'currency', currency);
+  const approvedRows = filterBy(currencyRows, 'status', 'approved');
+  const pendingRows = filterBy(currencyRows, 'status', 'pending');
+  return {
+    ...summarizeCurrency(rows, currency),
+    ...calculateTotals(approvedRows),
+    approved_count: approvedRows.length,
+    pending: calculateTotals(pendingRows),
+    pending_count: pendingRows.length,
+  };
+}
+
 function getDashboard(context: UserContext): Dashboard {
   const {state, user} = context;
   const today = getToday(state);
@@ -76,6 +94,11 @@ function getDashboard(context: UserContext): Dashboard {
     ),
     today,
     pending_count: pendingRows.length,
+    rejected_count: filterBy(
+      filterBy(rows, 'status', 'rejected'),
+      'created_by',
+      user.id,
+    ).length,
     today_count: todayRows.length,
     today_transactions: todayRows.slice(0, 50),
     recent_transactions: rows.slice(0, 10),
@@ -101,7 +124,7 @@ function buildBuckets(
 
 function buildBreakdown(
   rows: Transaction[],
-  field: 'category_id' | 'payment_method_id',
+  field: 'category_id' | 'payment_method_id' | 'created_by',
   groups: {id: string}[],
 ) {
   return typeSchema.options.flatMap(type => {
@@ -118,6 +141,28 @@ function buildBreakdown(
   });
 }
 
+/** Returns the preceding period, cut at the day that corresponds to `today` if the period has days left. */
+function getComparisonRange(
+  period: ReportPeriod,
+  start: string,
+  today: string,
+) {
+  const range = getPeriodRange(period, start);
+  const {from, to} = getPeriodRange(period, shiftDate(range.from, -1));
+  if (today < range.from || today >= range.to) {
+    return {from, to};
+  }
+  if (period === 'week') {
+    return {from, to: shiftDate(today, -7)};
+  }
+  const month = getPeriodRange(
+    'month',
+    shiftPeriod('month', today, period === 'year' ? -12 : -1),
+  );
+  const sameDay = month.from.slice(0, 8) + today.slice(8);
+  return {from, to: sameDay < month.to ? sameDay : month.to};
+}
+
 function getReport(context: UserContext): Report {
   const {state, request} = context;
   const {
@@ -131,13 +176,18 @@ function getReport(context: UserContext): Report {
   const pendingRows = filterBy(visibleRows, 'status', 'pending');
   const currencyRows = filterBy(approvedRows, 'currency', currency);
   const rows = filterByPeriod(currencyRows, period, start);
+  const previousRange = getComparisonRange(period, start, getToday(state));
+  const earlierRows = currencyRows.filter(({date}) => date <= previousRange.to);
+  const previousRows = earlierRows.filter(
+    ({date}) => date >= previousRange.from,
+  );
   return {
     ...summarizeCurrency(filterByPeriod(approvedRows, period, start), currency),
     ...range,
     period,
-    previous: calculateTotals(
-      filterByPeriod(currencyRows, period, shiftDate(range.from, -1)),
-    ),
+    previous: earlierRows.length > 0 ? calculateTotals(previousRows) : null,
+    previous_from: previousRange.from,
+    previous_to: previousRange.to,
     buckets: buildBuckets(rows, period, start),
     categories: buildBreakdown(rows, 'category_id', state.categories).map(
       ({id, ...total}) => ({category_id: id, ...total}),
@@ -147,6 +197,20 @@ function getReport(context: UserContext): Report {
       'payment_method_id',
       state.paymentMethods,
     ).map(({id, ...total}) => ({payment_method_id: id, ...total})),
+    people: buildBreakdown(
+      rows,
+      'created_by',
+      context.user.role === 'admin' ? state.users : [],
+    ).map(({id, ...total}) => ({
+      created_by: id,
+      created_by_name: findById(state.users, id).display_name,
+      transaction_count: filterBy(
+        filterBy(rows, 'created_by', id),
+        'type',
+        total.type,
+      ).length,
+      ...total,
+    })),
     pending_count: filterByPeriod(pendingRows, period, start).length,
   };
 }
@@ -154,4 +218,5 @@ function getReport(context: UserContext): Report {
 export const totalRoutes = [
   defineUserRoute('GET /dashboard', getDashboard),
   defineUserRoute('GET /reports', getReport),
+  defineUserRoute('GET /transaction-totals', getTransactionTotals),
 ];

@@ -16,6 +16,7 @@ mod reports;
 pub mod settings;
 mod templates;
 mod totals;
+mod transaction_totals;
 pub mod transactions;
 
 use utoipa_axum::router::OpenApiRouter;
@@ -32,6 +33,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(reports::routes::build_router())
         .merge(settings::routes::build_router())
         .merge(templates::routes::build_router())
+        .merge(transaction_totals::routes::build_router())
         .merge(transactions::routes::build_router())
         .merge(transactions::lookup::build_router())
 }

@@ -46,9 +46,20 @@ impl ReportPeriod {
         }
     }
 
-    /// Returns the period before the one that contains `date`.
-    pub fn get_previous_range(self, date: NaiveDate) -> DateRange {
-        self.get_range(self.get_first_day(date) - Days::new(1))
+    /// Returns the period before the one that contains `date`. If that one contains `today` and has
+    /// days left, the result ends on the day that corresponds to `today`.
+    pub fn get_comparison_range(self, date: NaiveDate, today: NaiveDate) -> DateRange {
+        let range = self.get_range(date);
+        let mut previous_range = self.get_range(range.from - Days::new(1));
+        if (range.from..range.to).contains(&today) {
+            previous_range.to = match self {
+                Self::Day => today - Days::new(1),
+                Self::Week => today - Days::new(7),
+                Self::Month => today - Months::new(1),
+                Self::Year => today - Months::new(12),
+            };
+        }
+        previous_range
     }
 
     /// Returns the period that one bar of the report's chart covers.
@@ -82,9 +93,36 @@ mod tests {
     }
 
     #[test]
-    fn the_month_before_the_last_day_of_march_is_all_of_february() {
-        let range = ReportPeriod::Month.get_previous_range(parse_date("2024-03-31"));
-        assert_eq!(range, build_range("2024-02-01", "2024-02-29"));
+    fn an_unfinished_period_is_compared_with_the_same_days() {
+        for (period, today, from, to) in [
+            (ReportPeriod::Week, "2027-01-09", "2026-12-28", "2027-01-02"),
+            (
+                ReportPeriod::Month,
+                "2027-01-09",
+                "2026-12-01",
+                "2026-12-09",
+            ),
+            (
+                ReportPeriod::Month,
+                "2027-03-30",
+                "2027-02-01",
+                "2027-02-28",
+            ),
+            (ReportPeriod::Year, "2024-02-29", "2023-01-01", "2023-02-28"),
+        ] {
+            let today = parse_date(today);
+            assert_eq!(
+                period.get_comparison_range(today, today),
+                build_range(from, to)
+            );
+        }
+    }
+
+    #[test]
+    fn a_month_on_its_last_day_is_compared_with_a_whole_month() {
+        let today = parse_date("2027-02-28");
+        let range = ReportPeriod::Month.get_comparison_range(today, today);
+        assert_eq!(range, build_range("2027-01-01", "2027-01-31"));
     }
 
     #[test]

@@ -12,7 +12,7 @@ pub const SUM_COLUMNS: &str = "
     coalesce(sum(amount_minor) FILTER (WHERE type = 'income'), 0) AS income_minor,
     coalesce(sum(amount_minor) FILTER (WHERE type = 'expense'), 0) AS expense_minor";
 
-#[derive(Clone, Copy, Default, Serialize, ToSchema)]
+#[derive(Clone, Copy, Default, PartialEq, Serialize, ToSchema)]
 pub struct Totals {
     income_minor: i64,
     expense_minor: i64,

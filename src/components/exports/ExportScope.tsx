@@ -3,7 +3,6 @@ import {
   normalizeFilters,
   type TransactionFilters,
 } from '../../domain/transactionList/transactionFilters';
-import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import type {Role} from '../../types/api.generated';
 import {Notice} from '../feedback/Notice';
@@ -29,10 +28,10 @@ export function ExportScope({
   // Without a `status`, the server exports approved transactions.
   const {status = 'approved', q, ...otherFilters} = normalizeFilters(filters);
   const conditions = [
-    otherFilters.from === undefined && t('exporting.allDates'),
-    ...describeFilters(otherFilters, filterOptions, range =>
-      formatDateRange(range, formatters),
-    ).map(filter => filter.valueLabel),
+    !otherFilters.from && !otherFilters.to && t('exporting.allDates'),
+    ...describeFilters(otherFilters, filterOptions, formatters).map(
+      filter => filter.valueLabel,
+    ),
     q && t('exporting.matching', {query: q}),
   ];
   return (

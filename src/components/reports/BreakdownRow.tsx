@@ -4,16 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../i18n/formatters';
 import {spacing} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
-import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {AppText} from '../common/AppText';
-import {Icon} from '../common/Icon';
 import {RatioBar} from '../common/RatioBar';
 import {Touchable} from '../common/Touchable';
 
 interface BreakdownRowProps {
   name: string | undefined;
   avatar: ReactNode;
-  barColor: string;
+  /** The second line: a bar that shows `percentage`, or a caption. */
+  detail: {barColor: string} | {caption: string};
   amount: string;
   percentage: number;
   onPress: () => void;
@@ -22,7 +21,7 @@ interface BreakdownRowProps {
 export function BreakdownRow({
   name,
   avatar,
-  barColor,
+  detail,
   amount,
   percentage,
   onPress,
@@ -30,7 +29,6 @@ export function BreakdownRow({
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {locale} = useFormatters();
-  const isCompact = useIsCompactLayout();
   const percentageText = t('reports.percentage', {
     value: percentage.toLocaleString(locale, {
       minimumFractionDigits: 1,
@@ -54,12 +52,21 @@ export function BreakdownRow({
           </AppText>
         </View>
         <View style={styles.line}>
-          <RatioBar
-            ratio={percentage / 100}
-            color={barColor}
-            trackColor={colors.outline}
-            style={styles.bar}
-          />
+          {'caption' in detail ? (
+            <AppText
+              variant="caption"
+              color="onSurfaceVariant"
+              style={styles.detail}>
+              {detail.caption}
+            </AppText>
+          ) : (
+            <RatioBar
+              ratio={percentage / 100}
+              color={detail.barColor}
+              trackColor={colors.outline}
+              style={styles.detail}
+            />
+          )}
           <AppText
             variant="caption"
             color="onSurfaceVariant"
@@ -69,11 +76,6 @@ export function BreakdownRow({
           </AppText>
         </View>
       </View>
-      {!isCompact && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-right" color={colors.outlineStrong} />
-        </View>
-      )}
     </Touchable>
   );
 }
@@ -87,10 +89,9 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   lines: {flex: 1, gap: 2},
-  chevron: {marginHorizontal: -8},
   line: {flexDirection: 'row', alignItems: 'center', columnGap: 8},
   wrappingLine: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   name: {flexGrow: 1, flexShrink: 1},
-  bar: {flex: 1},
+  detail: {flex: 1},
   percentage: {minWidth: 52, textAlign: 'right'},
 });

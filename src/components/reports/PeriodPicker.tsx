@@ -24,6 +24,28 @@ export interface PeriodPickerProps {
   onSelectPeriod: (selection: PeriodSelection) => void;
 }
 
+export function PeriodLengthPicker({
+  selection,
+  onSelectPeriod,
+}: Omit<PeriodPickerProps, 'closedThroughDate'>) {
+  const {t} = useTranslation();
+  const today = useToday();
+  return (
+    <SegmentedControl
+      label={t('reports.period')}
+      options={PERIODS.map(value => ({
+        value,
+        label: t(`reports.periods.${value}`),
+      }))}
+      value={selection.period}
+      onChange={period =>
+        onSelectPeriod(changePeriodLength(selection, period, today))
+      }
+    />
+  );
+}
+
+/** A full-width header bar with the selected period between arrows. */
 export function PeriodPicker({
   selection,
   closedThroughDate,
@@ -50,52 +72,39 @@ export function PeriodPicker({
   }
 
   return (
-    <>
-      <SegmentedControl
-        label={t('reports.period')}
-        options={PERIODS.map(value => ({
-          value,
-          label: t(`reports.periods.${value}`),
-        }))}
-        value={selection.period}
-        onChange={period =>
-          onSelectPeriod(changePeriodLength(selection, period, today))
-        }
-      />
-      <View style={styles.row}>
-        {renderArrow('previous')}
-        <View accessible aria-live="polite" style={styles.titles}>
-          <AppText
-            testID="report-period"
-            variant="bodyStrong"
-            color="onHeader"
-            isCentered>
-            {formatDateRange(range, formatters)}
-          </AppText>
-          {closedThroughDate !== null &&
-            isInClosedPeriod(range.from, closedThroughDate) && (
-              <View style={styles.closedIndicator}>
-                <Icon
-                  name="lock-outline"
-                  color={colors.onHeaderMuted}
-                  size={13}
-                />
-                <AppText
-                  variant="badge"
-                  color="onHeaderMuted"
-                  style={styles.closedText}>
-                  {isInClosedPeriod(range.to, closedThroughDate)
-                    ? t('reports.closed')
-                    : t('reports.closedThrough', {
-                        date: formatters.formatShortDate(closedThroughDate),
-                      })}
-                </AppText>
-              </View>
-            )}
-        </View>
-        {renderArrow('next')}
+    <View style={[styles.row, {backgroundColor: colors.header}]}>
+      {renderArrow('previous')}
+      <View accessible aria-live="polite" style={styles.titles}>
+        <AppText
+          testID="report-period"
+          variant="bodyStrong"
+          color="onHeader"
+          isCentered>
+          {formatDateRange(range, formatters)}
+        </AppText>
+        {closedThroughDate !== null &&
+          isInClosedPeriod(range.from, closedThroughDate) && (
+            <View style={styles.closedIndicator}>
+              <Icon
+                name="lock-outline"
+                color={colors.onHeaderMuted}
+                size={13}
+              />
+              <AppText
+                variant="badge"
+                color="onHeaderMuted"
+                style={styles.closedText}>
+                {isInClosedPeriod(range.to, closedThroughDate)
+                  ? t('reports.closed')
+                  : t('reports.closedThrough', {
+                      date: formatters.formatShortDate(closedThroughDate),
+                    })}
+              </AppText>
+            </View>
+          )}
       </View>
-    </>
+      {renderArrow('next')}
+    </View>
   );
 }
 
@@ -103,8 +112,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: -10,
-    marginVertical: -7,
+    paddingHorizontal: 10,
+    paddingBottom: 4,
   },
   titles: {flex: 1, alignItems: 'center'},
   closedIndicator: {flexDirection: 'row', alignItems: 'center', gap: 4},

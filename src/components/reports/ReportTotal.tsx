@@ -9,14 +9,16 @@ import {Icon} from '../common/Icon';
 
 export const TOTAL_NAMES = ['income', 'expense', 'net'] as const;
 
+export type TotalName = (typeof TOTAL_NAMES)[number];
+
 interface ReportTotalProps {
-  name: (typeof TOTAL_NAMES)[number];
+  name: TotalName;
   report: Report;
   /** Puts the label beside the figures instead of above them. */
   isRow: boolean;
 }
 
-/** One total and its change from the previous period. */
+/** One total and, if the report has a previous period, its change from that. */
 export function ReportTotal({name, report, isRow}: ReportTotalProps) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
@@ -25,7 +27,9 @@ export function ReportTotal({name, report, isRow}: ReportTotalProps) {
   const amountMinor = report[`${name}_minor`];
   const amount = formatMoney(amountMinor, report);
   // The change is absolute: a percentage is undefined or misleading if the previous total is 0 or less.
-  const changeMinor = amountMinor - report.previous[`${name}_minor`];
+  const changeMinor = report.previous
+    ? amountMinor - report.previous[`${name}_minor`]
+    : 0;
   const hasChanged = changeMinor !== 0;
   const hasIncreased = changeMinor > 0;
   const isFavorable = name === 'expense' ? !hasIncreased : hasIncreased;
@@ -42,7 +46,11 @@ export function ReportTotal({name, report, isRow}: ReportTotalProps) {
     <View
       accessible
       role="group"
-      aria-label={`${label} ${amount}, ${changeLabel}`}
+      aria-label={
+        report.previous
+          ? `${label} ${amount}, ${changeLabel}`
+          : `${label} ${amount}`
+      }
       style={isRow && styles.row}>
       <AppText variant="overline" color="onHeader">
         {label}
@@ -56,20 +64,22 @@ export function ReportTotal({name, report, isRow}: ReportTotalProps) {
           style={name === 'net' && styles.net}>
           {amount}
         </AppText>
-        <View style={styles.change}>
-          {hasChanged && (
-            <Icon
-              name={hasIncreased ? 'arrow-up-bold' : 'arrow-down-bold'}
-              color={
-                isFavorable ? colors.headerPositive : colors.headerNegative
-              }
-              size={14}
-            />
-          )}
-          <AppText variant="badge" color="onHeader">
-            {change}
-          </AppText>
-        </View>
+        {report.previous && (
+          <View style={styles.change}>
+            {hasChanged && (
+              <Icon
+                name={hasIncreased ? 'arrow-up-bold' : 'arrow-down-bold'}
+                color={
+                  isFavorable ? colors.headerPositive : colors.headerNegative
+                }
+                size={14}
+              />
+            )}
+            <AppText variant="badge" color="onHeader">
+              {change}
+            </AppText>
+          </View>
+        )}
       </View>
     </View>
   );

@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {getPeriodRange} from '../../domain/periods';
+import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import type {Report} from '../../types/api.generated';
 import {fontFamilies} from '../../styles/typography';
@@ -16,7 +18,6 @@ const MIN_COLUMN_CHARACTERS = 7;
 const HORIZONTAL_INSET = 90;
 
 export function ReportTotals({report}: {report: Report}) {
-  const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const {width, fontScale} = useWindowDimensions();
   // The previous amount approximates the length of the change.
@@ -25,7 +26,7 @@ export function ReportTotals({report}: {report: Report}) {
       count +
       Math.max(
         formatMoney(report[`${name}_minor`], report).length,
-        formatMoney(report.previous[`${name}_minor`], report).length,
+        formatMoney(report.previous?.[`${name}_minor`] ?? 0, report).length,
         MIN_COLUMN_CHARACTERS,
       ),
     0,
@@ -45,10 +46,24 @@ export function ReportTotals({report}: {report: Report}) {
           />
         ))}
       </View>
-      <AppText variant="badge" color="onHeader" style={styles.footnote}>
-        {t(`reports.comparison.${report.period}`)}
-      </AppText>
+      {report.previous && <ComparisonNote report={report} />}
     </HeaderCard>
+  );
+}
+
+function ComparisonNote({report}: {report: Report}) {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const {period, previous_from: from, previous_to: to} = report;
+  const isWholePeriod = to === getPeriodRange(period, from).to;
+  return (
+    <AppText variant="badge" color="onHeader" style={styles.footnote}>
+      {isWholePeriod
+        ? t(`reports.comparison.${period}`)
+        : t('reports.partialComparison', {
+            dates: formatDateRange({from, to}, formatters),
+          })}
+    </AppText>
   );
 }
 

@@ -5,6 +5,8 @@ import {
   findPresetName,
   listDatePresets,
 } from '../../domain/transactionList/dateRanges';
+import {getFilterRange} from '../../domain/transactionList/filterNames';
+import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import {useToday} from '../../i18n/useToday';
@@ -22,14 +24,14 @@ const PERIOD_ICONS = {
 } as const;
 
 interface DateFilterSheetProps {
-  range: DateRange | undefined;
+  filters: TransactionFilters;
   DatePicker: ComponentType<DatePickerProps>;
   onSelect: (range: DateRange | undefined) => void;
   onDismiss: () => void;
 }
 
 export function DateFilterSheet({
-  range,
+  filters,
   DatePicker,
   onSelect,
   onDismiss,
@@ -39,13 +41,15 @@ export function DateFilterSheet({
   const [customRange, setCustomRange] = useState<DateRange | null>(null);
   const today = useToday();
   const presets = listDatePresets(today);
-  const selectedValue = range && (findPresetName(range, today) ?? 'custom');
+  const range = getFilterRange(filters);
+  const hasDateFilter = Boolean(filters.from ?? filters.to);
+  const presetName = range && findPresetName(range, today);
+  const selectedValue = hasDateFilter ? (presetName ?? 'custom') : undefined;
 
   function selectOption(value: string | undefined) {
     if (value === 'custom') {
-      setCustomRange(
-        range ?? {from: shiftPeriod('month', today, 0), to: today},
-      );
+      const to = filters.to ?? today;
+      setCustomRange({from: filters.from ?? shiftPeriod('month', to, 0), to});
     } else {
       onSelect(presets.find(preset => preset.name === value)?.range);
     }

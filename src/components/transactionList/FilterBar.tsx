@@ -1,11 +1,10 @@
 import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {DateRange} from '../../domain/periods';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {findPresetName} from '../../domain/transactionList/dateRanges';
 import {
-  getFilterRange,
   getFilterRemoval,
   type FilterName,
 } from '../../domain/transactionList/filterNames';
@@ -14,14 +13,15 @@ import {useFormatters} from '../../i18n/formatters';
 import {useToday} from '../../i18n/useToday';
 import type {DatePickerProps} from '../../platform/views';
 import {spacing} from '../../styles/metrics';
+import {createThemedStyles} from '../../styles/theme';
+import {IconButton} from '../common/IconButton';
 import {OptionSheet} from '../sheets/OptionSheet';
 import {ChipRow} from '../forms/Chip';
 import {DateFilterSheet} from './DateFilterSheet';
 import {describeFilters} from './describeFilters';
 import {FilterChip} from './FilterChip';
+import {FilterMenuSheet, type SheetName} from './FilterMenuSheet';
 import type {FilterOptions} from './filterOptions';
-
-type SheetName = Exclude<FilterName, 'currency'>;
 
 export interface FilterBarProps {
   filters: TransactionFilters;
@@ -38,9 +38,10 @@ export function FilterBar({
   onChangeFilters,
 }: FilterBarProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const formatters = useFormatters();
   const today = useToday();
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | 'menu' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   function applyChanges(changes: TransactionFilters) {
@@ -62,32 +63,55 @@ export function FilterBar({
     );
   }
 
-  const chips = describeFilters(filters, filterOptions, formatRange);
+  const chips = describeFilters(
+    filters,
+    filterOptions,
+    formatters,
+    formatRange,
+  );
   const appliedChips = chips.filter(chip => chip.valueLabel !== undefined);
   const otherChips = chips.filter(chip => chip.valueLabel === undefined);
   return (
     <View style={styles.bar}>
-      {/* The key resets the scroll offset, so that `appliedChips` are visible. */}
-      <ChipRow key={appliedChips.map(chip => chip.name).join()}>
-        {[...appliedChips, ...otherChips].map(({name, valueLabel}) => (
-          <FilterChip
-            key={name}
-            name={name}
-            valueLabel={valueLabel}
-            onOpen={hasSheet(name) ? () => setOpenSheet(name) : undefined}
-            onRemove={() => onChangeFilters(getFilterRemoval(name))}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.chips}>
+        {/* The key resets the scroll offset, so that `appliedChips` are visible. */}
+        <ChipRow key={appliedChips.map(chip => chip.name).join()}>
+          {[...appliedChips, ...otherChips].map(({name, valueLabel}) => (
+            <FilterChip
+              key={name}
+              name={name}
+              valueLabel={valueLabel}
+              onOpen={hasSheet(name) ? () => setOpenSheet(name) : undefined}
+              onRemove={() => onChangeFilters(getFilterRemoval(name))}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <View style={styles.divider} />
+      <IconButton
+        icon="tune-variant"
+        label={t('filters.all')}
+        color="primary"
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <FilterMenuSheet
+          filters={chips.flatMap(({name, valueLabel}) =>
+            hasSheet(name) ? {name, valueLabel} : [],
+          )}
+          onSelect={setOpenSheet}
+          onDismiss={closeSheet}
+        />
+      )}
       {openSheet === 'dates' && (
         <DateFilterSheet
-          range={getFilterRange(filters)}
+          filters={filters}
           DatePicker={DatePicker}
           onSelect={range => applyChanges(range ?? getFilterRemoval('dates'))}
           onDismiss={closeSheet}
         />
       )}
-      {openSheet !== null && openSheet !== 'dates' && (
+      {openSheet !== null && openSheet !== 'menu' && openSheet !== 'dates' && (
         <OptionSheet
           title={t(`filters.names.${openSheet}`)}
           options={[
@@ -107,6 +131,14 @@ export function FilterBar({
   );
 }
 
-const styles = StyleSheet.create({
-  bar: {paddingHorizontal: spacing.screen, paddingTop: 10, paddingBottom: 4},
-});
+const useStyles = createThemedStyles(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 10,
+    paddingBottom: 4,
+    paddingEnd: 8,
+  },
+  chips: {flex: 1, paddingHorizontal: spacing.screen},
+  divider: {width: 1, height: 36, backgroundColor: colors.outline},
+}));

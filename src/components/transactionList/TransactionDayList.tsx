@@ -18,6 +18,7 @@ import type {PagedQueryState} from '../layout/PagingFooter';
 interface TransactionDayListProps {
   query: PagedQueryState<TransactionView>;
   rowContext: RowContext;
+  header: ReactNode;
   emptyState: ReactNode;
   offlineMessage: string;
   onOpenTransaction: (transaction: TransactionView) => void;
@@ -28,6 +29,7 @@ const getItemKind = (item: DayListItem) => item.kind;
 
 export function TransactionDayList({
   rowContext,
+  header,
   onOpenTransaction,
   ...listProps
 }: TransactionDayListProps) {
@@ -62,8 +64,14 @@ export function TransactionDayList({
       keyExtractor={getItemKey}
       getItemType={getItemKind}
       renderItem={renderItem}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponentStyle={styles.addButtonClearance}
     />
   );
 }
 
-const styles = StyleSheet.create({row: {paddingBottom: spacing.cardGap}});
+const styles = StyleSheet.create({
+  header: {paddingTop: 4},
+  row: {paddingBottom: spacing.cardGap},
+  addButtonClearance: {paddingBottom: 64},
+});

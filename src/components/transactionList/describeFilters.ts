@@ -6,6 +6,8 @@ import {
   type FilterName,
   type OptionFilterName,
 } from '../../domain/transactionList/filterNames';
+import {formatDateRange} from '../../i18n/formatDateRange';
+import type {Formatters} from '../../i18n/formatters';
 import type {FilterOptions} from './filterOptions';
 
 export interface FilterDescription {
@@ -14,11 +16,23 @@ export interface FilterDescription {
   valueLabel: string | undefined;
 }
 
+/** Describes a date filter that has one bound. */
+function describeDateBound(
+  {from, to}: TransactionFilters,
+  {formatShortDate}: Formatters,
+): string | undefined {
+  if (from) {
+    return t('dateRanges.since', {date: formatShortDate(from)});
+  }
+  return to && t('dateRanges.through', {date: formatShortDate(to)});
+}
+
 /** Describes every filter except the search, in display order. */
 export function describeFilters(
   filters: TransactionFilters,
   options: FilterOptions,
-  formatRange: (range: DateRange) => string,
+  formatters: Formatters,
+  formatRange = (range: DateRange) => formatDateRange(range, formatters),
 ): FilterDescription[] {
   function describeOption(name: OptionFilterName): FilterDescription {
     const value = filters[name];
@@ -30,7 +44,12 @@ export function describeFilters(
 
   const range = getFilterRange(filters);
   return [
-    {name: 'dates', valueLabel: range && formatRange(range)},
+    {
+      name: 'dates',
+      valueLabel: range
+        ? formatRange(range)
+        : describeDateBound(filters, formatters),
+    },
     describeOption('category'),
     describeOption('type'),
     describeOption('status'),

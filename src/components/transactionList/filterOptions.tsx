@@ -53,7 +53,7 @@ function buildCategoryOption(category: Category): SheetOption<string> {
 
 /** Includes archived and deactivated values, because old transactions still have them. */
 export function buildFilterOptions(
-  {viewerRole, categoriesById, paymentMethodsById}: RowContext,
+  {categoriesById, paymentMethodsById}: RowContext,
   users: User[] = [],
 ): FilterOptions {
   return {
@@ -63,9 +63,7 @@ export function buildFilterOptions(
       title: t(`types.${type}`),
       leading: <ToneIcon icon={icon} tone={tone} />,
     })),
-    status: STATUS_OPTIONS.filter(
-      ({status}) => status !== 'deleted' || viewerRole === 'admin',
-    ).map(({status, icon}) => ({
+    status: STATUS_OPTIONS.map(({status, icon}) => ({
       value: status,
       title: t(`statuses.${status}`),
       leading: <ToneIcon icon={icon} tone={STATUS_TONES[status]} />,

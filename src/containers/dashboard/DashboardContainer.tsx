@@ -1,4 +1,5 @@
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
+import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {useDashboard} from '../../hooks/dashboard/useDashboard';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
@@ -9,6 +10,7 @@ import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
 
 export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
   const query = useDashboard();
+  const user = useCurrentUser();
   const settings = useOfflineQuery('settings');
   const rowContext = useRowContext();
   const openTransaction = useOpenTransaction();
@@ -25,6 +27,13 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
     }
   }
 
+  function openRejectedTransactions() {
+    openList({
+      status: 'rejected',
+      created_by: user.role === 'admin' ? user.id : undefined,
+    });
+  }
+
   return (
     <DashboardScreen
       query={query}
@@ -34,6 +43,7 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
       onOpenTransaction={openTransaction}
       onOpenList={openList}
       onOpenPending={openPendingTransactions}
+      onOpenRejected={openRejectedTransactions}
     />
   );
 }

@@ -1,11 +1,13 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
-import {getDeviceToday} from '../../domain/dates';
-import {shiftPeriod} from '../../domain/periods';
 
-const getMonthStart = (offset: number) =>
-  shiftPeriod('month', getDeviceToday(), offset);
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: Date.parse('2027-01-09T12:00:00Z'),
+    doNotFake: ['nextTick', 'queueMicrotask'],
+  });
+});
 
 async function renderReports(server = createTestServer()) {
   const app = await renderSignedInApp('admin', server);
@@ -17,7 +19,7 @@ async function renderReports(server = createTestServer()) {
 test('an empty period shows zero totals and the empty state', async () => {
   await renderReports();
 
-  expect(screen.getByLabelText('Net $0.00, No change')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Net $0.00')).toBeOnTheScreen();
   expect(
     screen.getByText('No approved entries in this period'),
   ).toBeOnTheScreen();
@@ -26,11 +28,11 @@ test('an empty period shows zero totals and the empty state', async () => {
 test('each total shows its change from the previous period', async () => {
   const server = createTestServer();
   server.addTransaction(server.admin, {
-    date: getMonthStart(-1),
+    date: '2026-12-01',
     amount_minor: 1000,
   });
   server.addTransaction(server.admin, {
-    date: getMonthStart(0),
+    date: '2027-01-01',
     amount_minor: 2500,
   });
 
@@ -54,7 +56,7 @@ test("a period's totals are hidden while another period loads", async () => {
 
 test('a partly closed period shows the closing date', async () => {
   const server = createTestServer();
-  server.state.settings.closed_through_date = getMonthStart(0);
+  server.state.settings.closed_through_date = '2027-01-01';
 
   await renderReports(server);
 
@@ -70,4 +72,38 @@ test('"Needs connection" replaces the totals until the phone reconnects', async 
 
   act(() => platform.connectivityMonitor.setOnline(true));
   expect(await screen.findByTestId('report-net')).toBeOnTheScreen();
+});
+
+test("the first month's totals have no comparison", async () => {
+  const server = createTestServer();
+  server.addTransaction(server.admin);
+
+  await renderReports(server);
+
+  expect(screen.getByLabelText('Expense $45.50')).toBeOnTheScreen();
+  expect(screen.queryByText(/compared with/i)).toBeNull();
+});
+
+test('a month with only an earlier currency opens in that currency', async () => {
+  const server = createTestServer();
+  server.addTransaction(server.admin);
+  server.state.settings.currency = 'EUR';
+
+  await renderReports(server);
+
+  expect(screen.getByTestId('report-expense')).toHaveTextContent('$45.50');
+});
+
+test('an unfinished month is compared with the same days of the month before', async () => {
+  const server = createTestServer();
+  for (const date of ['2026-12-09', '2026-12-10', '2027-01-02']) {
+    server.addTransaction(server.admin, {date});
+  }
+
+  await renderReports(server);
+
+  expect(screen.getByLabelText('Expense $45.50, No change')).toBeOnTheScreen();
+  expect(
+    screen.getByText('So far, compared with Dec 1 – Dec 9, 2026'),
+  ).toBeOnTheScreen();
 });

@@ -2,12 +2,11 @@ import {useState} from 'react';
 import {getPeriodRange} from '../../domain/periods';
 import type {PeriodSelection} from '../../domain/reports/periodSelection';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
-import {useOnlineQueryState} from '../../hooks/useOnlineQueryState';
+import {useReport} from '../../hooks/reports/useReport';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useToday} from '../../i18n/useToday';
 import type {TabRouteProps} from '../../navigation/routes';
 import {ReportsScreen} from '../../screens/reports/ReportsScreen';
-import {useGetReportQuery} from '../../store/reports/reportsApi';
 import {ExportSheetContainer} from '../exports/ExportSheetContainer';
 
 export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
@@ -22,19 +21,24 @@ export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   const range = getPeriodRange(selection.period, selection.date);
-  const reportQuery = useGetReportQuery({
+  const query = useReport({
     period: selection.period,
     start: range.from,
     currency: chosenCurrency,
   });
-  // `data` would keep the last period's figures while this one loads.
-  const query = useOnlineQueryState(reportQuery, reportQuery.currentData);
-  const selectedCurrency = chosenCurrency ?? settings?.currency;
+  const selectedCurrency =
+    chosenCurrency ?? query.data?.currency ?? settings?.currency;
   const currencies = new Set([
     settings?.currency,
     selectedCurrency,
     ...(query.data?.other_currencies ?? []),
   ]);
+
+  function selectPeriod(newSelection: PeriodSelection) {
+    setSelection(newSelection);
+    // The new period may have no transactions in `chosenCurrency`.
+    setChosenCurrency(undefined);
+  }
 
   return (
     <>
@@ -45,7 +49,7 @@ export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
         closedThroughDate={settings?.closed_through_date ?? null}
         currencies={[...currencies].filter(code => code !== undefined).sort()}
         selectedCurrency={selectedCurrency}
-        onSelectPeriod={setSelection}
+        onSelectPeriod={selectPeriod}
         onSelectCurrency={setChosenCurrency}
         onOpenList={filters => navigation.navigate('Transactions', {filters})}
         onExport={() => setIsExportOpen(true)}

@@ -5,6 +5,9 @@ import {useRowContext} from '../../hooks/transactions/useRowContext';
 import type {TabRouteProps} from '../../navigation/routes';
 import {TransactionListScreen} from '../../screens/transactionList/TransactionListScreen';
 import {ExportSheetContainer} from '../exports/ExportSheetContainer';
+import {AddButtonContainer} from '../transactions/AddButtonContainer';
+import {useOfflineMatches} from '../../hooks/transactionList/useOfflineMatches';
+import {useTransactionTotals} from '../../hooks/transactionList/useTransactionTotals';
 import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
 import {useFilterOptions} from '../../hooks/transactionList/useFilterOptions';
 import {useTransactionFilters} from '../../hooks/transactionList/useTransactionFilters';
@@ -17,6 +20,8 @@ export function TransactionListContainer({
   const {filters, replacementCount, changeFilters, replaceFilters} =
     useTransactionFilters(route.params?.filters);
   const query = useTransactionList(filters);
+  const totalsQuery = useTransactionTotals(filters);
+  const offlineMatches = useOfflineMatches(filters, query);
   const rowContext = useRowContext();
   const filterOptions = useFilterOptions();
   const openTransaction = useOpenTransaction();
@@ -26,6 +31,9 @@ export function TransactionListContainer({
     <>
       <TransactionListScreen
         query={query}
+        totalsQuery={totalsQuery}
+        offlineMatches={offlineMatches}
+        addButton={<AddButtonContainer />}
         rowContext={rowContext}
         filters={filters}
         filterOptions={filterOptions}

@@ -8,6 +8,8 @@ export const dashboard = {
   reviewQueue_zero: 'No entries to review',
   reviewQueue_one: '{{count}} entry to review',
   reviewQueue_other: '{{count}} entries to review',
+  rejected_one: '{{count}} rejected entry to fix',
+  rejected_other: '{{count}} rejected entries to fix',
   recent: 'Recent',
   addEntry: 'Add entry',
   seeAll: 'See all',

@@ -20,6 +20,7 @@ export const reports = {
     month: 'Compared with the month before',
     year: 'Compared with the year before',
   },
+  partialComparison: 'So far, compared with {{dates}}',
   net: 'Net',
   increase: 'Up {{amount}}',
   decrease: 'Down {{amount}}',
@@ -37,6 +38,9 @@ export const reports = {
     billion: '{{value}}B',
   },
   byCategory: {income: 'Income by category', expense: 'Expense by category'},
+  byPerson: {income: 'Income by person', expense: 'Expense by person'},
+  entryCount_one: '{{count}} entry',
+  entryCount_other: '{{count}} entries',
   byPaymentMethod: {
     income: 'Income by payment method',
     expense: 'Expense by payment method',

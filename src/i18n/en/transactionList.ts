@@ -1,19 +1,28 @@
 export const transactionList = {
-  search: 'Search description or amount',
-  searchShort: 'Search entries',
+  search: 'Search entries',
   emptyTitle: 'No entries yet',
   emptyMessage: 'Every fee and expense will be listed here, day by day.',
   addFirst: 'Add the first entry',
   noMatchesTitle: 'No matches',
   noMatchesMessage:
-    'Search for a word, an amount or an entry number, like #12.',
+    'Search for a word, a category, an amount or an entry number, like #12.',
   clearFilters: 'Clear filters',
   offline: 'Entries load when you’re back online. You can still add them.',
-  offlineFiltered:
-    'Clear the search and filters to see the entries saved on this phone.',
+  offlineMatches: 'Only entries on this phone',
+  offlineMatchesDetail:
+    'Other matches and the totals load when you’re back online.',
+  noOfflineMatches: 'No matches on this phone',
+  totals: {
+    approved: '{{count}} approved',
+    pending_one: '{{count}} waiting ({{amounts}}) isn’t counted',
+    pending_other: '{{count}} waiting ({{amounts}}) aren’t counted',
+    otherCurrency: 'Entries in {{currency}} are totalled apart',
+    failed: 'Couldn’t load the totals',
+  },
 };
 
 export const filters = {
+  all: 'All filters',
   names: {
     dates: 'Date',
     category: 'Category',
@@ -49,6 +58,8 @@ export const dateRanges = {
   custom: 'Custom range',
   customHint: 'Choose the first and last day',
   range: '{{from}} – {{to}}',
+  since: 'From {{date}}',
+  through: 'Through {{date}}',
   from: 'From',
   to: 'To',
   apply: 'Apply',

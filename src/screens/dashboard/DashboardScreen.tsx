@@ -6,6 +6,7 @@ import {
   DashboardLists,
   type DashboardListsProps,
 } from '../../components/dashboard/DashboardLists';
+import {Notice} from '../../components/feedback/Notice';
 import {QueryPlaceholder} from '../../components/feedback/QueryPlaceholder';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
@@ -17,6 +18,7 @@ interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
   schoolName: string | undefined;
   addButton: ReactNode;
   onOpenPending: () => void;
+  onOpenRejected: () => void;
 }
 
 export function DashboardScreen({
@@ -24,6 +26,7 @@ export function DashboardScreen({
   schoolName,
   addButton,
   onOpenPending,
+  onOpenRejected,
   ...listProps
 }: DashboardScreenProps) {
   const {t} = useTranslation();
@@ -41,6 +44,14 @@ export function DashboardScreen({
             onOpenPending={onOpenPending}
           />
         }>
+        {dashboard && dashboard.rejected_count > 0 && (
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            title={t('dashboard.rejected', {count: dashboard.rejected_count})}
+            onPress={onOpenRejected}
+          />
+        )}
         {dashboard ? (
           <DashboardLists dashboard={dashboard} {...listProps} />
         ) : (

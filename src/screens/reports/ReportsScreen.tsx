@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {ExportButton} from '../../components/exports/ExportButton';
 import {LoadFailure} from '../../components/feedback/LoadFailure';
 import {Notice} from '../../components/feedback/Notice';
@@ -8,6 +8,7 @@ import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {
+  PeriodLengthPicker,
   PeriodPicker,
   type PeriodPickerProps,
 } from '../../components/reports/PeriodPicker';
@@ -22,6 +23,8 @@ import {
 import type {RowContext} from '../../domain/transactions/rowContext';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import type {QueryState} from '../../hooks/useQueryState';
+import {spacing} from '../../styles/metrics';
+import {createThemedStyles} from '../../styles/theme';
 import type {Report} from '../../types/api.generated';
 
 interface ReportsScreenProps extends PeriodPickerProps {
@@ -45,6 +48,7 @@ export function ReportsScreen({
   ...periodPickerProps
 }: ReportsScreenProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {data: report, failure, isLoading, isFetching, refetch} = query;
   const header = (
     <TabHeader
@@ -53,15 +57,20 @@ export function ReportsScreen({
         rowContext.viewerRole === 'staff' ? t('reports.ownEntries') : undefined
       }
       action={<ExportButton onPress={onExport} />}>
-      <PeriodPicker {...periodPickerProps} />
-      {isLoading && <ReportTotalsSkeleton />}
-      {report && <ReportTotals report={report} />}
+      <PeriodLengthPicker {...periodPickerProps} />
     </TabHeader>
   );
 
   return (
     <Screen>
-      <ScrollContent header={header} onRefresh={refetch}>
+      <ScrollContent
+        header={<View style={styles.header}>{header}</View>}
+        stickyHeader={<PeriodPicker {...periodPickerProps} />}
+        onRefresh={refetch}>
+        <View style={styles.totals}>
+          {isLoading && <ReportTotalsSkeleton />}
+          {report && <ReportTotals report={report} />}
+        </View>
         {currencies.length > 1 && (
           <View style={styles.currencies}>
             <ChipRow role="radiogroup" aria-label={t('reports.currency')}>
@@ -105,4 +114,15 @@ export function ReportsScreen({
   );
 }
 
-const styles = StyleSheet.create({currencies: {marginVertical: -6}});
+const useStyles = createThemedStyles(({colors}) => ({
+  header: {marginBottom: -12},
+  // Cancels the content's padding, so that the header continues below the sticky bar.
+  totals: {
+    marginTop: -16,
+    marginHorizontal: -spacing.screen,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: 18,
+    backgroundColor: colors.header,
+  },
+  currencies: {marginVertical: -6},
+}));

@@ -1,7 +1,8 @@
-import {useCallback} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ExportButton} from '../../components/exports/ExportButton';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {Notice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../../components/transactionList/FilterBar';
 import type {PagedQueryState} from '../../components/layout/PagingFooter';
 import {SearchField} from '../../components/forms/SearchField';
+import {TotalsCard} from '../../components/transactionList/TotalsCard';
 import {TransactionDayList} from '../../components/transactionList/TransactionDayList';
 import type {RowContext} from '../../domain/transactions/rowContext';
 import {
@@ -17,10 +19,16 @@ import {
   normalizeFilters,
 } from '../../domain/transactionList/transactionFilters';
 import type {TransactionView} from '../../domain/transactions/transactionView';
-import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
+import type {QueryState} from '../../hooks/useQueryState';
+import type {TransactionTotals} from '../../types/api.generated';
 
 interface TransactionListScreenProps extends FilterBarProps {
   query: PagedQueryState<TransactionView>;
+  /** Undefined for an unfiltered list. */
+  totalsQuery: QueryState<TransactionTotals> | undefined;
+  /** Replaces the rows of `query` while the server is unreachable. */
+  offlineMatches: TransactionView[] | undefined;
+  addButton: ReactNode;
   rowContext: RowContext;
   /** A new value discards the text in the search field. */
   searchFieldKey: number;
@@ -32,6 +40,9 @@ interface TransactionListScreenProps extends FilterBarProps {
 
 export function TransactionListScreen({
   query,
+  totalsQuery,
+  offlineMatches,
+  addButton,
   rowContext,
   searchFieldKey,
   onClearFilters,
@@ -42,7 +53,6 @@ export function TransactionListScreen({
 }: TransactionListScreenProps) {
   const {t} = useTranslation();
   const {filters, onChangeFilters} = filterBarProps;
-  const isCompact = useIsCompactLayout();
   const isFiltered = !isUnfiltered(filters);
   const applySearch = useCallback(
     (q: string) => onChangeFilters({q}),
@@ -52,8 +62,16 @@ export function TransactionListScreen({
   const emptyState = isFiltered ? (
     <EmptyState
       icon="magnify"
-      title={t('transactionList.noMatchesTitle')}
-      message={t('transactionList.noMatchesMessage')}
+      title={t(
+        offlineMatches
+          ? 'transactionList.noOfflineMatches'
+          : 'transactionList.noMatchesTitle',
+      )}
+      message={t(
+        offlineMatches
+          ? 'transactionList.offlineMatchesDetail'
+          : 'transactionList.noMatchesMessage',
+      )}
       action={{
         label: t('transactionList.clearFilters'),
         onPress: onClearFilters,
@@ -67,6 +85,21 @@ export function TransactionListScreen({
       action={{label: t('transactionList.addFirst'), onPress: onAddTransaction}}
     />
   );
+  const listHeader = offlineMatches ? (
+    <Notice
+      tone="info"
+      icon="cellphone"
+      title={t('transactionList.offlineMatches')}
+      detail={t('transactionList.offlineMatchesDetail')}
+    />
+  ) : (
+    totalsQuery && (
+      <TotalsCard
+        query={totalsQuery}
+        onSelectCurrency={currency => onChangeFilters({currency})}
+      />
+    )
+  );
   return (
     <Screen>
       <TabHeader
@@ -75,7 +108,6 @@ export function TransactionListScreen({
         <SearchField
           key={searchFieldKey}
           label={t('transactionList.search')}
-          placeholder={isCompact ? t('transactionList.searchShort') : undefined}
           query={filters.q ?? ''}
           onSearch={applySearch}
         />
@@ -84,16 +116,18 @@ export function TransactionListScreen({
       <TransactionDayList
         // The key resets the scroll offset when `filters` changes.
         key={JSON.stringify(normalizeFilters(filters))}
-        query={query}
+        query={
+          offlineMatches
+            ? {...query, data: offlineMatches, failure: null}
+            : query
+        }
+        header={listHeader}
         rowContext={rowContext}
         emptyState={emptyState}
-        offlineMessage={
-          isFiltered
-            ? t('transactionList.offlineFiltered')
-            : t('transactionList.offline')
-        }
+        offlineMessage={t('transactionList.offline')}
         onOpenTransaction={onOpenTransaction}
       />
+      {addButton}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type {Report, ReportPeriod} from '../../types/api.generated';
 import {baseApi} from '../baseApi';
 
-interface ReportQuery {
+export interface ReportQuery {
   period: ReportPeriod;
   /** Any date in the period. */
   start: string;

@@ -3,7 +3,10 @@ import {
   applyToApprovalPages,
   changesDuplicateWarning,
 } from '../../domain/approvals/approvalPages';
-import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
+import {
+  matchesFilters,
+  type TransactionFilters,
+} from '../../domain/transactionList/transactionFilters';
 import {
   applyToDashboard,
   applyToPages,
@@ -33,6 +36,11 @@ const listTransactions: Patcher<
     ...list,
     pages: applyToPages(list.pages, record, argument, categories),
   }),
+  // Staff see a deleted transaction only if an admin deleted it, which `record` does not say.
+  needsRefetch: (_list, record, {argument, userId, categories}) =>
+    record.status === 'deleted' &&
+    record.created_by === userId &&
+    matchesFilters(record, argument, categories),
 };
 
 const listApprovals: Patcher<

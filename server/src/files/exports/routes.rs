@@ -61,7 +61,7 @@ async fn export_transactions(
     Query(mut parameters): Query<FilterParameters>,
 ) -> ApiResult<Response> {
     parameters.status.get_or_insert(TransactionStatus::Approved);
-    let filter = TransactionFilter::parse(&user, parameters)?;
+    let filter = TransactionFilter::parse(&state.pool, &user, parameters).await?;
     // The file is complete before the response starts, so a failure cannot truncate the export.
     let export = create_export_file(&state, &filter, format).await?;
     let file_name = format!("entries.{}", format.get_file_extension());

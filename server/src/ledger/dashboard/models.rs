@@ -18,6 +18,8 @@ pub struct Dashboard {
     pub other_currencies: Vec<String>,
     /// The size of an admin's approval queue, or a staff member's own pending transactions.
     pub pending_count: i64,
+    /// The caller's own rejected transactions, of any date.
+    pub rejected_count: i64,
     pub today_count: i64,
     /// The newest 50 of the `today_count` transactions dated today.
     pub today_transactions: Vec<Transaction>,

@@ -11,6 +11,7 @@ const RECENT_TRANSACTION_COUNT: u16 = 10;
 #[derive(FromRow)]
 pub struct DashboardCounts {
     pub pending_count: i64,
+    pub rejected_count: i64,
     pub today_count: i64,
 }
 
@@ -24,9 +25,14 @@ pub async fn count_transactions(
     } else {
         TransactionFilter::new(user).with_status(TransactionStatus::Pending)
     };
+    let rejected_filter = TransactionFilter::new(user)
+        .with_status(TransactionStatus::Rejected)
+        .with_creator(Some(user.id));
     let mut query = QueryBuilder::new("SELECT (SELECT count(*) FROM transactions");
     pending_filter.push_where_clause(&mut query);
     query.push(") AS pending_count, (SELECT count(*) FROM transactions");
+    rejected_filter.push_where_clause(&mut query);
+    query.push(") AS rejected_count, (SELECT count(*) FROM transactions");
     today_filter.push_where_clause(&mut query);
     query.push(") AS today_count");
     query.build_query_as().fetch_one(pool).await

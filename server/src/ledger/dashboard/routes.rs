@@ -57,6 +57,7 @@ async fn get_dashboard(
         currency: settings.currency,
         currency_exponent: settings.currency_exponent,
         pending_count: counts.pending_count,
+        rejected_count: counts.rejected_count,
         today_count: counts.today_count,
         today_transactions: today_page.items,
         recent_transactions,

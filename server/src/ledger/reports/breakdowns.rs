@@ -4,7 +4,7 @@ use std::cmp::Reverse;
 
 use uuid::Uuid;
 
-use super::models::{CategoryTotal, PaymentMethodTotal, ReportBucket};
+use super::models::{CategoryTotal, PaymentMethodTotal, PersonTotal, ReportBucket};
 use super::percentages::calculate_percentages;
 use super::queries::GroupSum;
 use crate::ledger::periods::{DateRange, ReportPeriod};
@@ -28,13 +28,17 @@ pub fn build_buckets(
 
 fn build_bucket(sums: &[GroupSum], range: DateRange) -> ReportBucket {
     let dates = range.from..=range.to;
-    let daily_sums = sums
-        .iter()
-        .filter(|sum| sum.date.is_some_and(|date| dates.contains(&date)));
+    let sum_type = |transaction_type| {
+        sums.iter()
+            .filter(|sum| sum.r#type == transaction_type)
+            .filter(|sum| sum.date.is_some_and(|date| dates.contains(&date)))
+            .map(|sum| sum.amount_minor)
+            .sum()
+    };
     ReportBucket {
         date: range.from,
-        income_minor: daily_sums.clone().map(|sum| sum.income_minor).sum(),
-        expense_minor: daily_sums.map(|sum| sum.expense_minor).sum(),
+        income_minor: sum_type(TransactionType::Income),
+        expense_minor: sum_type(TransactionType::Expense),
     }
 }
 
@@ -50,8 +54,8 @@ pub fn build_category_totals(sums: &[GroupSum]) -> Vec<CategoryTotal> {
         .into_iter()
         .map(|share| CategoryTotal {
             category_id: share.id,
-            r#type: share.r#type,
-            amount_minor: share.amount_minor,
+            r#type: share.sum.r#type,
+            amount_minor: share.sum.amount_minor,
             percentage: share.percentage,
         })
         .collect()
@@ -62,38 +66,51 @@ pub fn build_payment_method_totals(sums: &[GroupSum]) -> Vec<PaymentMethodTotal>
         .into_iter()
         .map(|share| PaymentMethodTotal {
             payment_method_id: share.id,
-            r#type: share.r#type,
-            amount_minor: share.amount_minor,
+            r#type: share.sum.r#type,
+            amount_minor: share.sum.amount_minor,
             percentage: share.percentage,
         })
         .collect()
 }
 
-struct Share {
+pub fn build_person_totals(sums: &[GroupSum]) -> Vec<PersonTotal> {
+    calculate_shares(sums, |sum| sum.created_by)
+        .into_iter()
+        .map(|share| PersonTotal {
+            created_by: share.id,
+            created_by_name: share.sum.created_by_name.clone().unwrap_or_default(),
+            r#type: share.sum.r#type,
+            amount_minor: share.sum.amount_minor,
+            transaction_count: share.sum.transaction_count,
+            percentage: share.percentage,
+        })
+        .collect()
+}
+
+struct Share<'a> {
     id: Uuid,
-    r#type: TransactionType,
-    amount_minor: i64,
+    sum: &'a GroupSum,
     percentage: f64,
 }
 
 /// Returns the sums for which `get_id` has a value, largest first, with their share of their type.
-fn calculate_shares(sums: &[GroupSum], get_id: fn(&GroupSum) -> Option<Uuid>) -> Vec<Share> {
+fn calculate_shares(sums: &[GroupSum], get_id: fn(&GroupSum) -> Option<Uuid>) -> Vec<Share<'_>> {
     let mut shares = Vec::new();
     for transaction_type in [TransactionType::Income, TransactionType::Expense] {
-        let (ids, amounts): (Vec<Uuid>, Vec<i64>) = sums
+        let groups: Vec<(Uuid, &GroupSum)> = sums
             .iter()
-            .filter_map(|sum| Some((get_id(sum)?, sum.get_amount(transaction_type))))
-            .filter(|(_, amount)| *amount > 0)
-            .unzip();
-        for (index, percentage) in calculate_percentages(&amounts).into_iter().enumerate() {
+            .filter(|sum| sum.r#type == transaction_type)
+            .filter_map(|sum| Some((get_id(sum)?, sum)))
+            .collect();
+        let amounts: Vec<i64> = groups.iter().map(|(_, sum)| sum.amount_minor).collect();
+        for ((id, sum), percentage) in groups.into_iter().zip(calculate_percentages(&amounts)) {
             shares.push(Share {
-                id: ids[index],
-                r#type: transaction_type,
-                amount_minor: amounts[index],
+                id,
+                sum,
                 percentage,
             });
         }
     }
-    shares.sort_by_key(|share| Reverse(share.amount_minor));
+    shares.sort_by_key(|share| Reverse(share.sum.amount_minor));
     shares
 }

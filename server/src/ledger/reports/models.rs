@@ -44,6 +44,17 @@ pub struct PaymentMethodTotal {
 }
 
 #[derive(Serialize, ToSchema)]
+pub struct PersonTotal {
+    pub created_by: Uuid,
+    pub created_by_name: String,
+    pub r#type: TransactionType,
+    pub amount_minor: i64,
+    pub transaction_count: i64,
+    /// The share of the type's total. Each type's percentages sum to exactly 100.0.
+    pub percentage: f64,
+}
+
+#[derive(Serialize, ToSchema)]
 pub struct Report {
     #[serde(flatten)]
     pub totals: Totals,
@@ -54,14 +65,23 @@ pub struct Report {
     pub currency_exponent: i16,
     /// The currencies of the period's approved transactions that the report excludes.
     pub other_currencies: Vec<String>,
-    /// The totals of the preceding period.
-    pub previous: Totals,
+    /// The totals from `previous_from` to `previous_to`. Null if those days precede the first
+    /// approved transaction in `currency`.
+    #[schema(required)]
+    pub previous: Option<Totals>,
+    /// The first day of the preceding period.
+    pub previous_from: NaiveDate,
+    /// The last day of the preceding period or, while this period is unfinished, the day of the
+    /// preceding period that corresponds to today.
+    pub previous_to: NaiveDate,
     /// One bucket for each day of the period, or for each month of a year, including empty ones.
     pub buckets: Vec<ReportBucket>,
     /// Ordered by amount, descending.
     pub categories: Vec<CategoryTotal>,
     /// Ordered by amount, descending.
     pub payment_methods: Vec<PaymentMethodTotal>,
+    /// Ordered by amount, descending. Empty for staff.
+    pub people: Vec<PersonTotal>,
     /// The pending transactions dated in the period, which the report excludes.
     pub pending_count: i64,
 }

@@ -2,7 +2,8 @@ use axum::extract::State;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::breakdowns::{
-    build_buckets, build_category_totals, build_payment_method_totals, sum_buckets,
+    build_buckets, build_category_totals, build_payment_method_totals, build_person_totals,
+    sum_buckets,
 };
 use super::models::{Report, ReportParameters};
 use super::queries;
@@ -12,7 +13,7 @@ use crate::identity::CurrentUser;
 use crate::ledger::currencies::load_exponent;
 use crate::ledger::dates::check_query_date;
 use crate::ledger::settings::queries::load_settings;
-use crate::ledger::totals::{find_exclusions, sum_totals};
+use crate::ledger::totals::find_exclusions;
 use crate::ledger::transactions::filter::TransactionFilter;
 use crate::state::AppState;
 
@@ -34,9 +35,8 @@ async fn get_report(
     Query(parameters): Query<ReportParameters>,
 ) -> ApiResult<Json<Report>> {
     let settings = load_settings(&state.pool).await?;
-    let start = parameters
-        .start
-        .unwrap_or_else(|| settings.get_today(state.clock.now()));
+    let today = settings.get_today(state.clock.now());
+    let start = parameters.start.unwrap_or(today);
     check_query_date("start", start)?;
     let (currency, currency_exponent) = match &parameters.currency {
         Some(code) => (code, load_exponent(&state.pool, code).await?),
@@ -45,15 +45,19 @@ async fn get_report(
     let period = parameters.period;
     let range = period.get_range(start);
     let filter = TransactionFilter::new(&user).with_date_range(range);
-    let previous_range = period.get_previous_range(start);
-    let previous_filter = TransactionFilter::new(&user).with_date_range(previous_range);
+    let previous_range = period.get_comparison_range(start, today);
 
     let (sums, previous, exclusions) = tokio::try_join!(
         queries::sum_by_group(&state.pool, &filter, currency),
-        sum_totals(&state.pool, &previous_filter, currency),
+        queries::find_comparison_totals(&state.pool, &user, previous_range, currency),
         find_exclusions(&state.pool, &filter, currency),
     )?;
     let buckets = build_buckets(&sums, range, period.get_bucket_period());
+    let people = if user.is_admin() {
+        build_person_totals(&sums)
+    } else {
+        Vec::new()
+    };
 
     Ok(Json(Report {
         totals: sum_buckets(&buckets),
@@ -61,12 +65,15 @@ async fn get_report(
         from: range.from,
         to: range.to,
         previous,
+        previous_from: previous_range.from,
+        previous_to: previous_range.to,
         currency: currency.clone(),
         currency_exponent,
         other_currencies: exclusions.other_currencies,
         buckets,
         categories: build_category_totals(&sums),
         payment_methods: build_payment_method_totals(&sums),
+        people,
         pending_count: exclusions.pending_count,
     }))
 }

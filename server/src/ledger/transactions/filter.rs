@@ -2,12 +2,12 @@
 
 use chrono::NaiveDate;
 use serde::Deserialize;
-use sqlx::{Encode, Postgres, QueryBuilder, Type};
+use sqlx::{Encode, PgExecutor, Postgres, QueryBuilder, Type};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::models::{TransactionStatus, TransactionType};
-use super::search::{SearchTerm, parse_search_term};
+use super::search::{SearchTerm, load_search_term};
 use crate::error::ApiResult;
 use crate::identity::CurrentUser;
 use crate::ledger::currencies::parse_currency;
@@ -16,6 +16,12 @@ use crate::ledger::periods::DateRange;
 use crate::validation::parse_optional_text;
 
 const MAX_QUERY_LENGTH: usize = 200;
+
+/// Only an admin can delete another user's transaction.
+const DELETED_BY_ADMIN_CONDITION: &str = "EXISTS (
+    SELECT FROM status_events
+    WHERE transaction_id = transactions.id AND to_status = 'deleted' AND actor_id <> created_by
+)";
 
 /// Returns the only creator whose transactions `user` can access, or `None` for an admin.
 pub fn get_creator_restriction(user: &CurrentUser) -> Option<Uuid> {
@@ -29,7 +35,8 @@ pub fn can_access_transaction(user: &CurrentUser, created_by: Uuid) -> bool {
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct FilterParameters {
-    /// Matches part of a description (ignoring case and accents), an amount, or `#` and a number.
+    /// Words that are each part of the description or the category's name (ignoring case and
+    /// accents), an amount, or `#` and a number.
     #[param(max_length = 200)]
     pub q: Option<String>,
     /// The first date to include.
@@ -38,7 +45,8 @@ pub struct FilterParameters {
     pub to: Option<NaiveDate>,
     pub category: Option<Uuid>,
     pub r#type: Option<TransactionType>,
-    /// Deleted transactions are included only when an admin asks for that status.
+    /// A deleted transaction is included only for `deleted` or a search for its number, and for
+    /// staff only if an admin deleted it.
     pub status: Option<TransactionStatus>,
     pub payment_method: Option<Uuid>,
     pub created_by: Option<Uuid>,
@@ -75,7 +83,11 @@ impl TransactionFilter {
         }
     }
 
-    pub fn parse(user: &CurrentUser, parameters: FilterParameters) -> ApiResult<Self> {
+    pub async fn parse(
+        executor: impl PgExecutor<'_>,
+        user: &CurrentUser,
+        parameters: FilterParameters,
+    ) -> ApiResult<Self> {
         if let Some(from) = parameters.from {
             check_query_date("from", from)?;
         }
@@ -86,6 +98,10 @@ impl TransactionFilter {
             parse_currency(code)?;
         }
         let query = parse_optional_text("q", parameters.q.as_deref(), MAX_QUERY_LENGTH)?;
+        let search_term = match query {
+            Some(query) => Some(load_search_term(executor, &query).await?),
+            None => None,
+        };
         let conditions = Conditions {
             status: parameters.status,
             from: parameters.from,
@@ -96,7 +112,7 @@ impl TransactionFilter {
             currency: parameters.currency,
             created_by: parameters.created_by,
             excluded_creator: None,
-            search_term: query.as_deref().map(parse_search_term),
+            search_term,
         };
         Ok(Self {
             conditions,
@@ -136,13 +152,19 @@ impl TransactionFilter {
 
     /// Appends a `WHERE` clause on `transactions` that contains only the conditions in use.
     pub fn push_where_clause(&self, query: &mut QueryBuilder<Postgres>) {
+        self.push_where_clause_without_search(query);
+        if let Some(search_term) = self.get_search_term() {
+            query.push(" AND ");
+            search_term.push_condition(query);
+        }
+    }
+
+    /// Selects the candidates for a search. The caller must apply the search term to them.
+    pub fn push_where_clause_without_search(&self, query: &mut QueryBuilder<Postgres>) {
         let conditions = &self.conditions;
         query.push(" WHERE ");
-        query.push(get_status_condition(conditions.status));
-        if let Some(user_id) = self.creator_restriction {
-            query.push(" AND status <> 'deleted'");
-            query.push(" AND created_by = ").push_bind(user_id);
-        }
+        self.push_status_condition(query);
+        push_condition(query, "created_by =", self.creator_restriction);
         push_condition(query, "date >=", conditions.from);
         push_condition(query, "date <=", conditions.to);
         push_condition(query, "type =", conditions.r#type);
@@ -151,8 +173,22 @@ impl TransactionFilter {
         push_condition(query, "currency =", conditions.currency.as_ref());
         push_condition(query, "created_by =", conditions.created_by);
         push_condition(query, "created_by <>", conditions.excluded_creator);
-        if let Some(search_term) = &conditions.search_term {
-            search_term.push_condition(query);
+    }
+
+    fn push_status_condition(&self, query: &mut QueryBuilder<Postgres>) {
+        let status = self.conditions.status;
+        let searched_number = self.get_search_term().and_then(|term| term.number);
+        query.push("(").push(get_status_condition(status));
+        if let (None, Some(number)) = (status, searched_number) {
+            query.push(" OR number = ").push_bind(number);
+        }
+        query.push(")");
+        let can_match_deleted =
+            status == Some(TransactionStatus::Deleted) || searched_number.is_some();
+        if can_match_deleted && self.creator_restriction.is_some() {
+            query.push(format_args!(
+                " AND (status <> 'deleted' OR {DELETED_BY_ADMIN_CONDITION})"
+            ));
         }
     }
 }

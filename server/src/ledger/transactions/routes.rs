@@ -42,7 +42,7 @@ async fn list_transactions(
     Query(filter_parameters): Query<FilterParameters>,
     Query(page_parameters): Query<PageParameters>,
 ) -> ApiResult<Json<TransactionPage>> {
-    let filter = TransactionFilter::parse(&user, filter_parameters)?;
+    let filter = TransactionFilter::parse(&state.pool, &user, filter_parameters).await?;
     let page_request = page_parameters.parse()?;
     let page = queries::list_transactions(&state.pool, &filter, page_request).await?;
     Ok(Json(TransactionPage {

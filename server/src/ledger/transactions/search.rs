@@ -1,6 +1,8 @@
-//! Interprets the `q` parameter, which can match a description, an amount and a number at once.
+//! Interprets the `q` parameter. A transaction matches if each word is part of its description or
+//! its category's name, or if the whole of `q` is its amount or its number.
 
-use sqlx::{Postgres, QueryBuilder};
+use sqlx::{PgExecutor, Postgres, QueryBuilder};
+use uuid::Uuid;
 
 const TRIGRAM_LENGTH: usize = 3;
 const DECIMAL_SEPARATORS: [char; 3] = ['.', ',', '٫'];
@@ -12,20 +14,38 @@ const AMOUNT_AFFIXES: &str = "+-−$€£¥￥₹₩₪₫₦₱₴₺₽฿";
 
 #[derive(Clone, Debug)]
 pub struct SearchTerm {
-    text: String,
-    number: Option<i32>,
+    words: Vec<SearchWord>,
+    pub number: Option<i32>,
     /// In hundredths of the major unit, whatever the currency's exponent.
     amount_hundredths: Option<i64>,
 }
 
+#[derive(Clone, Debug)]
+struct SearchWord {
+    text: String,
+    /// The `LIKE` pattern of the normalized `text`.
+    pattern: String,
+    /// The categories whose name matches `pattern`.
+    category_ids: Vec<Uuid>,
+}
+
 impl SearchTerm {
+    pub fn can_match_amount_or_category(&self) -> bool {
+        self.amount_hundredths.is_some()
+            || self.words.iter().any(|word| !word.category_ids.is_empty())
+    }
+
+    /// Appends a parenthesized condition on the columns of `transactions`.
     pub fn push_condition(&self, query: &mut QueryBuilder<Postgres>) {
-        query.push(" AND (search_text LIKE build_search_pattern(");
-        query.push_bind(&self.text).push(")");
-        // A term without a trigram would read the whole search index, which cannot serve `IS TRUE`.
-        // A number such as `#5` has one, because pg_trgm pads the start of a word.
-        if self.text.chars().count() < TRIGRAM_LENGTH && self.number.is_none() {
-            query.push(" IS TRUE");
+        // Normalization removes a word that has only combining marks, so `words` can be empty.
+        query.push(if self.words.is_empty() {
+            "(false"
+        } else {
+            "(true"
+        });
+        for word in &self.words {
+            query.push(" AND ");
+            word.push_condition(query);
         }
         if let Some(number) = self.number {
             query.push(" OR number = ").push_bind(number);
@@ -37,13 +57,58 @@ impl SearchTerm {
     }
 }
 
-pub fn parse_search_term(query: &str) -> SearchTerm {
-    let ascii_query: String = query.chars().map(convert_digit_to_ascii).collect();
-    SearchTerm {
-        text: query.to_owned(),
-        number: parse_transaction_number(&ascii_query),
-        amount_hundredths: parse_amount_hundredths(&ascii_query),
+impl SearchWord {
+    fn push_condition(&self, query: &mut QueryBuilder<Postgres>) {
+        // The subquery hides `pattern` from the planner, so that PostgreSQL reuses one plan.
+        query.push("(search_text LIKE (SELECT ");
+        query.push_bind(&self.pattern).push(")");
+        // A word without a trigram would read the whole search index, which cannot serve `IS TRUE`.
+        if !has_trigram(&self.text) {
+            query.push(" IS TRUE");
+        }
+        if !self.category_ids.is_empty() {
+            query.push(" OR category_id = ANY(");
+            query.push_bind(&self.category_ids).push(")");
+        }
+        query.push(")");
     }
+}
+
+/// pg_trgm indexes only letters and digits. It pads the start of each run, so `#5` has a trigram.
+fn has_trigram(word: &str) -> bool {
+    word.split(|character: char| !character.is_alphanumeric())
+        .enumerate()
+        .any(|(index, run)| match index {
+            0 => run.chars().count() >= TRIGRAM_LENGTH,
+            _ => !run.is_empty(),
+        })
+}
+
+pub async fn load_search_term(
+    executor: impl PgExecutor<'_>,
+    query: &str,
+) -> sqlx::Result<SearchTerm> {
+    let texts: Vec<String> = query.split_whitespace().map(str::to_owned).collect();
+    // The subquery around $1 hides its length, so that PostgreSQL reuses one plan.
+    let words = sqlx::query_as!(
+        SearchWord,
+        r#"SELECT DISTINCT ON (pattern) word AS "text!", pattern AS "pattern!",
+            ARRAY(SELECT id FROM categories WHERE search_text LIKE pattern) AS "category_ids!"
+        FROM unnest((SELECT $1::text[])) AS word, build_search_pattern(word) AS pattern
+        WHERE pattern IS NOT NULL"#,
+        &texts,
+    )
+    .fetch_all(executor)
+    .await?;
+    Ok(SearchTerm {
+        words,
+        number: parse_transaction_number(query),
+        amount_hundredths: parse_amount_hundredths(query),
+    })
+}
+
+fn convert_digits_to_ascii(text: &str) -> String {
+    text.chars().map(convert_digit_to_ascii).collect()
 }
 
 fn convert_digit_to_ascii(character: char) -> char {
@@ -55,11 +120,13 @@ fn convert_digit_to_ascii(character: char) -> char {
 }
 
 fn parse_transaction_number(query: &str) -> Option<i32> {
+    let query = convert_digits_to_ascii(query);
     query.strip_prefix(['#', '＃'])?.trim().parse().ok()
 }
 
 /// An amount has at most two decimal places, so a separator before three digits groups them.
 fn parse_amount_hundredths(query: &str) -> Option<i64> {
+    let query = convert_digits_to_ascii(query);
     let amount = query.trim_matches(|character: char| {
         character.is_whitespace() || AMOUNT_AFFIXES.contains(character)
     });
@@ -82,15 +149,11 @@ fn parse_amount_hundredths(query: &str) -> Option<i64> {
 
 #[cfg(test)]
 mod tests {
-    use super::parse_search_term;
+    use super::{has_trigram, parse_amount_hundredths, parse_transaction_number};
 
     fn assert_hundredths(queries: &[&str], expected: Option<i64>) {
         for query in queries {
-            assert_eq!(
-                parse_search_term(query).amount_hundredths,
-                expected,
-                "query {query:?}"
-            );
+            assert_eq!(parse_amount_hundredths(query), expected, "query {query:?}");
         }
     }
 
@@ -144,7 +207,17 @@ mod tests {
 
     #[test]
     fn a_transaction_number_requires_the_hash_prefix() {
-        assert_eq!(parse_search_term("#123").number, Some(123));
-        assert_eq!(parse_search_term("123").number, None);
+        assert_eq!(parse_transaction_number("#123"), Some(123));
+        assert_eq!(parse_transaction_number("123"), None);
+    }
+
+    #[test]
+    fn short_words_and_punctuation_have_no_trigram() {
+        assert_eq!(["qx", "...", "a--"].map(has_trigram), [false; 3]);
+    }
+
+    #[test]
+    fn three_letters_or_the_start_of_a_run_form_a_trigram() {
+        assert_eq!(["fee", "#5", "45.5"].map(has_trigram), [true; 3]);
     }
 }

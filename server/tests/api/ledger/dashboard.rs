@@ -18,7 +18,8 @@ async fn a_new_school_has_zero_totals_and_no_transactions(pool: PgPool) {
         json!({
             "today": TODAY, "currency": "USD", "currency_exponent": 2, "other_currencies": [],
             "income_minor": 0, "expense_minor": 0, "net_minor": 0, "pending_count": 0,
-            "today_count": 0, "today_transactions": [], "recent_transactions": [],
+            "rejected_count": 0, "today_count": 0,
+            "today_transactions": [], "recent_transactions": [],
         }),
     );
 }
@@ -142,4 +143,17 @@ async fn today_follows_the_schools_time_zone(pool: PgPool) {
     let eastern = get_dashboard(&school.staff).await;
 
     assert!(eastern["today"].as_str() > western["today"].as_str());
+}
+
+#[sqlx::test]
+async fn a_rejected_transaction_of_any_date_counts_only_for_its_creator(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let transaction = school.create_pending(json!({"date": "2020-01-01"})).await;
+
+    post_action(&school.admin, &transaction, "reject")
+        .await
+        .assert_success();
+
+    assert_eq!(get_dashboard(&school.staff).await["rejected_count"], 1);
+    assert_eq!(get_dashboard(&school.admin).await["rejected_count"], 0);
 }

@@ -38,11 +38,36 @@ async fn possible_duplicate_is_null_for_staff(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn transactions_without_a_description_are_not_duplicates(pool: PgPool) {
+async fn apostrophes_accents_and_doubled_spaces_are_ignored(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    school
+        .create_approved(json!({"description": "Zoe's cello"}))
+        .await;
+
+    for description in ["Zoe’s cello", "Zoë's cello", "Zoe's  cello"] {
+        let repeat = school
+            .create_approved(json!({"description": description}))
+            .await;
+        assert_eq!(repeat["possible_duplicate"]["number"], 1, "{description}");
+    }
+}
+
+#[sqlx::test]
+async fn equal_expenses_without_a_description_are_duplicates(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     school.create_approved(json!({})).await;
 
     let repeat = school.create_approved(json!({})).await;
+
+    assert_eq!(repeat["possible_duplicate"]["number"], 1);
+}
+
+#[sqlx::test]
+async fn equal_fees_without_a_description_are_not_duplicates(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    school.create_approved_income(json!({})).await;
+
+    let repeat = school.create_approved_income(json!({})).await;
 
     assert_fields(&repeat, json!({"possible_duplicate": null}));
 }
@@ -55,6 +80,7 @@ async fn a_transaction_that_differs_in_one_value_is_not_a_duplicate(pool: PgPool
         ("date", json!("2026-03-11")),
         ("category_id", json!(school.get_category_id("Salary"))),
         ("description", json!("Hall 2")),
+        ("description", json!(null)),
         ("is_draft", json!(true)),
     ] {
         school

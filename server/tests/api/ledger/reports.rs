@@ -5,11 +5,11 @@ use crate::ledger::fixtures::{TestSchool, assert_fields, collect_field, get_path
 
 const MARCH: &str = "period=month&start=2026-03-31";
 
-async fn get_report(school: &TestSchool, query: &str) -> Value {
+pub async fn get_report(school: &TestSchool, query: &str) -> Value {
     school.admin.get(&format!("/reports?{query}")).await.json()
 }
 
-async fn create_on_dates(school: &TestSchool, expenses: &[(&str, i64)]) {
+pub async fn create_on_dates(school: &TestSchool, expenses: &[(&str, i64)]) {
     for (date, amount_minor) in expenses {
         school
             .create_approved(json!({"date": date, "amount_minor": amount_minor}))
@@ -81,23 +81,6 @@ async fn a_year_has_one_bucket_for_each_month(pool: PgPool) {
     assert_eq!(
         collect_field(&report["buckets"], "expense_minor"),
         [0, 3, 0, 0, 0, 0, 0, 0, 0, 0, 0, 4]
-    );
-}
-
-#[sqlx::test]
-async fn the_previous_totals_cover_the_whole_preceding_period(pool: PgPool) {
-    let school = TestSchool::new(pool).await;
-    let expenses = [
-        ("2026-01-31", 1),
-        ("2026-02-01", 2),
-        ("2026-02-28", 4),
-        ("2026-03-01", 8),
-    ];
-    create_on_dates(&school, &expenses).await;
-
-    assert_eq!(
-        get_report(&school, MARCH).await["previous"],
-        json!({"income_minor": 0, "expense_minor": 6, "net_minor": -6}),
     );
 }
 
@@ -177,6 +160,26 @@ async fn payment_methods_are_totalled_for_each_type(pool: PgPool) {
         ["expense", "expense", "income"]
     );
     assert_eq!(collect_field(methods, "percentage"), [75.0, 25.0, 100.0]);
+}
+
+#[sqlx::test]
+async fn only_admins_get_the_totals_of_each_person(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    create_in_categories(&school, &[("Rent", 100), ("Salary", 200)]).await;
+    let transaction = school.create_pending(json!({"amount_minor": 100})).await;
+    post_action(&school.admin, &transaction, "approve")
+        .await
+        .assert_success();
+
+    let people = &get_report(&school, MARCH).await["people"];
+    let staff_report = school.staff.get(&format!("/reports?{MARCH}")).await.json();
+
+    assert_fields(
+        &people[0],
+        json!({"created_by_name": "Ada Admin", "amount_minor": 300, "transaction_count": 2}),
+    );
+    assert_eq!(collect_field(people, "percentage"), [75.0, 25.0]);
+    assert_eq!(staff_report["people"], json!([]));
 }
 
 #[sqlx::test]

@@ -3,7 +3,7 @@ use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::ledger::fixtures::{TestSchool, get_path, list_numbers, list_page_numbers};
+use crate::ledger::fixtures::{TestSchool, get_path, list_numbers, list_page_numbers, post_action};
 
 #[sqlx::test]
 async fn the_list_is_ordered_by_date_and_then_by_creation(pool: PgPool) {
@@ -90,18 +90,43 @@ async fn each_filter_selects_only_its_matches(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_deleted_transaction_is_listed_only_for_an_admin_who_filters_by_it(pool: PgPool) {
+async fn a_draft_that_its_creator_deleted_is_listed_only_for_an_admin(pool: PgPool) {
     let school = TestSchool::new(pool).await;
     let path = get_path(&school.create_draft().await);
     school.staff.delete(&path).await.assert_success();
 
     assert_eq!(list_numbers(&school.admin, "status=deleted").await, [1]);
     assert!(list_numbers(&school.admin, "").await.is_empty());
-    assert!(
-        list_numbers(&school.staff, "status=deleted")
-            .await
-            .is_empty()
-    );
+    for query in ["status=deleted", "q=%231"] {
+        assert!(
+            list_numbers(&school.staff, query).await.is_empty(),
+            "{query}"
+        );
+    }
+}
+
+#[sqlx::test]
+async fn a_transaction_that_an_admin_deleted_is_listed_for_its_creator(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let other_staff = school.add_staff().await;
+    let transaction = school.create_pending(json!({})).await;
+    post_action(&school.admin, &transaction, "approve")
+        .await
+        .assert_success();
+    school
+        .admin
+        .delete(&get_path(&transaction))
+        .await
+        .assert_success();
+
+    assert!(list_numbers(&school.staff, "").await.is_empty());
+    for query in ["status=deleted", "q=%231"] {
+        assert_eq!(list_numbers(&school.staff, query).await, [1], "{query}");
+        assert!(
+            list_numbers(&other_staff, query).await.is_empty(),
+            "{query}"
+        );
+    }
 }
 
 #[sqlx::test]

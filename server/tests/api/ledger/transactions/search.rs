@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::ledger::fixtures::{TestSchool, list_numbers, list_page_numbers};
+use crate::ledger::fixtures::{TestSchool, get_path, list_numbers, list_page_numbers};
 
 async fn search_numbers(school: &TestSchool, query: &str) -> Vec<Value> {
     let encoded_query: String = url::form_urlencoded::byte_serialize(query.as_bytes()).collect();
@@ -135,4 +135,63 @@ async fn a_hash_and_digits_match_the_transaction_number(pool: PgPool) {
     create_descriptions(&school, &["Picks", "Strings", "Reeds"]).await;
 
     assert_eq!(search_numbers(&school, "#2").await, [2]);
+}
+
+#[sqlx::test]
+async fn every_word_must_match_in_any_order(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    create_descriptions(&school, &["Violin and cello strings", "Violin bow"]).await;
+
+    assert_eq!(search_numbers(&school, "strings violin").await, [1]);
+}
+
+#[sqlx::test]
+async fn each_word_matches_the_description_or_the_category(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let category_id = school.get_category_id("Utilities");
+    for description in [None, Some("Water")] {
+        school
+            .create_pending(json!({"category_id": category_id, "description": description}))
+            .await;
+    }
+    create_descriptions(&school, &["Water"]).await;
+
+    assert_eq!(search_numbers(&school, "Utilities").await, [2, 1]);
+    assert_eq!(search_numbers(&school, "water útil").await, [2]);
+}
+
+#[sqlx::test]
+async fn a_word_without_a_trigram_matches(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    create_descriptions(&school, &["Mixer QX1202", "Reeds…"]).await;
+
+    assert_eq!(search_numbers(&school, "qx").await, [1]);
+    assert_eq!(search_numbers(&school, "...").await, [2]);
+}
+
+#[sqlx::test]
+async fn matches_inside_and_beyond_the_scanned_rows_are_paged_once_each(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    create_descriptions(&school, &["Accordion"; 2]).await;
+    create_descriptions(&school, &["Reeds"; 21]).await;
+    create_descriptions(&school, &["Accordion"; 2]).await;
+
+    let pages = list_page_numbers(&school.staff, "/transactions?q=accordion&limit=1").await;
+
+    assert_eq!(pages, [[25], [24], [2], [1]]);
+}
+
+#[sqlx::test]
+async fn a_number_finds_a_deleted_transaction_for_an_admin(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    for description in ["Hall", "Replaces #1"] {
+        let path = get_path(
+            &school
+                .create_approved(json!({"description": description}))
+                .await,
+        );
+        school.admin.delete(&path).await.assert_success();
+    }
+
+    assert_eq!(list_numbers(&school.admin, "q=%231").await, [1]);
 }

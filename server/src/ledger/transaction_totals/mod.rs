@@ -1,0 +1,3 @@
+mod models;
+mod queries;
+pub mod routes;
