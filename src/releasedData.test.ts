@@ -20,7 +20,8 @@ import {createCredentialStore} from './platform/native/credentials/credentialSto
 import {unlockSession} from './store/auth/biometrics';
 import {getOpenForm} from './store/transactionForm/openForm';
 
-// The library requires its native module on import.
+// Both libraries require their native modules on import.
+jest.mock('@sbaiahmed1/react-native-biometrics', () => ({}));
 jest.mock('react-native-keychain', () => {
   const {TurboModuleRegistry} =
     jest.requireActual<typeof ReactNative>('react-native');

@@ -19,11 +19,16 @@ export function restartApp(platform: TestPlatform) {
   renderApp(platform);
 }
 
-/** Submits the sign-in form with Remember me on, and waits for the Dashboard. */
-export async function signIn({email}: User) {
+/** Submits the sign-in form with Remember me on. */
+export async function submitSignInForm({email}: User) {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
   fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+}
+
+/** Resolves when the Dashboard is shown. */
+export async function signIn(user: User) {
+  await submitSignInForm(user);
   await screen.findByRole('button', {name: 'Add entry'});
 }
 

@@ -48,6 +48,12 @@ test('biometric unlock', async ({page}) => {
   await page.reload();
   await expect(getScreenText(page, 'Welcome back, Priya Nair')).toBeVisible();
   await captureScreen(page, 'auth/unlock');
+
+  await setDeviceSetting(page, 'biometrics', 'not_enrolled');
+  await page.reload();
+  await submitSignInForm(page, DEMO_USERS.priya);
+  await expect(getButton(page, 'Turn off the lock')).toBeVisible();
+  await captureScreen(page, 'auth/biometrics-unavailable');
 });
 
 test('legal pages', async ({page}) => {

@@ -1,4 +1,5 @@
 import {DeletedAccountContainer} from '../containers/auth/DeletedAccountContainer';
+import {BiometricsUnavailableContainer} from '../containers/auth/BiometricsUnavailableContainer';
 import {SyncContainer} from '../containers/outbox/SyncContainer';
 import {KeepAccountPrompt} from '../containers/settings/accountSheets';
 import {useSession} from '../hooks/auth/useSession';
@@ -23,6 +24,7 @@ export function RootNavigator() {
             <SignedInNavigator />
           </SyncContainer>
           <KeepAccountPrompt />
+          <BiometricsUnavailableContainer />
         </NavigationLayer>
       )}
       {status !== 'signed_in' && (

@@ -1,3 +1,5 @@
+import type {BiometricPrompt} from '../domain/auth/session';
+
 export type BiometryType =
   'face_id' | 'touch_id' | 'fingerprint' | 'face' | 'other';
 
@@ -15,11 +17,10 @@ export interface CredentialStore {
     refreshToken: string,
     options: {requireBiometrics: boolean},
   ): Promise<void>;
-  /** Shows `prompt` only if the token was saved with `requireBiometrics`. */
-  readRefreshToken(prompt: {
-    title: string;
-    cancelLabel: string;
-  }): Promise<CredentialReadResult>;
+  /** Always shows `prompt`, which is null for a token that was saved without `requireBiometrics`. */
+  readRefreshToken(
+    prompt: BiometricPrompt | null,
+  ): Promise<CredentialReadResult>;
   removeRefreshToken(): Promise<void>;
 }
 

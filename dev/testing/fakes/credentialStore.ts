@@ -1,3 +1,4 @@
+import type {BiometricPrompt} from '../../../src/domain/auth/session';
 import type {
   BiometryType,
   CredentialReadResult,
@@ -14,11 +15,17 @@ export interface FakeCredentialStore extends CredentialStore {
 }
 
 export function createFakeCredentialStore(): FakeCredentialStore {
-  function readRefreshToken(): CredentialReadResult {
+  function readRefreshToken(
+    prompt: BiometricPrompt | null,
+  ): CredentialReadResult {
     if (!store.stored) {
       return {status: 'missing'};
     }
-    if (store.stored.requireBiometrics) {
+    // As on Android, an empty text fails the read, and any other `prompt` is shown.
+    if (prompt?.title === '' || prompt?.cancelLabel === '') {
+      return {status: 'denied'};
+    }
+    if (prompt || store.stored.requireBiometrics) {
       store.promptCount += 1;
       if (!store.passesBiometricCheck) {
         return {status: 'denied'};
@@ -37,7 +44,7 @@ export function createFakeCredentialStore(): FakeCredentialStore {
       store.stored = {refreshToken, requireBiometrics};
       return Promise.resolve();
     },
-    readRefreshToken: () => Promise.resolve(readRefreshToken()),
+    readRefreshToken: prompt => Promise.resolve(readRefreshToken(prompt)),
     removeRefreshToken() {
       store.stored = null;
       return Promise.resolve();

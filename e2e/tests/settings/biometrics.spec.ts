@@ -52,6 +52,24 @@ test('a failed biometric check falls back to the password', async ({
   await expect(getTab(page, 'Dashboard')).toBeVisible();
 });
 
+test('after biometrics are removed, the user can stay signed in without the lock', async ({
+  page,
+  staff,
+}) => {
+  await enrollBiometrics(page);
+  await signIn(page, staff);
+  await enableBiometricUnlock(page);
+  await setDeviceSetting(page, 'biometrics', 'not_enrolled');
+  await page.reload();
+  await submitSignInForm(page, staff);
+
+  await getButton(page, 'Turn off the lock').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.reload();
+
+  await expect(getButton(page, 'Add entry')).toBeVisible();
+});
+
 test('biometric unlock is not offered without Remember me', async ({
   page,
   staff,

@@ -8,7 +8,7 @@ import {
 import {
   renderSignedInApp,
   restartApp,
-  signIn,
+  submitSignInForm,
 } from '../../../dev/testing/renderApp';
 
 async function pressButton(name: string | RegExp) {
@@ -64,7 +64,8 @@ test('biometric unlock can be turned off after the biometrics are removed', asyn
   platform.credentialStore.biometryType = null;
   platform.credentialStore.passesBiometricCheck = false;
   restartApp(platform);
-  await signIn(server.staff);
+  await submitSignInForm(server.staff);
+  await pressButton('Sign in each time');
   await openSettings();
 
   fireEvent.press(screen.getByText('Unlock with biometrics'));

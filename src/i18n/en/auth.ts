@@ -57,6 +57,13 @@ export const auth = {
     promptTitle: 'Unlock Ledgerline',
     usePassword: 'Use password',
   },
+  biometricsUnavailable: {
+    title: 'Stay signed in without a lock?',
+    message:
+      'You lock Ledgerline with your face or fingerprint, but this phone can’t check either now. Without the lock, anyone who can open your phone can open the ledger.',
+    confirm: 'Turn off the lock',
+    decline: 'Sign in each time',
+  },
   unlockWith: {
     face_id: 'Unlock with Face ID',
     touch_id: 'Unlock with Touch ID',
@@ -91,6 +98,7 @@ export const deletedAccount = {
 export const legal = {
   privacy: 'Privacy policy',
   terms: 'Terms',
+  noMailApp: 'This phone has no mail app set up.',
   offline:
     'This page comes from your school’s server. It loads when you’re back online.',
 };

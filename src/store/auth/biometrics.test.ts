@@ -101,6 +101,15 @@ describe('a password sign-in while biometrics are unavailable', () => {
     expect(credentialStore.stored?.requireBiometrics).toBe(true);
   });
 
+  it('remembers this session once the user turns the setting off', async () => {
+    const {phone} = await signInWithoutBiometry();
+
+    await phone.dispatch(setBiometricEnabled(false, PROMPT));
+    await phone.restartApp();
+
+    expect(phone.state.session.status).toBe('signed_in');
+  });
+
   it('remembers the next session once the user turns the setting off', async () => {
     const {server, phone} = await signInWithoutBiometry();
 

@@ -1,10 +1,16 @@
 import type {BiometricPrompt} from '../../domain/auth/session';
+import type {User} from '../../types/api.generated';
 import {requireActiveSession} from '../appServices';
 import type {ActiveSession, AppServices} from '../appServices';
 import type {AppThunk} from '../rootReducer';
 import {endSessionInTask, openSession} from './activeSession';
 import {readRefreshToken} from './launch';
-import {biometricSettingChanged, sessionUnlocked} from './sessionSlice';
+import {rememberSession} from './rememberedSession';
+import {
+  biometricSettingChanged,
+  sessionRemembered,
+  sessionUnlocked,
+} from './sessionSlice';
 
 /** The keychain's access control is the biometric check. Resolves with false if it fails. */
 export function unlockSession(
@@ -17,7 +23,10 @@ export function unlockSession(
       if (user === null || status === 'signed_in') {
         return status === 'signed_in';
       }
-      const credential = await readRefreshToken(services, prompt);
+      const credential = await readRefreshToken(
+        services,
+        isBiometricEnabled ? prompt : null,
+      );
       if (credential.status === 'missing') {
         // iOS removes the token when the enrolled biometrics change.
         await dispatch(endSessionInTask('expired'));
@@ -62,6 +71,20 @@ async function disableBiometrics(
   await userStorage.isBiometricEnabled.write(false);
 }
 
+/** Applies a Remember me that the sign-in skipped because it could not protect the token. */
+function rememberWithoutBiometrics(
+  user: User,
+  {apiSession, userStorage}: ActiveSession,
+): AppThunk {
+  return async dispatch => {
+    await userStorage.isBiometricEnabled.write(false);
+    const properties = await dispatch(
+      rememberSession({user, refresh_token: apiSession.refreshToken}),
+    );
+    dispatch(sessionRemembered(properties));
+  };
+}
+
 /** Either change needs a passed biometric check. Resolves with false, changing nothing, without one. */
 export function setBiometricEnabled(
   isEnabled: boolean,
@@ -71,16 +94,17 @@ export function setBiometricEnabled(
     services.enqueueSessionTask(async () => {
       const session = requireActiveSession(services);
       const {
-        session: {isRemembered},
+        session: {user, isRemembered, isBiometricEnabled},
         device: {biometryType},
       } = getState();
       if (isEnabled && (!isRemembered || biometryType === null)) {
         return false;
       }
       if (!isRemembered) {
-        // There is no token to check against. This restores Remember me after biometrics are removed.
-        await session.userStorage.isBiometricEnabled.write(false);
-        dispatch(biometricSettingChanged(false));
+        // There is no token to check against, and the user has signed in during this launch.
+        if (user && isBiometricEnabled) {
+          await dispatch(rememberWithoutBiometrics(user, session));
+        }
         return true;
       }
       try {

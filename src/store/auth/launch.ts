@@ -9,13 +9,10 @@ import {isRememberedSessionExpired} from './rememberedSession';
 import {lockedSessionFound} from './sessionSlice';
 import type {SessionProperties} from './sessionSlice';
 
-/** For a token that was saved without biometrics, whose read shows no prompt. */
-const UNUSED_PROMPT: BiometricPrompt = {title: '', cancelLabel: ''};
-
 /** A keychain error counts as a denial, which keeps the token and offers the password. */
 export function readRefreshToken(
   {platform, logger}: AppServices,
-  prompt: BiometricPrompt,
+  prompt: BiometricPrompt | null,
 ): Promise<CredentialReadResult> {
   return platform.credentialStore
     .readRefreshToken(prompt)
@@ -55,7 +52,7 @@ export function launchApp(): AppThunk {
     };
     const credential = isBiometricEnabled
       ? null
-      : await readRefreshToken(services, UNUSED_PROMPT);
+      : await readRefreshToken(services, null);
     if (credential?.status === 'found') {
       await dispatch(
         openSession(properties, {

@@ -34,7 +34,9 @@ export async function deleteStoredSession({
 export function rememberSession({
   user,
   refresh_token,
-}: SessionTokens): AppThunk<Promise<SessionProperties>> {
+}: Pick<SessionTokens, 'user' | 'refresh_token'>): AppThunk<
+  Promise<SessionProperties>
+> {
   return async (_dispatch, getState, {platform, deviceStorage, logger}) => {
     const preference = deviceStorage.getUserStorage(user.id).isBiometricEnabled;
     const isBiometricEnabled = (await preference.read()) === true;

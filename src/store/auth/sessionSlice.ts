@@ -91,6 +91,10 @@ const sessionSlice = createSlice({
         state.status = 'signed_in';
       }
     },
+    sessionRemembered(state, {payload}: PayloadAction<SessionProperties>) {
+      state.isRemembered = payload.isRemembered;
+      state.isBiometricEnabled = payload.isBiometricEnabled;
+    },
     biometricSettingChanged(state, {payload}: PayloadAction<boolean>) {
       state.isBiometricEnabled = payload;
     },
@@ -123,6 +127,7 @@ export const {
   deletedAccountFound,
   relockTimeoutElapsed,
   sessionUnlocked,
+  sessionRemembered,
   biometricSettingChanged,
   formDefaultsChanged,
 } = sessionSlice.actions;

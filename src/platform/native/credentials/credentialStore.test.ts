@@ -1,7 +1,11 @@
+import {authenticateWithOptions} from '@sbaiahmed1/react-native-biometrics';
+import {AppState, Platform} from 'react-native';
 import type * as ReactNative from 'react-native';
 import * as Keychain from 'react-native-keychain';
+import {FakeAndroidKeystore} from '../../../../dev/testing/fakes/androidKeystore';
 import {createFakeKeyValueStore} from '../../../../dev/testing/fakes/keyValueStore';
 import {expectLoggedError} from '../../../../dev/testing/loggedErrors';
+import releasedPhone from '../../../../dev/testing/released/phone.json';
 import {createCredentialStore} from './credentialStore';
 
 // The library requires its native module on import; its enums are used as they are.
@@ -17,6 +21,9 @@ jest.mock('react-native-keychain', () => {
     setGenericPassword: jest.fn(),
   };
 });
+jest.mock('@sbaiahmed1/react-native-biometrics', () => ({
+  authenticateWithOptions: jest.fn(),
+}));
 
 const keychain = jest.mocked(Keychain);
 const PROMPT = {title: 'Unlock Ledgerline', cancelLabel: 'Use password'};
@@ -100,4 +107,74 @@ test.each([
   const store = createCredentialStore(createFakeKeyValueStore());
 
   expect(await store.getBiometryType()).toBe(expected);
+});
+
+test("iOS shows no prompt besides the keychain's own", async () => {
+  const store = await createStoreWithToken();
+
+  await store.readRefreshToken(PROMPT);
+
+  expect(authenticateWithOptions).not.toHaveBeenCalled();
+});
+
+describe('on Android', () => {
+  const FOUND_TOKEN = {status: 'found', refreshToken: 'token'};
+  let keystore: FakeAndroidKeystore;
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    AppState.currentState = 'active';
+    keystore = new FakeAndroidKeystore();
+    keychain.setGenericPassword.mockImplementation(keystore.setGenericPassword);
+    keychain.getGenericPassword.mockImplementation(keystore.getGenericPassword);
+    jest
+      .mocked(authenticateWithOptions)
+      .mockImplementation(keystore.showPrompt);
+  });
+  afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  test('a token without biometrics is read without a prompt', async () => {
+    const store = await createStoreWithToken(false);
+
+    expect(await store.readRefreshToken(null)).toEqual(FOUND_TOKEN);
+    expect(keystore.promptCount).toBe(0);
+  });
+
+  test('a protected token is read after exactly one prompt', async () => {
+    const store = await createStoreWithToken();
+
+    expect(await store.readRefreshToken(PROMPT)).toEqual(FOUND_TOKEN);
+    expect(keystore.promptCount).toBe(1);
+  });
+
+  test('an unlock by PIN does not replace the biometric check', async () => {
+    const store = await createStoreWithToken();
+    keystore.isRecentlyAuthenticated = true;
+    keystore.passesBiometricCheck = false;
+
+    expect(await store.readRefreshToken(PROMPT)).toEqual({status: 'denied'});
+    expectLoggedError('cancelled');
+  });
+
+  test('a read in the background prompts on return to the foreground', async () => {
+    const store = await createStoreWithToken();
+    AppState.currentState = 'background';
+    const result = store.readRefreshToken(PROMPT);
+    await new Promise<void>(resolve => setImmediate(resolve));
+
+    AppState.currentState = 'active';
+    jest.mocked(AppState).addEventListener.mock.lastCall?.[1]('active');
+
+    expect(await result).toEqual(FOUND_TOKEN);
+  });
+
+  test("the released version's protected item is read", async () => {
+    const store = await createStoreWithToken();
+    keystore.item = {...releasedPhone.keychain, requiresAuthentication: true};
+
+    expect(await store.readRefreshToken(PROMPT)).toEqual({
+      status: 'found',
+      refreshToken: releasedPhone.keychain.password,
+    });
+  });
 });

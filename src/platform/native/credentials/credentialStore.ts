@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
@@ -14,6 +15,7 @@ import type {BiometryType, CredentialStore} from '../../credentials';
 import type {KeyValueStore} from '../../storage';
 import {getErrorProperty} from '../errors';
 import {logger} from '../logger';
+import {requireAndroidBiometricCheck} from './androidBiometricCheck';
 
 const SERVICE = 'ledgerline.refresh-token';
 /** The iOS keychain survives uninstalling the app; this key does not. */
@@ -65,21 +67,27 @@ export function createCredentialStore(
       }
     },
 
-    async readRefreshToken({title, cancelLabel}) {
+    async readRefreshToken(prompt) {
       if ((await keyValueStore.getItem(INSTALLATION_MARKER_KEY)) === null) {
         await removeRefreshToken();
         return {status: 'missing'};
       }
       try {
+        if (prompt && Platform.OS === 'android') {
+          await requireAndroidBiometricCheck(prompt);
+        }
         const credentials = await getGenericPassword({
           service: SERVICE,
-          authenticationPrompt: {title, cancel: cancelLabel},
+          authenticationPrompt: {
+            title: prompt?.title,
+            cancel: prompt?.cancelLabel,
+          },
         });
         return credentials
           ? {status: 'found', refreshToken: credentials.password}
           : {status: 'missing'};
       } catch (error) {
-        logger.logWarning('getGenericPassword failed', error);
+        logger.logWarning('Reading the refresh token failed', error);
 
         // A change of the enrolled biometrics makes the token permanently unreadable.
         return getErrorProperty(error, 'code') === ERROR_CODE.AUTH_INVALIDATED

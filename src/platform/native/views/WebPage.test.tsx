@@ -1,9 +1,18 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {AccessibilityInfo, Linking} from 'react-native';
+import {expectLoggedError} from '../../../../dev/testing/loggedErrors';
+import '../../../i18n/i18n';
 import {WebPage} from './WebPage';
 
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
 
 const PAGE_URL = 'https://ledgerline.test/legal/terms';
+const MAIL_URL = 'mailto:support@school.test';
 
 function renderPage() {
   const callbacks = {onLoad: jest.fn(), onError: jest.fn()};
@@ -11,16 +20,41 @@ function renderPage() {
   return {webView: screen.getByLabelText('Terms'), ...callbacks};
 }
 
-test.each([
-  [PAGE_URL, true],
-  [`${PAGE_URL}/other`, false],
-  ['mailto:support@school.test', false],
-])('navigation to %s is allowed: %s', (url, isAllowed) => {
+function requestNavigation(url: string): boolean {
   const props = renderPage().webView.props as {
     onShouldStartLoadWithRequest: (request: {url: string}) => boolean;
   };
+  return props.onShouldStartLoadWithRequest({url});
+}
 
-  expect(props.onShouldStartLoadWithRequest({url})).toBe(isAllowed);
+beforeEach(() => jest.clearAllMocks());
+
+test.each([
+  [PAGE_URL, true],
+  [`${PAGE_URL}/other`, false],
+  [MAIL_URL, false],
+])('navigation to %s is allowed: %s', (url, isAllowed) => {
+  expect(requestNavigation(url)).toBe(isAllowed);
+});
+
+test('only a mail link opens another app', () => {
+  requestNavigation(`${PAGE_URL}/other`);
+  requestNavigation(MAIL_URL);
+
+  expect(jest.mocked(Linking).openURL.mock.calls).toEqual([[MAIL_URL]]);
+});
+
+test('a missing mail app is reported', async () => {
+  jest.mocked(Linking).openURL.mockRejectedValueOnce(new Error('No Activity'));
+
+  requestNavigation(MAIL_URL);
+
+  await waitFor(() =>
+    expect(
+      jest.mocked(AccessibilityInfo).announceForAccessibility.mock.calls,
+    ).toEqual([['This phone has no mail app set up.']]),
+  );
+  expectLoggedError('No Activity');
 });
 
 test('the body of an HTTP error is not reported as loaded', () => {
