@@ -1,3 +1,4 @@
+import {createCanvas} from '@napi-rs/canvas';
 import {drawInvoicePdf, drawReceiptPhoto} from '../../dev/demo/receipts';
 import type {FilePayload} from '../../dev/support/userClient';
 import {getDeviceToday} from '../../src/domain/dates';
@@ -15,4 +16,29 @@ export function createPhotoFile(): FilePayload {
 
 export function createPdfFile(): FilePayload {
   return drawInvoicePdf(RECEIPT_CONTENT);
+}
+
+/** Creates a file with a PDF's name and any content. */
+export function createNamedPdfFile(content: string): FilePayload {
+  return {
+    name: 'invoice.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(content),
+  };
+}
+
+/** Draws black bars on a transparent background. */
+export function createTransparentPngFile(
+  width: number,
+  height: number,
+): FilePayload {
+  const canvas = createCanvas(width, height);
+  for (let y = 80; y < height - 80; y += 80) {
+    canvas.getContext('2d').fillRect(80, y, width - 160, 16);
+  }
+  return {
+    name: 'receipt.png',
+    mimeType: 'image/png',
+    buffer: canvas.toBuffer('image/png'),
+  };
 }

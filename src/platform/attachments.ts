@@ -2,13 +2,14 @@ export const MAX_IMAGE_EDGE_PIXELS = 2000;
 
 export type AttachmentSource = 'camera' | 'photo_library' | 'document';
 
-/** A temporary file, as the picker reported it. The caller validates and imports it. */
+/** A picker's temporary file. The caller validates and imports it. */
 export interface PickedFile {
   uri: string;
+  /** The type of the file's content, whatever its name. */
   mime: string;
   bytes: number;
-  /** Null for a document. */
-  longEdgePixels: number | null;
+  /** In pixels, after the reduction. Null for a document. */
+  imageSize: {width: number; height: number} | null;
 }
 
 export type PickResult =

@@ -8,13 +8,16 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+export type UnreadableReason = 'protected' | 'damaged';
+
 /** Fills its parent with a local PDF file. */
 export interface PdfViewerProps {
   uri: string;
-  onError: () => void;
+  onZoomChange: (isZoomed: boolean) => void;
+  onError: (reason: UnreadableReason) => void;
 }
 
-/** Fills its parent with the page at `url`, and navigates nowhere else. */
+/** Fills its parent with the page at `url`. A mail link opens the mail app; other links do nothing. */
 export interface WebPageProps {
   url: string;
   title: string;

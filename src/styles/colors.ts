@@ -42,6 +42,7 @@ export const lightColors = {
   chartIncome: '#10B981',
   chartExpense: '#F87171',
   backdrop: 'rgba(17, 24, 39, 0.5)',
+  paper: '#FFFFFF',
   viewerBackground: '#030712',
 };
 

@@ -3,6 +3,10 @@ import {
   MAX_ATTACHMENT_BYTES,
   MAX_ATTACHMENT_COUNT,
 } from '../../../src/domain/attachments/attachments';
+import {
+  detectMime,
+  UNKNOWN_MIME,
+} from '../../../src/domain/attachments/pickedFiles';
 import type {Attachment, Transaction} from '../../../src/types/api.generated';
 import {ApiError, findById, type ApiResponse} from '../http';
 import {makeIdempotent} from '../idempotency';
@@ -24,19 +28,12 @@ import {
 } from '../transactions';
 import {assertPreconditions} from './transactionWrites';
 
-export const FILE_SIGNATURES = {
-  'image/jpeg': [0xff, 0xd8, 0xff],
-  'image/png': [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
-  'application/pdf': [0x25, 0x50, 0x44, 0x46, 0x2d],
-};
-
-function detectMime(content: Uint8Array): string {
-  for (const [mime, signature] of Object.entries(FILE_SIGNATURES)) {
-    if (signature.every((byte, index) => content[index] === byte)) {
-      return mime;
-    }
+function requireSupportedMime(content: Uint8Array): string {
+  const mime = detectMime(content);
+  if (mime === UNKNOWN_MIME) {
+    throw new ApiError('unsupported_media_type');
   }
-  throw new ApiError('unsupported_media_type');
+  return mime;
 }
 
 function addAttachment(context: UserContext): Attachment {
@@ -55,7 +52,7 @@ function addAttachment(context: UserContext): Attachment {
   const attachment = {
     id: generateUuid(),
     media_public_id: generateUuid(),
-    mime: detectMime(content),
+    mime: requireSupportedMime(content),
     bytes: content.length,
   };
   context.state.mediaFiles.push({

@@ -1,4 +1,8 @@
 import {
+  detectMime,
+  MAX_SIGNATURE_BYTES,
+} from '../../../src/domain/attachments/pickedFiles';
+import {
   MAX_IMAGE_EDGE_PIXELS,
   type AttachmentPicker,
   type AttachmentSource,
@@ -32,9 +36,13 @@ function openFileChooser(
   });
 }
 
-function describeBlob(blob: Blob, longEdgePixels: number | null): PickedFile {
-  const uri = URL.createObjectURL(blob);
-  return {uri, mime: blob.type, bytes: blob.size, longEdgePixels};
+async function describeBlob(
+  blob: Blob,
+  imageSize: PickedFile['imageSize'],
+): Promise<PickedFile> {
+  const header = await blob.slice(0, MAX_SIGNATURE_BYTES).arrayBuffer();
+  const mime = detectMime(new Uint8Array(header));
+  return {uri: URL.createObjectURL(blob), mime, bytes: blob.size, imageSize};
 }
 
 /** Decoding applies the EXIF orientation, and encoding writes no EXIF data. */
@@ -51,7 +59,7 @@ async function resizeImage(file: File): Promise<PickedFile> {
     type: file.type === 'image/png' ? 'image/png' : 'image/jpeg',
     quality: JPEG_QUALITY,
   });
-  return describeBlob(blob, Math.max(width, height));
+  return describeBlob(blob, {width, height});
 }
 
 /** Every source, the camera included, opens the browser's file chooser. */
@@ -71,7 +79,7 @@ export const attachmentPicker: AttachmentPicker = {
     if (source === 'document') {
       return {
         status: 'picked',
-        files: files.map(file => describeBlob(file, null)),
+        files: await Promise.all(files.map(file => describeBlob(file, null))),
       };
     }
     try {

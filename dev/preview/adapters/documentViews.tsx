@@ -3,7 +3,19 @@ import type {PdfViewerProps, WebPageProps} from '../../../src/platform/views';
 
 const FRAME_STYLE = {flex: 1, width: '100%', border: 0};
 
-export function PdfViewer({uri}: PdfViewerProps) {
+/** Inspects the file's trailer itself, because an iframe does not report an unreadable PDF. */
+export function PdfViewer({uri, onError}: PdfViewerProps) {
+  const inspectContent = useEffectEvent((content: string) => {
+    if (content.includes('/Encrypt')) {
+      onError('protected');
+    } else if (!content.includes('%%EOF')) {
+      onError('damaged');
+    }
+  });
+  useEffect(() => {
+    void fetchText(uri).then(content => inspectContent(content));
+  }, [uri]);
+
   return (
     <iframe
       title="PDF"
@@ -13,7 +25,7 @@ export function PdfViewer({uri}: PdfViewerProps) {
   );
 }
 
-async function fetchHtml(url: string, signal: AbortSignal): Promise<string> {
+async function fetchText(url: string, signal?: AbortSignal): Promise<string> {
   const response = await fetch(url, {signal});
   if (!response.ok) {
     throw new Error(`GET ${url} returned status ${response.status}.`);
@@ -28,7 +40,7 @@ export function WebPage({url, title, onLoad, onError}: WebPageProps) {
 
   useEffect(() => {
     const controller = new AbortController();
-    fetchHtml(url, controller.signal).then(setHtml, () => {
+    fetchText(url, controller.signal).then(setHtml, () => {
       if (!controller.signal.aborted) {
         reportError();
       }
@@ -42,7 +54,7 @@ export function WebPage({url, title, onLoad, onError}: WebPageProps) {
   return (
     <iframe
       title={title}
-      sandbox=""
+      sandbox="allow-top-navigation-to-custom-protocols"
       srcDoc={html}
       onLoad={onLoad}
       style={FRAME_STYLE}

@@ -1,10 +1,10 @@
+import {FILE_SIGNATURES} from '../../../src/domain/attachments/pickedFiles';
 import type {
   AttachmentPicker,
   AttachmentSource,
   PickedFile,
   PickResult,
 } from '../../../src/platform/attachments';
-import {FILE_SIGNATURES} from '../../memory-server/routes/attachments';
 import type {FakeFileStore} from './fileStore';
 
 interface PickedFileOptions {
@@ -31,12 +31,13 @@ export function createFakeAttachmentPicker(
     createPickedFile({
       mime = 'image/jpeg',
       content = Uint8Array.of(...FILE_SIGNATURES[mime], ++fileCount),
-    } = {}) {
+    }: PickedFileOptions = {}) {
       return {
         uri: fileStore.writeTemporaryFile(content),
         mime,
         bytes: content.length,
-        longEdgePixels: mime === 'application/pdf' ? null : 1600,
+        imageSize:
+          mime === 'application/pdf' ? null : {width: 1200, height: 1600},
       };
     },
     pickFiles(source) {

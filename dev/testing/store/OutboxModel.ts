@@ -20,7 +20,7 @@ import {
   submitTransaction,
   withdrawTransaction,
 } from '../../../src/store/outbox/transactionWrites';
-import {FILE_SIGNATURES} from '../../memory-server/routes/attachments';
+import {FILE_SIGNATURES} from '../../../src/domain/attachments/pickedFiles';
 import type {TestServer} from '../createTestServer';
 import type {TestPhone} from './TestPhone';
 

@@ -1,3 +1,5 @@
+import {createCanvas, loadImage} from '@napi-rs/canvas';
+import type {Page} from '@playwright/test';
 import {getButton, getScreenText} from '../../pages/app';
 import {signIn} from '../../pages/signIn';
 import {
@@ -7,8 +9,59 @@ import {
 } from '../../pages/transactionDetail';
 import {removeAttachment, startTransaction} from '../../pages/transactionForm';
 import {pickFiles, setDeviceSetting} from '../../support/device';
-import {createPdfFile, createPhotoFile} from '../../support/files';
+import {
+  createNamedPdfFile,
+  createPdfFile,
+  createPhotoFile,
+  createTransparentPngFile,
+} from '../../support/files';
 import {expect, test} from '../../support/fixtures';
+
+async function readPixel(page: Page, x: number, y: number): Promise<number[]> {
+  const screenshot = await page.screenshot({clip: {x, y, width: 1, height: 1}});
+  const context = createCanvas(1, 1).getContext('2d');
+  context.drawImage(await loadImage(screenshot), 0, 0);
+  return [...context.getImageData(0, 0, 1, 1).data];
+}
+
+test.describe('a picked file', () => {
+  test.beforeEach(async ({page, staff}) => {
+    await signIn(page, staff);
+    await startTransaction(page);
+  });
+
+  test('is refused if it is only named like a PDF', async ({page}) => {
+    await pickFiles(getButton(page, 'PDF'), createNamedPdfFile('Notes'));
+
+    await expect(page.getByText(/isn’t really a PDF/)).toBeVisible();
+    await expect(getButton(page, 'Receipt 1')).toBeHidden();
+  });
+
+  test('of 800 by 6000 pixels must be taken in parts', async ({page}) => {
+    await pickFiles(
+      getButton(page, 'Photos'),
+      createTransparentPngFile(800, 6000),
+    );
+
+    await expect(page.getByText(/Take the receipt in parts/)).toBeVisible();
+    await expect(getButton(page, 'Receipt 1')).toBeHidden();
+  });
+
+  test('with transparent pixels is shown on white', async ({page}) => {
+    await pickFiles(
+      getButton(page, 'Photos'),
+      createTransparentPngFile(600, 800),
+    );
+    await getButton(page, 'Receipt 1').click();
+    await expect(page.getByRole('img', {name: 'Receipt 1'})).toBeInViewport({
+      ratio: 1,
+    });
+
+    await expect
+      .poll(() => readPixel(page, 5, 400))
+      .toEqual([255, 255, 255, 255]);
+  });
+});
 
 test.describe('after the camera permission is denied', () => {
   test.beforeEach(async ({page, staff}) => {

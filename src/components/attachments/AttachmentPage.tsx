@@ -2,12 +2,15 @@ import {useState, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {QueryState} from '../../hooks/useQueryState';
-import type {PdfViewerProps} from '../../platform/views';
+import type {PdfViewerProps, UnreadableReason} from '../../platform/views';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Icon, type IconName} from '../common/Icon';
 import {ZoomableImage} from './ZoomableImage';
+
+/** The strip that a page's zoom hint shares with the pager's arrows. */
+export const PAGE_FOOTER_HEIGHT = 54;
 
 /** The props that the pager passes to each page. */
 export interface PageState {
@@ -20,33 +23,60 @@ interface AttachmentPageProps extends PageState {
   uriQuery: QueryState<string>;
   isPdf: boolean;
   PdfViewer: ComponentType<PdfViewerProps>;
+  onOpenElsewhere: () => void;
 }
 
 export function AttachmentPage({
   uriQuery,
   isPdf,
   PdfViewer,
+  onOpenElsewhere,
   ...pageState
 }: AttachmentPageProps) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
-  const [isUnreadable, setIsUnreadable] = useState(false);
+  const [unreadableReason, setUnreadableReason] =
+    useState<UnreadableReason | null>(null);
   const {data: uri, failure, isFetching, refetch} = uriQuery;
 
-  if (isUnreadable) {
+  if (unreadableReason) {
     return (
       <PageMessage
-        icon="file-alert-outline"
-        message={t('attachments.viewer.unreadable')}
+        icon={
+          unreadableReason === 'protected'
+            ? 'file-lock-outline'
+            : 'file-alert-outline'
+        }
+        message={t(`attachments.viewer.unreadable.${unreadableReason}`)}
+        action={{
+          label: t('attachments.viewer.openElsewhere'),
+          onPress: onOpenElsewhere,
+        }}
       />
     );
   }
   if (uri !== undefined) {
-    const fileProps = {uri, onError: () => setIsUnreadable(true)};
-    return isPdf ? (
-      <PdfViewer {...fileProps} />
-    ) : (
-      <ZoomableImage {...fileProps} {...pageState} />
+    return (
+      <>
+        {isPdf ? (
+          <PdfViewer
+            uri={uri}
+            onZoomChange={pageState.onZoomChange}
+            onError={setUnreadableReason}
+          />
+        ) : (
+          <ZoomableImage
+            uri={uri}
+            onError={() => setUnreadableReason('damaged')}
+            {...pageState}
+          />
+        )}
+        <View style={styles.footer}>
+          <AppText variant="caption" color="onHeaderMuted" isCentered>
+            {t('attachments.viewer.zoomHint')}
+          </AppText>
+        </View>
+      </>
     );
   }
   if (failure && !isFetching) {
@@ -58,7 +88,7 @@ export function AttachmentPage({
             : 'image-off-outline'
         }
         message={t(`failures.${failure.code}`)}
-        onRetry={() => void refetch()}
+        action={{label: t('common.tryAgain'), onPress: () => void refetch()}}
       />
     );
   }
@@ -76,11 +106,10 @@ export function AttachmentPage({
 interface PageMessageProps {
   icon: IconName;
   message: string;
-  onRetry?: () => void;
+  action: {label: string; onPress: () => void};
 }
 
-function PageMessage({icon, message, onRetry}: PageMessageProps) {
-  const {t} = useTranslation();
+function PageMessage({icon, message, action}: PageMessageProps) {
   const {colors} = useAppTheme();
   return (
     <View style={styles.centered}>
@@ -88,14 +117,7 @@ function PageMessage({icon, message, onRetry}: PageMessageProps) {
       <AppText color="onHeader" isCentered>
         {message}
       </AppText>
-      {onRetry && (
-        <Button
-          label={t('common.tryAgain')}
-          variant="header"
-          onPress={onRetry}
-          style={styles.retryButton}
-        />
-      )}
+      <Button {...action} variant="header" style={styles.actionButton} />
     </View>
   );
 }
@@ -108,5 +130,10 @@ const styles = StyleSheet.create({
     gap: 14,
     padding: 40,
   },
-  retryButton: {minWidth: 160, marginTop: 6},
+  footer: {
+    minHeight: PAGE_FOOTER_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: PAGE_FOOTER_HEIGHT,
+  },
+  actionButton: {minWidth: 160, marginTop: 6},
 });

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {QueryState} from '../../hooks/useQueryState';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
+import {ReceiptImage} from './ReceiptImage';
 
 interface ImagePreviewProps {
   query: QueryState<string>;
@@ -21,12 +22,11 @@ export function ImagePreview({query, resizeMode}: ImagePreviewProps) {
         size={26}
       />
       {query.data !== undefined && (
-        <Image
-          source={{uri: query.data}}
+        <ReceiptImage
+          uri={query.data}
           resizeMode={resizeMode}
           resizeMethod="resize"
           aria-hidden
-          style={StyleSheet.absoluteFill}
         />
       )}
     </View>

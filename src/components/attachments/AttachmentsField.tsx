@@ -1,13 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  MAX_ATTACHMENT_COUNT,
-  type PickedFileError,
-} from '../../domain/attachments/attachments';
+import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments/attachments';
+import type {PickedFileError} from '../../domain/attachments/pickedFiles';
 import {LabeledField} from '../forms/LabeledField';
 import {FieldMessage} from '../forms/FieldText';
 
-export type PickError = PickedFileError | 'unavailable' | 'failed';
+export type PickError =
+  PickedFileError | 'unavailable' | 'failed' | 'interrupted';
 
 interface AttachmentsFieldProps {
   children: ReactNode;

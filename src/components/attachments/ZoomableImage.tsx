@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -19,6 +19,8 @@ import {
   scaleImage,
   type Size,
 } from '../../domain/attachments/zoom';
+import {ReceiptImage} from './ReceiptImage';
+import {useImageSize} from './useImageSize';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const UNMEASURED_SIZE: Size = {width: 1, height: 1};
@@ -41,17 +43,8 @@ export function ZoomableImage({
   onError,
 }: ZoomableImageProps) {
   const [frame, setFrame] = useState(UNMEASURED_SIZE);
-  const [image, setImage] = useState(UNMEASURED_SIZE);
+  const image = useImageSize(uri) ?? UNMEASURED_SIZE;
   const zoom = useSharedValue(NO_ZOOM);
-
-  useEffect(() => {
-    // The `Image` below reports an unreadable file.
-    Image.getSize(
-      uri,
-      (width, height) => setImage({width, height}),
-      () => undefined,
-    );
-  }, [uri]);
 
   useEffect(() => {
     if (!isZoomed) {
@@ -111,15 +104,14 @@ export function ZoomableImage({
         }
         style={styles.frame}>
         <Animated.View style={[styles.image, zoomStyle]}>
-          <Image
-            source={{uri}}
+          <ReceiptImage
+            uri={uri}
             accessible
             accessibilityLabel={label}
             resizeMode="contain"
             // Android would otherwise downsample the file to the unzoomed size.
             resizeMethod="none"
             onError={onError}
-            style={styles.image}
           />
         </Animated.View>
       </View>

@@ -2,14 +2,18 @@ import {
   AttachmentPage,
   type PageState,
 } from '../../components/attachments/AttachmentPage';
+import {showFailureToast} from '../../components/feedback/toast';
 import {
   PDF_MIME,
   type AttachmentView,
 } from '../../domain/attachments/attachments';
 import {useAttachmentUri} from '../../hooks/attachments/useAttachmentUri';
+import {useAppDispatch} from '../../hooks/useAppStore';
 import {usePlatform} from '../../hooks/usePlatform';
+import {useSubmission} from '../../hooks/useSubmission';
 import type {AppRouteProps} from '../../navigation/routes';
 import {AttachmentViewerScreen} from '../../screens/attachments/AttachmentViewerScreen';
+import {shareAttachment} from '../../store/attachments/shareAttachment';
 
 export function AttachmentViewerContainer({
   navigation,
@@ -31,6 +35,8 @@ function AttachmentPageContainer({
   ...pageState
 }: PageState & {attachment: AttachmentView}) {
   const {PdfViewer} = usePlatform();
+  const dispatch = useAppDispatch();
+  const {submitRequest} = useSubmission(showFailureToast);
   const uriQuery = useAttachmentUri(attachment);
   return (
     <AttachmentPage
@@ -39,6 +45,9 @@ function AttachmentPageContainer({
       uriQuery={uriQuery}
       isPdf={attachment.mime === PDF_MIME}
       PdfViewer={PdfViewer}
+      onOpenElsewhere={() =>
+        submitRequest(() => dispatch(shareAttachment(attachment)))
+      }
       {...pageState}
     />
   );

@@ -1,5 +1,3 @@
-import {MAX_IMAGE_EDGE_PIXELS} from '../../platform/attachments';
-import type {PickedFile} from '../../platform/attachments';
 import type {Attachment} from '../../types/api.generated';
 import type {FailureCode} from '../failure';
 
@@ -30,20 +28,6 @@ export interface AttachmentView extends LocalAttachment {
 
 /** Only a JPEG or PNG has a thumbnail. */
 export type AttachmentSize = 'original' | 'thumbnail';
-
-export type PickedFileError =
-  'unsupported_type' | 'file_too_large' | 'image_not_resized';
-
-/** The image picker can return the original of an image that it failed to resize. */
-export function validatePickedFile(file: PickedFile): PickedFileError | null {
-  if (FILE_EXTENSIONS[file.mime] === undefined) {
-    return 'unsupported_type';
-  }
-  if ((file.longEdgePixels ?? 0) > MAX_IMAGE_EDGE_PIXELS) {
-    return 'image_not_resized';
-  }
-  return file.bytes > MAX_ATTACHMENT_BYTES ? 'file_too_large' : null;
-}
 
 export function getAttachmentFileName({id, mime}: LocalAttachment): string {
   return `${id}.${FILE_EXTENSIONS[mime] ?? 'bin'}`;

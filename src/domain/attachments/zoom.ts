@@ -26,18 +26,26 @@ function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
+/** Returns the size of the unzoomed image, which fits inside the frame. */
+export function getFittedSize({frame, image}: ZoomLayout): Size {
+  'worklet';
+  const scale = Math.min(
+    frame.width / image.width,
+    frame.height / image.height,
+  );
+  return {width: image.width * scale, height: image.height * scale};
+}
+
 /** Moves the image by `distance`, stopping where its edge meets the frame's. */
 export function panImage(
   zoom: Zoom,
   distance: Point,
-  {frame, image}: ZoomLayout,
+  layout: ZoomLayout,
 ): Zoom {
   'worklet';
-  const displayScale =
-    zoom.scale *
-    Math.min(frame.width / image.width, frame.height / image.height);
-  const limitX = Math.max(0, image.width * displayScale - frame.width) / 2;
-  const limitY = Math.max(0, image.height * displayScale - frame.height) / 2;
+  const {width, height} = getFittedSize(layout);
+  const limitX = Math.max(0, width * zoom.scale - layout.frame.width) / 2;
+  const limitY = Math.max(0, height * zoom.scale - layout.frame.height) / 2;
   return {
     scale: zoom.scale,
     x: clampValue(zoom.x + distance.x, -limitX, limitX),

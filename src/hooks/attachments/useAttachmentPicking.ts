@@ -1,9 +1,12 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {PickError} from '../../components/attachments/AttachmentsField';
 import type {LocalAttachment} from '../../domain/attachments/attachments';
 import type {AttachmentSource} from '../../platform/attachments';
-import {pickAttachments} from '../../store/transactionForm/openForm';
+import {
+  pickAttachments,
+  wasPickInterrupted,
+} from '../../store/transactionForm/openForm';
 import {useAppDispatch} from '../useAppStore';
 import {usePlatform} from '../usePlatform';
 
@@ -30,6 +33,14 @@ export function useAttachmentPicking({
   const [pickErrors, setPickErrors] = useState<PickError[]>([]);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const dismissCameraDenial = () => setIsCameraDenied(false);
+
+  useEffect(() => {
+    void dispatch(wasPickInterrupted()).then(wasInterrupted => {
+      if (wasInterrupted) {
+        setPickErrors(['interrupted']);
+      }
+    });
+  }, [dispatch]);
 
   async function openPicker(source: AttachmentSource) {
     Keyboard.dismiss();

@@ -2,13 +2,18 @@ import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {PageState} from '../../components/attachments/AttachmentPage';
-import {AppText} from '../../components/common/AppText';
+import {
+  PAGE_FOOTER_HEIGHT,
+  type PageState,
+} from '../../components/attachments/AttachmentPage';
 import {IconButton} from '../../components/common/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {StackHeader} from '../../components/layout/StackHeader';
 import type {AttachmentView} from '../../domain/attachments/attachments';
 import {createThemedStyles} from '../../styles/theme';
+
+/** Android rounds the offset of a settled page to whole pixels. */
+const SETTLED_OFFSET_TOLERANCE = 2;
 
 interface AttachmentViewerScreenProps {
   attachments: AttachmentView[];
@@ -30,12 +35,20 @@ export function AttachmentViewerScreen({
   const pagerRef = useRef<FlatList<AttachmentView>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [pageHeight, setPageHeight] = useState<number>();
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [isSettled, setIsSettled] = useState(true);
+  const [zoomedPages, setZoomedPages] = useState<
+    Partial<Record<number, boolean>>
+  >({});
   const pageCount = attachments.length;
 
   function showPage(index: number) {
-    setIsZoomed(false);
     pagerRef.current?.scrollToIndex({index, animated: false});
+  }
+
+  function handleScroll(offset: number) {
+    const index = Math.round(offset / width);
+    setPageIndex(index);
+    setIsSettled(Math.abs(offset - index * width) <= SETTLED_OFFSET_TOLERANCE);
   }
 
   return (
@@ -56,7 +69,10 @@ export function AttachmentViewerScreen({
           horizontal
           pagingEnabled
           bounces={false}
-          scrollEnabled={!isZoomed}
+          // A zoomed page takes the pan gestures, once a swipe towards it has ended.
+          scrollEnabled={!(isSettled && zoomedPages[pageIndex])}
+          // On Android, detaching a PDF view closes the document that another thread may be rendering.
+          removeClippedSubviews={false}
           showsHorizontalScrollIndicator={false}
           initialScrollIndex={initialIndex}
           getItemLayout={(_attachments, index) => ({
@@ -66,23 +82,22 @@ export function AttachmentViewerScreen({
           })}
           onLayout={event => setPageHeight(event.nativeEvent.layout.height)}
           style={styles.pager}
-          onScroll={event =>
-            setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))
-          }
+          onScroll={event => handleScroll(event.nativeEvent.contentOffset.x)}
           renderItem={({item, index}) => (
             <View
               aria-hidden={index !== pageIndex}
               style={{width, height: pageHeight}}>
               {renderPage(item, {
                 label: t('attachments.name', {number: index + 1}),
-                isZoomed: isZoomed && index === pageIndex,
-                onZoomChange: setIsZoomed,
+                isZoomed: zoomedPages[index] ?? false,
+                onZoomChange: isZoomed =>
+                  setZoomedPages(pages => ({...pages, [index]: isZoomed})),
               })}
             </View>
           )}
         />
-        <View style={styles.footer}>
-          {pageCount > 1 && (
+        {pageCount > 1 && (
+          <View style={[styles.arrows, {bottom: insets.bottom}]}>
             <IconButton
               icon="chevron-left"
               label={t('attachments.viewer.previous')}
@@ -90,15 +105,6 @@ export function AttachmentViewerScreen({
               isDisabled={pageIndex === 0}
               onPress={() => showPage(pageIndex - 1)}
             />
-          )}
-          <AppText
-            variant="caption"
-            color="onHeaderMuted"
-            isCentered
-            style={styles.hint}>
-            {t('attachments.viewer.zoomHint')}
-          </AppText>
-          {pageCount > 1 && (
             <IconButton
               icon="chevron-right"
               label={t('attachments.viewer.next')}
@@ -106,8 +112,8 @@ export function AttachmentViewerScreen({
               isDisabled={pageIndex === pageCount - 1}
               onPress={() => showPage(pageIndex + 1)}
             />
-          )}
-        </View>
+          </View>
+        )}
       </View>
     </Screen>
   );
@@ -115,12 +121,15 @@ export function AttachmentViewerScreen({
 
 const useStyles = createThemedStyles(({colors}) => ({
   viewer: {flex: 1, backgroundColor: colors.viewerBackground},
-  footer: {
-    minHeight: 54,
+  arrows: {
+    position: 'absolute',
+    width: '100%',
+    height: PAGE_FOOTER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     paddingHorizontal: 10,
+    pointerEvents: 'box-none',
   },
   pager: {flex: 1},
-  hint: {flex: 1},
 }));

@@ -1,12 +1,8 @@
 import {v4 as generateUuid} from 'uuid';
-import {
-  getAttachmentFileName,
-  validatePickedFile,
-} from '../../domain/attachments/attachments';
-import type {
-  LocalAttachment,
-  PickedFileError,
-} from '../../domain/attachments/attachments';
+import {getAttachmentFileName} from '../../domain/attachments/attachments';
+import type {LocalAttachment} from '../../domain/attachments/attachments';
+import {validatePickedFile} from '../../domain/attachments/pickedFiles';
+import type {PickedFileError} from '../../domain/attachments/pickedFiles';
 import {listLocalAttachments} from '../../domain/outbox/outbox';
 import type {Outbox} from '../../domain/outbox/outbox';
 import type {PickedFile} from '../../platform/attachments';

@@ -54,6 +54,11 @@ export function createDeviceStorage(platform: AppPlatform) {
         getUserKey(userId, 'open-form'),
         OPEN_FORM_MIGRATIONS,
       ),
+      /** The id of the form that is waiting for a picker. */
+      pickingFormId: createStoredValue<string>(
+        platform,
+        getUserKey(userId, 'picking-form-id'),
+      ),
     }),
   };
 }

@@ -1,4 +1,4 @@
-import {FILE_SIGNATURES} from '../../../dev/memory-server/routes/attachments';
+import {FILE_SIGNATURES} from '../../domain/attachments/pickedFiles';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
 import {waitForRetries} from '../../../dev/testing/store/TestPhone';
 import type {TestPhone} from '../../../dev/testing/store/TestPhone';

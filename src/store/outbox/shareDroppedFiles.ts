@@ -1,21 +1,12 @@
 import type {DroppedChange} from '../../domain/outbox/outbox';
-import {
-  getMediaLocation,
-  getOutboxFileLocation,
-} from '../../services/storage/fileLocations';
+import {shareAttachment} from '../attachments/shareAttachment';
 import type {AppThunk} from '../rootReducer';
 
 /** Opens the share sheet for each file of `change`. The originals are kept, since sharing can be cancelled. */
 export function shareDroppedFiles(change: DroppedChange): AppThunk {
-  return async (_dispatch, _getState, {platform}) => {
-    const userId = change.transaction.created_by;
+  return async dispatch => {
     for (const attachment of change.addedAttachments) {
-      const cacheLocation = getMediaLocation(attachment);
-      await platform.fileStore.copyFile(
-        getOutboxFileLocation(userId, attachment),
-        cacheLocation,
-      );
-      await platform.shareSheet.shareFile(cacheLocation, attachment.mime);
+      await dispatch(shareAttachment(attachment));
     }
   };
 }

@@ -7,7 +7,7 @@ import {logRejections, reportError} from '../../services/errorReporting';
 import {importPickedFiles} from '../../services/outbox/outboxFiles';
 import type {ImportResult} from '../../services/outbox/outboxFiles';
 import {requireActiveSession} from '../appServices';
-import type {ActiveSession} from '../appServices';
+import type {ActiveSession, AppServices} from '../appServices';
 import type {AppThunk} from '../rootReducer';
 import {formDefaultsChanged} from '../auth/sessionSlice';
 
@@ -78,16 +78,45 @@ export function clearStoredForm(
   };
 }
 
+/** Resolves with true if the app was terminated while the open form's picker was showing. */
+export function wasPickInterrupted(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, {activeSession}) => {
+    const formId = activeSession?.openForm?.formId;
+    const pickingFormId = await activeSession?.userStorage.pickingFormId.read();
+    return formId !== undefined && formId === pickingFormId;
+  };
+}
+
+/** Android can terminate the app behind a picker, and then discards the picked file. */
+async function runTrackedPicker(
+  services: AppServices,
+  source: AttachmentSource,
+  maxCount: number,
+): Promise<PickResult> {
+  const {platform, logger} = services;
+  const {openForm, userStorage} = requireActiveSession(services);
+  if (openForm) {
+    await logRejections(logger, 'runTrackedPicker', [
+      userStorage.pickingFormId.write(openForm.formId),
+    ]);
+  }
+  const result = await platform.attachmentPicker.pickFiles(source, maxCount);
+  await logRejections(logger, 'runTrackedPicker', [
+    userStorage.pickingFormId.remove(),
+  ]);
+  return result;
+}
+
 /** Never rejects. */
 export function pickAttachments(
   source: AttachmentSource,
   maxCount: number,
 ): AppThunk<Promise<AttachmentPickResult>> {
   return async (_dispatch, _getState, services) => {
-    const {attachmentPicker, fileStore} = services.platform;
+    const {fileStore} = services.platform;
     try {
       const {userId} = requireActiveSession(services);
-      const result = await attachmentPicker.pickFiles(source, maxCount);
+      const result = await runTrackedPicker(services, source, maxCount);
       if (result.status !== 'picked') {
         return result;
       }

@@ -25,8 +25,16 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
-  stat: () => Promise.resolve({size: 900}),
+  stat: () => Promise.resolve({size: mockFileContent.length}),
+  // On Android, reading an empty file throws.
+  read: (_path: string, length: number) =>
+    mockFileContent === ''
+      ? Promise.reject(new Error('NegativeArraySizeException'))
+      : Promise.resolve(mockFileContent.slice(0, length)),
 }));
+
+const JPEG_CONTENT = '\xff\xd8\xff\xe0';
+let mockFileContent: string;
 
 const ASSET = {
   uri: 'file:///tmp/photo.jpg',
@@ -36,16 +44,24 @@ const ASSET = {
   height: 2000,
 };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockFileContent = JPEG_CONTENT;
+});
 
 describe('camera', () => {
-  test('a photo is reported with the standard JPEG type and its long edge', async () => {
+  test('a photo is reported with the standard JPEG type and its dimensions', async () => {
     jest.mocked(launchCamera).mockResolvedValue({assets: [ASSET]});
 
     expect(await attachmentPicker.pickFiles('camera', 5)).toEqual({
       status: 'picked',
       files: [
-        {uri: ASSET.uri, mime: 'image/jpeg', bytes: 400, longEdgePixels: 2000},
+        {
+          uri: ASSET.uri,
+          mime: 'image/jpeg',
+          bytes: JPEG_CONTENT.length,
+          imageSize: {width: 1500, height: 2000},
+        },
       ],
     });
   });
@@ -102,6 +118,27 @@ describe('photo library', () => {
     );
   });
 
+  test.each(['heic', 'webp'])(
+    'a %s photo that Android converted under its old name is a JPEG',
+    async extension => {
+      jest.mocked(launchImageLibrary).mockResolvedValue({
+        assets: [
+          {
+            ...ASSET,
+            uri: `file:///cache/1.${extension}`,
+            type: `image/${extension}`,
+          },
+        ],
+      });
+
+      expect(
+        await attachmentPicker.pickFiles('photo_library', 5),
+      ).toMatchObject({
+        files: [{mime: 'image/jpeg'}],
+      });
+    },
+  );
+
   test('an asset without content is a failure', async () => {
     jest.mocked(launchImageLibrary).mockResolvedValue({
       assets: [{...ASSET, fileSize: undefined, width: 0, height: 0}],
@@ -118,8 +155,10 @@ describe('document', () => {
   const sourceUri = 'content://documents/1';
   const localUri = 'file:///cache/1/document.pdf';
 
-  function mockPickedDocument(hasRequestedType: boolean) {
-    const document = {uri: sourceUri, size: null, hasRequestedType};
+  /** The picker derives `hasRequestedType` from the file's name. */
+  function mockPickedDocument(content: string) {
+    mockFileContent = content;
+    const document = {uri: sourceUri, size: null, hasRequestedType: true};
     jest.mocked(pick).mockResolvedValue([document as DocumentPickerResponse]);
     jest
       .mocked(keepLocalCopy)
@@ -127,7 +166,7 @@ describe('document', () => {
   }
 
   test('a PDF is reported by the URI and size of its local copy', async () => {
-    mockPickedDocument(true);
+    mockPickedDocument('%PDF-1.7');
 
     expect(await attachmentPicker.pickFiles('document', 5)).toEqual({
       status: 'picked',
@@ -135,15 +174,18 @@ describe('document', () => {
         {
           uri: localUri,
           mime: 'application/pdf',
-          bytes: 900,
-          longEdgePixels: null,
+          bytes: 8,
+          imageSize: null,
         },
       ],
     });
   });
 
-  test('a file of another type is not reported as a PDF', async () => {
-    mockPickedDocument(false);
+  test.each([
+    ['a renamed', 'PK\x03\x04'],
+    ['an empty', ''],
+  ])('%s file is not reported as a PDF', async (_name, content) => {
+    mockPickedDocument(content);
 
     expect(await attachmentPicker.pickFiles('document', 5)).toMatchObject({
       files: [{mime: 'application/octet-stream'}],
@@ -151,7 +193,7 @@ describe('document', () => {
   });
 
   test('a copy that resolves with an error is a failure', async () => {
-    mockPickedDocument(true);
+    mockPickedDocument('%PDF-1.7');
     jest
       .mocked(keepLocalCopy)
       .mockResolvedValue([{status: 'error', sourceUri, copyError: 'ENOSPC'}]);

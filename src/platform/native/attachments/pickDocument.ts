@@ -1,4 +1,3 @@
-import {stat} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   keepLocalCopy,
@@ -6,10 +5,9 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import {PDF_MIME} from '../../../domain/attachments/attachments';
 import type {PickedFile, PickResult} from '../../attachments';
 import {getErrorProperty} from '../errors';
-import {convertUriToPath} from '../storage/paths';
+import {inspectFile} from './inspectFile';
 
 /** On Android the picked URI belongs to a content provider and is readable only briefly. */
 async function copyToCache(
@@ -22,14 +20,7 @@ async function copyToCache(
   if (copy.status === 'error') {
     throw new Error(`Copying ${document.uri} failed: ${copy.copyError}`);
   }
-  // A provider may omit the size, and may ignore the requested type.
-  const {size} = await stat(convertUriToPath(copy.localUri));
-  return {
-    uri: copy.localUri,
-    mime: document.hasRequestedType ? PDF_MIME : 'application/octet-stream',
-    bytes: size,
-    longEdgePixels: null,
-  };
+  return {...(await inspectFile(copy.localUri)), imageSize: null};
 }
 
 /** Picks one PDF, because the system picker cannot limit a multiple selection. */

@@ -12,6 +12,7 @@ import {
   type PickedFile,
   type PickResult,
 } from '../../attachments';
+import {inspectFile} from './inspectFile';
 
 /** A quality below 1 makes the picker re-encode every image, which converts HEIC and drops GPS data. */
 const IMAGE_OPTIONS: OptionsCommon = {
@@ -22,20 +23,22 @@ const IMAGE_OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
-function convertAsset({uri, type, fileSize, width, height}: Asset): PickedFile {
+async function convertAsset({
+  uri,
+  fileSize,
+  width,
+  height,
+}: Asset): Promise<PickedFile> {
   // iOS reports a photo that it could not download from iCloud as an empty asset.
-  if (!uri || !type || !fileSize || !width || !height) {
-    throw new Error('The picked asset lacks its uri, type, size or dimensions');
+  if (!uri || !fileSize || !width || !height) {
+    throw new Error('The picked asset lacks its uri, size or dimensions');
   }
-  return {
-    uri,
-    mime: type === 'image/jpg' ? 'image/jpeg' : type,
-    bytes: fileSize,
-    longEdgePixels: Math.max(width, height),
-  };
+  return {...(await inspectFile(uri)), imageSize: {width, height}};
 }
 
-function convertResponse(response: ImagePickerResponse): PickResult {
+async function convertResponse(
+  response: ImagePickerResponse,
+): Promise<PickResult> {
   if (response.didCancel) {
     return {status: 'cancelled'};
   }
@@ -43,7 +46,7 @@ function convertResponse(response: ImagePickerResponse): PickResult {
     case undefined:
       return {
         status: 'picked',
-        files: (response.assets ?? []).map(convertAsset),
+        files: await Promise.all((response.assets ?? []).map(convertAsset)),
       };
     case 'camera_unavailable':
       return {status: 'unavailable'};
