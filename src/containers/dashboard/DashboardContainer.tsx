@@ -5,6 +5,7 @@ import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {TabRouteProps} from '../../navigation/routes';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
+import {OutboxNoticesContainer} from '../outbox/OutboxNoticesContainer';
 import {AddButtonContainer} from '../transactions/AddButtonContainer';
 import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
 
@@ -39,6 +40,7 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
       query={query}
       schoolName={settings.data?.school_name}
       rowContext={rowContext}
+      outboxNotices={<OutboxNoticesContainer />}
       addButton={<AddButtonContainer />}
       onOpenTransaction={openTransaction}
       onOpenList={openList}

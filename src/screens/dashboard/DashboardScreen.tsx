@@ -16,6 +16,7 @@ import type {QueryState} from '../../hooks/useQueryState';
 interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
   query: QueryState<DashboardView>;
   schoolName: string | undefined;
+  outboxNotices: ReactNode;
   addButton: ReactNode;
   onOpenPending: () => void;
   onOpenRejected: () => void;
@@ -24,6 +25,7 @@ interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
 export function DashboardScreen({
   query,
   schoolName,
+  outboxNotices,
   addButton,
   onOpenPending,
   onOpenRejected,
@@ -44,6 +46,7 @@ export function DashboardScreen({
             onOpenPending={onOpenPending}
           />
         }>
+        {outboxNotices}
         {dashboard && dashboard.rejected_count > 0 && (
           <Notice
             tone="danger"
