@@ -165,9 +165,9 @@ export const ApprovalCard = memo(function ApprovalCard({
 
 const useStyles = createThemedStyles(({colors}) => ({
   card: {
-    gap: 4,
+    gap: 6,
     padding: PADDING,
-    paddingBottom: 6,
+    paddingBottom: 8,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.surface,
   },

@@ -14,6 +14,7 @@ import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
+import {useChangeAnnouncement} from '../feedback/useAnnouncement';
 import {SegmentedControl} from '../forms/SegmentedControl';
 
 const PERIODS = ['day', 'week', 'month', 'year'] as const;
@@ -56,6 +57,8 @@ export function PeriodPicker({
   const formatters = useFormatters();
   const today = useToday();
   const range = getPeriodRange(selection.period, selection.date);
+  const title = formatDateRange(range, formatters);
+  useChangeAnnouncement(title);
 
   function renderArrow(direction: 'previous' | 'next') {
     const isNext = direction === 'next';
@@ -74,13 +77,13 @@ export function PeriodPicker({
   return (
     <View style={[styles.row, {backgroundColor: colors.header}]}>
       {renderArrow('previous')}
-      <View accessible aria-live="polite" style={styles.titles}>
+      <View accessible style={styles.titles}>
         <AppText
           testID="report-period"
           variant="bodyStrong"
           color="onHeader"
           isCentered>
-          {formatDateRange(range, formatters)}
+          {title}
         </AppText>
         {closedThroughDate !== null &&
           isInClosedPeriod(range.from, closedThroughDate) && (

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
 
@@ -106,4 +107,15 @@ test('an unfinished month is compared with the same days of the month before', a
   expect(
     screen.getByText('So far, compared with Dec 1 – Dec 9, 2026'),
   ).toBeOnTheScreen();
+});
+
+test('a new period is announced to screen readers', async () => {
+  await renderReports();
+
+  fireEvent.press(screen.getByLabelText('Previous month'));
+  await screen.findByTestId('report-net');
+
+  expect(
+    jest.mocked(AccessibilityInfo).announceForAccessibility,
+  ).toHaveBeenLastCalledWith('December 2026');
 });

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
 import {
@@ -126,4 +127,15 @@ test('a full server disk is named as the reason for a delay', async () => {
 
   expect(await screen.findByText(/can’t store receipts/)).toBeOnTheScreen();
   expect(screen.queryByText(/when you’re connected/)).toBeNull();
+});
+
+test('a new status is announced to screen readers', async () => {
+  const {announceForAccessibility} = jest.mocked(AccessibilityInfo);
+  announceForAccessibility.mockClear();
+  await typeReviewNote('Wrong amount');
+
+  await pressButton('Reject');
+  await screen.findByText('Rejected by Ada Admin');
+
+  expect(announceForAccessibility).toHaveBeenCalledWith('Rejected');
 });

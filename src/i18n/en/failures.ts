@@ -6,7 +6,7 @@ const SIGN_IN_AGAIN = 'You’ve been signed out. Sign in again.';
 
 export const conflicts = {
   unknownName: 'Someone',
-  detail: 'That was after you opened this. Check it before you go on.',
+  detail: 'This happened while you had it open.',
   booksClosed: '{{name}} has set the books to closed through {{date}}',
   booksOpen: '{{name}} has reopened all the books',
   otherField: '{{name}} has changed this',

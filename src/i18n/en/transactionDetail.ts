@@ -120,7 +120,6 @@ export const review = {
     notePlaceholder: 'Add a note for the history',
     confirm: 'Approve',
     done: 'Entry approved',
-    conflict: 'Your approval wasn’t saved',
   },
   reject: {
     title: 'Reject this entry?',
@@ -128,7 +127,6 @@ export const review = {
     notePlaceholder: 'Say what needs to change',
     confirm: 'Reject',
     done: 'Entry rejected',
-    conflict: 'Your rejection wasn’t saved',
   },
   closedPeriod: {
     title: 'This period is closed',
