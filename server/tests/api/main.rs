@@ -6,6 +6,7 @@ mod identity;
 mod ledger;
 mod legal;
 mod live;
+mod live_records;
 mod mail;
 mod mail_tls;
 mod openapi;

@@ -10,7 +10,7 @@ import type {
 } from '../../types/api.generated';
 import {baseApi} from '../baseApi';
 import type {ApiThunk} from '../baseApi';
-import {recordsReceived} from '../cache/cacheActions';
+import {recordsReceived, writeSettled} from '../cache/cacheActions';
 import {CURSOR_PAGINATION, getPageParams} from '../pagination';
 import type {Cursor} from '../pagination';
 import {
@@ -97,7 +97,12 @@ export const approvalsApi = baseApi.injectEndpoints({
         if (result) {
           dispatch(cacheBulkReview(request, result.data));
         }
-        dispatch(invalidateTransactions(request.items.map(({id}) => id)));
+        dispatch(
+          writeSettled({
+            topics: ['transactions'],
+            records: request.items.map(({id}) => ({topic: 'transactions', id})),
+          }),
+        );
       },
     }),
     deleteOtherUsersTransaction: build.mutation<TransactionDetail, Deletion>({

@@ -2,7 +2,7 @@
 //! `begin_write`, then the caller's own statements, then `apply_transition`.
 //! `apply_writes` takes the same steps for a batch of status changes.
 
-use std::collections::HashSet;
+use std::collections::HashMap;
 
 use chrono::NaiveDate;
 use sqlx::PgConnection;
@@ -19,7 +19,7 @@ use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::CurrentUser;
 use crate::ledger::settings::models::Settings;
 use crate::ledger::settings::queries::lock_settings_for_share;
-use crate::live::{self, Change};
+use crate::live::{self, Change, RecordVersion};
 
 pub struct WriteRequest {
     pub transaction_id: Uuid,
@@ -52,6 +52,7 @@ pub struct Transition {
     transaction_id: Uuid,
     created_by: Uuid,
     next_status: TransactionStatus,
+    next_version: i32,
     /// The date whose approved totals change, which must be in an open period.
     totals_date: Option<NaiveDate>,
     actor_id: Uuid,
@@ -146,9 +147,16 @@ async fn apply_transitions(
         let note = first.note.as_deref();
         queries::update_status(connection, &ids, first.next_status, first.actor_id, note).await?;
     }
-    let creator_ids: HashSet<Uuid> = transitions.iter().map(|item| item.created_by).collect();
-    for created_by in creator_ids {
-        live::notify(connection, Change::Transactions { created_by }).await?;
+    let mut records_by_creator: HashMap<Uuid, Vec<RecordVersion>> = HashMap::new();
+    for transition in transitions {
+        let records = records_by_creator.entry(transition.created_by).or_default();
+        records.push(RecordVersion {
+            id: transition.transaction_id,
+            version: transition.next_version,
+        });
+    }
+    for (created_by, records) in records_by_creator {
+        live::notify(connection, Change::from_transactions(created_by, records)).await?;
     }
     Ok(())
 }
@@ -211,6 +219,7 @@ fn check_write(
         transaction_id: transaction.id,
         created_by: transaction.created_by,
         next_status,
+        next_version: transaction.version + 1,
         totals_date: changes_totals.then_some(transaction.date),
         actor_id: user.id,
         note: request.note,

@@ -3,6 +3,7 @@ mod edit_history;
 mod editing;
 mod isolation;
 mod listing;
+mod lookup;
 mod preconditions;
 mod replay;
 mod review;
