@@ -16,6 +16,7 @@ const INVALID_TRANSACTIONS: [string, TransactionFields, ErrorCode][] = [
   ['a future date', {date: '2999-01-01'}, 'date_in_future'],
   ['an invalid calendar date', {date: '2021-02-29'}, 'invalid_value'],
   ['another currency', {currency: 'EUR'}, 'currency_mismatch'],
+  ['another exponent', {currency_exponent: 0}, 'currency_mismatch'],
   ['a category of the other type', {type: 'income'}, 'category_type_mismatch'],
   ['an unknown category', {category_id: randomUUID()}, 'invalid_value'],
   [

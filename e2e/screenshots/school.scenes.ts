@@ -43,7 +43,7 @@ test('school details and pickers', async ({page}) => {
   await expect(page.getByRole('radio', {checked: true})).toBeVisible();
   await captureScreen(page, 'school/time-zone-picker');
 
-  await getPickerSearchField(page).fill('Salzburg');
+  await getPickerSearchField(page).fill('Hallstatt');
   await expect(getScreenText(page, 'No matches')).toBeVisible();
   await captureScreen(page, 'school/picker-empty');
 

@@ -37,6 +37,7 @@ const valuesSchema = z.object({
 const clientIdSchema = z.object({client_id: z.guid()});
 const createSchema = valuesSchema.extend({
   currency: z.string(),
+  currency_exponent: z.int().optional(),
   is_draft: z.boolean().optional(),
 });
 const expectationSchema = z.object({
@@ -129,10 +130,18 @@ function createTransaction(context: UserContext): Transaction {
   if (existing) {
     return existing;
   }
-  const {is_draft, currency, ...values} = parseBody(createSchema, request);
+  const {
+    is_draft,
+    currency,
+    currency_exponent = state.settings.currency_exponent,
+    ...values
+  } = parseBody(createSchema, request);
   validateValues(state, values);
   if (currency !== state.settings.currency) {
     throw new ApiError('currency_mismatch', 'currency');
+  }
+  if (currency_exponent !== state.settings.currency_exponent) {
+    throw new ApiError('currency_mismatch', 'currency_exponent');
   }
   const now = getTimestamp(state);
   const transaction: Transaction = {
@@ -141,7 +150,7 @@ function createTransaction(context: UserContext): Transaction {
     number: state.transactions.length + 1,
     client_id,
     currency,
-    currency_exponent: state.settings.currency_exponent,
+    currency_exponent,
     status: is_draft ? 'draft' : getSubmittedStatus(user.role),
     version: 0,
     created_by: user.id,

@@ -5,7 +5,8 @@ use serde::Serialize;
 use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 
-use crate::error::{ApiError, ApiResult};
+use super::settings::models::Settings;
+use crate::error::{ApiError, ApiResult, ErrorCode};
 
 /// These have no decimal places despite ISO 4217, so that the largest amount holds a month's rent.
 const WHOLE_UNIT_CODES: [&str; 28] = [
@@ -78,6 +79,40 @@ pub async fn register_currency(connection: &mut PgConnection, code: &str) -> Api
     .execute(connection)
     .await?;
     Ok(exponent)
+}
+
+/// Checks that a new amount is in the school's currency and minor unit.
+///
+/// `exponent` is required only if the currency's has changed, because a request without one could
+/// then mean either unit.
+pub async fn check_currency_unit(
+    executor: impl PgExecutor<'_>,
+    settings: &Settings,
+    code: &str,
+    exponent: Option<i16>,
+) -> ApiResult<()> {
+    let build_error = |field, expected: String| {
+        let message = format!("{field} must be the school's, {expected}");
+        ApiError::validation(ErrorCode::CurrencyMismatch, field, message)
+    };
+    if code != settings.currency {
+        return Err(build_error("currency", settings.currency.clone()));
+    }
+    let is_mismatch = match exponent {
+        Some(exponent) => exponent != settings.currency_exponent,
+        None => {
+            sqlx::query_scalar!("SELECT is_rescaled FROM currencies WHERE code = $1", code)
+                .fetch_one(executor)
+                .await?
+        }
+    };
+    if is_mismatch {
+        return Err(build_error(
+            "currency_exponent",
+            settings.currency_exponent.to_string(),
+        ));
+    }
+    Ok(())
 }
 
 fn describe_supported_currency(currency: iso_currency::Currency) -> Option<Currency> {

@@ -2,13 +2,13 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp, restartApp} from '../../../dev/testing/renderApp';
 
-async function renderSetup() {
+async function renderSetup(timeZone = 'Europe/Vienna') {
   const {server, platform} = await renderSignedInApp('admin');
   server.state.settings.setup_completed = false;
   platform.device = {
     ...platform.device,
     currency: 'EUR',
-    timeZone: 'Europe/Vienna',
+    timeZone,
   };
   restartApp(platform);
   await screen.findByText('Set up your school');
@@ -31,6 +31,15 @@ test('set-up saves the phone’s currency and time zone by default', async () =>
     currency: 'EUR',
     time_zone: 'Europe/Vienna',
   });
+});
+
+test('set-up resolves the phone’s time zone alias', async () => {
+  const server = await renderSetup('Asia/Calcutta');
+
+  submitSchoolName('Raga House');
+
+  await screen.findByRole('button', {name: 'Add entry'});
+  expect(server.state.settings.time_zone).toBe('Asia/Kolkata');
 });
 
 test.each([

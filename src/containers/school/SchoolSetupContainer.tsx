@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import type {SchoolFormValues} from '../../components/school/SchoolFields';
 import {getPrefillValue} from '../../domain/school/pickerOptions';
+import {resolveTimeZoneAlias} from '../../domain/school/timeZones';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
@@ -24,7 +25,9 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
   const {pickerFields, saveSchool} = useSchoolForm(settings, {
     currency:
       getPrefillValue(device.currency, currencyCodes) ?? settings.currency,
-    timeZone: getPrefillValue(device.timeZone, timeZones) ?? settings.time_zone,
+    timeZone:
+      getPrefillValue(resolveTimeZoneAlias(device.timeZone), timeZones) ??
+      settings.time_zone,
   });
   const {submitRequest, ...submission} = useSubmission();
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);

@@ -111,3 +111,18 @@ describe('after the school changes its currency', () => {
     expect(getButton('Submit')).toBeDisabled();
   });
 });
+
+test('a queued entry is not rescaled after its currency loses its decimals', async () => {
+  const {server, platform} = await openForm('31');
+  act(() => platform.connectivityMonitor.setOnline(false));
+  fireEvent.press(getButton('Submit'));
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Amount')).not.toBeOnTheScreen(),
+  );
+
+  server.state.settings.currency_exponent = 0;
+  act(() => platform.connectivityMonitor.setOnline(true));
+
+  expect(await screen.findAllByText(/needs attention/i)).not.toHaveLength(0);
+  expect(server.listTransactions()).toEqual([]);
+});

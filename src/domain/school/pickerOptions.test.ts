@@ -1,5 +1,4 @@
 import {
-  formatOption,
   getPrefillValue,
   searchOptions,
   sortOptions,

@@ -50,11 +50,11 @@ export function listValueChanges(
 }
 
 export function toCreateRequest(
-  {currency_exponent, ...fields}: TransactionValues,
+  values: TransactionValues,
   clientId: string,
   status: TransactionStatus,
 ): Required<CreateTransactionRequest> {
-  return {...fields, client_id: clientId, is_draft: status === 'draft'};
+  return {...values, client_id: clientId, is_draft: status === 'draft'};
 }
 
 /** The `Pick` fails to compile if the update request lacks a field of the create request. */

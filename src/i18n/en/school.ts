@@ -37,8 +37,8 @@ export const picker = {
       'Try a code like EUR. Currencies with three decimal places aren’t offered.',
   },
   timeZone: {
-    search: 'Search for a city',
-    noMatch: 'Try the capital or the largest city in your time zone.',
+    search: 'Search by country or city',
+    noMatch: 'Try your country or its largest city, in English.',
   },
 };
 

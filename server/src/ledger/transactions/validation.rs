@@ -6,6 +6,7 @@ use super::models::TransactionType;
 use super::values::{CreateTransactionRequest, TransactionValues, UpdateTransactionRequest};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::ledger::categories::queries::find_category;
+use crate::ledger::currencies::check_currency_unit;
 use crate::ledger::dates::check_ledger_date;
 use crate::ledger::payment_methods::queries::find_payment_method;
 use crate::ledger::settings::models::Settings;
@@ -20,14 +21,13 @@ pub(super) async fn validate_creation(
     request: CreateTransactionRequest,
     now: DateTime<Utc>,
 ) -> ApiResult<TransactionValues> {
-    if request.currency != settings.currency {
-        let message = format!("currency must be the school's, {}", settings.currency);
-        return Err(ApiError::validation(
-            ErrorCode::CurrencyMismatch,
-            "currency",
-            message,
-        ));
-    }
+    check_currency_unit(
+        &mut *connection,
+        settings,
+        &request.currency,
+        request.currency_exponent,
+    )
+    .await?;
     let values = parse_values(request.into_values())?;
     check_date(settings, values.date, now)?;
     check_category(connection, values.category_id, values.r#type).await?;

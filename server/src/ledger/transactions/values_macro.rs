@@ -33,6 +33,9 @@ macro_rules! declare_transaction_values {
             )*
             /// Must be the school's current currency.
             pub currency: String,
+            /// The exponent that `amount_minor` assumes. Must be the school's current one.
+            #[schema(nullable = false)]
+            pub currency_exponent: Option<i16>,
             #[serde(default)]
             pub is_draft: bool,
         }
