@@ -23,6 +23,11 @@ export interface FileDownload {
   onProgress?: (receivedBytes: number, totalBytes: number | null) => void;
 }
 
+export interface DownloadResponse {
+  status: number;
+  headers: Headers;
+}
+
 /** Every write creates the missing parent directories. */
 export interface FileStore {
   /** Moves a picker's temporary file to `destination`. */
@@ -38,8 +43,8 @@ export interface FileStore {
   /** Builds a multipart body whose `file` field is the file at `location`. */
   createUploadBody(location: FileLocation, mime: string): Promise<FormData>;
   /**
-   * Streams a response to disk and resolves with its HTTP status. `destination`
+   * Streams a response to disk and resolves with its status and headers. `destination`
    * exists only after a complete 200 response. Rejects on a network error or abort.
    */
-  downloadFile(download: FileDownload): Promise<{status: number}>;
+  downloadFile(download: FileDownload): Promise<DownloadResponse>;
 }

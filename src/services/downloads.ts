@@ -1,4 +1,6 @@
 import axios from 'axios';
+import {parseMissingReceipts} from '../domain/exports/missingReceipts';
+import type {MissingReceipts} from '../domain/exports/missingReceipts';
 import {createLocalFailure, getDataOrThrow} from '../domain/failure';
 import type {ApiResult, FailureCode} from '../domain/failure';
 import {normalizeFilters} from '../domain/transactionList/transactionFilters';
@@ -38,27 +40,35 @@ export interface ExportOptions extends Omit<DownloadOptions, 'destination'> {
   fileBaseName: string;
 }
 
-/** Streams the response to `options.destination`. Never rejects. */
+export interface SharedExport {
+  missingReceipts: MissingReceipts | null;
+}
+
+/** Streams the response to `options.destination` and returns its headers. Never rejects. */
 export function downloadFile(
   {serverUrl, fileStore, logger}: AppPlatform,
   apiSession: ApiSession,
   request: ApiRequest,
   options: DownloadOptions,
-): Promise<ApiResult<null>> {
+): Promise<ApiResult<Headers>> {
   const url = axios.getUri({
     baseURL: serverUrl,
     url: expandPath(request),
     params: request.params,
   });
-  return apiSession.callWithAuthorization<null>(async headers => {
+  return apiSession.callWithAuthorization<Headers>(async headers => {
     try {
-      const {status} = await fileStore.downloadFile({...options, url, headers});
+      const {status, headers: responseHeaders} = await fileStore.downloadFile({
+        ...options,
+        url,
+        headers,
+      });
       if (apiSession.isClosed) {
         // The session's downloads were erased before this one finished.
         await fileStore.removePath(options.destination);
       }
       return status === 200
-        ? {data: null}
+        ? {data: responseHeaders}
         : {
             error: {
               code: FAILURE_CODES[status] ?? 'unexpected_response',
@@ -77,12 +87,12 @@ export async function shareExport(
   platform: AppPlatform,
   apiSession: ApiSession,
   {format, filters, fileBaseName, ...options}: ExportOptions,
-): Promise<void> {
+): Promise<SharedExport> {
   const fileName = `${fileBaseName.replace(/[\\/:*?"<>|#%]/g, '-')}.${format}`;
   const destination = joinPath(EXPORT_DIRECTORY, fileName);
   // The receiving app may read a file after the sheet has closed, so it stays until the next export.
   await platform.fileStore.removePath(EXPORT_DIRECTORY);
-  getDataOrThrow(
+  const headers = getDataOrThrow(
     await downloadFile(
       platform,
       apiSession,
@@ -95,4 +105,5 @@ export async function shareExport(
     ),
   );
   await platform.shareSheet.shareFile(destination, EXPORT_MIMES[format]);
+  return {missingReceipts: parseMissingReceipts(headers)};
 }

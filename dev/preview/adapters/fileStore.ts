@@ -112,6 +112,6 @@ export const fileStore: FileStore = {
         await readResponseBody(response, onProgress),
       );
     }
-    return {status: response.status};
+    return {status: response.status, headers: response.headers};
   },
 };

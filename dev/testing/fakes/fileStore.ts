@@ -101,7 +101,7 @@ export function createFakeFileStore(network: FakeNetwork): FakeFileStore {
         onProgress?.(content.length, content.length);
         filesByArea[destination.area].set(destination.path, content);
       }
-      return {status: response.status};
+      return {status: response.status, headers: new Headers()};
     },
     writeTemporaryFile(content) {
       const path = `picker/${++nameCounter}`;

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {MissingReceipts} from '../../domain/exports/missingReceipts';
 import type {ApiFailure} from '../../domain/failure';
 import type {ExportProgress} from '../../hooks/exports/useExport';
 import type {ExportFormat} from '../../types/api.generated';
@@ -10,6 +11,7 @@ import {FailureNotice, Notice} from '../feedback/Notice';
 import {ExportProgressBar} from './ExportProgressBar';
 import {ExportScope, type ExportScopeProps} from './ExportScope';
 import {FormatOptions} from './FormatOptions';
+import {MissingReceiptsNotice} from './MissingReceiptsNotice';
 
 interface ExportSheetProps extends ExportScopeProps {
   format: ExportFormat;
@@ -18,6 +20,8 @@ interface ExportSheetProps extends ExportScopeProps {
   /** Null while no export is running. */
   progress: ExportProgress | null;
   failure: ApiFailure | null;
+  /** Null unless a finished export omitted receipts. */
+  missingReceipts: MissingReceipts | null;
   onChangeFormat: (format: ExportFormat) => void;
   onStart: () => void;
   onCancel: () => void;
@@ -30,6 +34,7 @@ export function ExportSheet({
   isOnline,
   progress,
   failure,
+  missingReceipts,
   onChangeFormat,
   onStart,
   onCancel,
@@ -37,6 +42,12 @@ export function ExportSheet({
   ...scopeProps
 }: ExportSheetProps) {
   const {t} = useTranslation();
+  const resultFooter = missingReceipts && (
+    <>
+      <MissingReceiptsNotice {...missingReceipts} />
+      <Button label={t('common.done')} onPress={onDismiss} />
+    </>
+  );
   const footer = progress ? (
     <>
       <ExportProgressBar {...progress} />
@@ -66,17 +77,17 @@ export function ExportSheet({
       />
     </>
   );
-  const isRunning = progress !== null;
+  const hasStarted = progress !== null || missingReceipts !== null;
   return (
     <BottomSheet
       title={t('exporting.title')}
-      footer={footer}
+      footer={resultFooter ?? footer}
       onDismiss={onDismiss}>
       <ExportScope {...scopeProps} />
       <View
-        aria-hidden={isRunning}
-        aria-disabled={isRunning}
-        style={[styles.options, isRunning && styles.disabledOptions]}>
+        aria-hidden={hasStarted}
+        aria-disabled={hasStarted}
+        style={[styles.options, hasStarted && styles.disabledOptions]}>
         {rangeFields}
         <FormatOptions selectedFormat={format} onSelect={onChangeFormat} />
       </View>

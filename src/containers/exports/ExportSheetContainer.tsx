@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {ExportSheet} from '../../components/exports/ExportSheet';
 import {DateRangeFields} from '../../components/forms/DateRangeFields';
 import {getExportBaseName} from '../../domain/exports/exportFileName';
+import type {MissingReceipts} from '../../domain/exports/missingReceipts';
 import type {DateRange} from '../../domain/periods';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {useExport} from '../../hooks/exports/useExport';
@@ -34,13 +35,19 @@ export function ExportSheetContainer({
   const {submitRequest, failure} = useSubmission();
   const [format, setFormat] = useState<ExportFormat>('xlsx');
   const [range, setRange] = useState(initialRange);
+  const [missingReceipts, setMissingReceipts] =
+    useState<MissingReceipts | null>(null);
   const filters = {...fixedFilters, ...range};
 
   async function shareExport() {
     const baseName = getExportBaseName(filters, today);
-    if (
-      (await exportTransactions(format, filters, baseName)) === 'downloaded'
-    ) {
+    const result = await exportTransactions(format, filters, baseName);
+    if (result === 'cancelled') {
+      return;
+    }
+    if (result.missingReceipts) {
+      setMissingReceipts(result.missingReceipts);
+    } else {
       onClose();
     }
   }
@@ -64,6 +71,7 @@ export function ExportSheetContainer({
       isOnline={isOnline}
       progress={progress}
       failure={failure}
+      missingReceipts={missingReceipts}
       onChangeFormat={setFormat}
       onStart={() => submitRequest(shareExport)}
       onCancel={cancelExport}

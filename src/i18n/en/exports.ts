@@ -26,4 +26,12 @@ export const exporting = {
   sizeOfTotal: '{{size}} of {{total}}',
   kilobytes: '{{value}} KB',
   megabytes: '{{value}} MB',
+  missingReceipts: {
+    title_one: 'A receipt is missing for entry {{numbers}}',
+    title_other: 'Receipts are missing for entries {{numbers}}',
+    partialTitle:
+      'Receipts are missing for entries {{numbers}} and {{unlistedCount}} more',
+    detail:
+      'Everything else was exported, and the workbook lists what’s missing. Ask whoever runs the school’s server to restore it from a backup.',
+  },
 };

@@ -12,7 +12,7 @@ describe('exportTransactions', () => {
     const {phone, fileStore, shareSheet} = await startSignedInPhone();
     const downloadFile = jest
       .spyOn(fileStore, 'downloadFile')
-      .mockResolvedValue({status: 200});
+      .mockResolvedValue({status: 200, headers: new Headers()});
 
     await phone.dispatch(exportTransactions(OPTIONS));
 

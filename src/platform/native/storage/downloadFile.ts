@@ -3,7 +3,7 @@ import {
   stopDownload,
 } from '@dr.pogodin/react-native-fs';
 import {v4 as generateUuid} from 'uuid';
-import type {FileDownload} from '../../storage';
+import type {DownloadResponse, FileDownload} from '../../storage';
 import {
   createParentDirectory,
   getAbsolutePath,
@@ -16,11 +16,10 @@ const CONNECTION_TIMEOUT_MS = 15_000;
 const READ_TIMEOUT_MS = 120_000;
 const PROGRESS_INTERVAL_MS = 100;
 
-/** Resolves with the HTTP status. */
 function transferToPath(
   {url, headers, signal, onProgress}: FileDownload,
   path: string,
-): Promise<number> {
+): Promise<DownloadResponse> {
   return new Promise((resolve, reject) => {
     function rejectAsInterrupted() {
       reject(new Error(`The download of ${url} was interrupted`));
@@ -48,22 +47,26 @@ function transferToPath(
       stopDownload(jobId);
       rejectAsInterrupted();
     });
-    promise.then(({statusCode}) => resolve(statusCode), reject);
+    promise.then(
+      ({statusCode, headers: responseHeaders}) =>
+        resolve({status: statusCode, headers: new Headers(responseHeaders)}),
+      reject,
+    );
   });
 }
 
 export async function downloadFile(
   download: FileDownload,
-): Promise<{status: number}> {
+): Promise<DownloadResponse> {
   const path = getAbsolutePath(download.destination);
   const partialPath = `${path}.${generateUuid()}.partial`;
   await createParentDirectory(path);
   try {
-    const status = await transferToPath(download, partialPath);
-    if (status === 200) {
+    const response = await transferToPath(download, partialPath);
+    if (response.status === 200) {
       await replaceFile(partialPath, path);
     }
-    return {status};
+    return response;
   } finally {
     await removeIfExists(partialPath);
   }

@@ -72,7 +72,12 @@ describe('download', () => {
       mockPaths.add(options.toFile);
       const promise = Promise.resolve(options)
         .then(transfer)
-        .then(statusCode => ({jobId: JOB_ID, statusCode, bytesWritten: 1}));
+        .then(statusCode => ({
+          jobId: JOB_ID,
+          statusCode,
+          bytesWritten: 1,
+          headers: {'Content-Type': 'image/png'},
+        }));
       return {jobId: JOB_ID, promise};
     });
     return fileStore.downloadFile({
@@ -84,14 +89,20 @@ describe('download', () => {
   }
 
   test('a complete response becomes the destination', async () => {
-    expect(await runDownload(() => Promise.resolve(200))).toEqual({
+    expect(await runDownload(() => Promise.resolve(200))).toMatchObject({
       status: 200,
     });
     expect([...mockPaths]).toEqual([ABSOLUTE_PATH]);
   });
 
+  test('the response headers are returned', async () => {
+    const {headers} = await runDownload(() => Promise.resolve(200));
+
+    expect(headers.get('content-type')).toBe('image/png');
+  });
+
   test('an error status resolves and leaves no file', async () => {
-    expect(await runDownload(() => Promise.resolve(401))).toEqual({
+    expect(await runDownload(() => Promise.resolve(401))).toMatchObject({
       status: 401,
     });
     expect(mockPaths.size).toBe(0);
