@@ -115,13 +115,7 @@ async fn run_deliveries(
     loop {
         while !state.shutdown.is_cancelled()
             && deliveries.len() < MAX_CONCURRENT_DELIVERIES
-            && let Some(mail) = queue::claim_next_mail(
-                &state.pool,
-                CLAIM_LEASE,
-                &busy_recipients,
-                state.clock.now(),
-            )
-            .await?
+            && let Some(mail) = claim_mail_with_timeout(state, &busy_recipients).await?
         {
             busy_recipients.push(mail.recipient.clone());
             deliveries.spawn(state.tasks.track_future(deliver_mail(state.clone(), mail)));
@@ -135,6 +129,16 @@ async fn run_deliveries(
             () = state.mailer.wake_signal.notified() => {}
         }
     }
+}
+
+/// Without a timeout, a silent database connection would block the worker permanently.
+async fn claim_mail_with_timeout(
+    state: &AppState,
+    busy_recipients: &[String],
+) -> anyhow::Result<Option<QueuedMail>> {
+    let claim =
+        queue::claim_next_mail(&state.pool, CLAIM_LEASE, busy_recipients, state.clock.now());
+    Ok(tokio::time::timeout(state.config.request_timeout, claim).await??)
 }
 
 async fn deliver_mail(state: AppState, mail: QueuedMail) -> sqlx::Result<String> {
