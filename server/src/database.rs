@@ -63,6 +63,7 @@ pub fn build_pool(options: PgConnectOptions, request_timeout: Duration) -> PgPoo
             })
         })
         // SQLx's own ping on release has no timeout, so a silent connection would keep its slot.
+        // It still does if it goes silent between this ping and that one.
         .after_release(|connection, _| {
             Box::pin(async move { ping_with_timeout(connection).await.map(|()| true) })
         })
