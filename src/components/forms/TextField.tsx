@@ -1,7 +1,9 @@
 import {useContext, useEffect, useRef, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {sizes} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/theme';
+import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
 import {TextLink} from '../common/TextLink';
@@ -15,6 +17,11 @@ export interface TextFieldProps extends TextInputProps {
   isLabelHidden?: boolean;
   labelLink?: {label: string; onPress: () => void};
   icon?: IconName;
+  /** Fixed text before the value, such as a currency symbol. */
+  prefix?: string;
+  button?: {icon: IconName; label: string; onPress: () => void};
+  /** Lowers the box to fit in a list row. The parent sets its width. */
+  isCompact?: boolean;
   /** Hides the text and adds a button that reveals it. */
   isPassword?: boolean;
   hint?: string;
@@ -32,6 +39,9 @@ export function TextField({
   isLabelHidden,
   labelLink,
   icon,
+  prefix,
+  button,
+  isCompact,
   isPassword = false,
   hint,
   error,
@@ -68,10 +78,16 @@ export function TextField({
         ref={fieldRef}
         style={[
           fieldStyles.frame,
+          isCompact && styles.compactFrame,
           isFocused && fieldStyles.focusedFrame,
           Boolean(error) && fieldStyles.invalidFrame,
         ]}>
         {icon && <Icon name={icon} color={colors.onSurfaceVariant} />}
+        {Boolean(prefix) && (
+          <AppText aria-hidden style={styles.prefix}>
+            {prefix}
+          </AppText>
+        )}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.onSurfaceVariant}
@@ -82,6 +98,7 @@ export function TextField({
           {...inputProps}
           style={[
             fieldStyles.value,
+            isCompact && styles.compactValue,
             inputProps.multiline && styles.multiline,
             style,
           ]}
@@ -94,6 +111,7 @@ export function TextField({
             onBlur?.(event);
           }}
         />
+        {button && <IconButton {...button} style={styles.button} />}
         {isPassword && (
           <IconButton
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
@@ -101,7 +119,7 @@ export function TextField({
               isRevealed ? t('common.hidePassword') : t('common.showPassword')
             }
             onPress={() => setIsRevealed(!isRevealed)}
-            style={styles.revealButton}
+            style={styles.button}
           />
         )}
       </View>
@@ -120,5 +138,8 @@ const styles = StyleSheet.create({
   labelLink: {marginVertical: -13},
   // Longer text scrolls inside the field, so that the caret stays above the keyboard.
   multiline: {minHeight: 76, maxHeight: 140, textAlignVertical: 'top'},
-  revealButton: {marginHorizontal: -10},
+  compactFrame: {minHeight: sizes.touchTarget},
+  compactValue: {paddingVertical: 9},
+  prefix: {marginEnd: -10},
+  button: {marginHorizontal: -10},
 });

@@ -34,6 +34,7 @@ export const transactionForm = {
 };
 
 export const amountInput = {
+  changeSign: 'Switch plus and minus for {{label}}',
   readAs: 'Read as {{amount}}',
   errors: {
     not_a_number: 'Enter a number, like {{example}}.',

@@ -6,6 +6,7 @@ import {
   DashboardLists,
   type DashboardListsProps,
 } from '../../components/dashboard/DashboardLists';
+import {DashboardTileRow} from '../../components/dashboard/DashboardTile';
 import {Notice} from '../../components/feedback/Notice';
 import {QueryPlaceholder} from '../../components/feedback/QueryPlaceholder';
 import {Screen} from '../../components/layout/Screen';
@@ -16,6 +17,8 @@ import type {QueryState} from '../../hooks/useQueryState';
 interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
   query: QueryState<DashboardView>;
   schoolName: string | undefined;
+  /** The `DashboardTile`s of the features that the school has set up. */
+  tiles?: ReactNode;
   outboxNotices: ReactNode;
   addButton: ReactNode;
   onOpenPending: () => void;
@@ -25,6 +28,7 @@ interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
 export function DashboardScreen({
   query,
   schoolName,
+  tiles,
   outboxNotices,
   addButton,
   onOpenPending,
@@ -46,6 +50,7 @@ export function DashboardScreen({
             onOpenPending={onOpenPending}
           />
         }>
+        <DashboardTileRow>{tiles}</DashboardTileRow>
         {outboxNotices}
         {dashboard && dashboard.rejected_count > 0 && (
           <Notice
