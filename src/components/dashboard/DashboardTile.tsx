@@ -61,13 +61,13 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.cardGap,
     // Cancels the parent's gap, which each tile's own margin restores.
-    marginBottom: -spacing.cardGap,
+    marginBottom: -spacing.formGap,
   },
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
     paddingVertical: 12,
-    marginBottom: spacing.cardGap,
+    marginBottom: spacing.formGap,
   },
   fullWidth: {flexBasis: '100%'},
   titleRow: {
