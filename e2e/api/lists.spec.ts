@@ -70,7 +70,7 @@ test("the approval queue's counts ignore its creator filter", async ({
   otherStaff,
   pending,
 }) => {
-  await otherStaff.createTransaction();
+  await otherStaff.createTransaction({description: 'Reeds'});
 
   expect(
     await admin.get(`/approvals?created_by=${pending.created_by}`),
