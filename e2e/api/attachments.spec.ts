@@ -123,5 +123,15 @@ test('a removed attachment returns 404', async ({staff, draft}) => {
   });
 
   await expectError(staff.get(`/media/${media_public_id}`), 404, 'not_found');
-  await expectError(staff.delete(path), 404, 'not_found');
+});
+
+test('a repeated removal succeeds and changes nothing', async ({
+  staff,
+  draft,
+}) => {
+  const {id} = await uploadFile(staff, draft);
+  const path = `/transactions/${draft.id}/attachments/${id}`;
+  const first = await staff.delete(path);
+
+  expect(await staff.delete(path)).toEqual(first);
 });

@@ -50,7 +50,7 @@ const outboxSlice = createSlice({
       state.retryCodes[payload.clientId] = payload.code;
     },
     writeSettled(state, {payload: clientId}: PayloadAction<string>) {
-      delete state.retryCodes[clientId];
+      state.retryCodes[clientId] = undefined;
     },
     uploadProgressed(state, {payload}: PayloadAction<UploadProgress | null>) {
       state.upload = payload;
