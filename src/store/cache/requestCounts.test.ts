@@ -36,6 +36,7 @@ describe('a launch', () => {
       'GET /dashboard',
       'GET /payment-methods',
       'GET /settings',
+      'GET /settings/utc-offset',
       'GET /transaction-templates',
       'GET /transactions',
       'POST /auth/refresh',

@@ -21,10 +21,16 @@ async function renderOnLinkedPhone<Result>(
   pendingCount: number,
   useHook: (oldest: Transaction) => Result,
 ) {
+  // The previous test's fake clock would date these transactions in the future.
+  jest.useRealTimers();
   const server = createTestServer();
   const addPending = () => {
     server.advanceClock(1000);
-    return server.addTransaction(server.staff, {date: '2020-01-01'});
+    return server.addTransaction(server.staff, {
+      date: '2020-01-01',
+      // Equal amounts would be possible duplicates, whose review refetches the queue.
+      amount_minor: server.state.transactions.length + 1,
+    });
   };
   const oldest = addPending();
   const transactions = [
