@@ -139,3 +139,22 @@ test('a new status is announced to screen readers', async () => {
 
   expect(announceForAccessibility).toHaveBeenCalledWith('Rejected');
 });
+
+test("deleting another user's transaction succeeds when retried after a lost response", async () => {
+  const server = createTestServer();
+  const {id} = server.addTransaction(server.staff);
+  server.requestAs(server.admin, 'POST', `/transactions/${id}/approve`);
+  const {platform} = await openOnlyTransaction('admin', server);
+  platform.network.failNextRequest(
+    'lose_response',
+    'DELETE /transactions/{id}',
+  );
+  await pressButton('More actions');
+  fireEvent.press(await screen.findByText('Delete'));
+  await pressButton('Delete');
+  await screen.findByText(/Check your network/);
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Entry deleted')).toBeOnTheScreen();
+});

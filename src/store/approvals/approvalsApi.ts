@@ -112,6 +112,8 @@ export const approvalsApi = baseApi.injectEndpoints({
         pathParams: {id},
         params: {expected_status},
         data: {reason},
+        // A transaction is deleted at most once, so every later attempt is a retry.
+        headers: {'Idempotency-Key': `delete-${id}`},
       }),
       onQueryStarted: cacheOutcome,
     }),
