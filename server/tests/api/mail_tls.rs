@@ -8,7 +8,6 @@ use sqlx::{ConnectOptions, PgPool};
 use tempfile::NamedTempFile;
 use tokio::process::Command;
 use tokio_rustls::rustls::ServerConfig;
-use tokio_rustls::rustls::crypto::ring::default_provider;
 
 use crate::identity::request_reset;
 use crate::support::{SmtpServer, TestApp, build_environment};
@@ -18,9 +17,7 @@ async fn start_tls_server() -> (SmtpServer, NamedTempFile) {
     let key = rcgen::generate_simple_self_signed(["127.0.0.1".to_owned()]).unwrap();
     let certificate_file = NamedTempFile::new().unwrap();
     std::fs::write(&certificate_file, key.cert.pem()).unwrap();
-    let config = ServerConfig::builder_with_provider(Arc::new(default_provider()))
-        .with_safe_default_protocol_versions()
-        .unwrap()
+    let config = ServerConfig::builder()
         .with_no_client_auth()
         .with_single_cert(
             vec![key.cert.into()],
