@@ -10,7 +10,7 @@ import {
   openSettingsRow,
   submitPasswordChange,
 } from '../pages/settings';
-import {signIn} from '../pages/signIn';
+import {signIn, submitSignInForm} from '../pages/signIn';
 import {startTransaction} from '../pages/transactionForm';
 import {addVirtualAuthenticator, setDeviceSetting} from '../support/device';
 import {setOffline} from '../support/network';
@@ -58,7 +58,8 @@ test('sign-out with an unsent transaction', async ({page}) => {
 });
 
 test('settings with an open deletion request', async ({page}) => {
-  await signIn(page, DEMO_USERS.nora);
+  await page.goto('/');
+  await submitSignInForm(page, DEMO_USERS.nora);
   await expect(getButton(page, 'Keep my account')).toBeVisible();
   await captureScreen(page, 'settings/cancel-deletion');
 

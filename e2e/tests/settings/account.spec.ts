@@ -8,7 +8,7 @@ import {
   openProfile,
   openSettingsRow,
 } from '../../pages/settings';
-import {signIn} from '../../pages/signIn';
+import {signIn, submitSignInForm} from '../../pages/signIn';
 import {expect, test} from '../../support/fixtures';
 import {setOffline} from '../../support/network';
 
@@ -37,7 +37,8 @@ test('a user cancels their open deletion request', async ({
   staff,
 }) => {
   await staff.post('/deletion-requests');
-  await signIn(page, staff);
+  await page.goto('/');
+  await submitSignInForm(page, staff);
 
   await completeSheet(page, 'Continue with deletion');
   await openSettingsRow(page, 'Cancel deletion request');
