@@ -53,7 +53,7 @@ test.describe('passkeys', () => {
   }) => {
     await submitPasskeyForm(page, staff.password);
 
-    await expect(getScreenText(page, /may already have one/)).toBeVisible();
+    await expect(getScreenText(page, /already has a passkey/)).toBeVisible();
     expect(await staff.get('/me/passkeys')).toHaveLength(1);
   });
 });
