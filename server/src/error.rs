@@ -42,6 +42,9 @@ pub enum ErrorCode {
     CategoryArchived,
     PaymentMethodArchived,
     TooManyAttachments,
+    TooManyStudents,
+    UnknownStudent,
+    StudentArchived,
     PeriodClosed,
     NameTaken,
     EmailTaken,
@@ -78,8 +81,8 @@ pub struct ErrorBody {
 #[derive(Clone, Debug, Serialize, ToSchema)]
 pub struct Conflict {
     pub field: String,
-    #[schema(required)]
-    pub current_value: Option<String>,
+    /// Has the JSON type of the field.
+    pub current_value: serde_json::Value,
     /// `null` if the author of the change is not recorded.
     #[schema(required)]
     pub changed_by_name: Option<String>,

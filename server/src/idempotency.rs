@@ -1,8 +1,8 @@
 //! Recognizes a write that a client repeats because it received no response.
 
 use axum::extract::FromRequestParts;
-use axum::http::HeaderValue;
 use axum::http::request::Parts;
+use axum::http::{HeaderValue, StatusCode};
 use serde::Serialize;
 use serde::de::DeserializeOwned;
 use sqlx::types::Json;
@@ -40,7 +40,24 @@ pub enum KeyUse {
     Replay,
 }
 
+impl KeyUse {
+    pub fn get_creation_status(&self) -> StatusCode {
+        match self {
+            Self::First => StatusCode::CREATED,
+            Self::Replay => StatusCode::OK,
+        }
+    }
+}
+
 impl IdempotencyKey {
+    /// Identifies a creation by the `client_id` in its body, even after its record is deleted.
+    pub fn from_client_id(resource: &str, client_id: Uuid) -> Self {
+        Self {
+            value: Some(format!("{resource}/{client_id}")),
+            scope: resource.to_owned(),
+        }
+    }
+
     pub fn with_scope(&self, scope: impl ToString) -> Self {
         Self {
             value: self.value.clone(),

@@ -24,7 +24,7 @@ impl<'a> RecordEdit<'a> {
 
     /// Records who changes `field` to `requested`, or fails if `current` is not `expected`.
     ///
-    /// Requesting the current value is never a conflict. `T` must serialize as a string or null.
+    /// Requesting the current value is never a conflict.
     pub async fn register_change<T: PartialEq + Serialize + Sync>(
         &mut self,
         field: &str,
@@ -36,10 +36,9 @@ impl<'a> RecordEdit<'a> {
             return Ok(());
         }
         if expected.as_ref().is_some_and(|value| value != current) {
-            let current_value = serde_json::to_value(current).map_err(ApiError::internal)?;
             return Err(ApiError::StaleState(Conflict {
                 field: field.to_owned(),
-                current_value: current_value.as_str().map(str::to_owned),
+                current_value: serde_json::to_value(current).map_err(ApiError::internal)?,
                 changed_by_name: self.find_editor_name(field).await?,
             }));
         }

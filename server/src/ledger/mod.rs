@@ -6,6 +6,8 @@ mod closings;
 mod currencies;
 mod dashboard;
 mod dates;
+mod lookup_parameters;
+pub mod month;
 mod names;
 mod ordering;
 pub mod pagination;
@@ -14,6 +16,7 @@ pub mod payment_methods;
 mod periods;
 mod reports;
 pub mod settings;
+pub mod students;
 mod templates;
 mod totals;
 mod transaction_totals;
@@ -32,6 +35,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(payment_methods::routes::build_router())
         .merge(reports::routes::build_router())
         .merge(settings::routes::build_router())
+        .merge(students::build_router())
         .merge(templates::routes::build_router())
         .merge(transaction_totals::routes::build_router())
         .merge(transactions::routes::build_router())

@@ -15,6 +15,24 @@ pub struct RecordVersion {
     pub version: i32,
 }
 
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize)]
+#[serde(rename_all = "snake_case")]
+pub enum Audience {
+    AllUsers,
+    Admins,
+    StaffMember(Uuid),
+}
+
+impl Audience {
+    fn includes_user(self, user: CurrentUser) -> bool {
+        match self {
+            Self::AllUsers => true,
+            Self::Admins => user.is_admin(),
+            Self::StaffMember(id) => user.id == id && !user.is_admin(),
+        }
+    }
+}
+
 /// The data that a database transaction changed.
 #[derive(Clone, Debug, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
@@ -26,6 +44,11 @@ pub enum Change {
     /// Built by `from_transactions`, which limits the length of `records`.
     NamedTransactions {
         created_by: Uuid,
+        records: Vec<RecordVersion>,
+    },
+    /// Built by `from_students`. If `records` is empty, any student may have changed.
+    Students {
+        audience: Audience,
         records: Vec<RecordVersion>,
     },
     Categories,
@@ -51,6 +74,14 @@ impl Change {
         }
     }
 
+    /// Names `records`, unless there are more than `MAX_NAMED_RECORD_COUNT`.
+    pub fn from_students(audience: Audience, mut records: Vec<RecordVersion>) -> Self {
+        if records.len() > MAX_NAMED_RECORD_COUNT {
+            records.clear();
+        }
+        Self::Students { audience, records }
+    }
+
     /// The topics that this change makes stale, among those that `viewer` may read.
     pub fn get_topics(&self, viewer: CurrentUser) -> Vec<LiveTopic> {
         match *self {
@@ -62,6 +93,10 @@ impl Change {
             Self::Transactions { .. } | Self::NamedTransactions { .. } | Self::Sessions { .. } => {
                 vec![]
             }
+            Self::Students { audience, .. } if audience.includes_user(viewer) => {
+                vec![LiveTopic::Students]
+            }
+            Self::Students { .. } => vec![],
             Self::Categories => vec![LiveTopic::Categories],
             Self::PaymentMethods => vec![LiveTopic::PaymentMethods],
             Self::Settings => vec![LiveTopic::Settings],
@@ -77,6 +112,7 @@ impl Change {
     pub fn list_records(&self) -> Vec<LiveRecord> {
         let (topic, records) = match self {
             Self::NamedTransactions { records, .. } => (LiveTopic::Transactions, records),
+            Self::Students { records, .. } => (LiveTopic::Students, records),
             _ => return vec![],
         };
         records

@@ -9,7 +9,7 @@ use sqlx::{Executor, PgPool};
 use tokio::sync::broadcast;
 use tokio::time::timeout;
 
-use super::change::{Change, NOTIFICATION_CHANNEL};
+use super::change::{Audience, Change, NOTIFICATION_CHANNEL};
 use super::messages::{LiveMessage, LiveTopic};
 use crate::database::build_listener_pool;
 use crate::identity::CurrentUser;
@@ -49,6 +49,7 @@ impl LiveEvent {
                 Change::Transactions {
                     created_by: viewer.id,
                 },
+                Change::from_students(Audience::AllUsers, Vec::new()),
                 Change::Categories,
                 Change::PaymentMethods,
                 Change::Settings,

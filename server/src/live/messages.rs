@@ -38,6 +38,7 @@ pub struct LiveRecord {
 #[serde(rename_all = "snake_case")]
 pub enum LiveTopic {
     Transactions,
+    Students,
     Categories,
     PaymentMethods,
     Settings,

@@ -7,7 +7,7 @@ mod messages;
 mod socket;
 mod socket_limits;
 
-pub use change::{Change, MAX_NAMED_RECORD_COUNT, RecordVersion, notify};
+pub use change::{Audience, Change, MAX_NAMED_RECORD_COUNT, RecordVersion, notify};
 pub use hub::{LiveHub, start_listener};
 pub use messages::{LiveAuthentication, LiveMessage};
 pub use socket::build_router;

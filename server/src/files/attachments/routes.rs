@@ -120,7 +120,7 @@ async fn delete_attachment(
         let change = FieldChange::from_removed_attachment(attachment_id);
         record_edit(&mut db_transaction, id, user.id, &[change]).await?;
     }
-    let detail = load_transaction_detail(&mut db_transaction, &user, id).await?;
+    let detail = load_transaction_detail(&mut db_transaction, &user, id, state.clock.now()).await?;
     db_transaction.commit().await?;
     Ok(Json(detail))
 }

@@ -31,7 +31,7 @@ pub fn write_csv(
 fn format_cell(cell: Cell<'_>) -> Cow<'_, str> {
     match cell {
         Cell::Text(text) if text.starts_with(FORMULA_PREFIXES) => format!("'{text}").into(),
-        Cell::Text(text) => text.into(),
+        Cell::Text(text) => text,
         Cell::Integer(integer) => integer.to_string().into(),
         Cell::Date(date) => date.to_string().into(),
         Cell::Amount(amount) => {

@@ -48,6 +48,7 @@ pub struct ReferenceData {
     pub categories: HashMap<Uuid, Category>,
     pub payment_method_names: HashMap<Uuid, String>,
     pub user_names: HashMap<Uuid, String>,
+    pub student_names: HashMap<Uuid, String>,
 }
 
 pub struct Receipt {

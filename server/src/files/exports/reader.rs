@@ -11,6 +11,7 @@ use crate::ledger::categories::queries::list_categories;
 use crate::ledger::pagination::PageRequest;
 use crate::ledger::payment_methods::queries::list_payment_methods;
 use crate::ledger::settings::queries::load_settings;
+use crate::ledger::students::queries::load_student_names;
 use crate::ledger::transactions::filter::TransactionFilter;
 use crate::ledger::transactions::queries::list_transactions;
 
@@ -42,6 +43,7 @@ impl SnapshotReader {
                 .into_iter()
                 .map(|method| (method.id, method.name))
                 .collect(),
+            student_names: load_student_names(&mut self.snapshot).await?,
             user_names: load_user_names(&mut self.snapshot).await?,
         })
     }

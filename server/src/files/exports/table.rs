@@ -1,11 +1,13 @@
 //! The columns that every export format shares.
 
+use std::borrow::Cow;
+
 use chrono::NaiveDate;
 
 use super::models::ReferenceData;
 use crate::ledger::transactions::models::{Transaction, TransactionStatus, TransactionType};
 
-const COLUMN_COUNT: usize = 13;
+const COLUMN_COUNT: usize = 14;
 
 /// Each column's title and its width in a workbook, in characters.
 pub const COLUMNS: [(&str, u8); COLUMN_COUNT] = [
@@ -22,6 +24,7 @@ pub const COLUMNS: [(&str, u8); COLUMN_COUNT] = [
     ("Reviewed by", 20),
     ("Review note", 32),
     ("Receipts", 12),
+    ("Students", 32),
 ];
 
 #[derive(Clone, Copy)]
@@ -38,10 +41,16 @@ impl Amount {
 }
 
 pub enum Cell<'a> {
-    Text(&'a str),
+    Text(Cow<'a, str>),
     Integer(i32),
     Date(NaiveDate),
     Amount(Amount),
+}
+
+impl<'a> Cell<'a> {
+    pub fn from_text(text: impl Into<Cow<'a, str>>) -> Self {
+        Self::Text(text.into())
+    }
 }
 
 /// Returns the cells of `transaction` in the order of [`COLUMNS`].
@@ -53,23 +62,29 @@ pub fn build_row<'a>(
     let reviewer_name = transaction
         .reviewed_by
         .map(|id| references.user_names[&id].as_str());
+    let student_names: Vec<&str> = values
+        .allocations
+        .iter()
+        .map(|allocation| references.student_names[&allocation.student_id].as_str())
+        .collect();
     [
         Cell::Integer(transaction.number),
         Cell::Date(values.date),
-        Cell::Text(get_type_label(values.r#type)),
-        Cell::Text(&references.categories[&values.category_id].name),
-        Cell::Text(&references.payment_method_names[&values.payment_method_id]),
-        Cell::Text(values.description.as_deref().unwrap_or_default()),
+        Cell::from_text(get_type_label(values.r#type)),
+        Cell::from_text(&references.categories[&values.category_id].name),
+        Cell::from_text(&references.payment_method_names[&values.payment_method_id]),
+        Cell::from_text(values.description.as_deref().unwrap_or_default()),
         Cell::Amount(Amount {
             minor_units: values.amount_minor,
             exponent: transaction.currency_exponent,
         }),
-        Cell::Text(&transaction.currency),
-        Cell::Text(get_status_label(transaction.status)),
-        Cell::Text(&transaction.created_by_name),
-        Cell::Text(reviewer_name.unwrap_or_default()),
-        Cell::Text(transaction.review_note.as_deref().unwrap_or_default()),
+        Cell::from_text(&transaction.currency),
+        Cell::from_text(get_status_label(transaction.status)),
+        Cell::from_text(&transaction.created_by_name),
+        Cell::from_text(reviewer_name.unwrap_or_default()),
+        Cell::from_text(transaction.review_note.as_deref().unwrap_or_default()),
         Cell::Integer(transaction.attachment_count.into()),
+        Cell::from_text(student_names.join(", ")),
     ]
 }
 

@@ -61,6 +61,8 @@ pub struct Category {
     pub color: CategoryColor,
     pub archived: bool,
     pub sort: i32,
+    /// Whether the app offers allocations to students. Always `false` for an expense category.
+    pub is_student_fee: bool,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -72,6 +74,8 @@ pub struct CreateCategoryRequest {
     pub icon: CategoryIcon,
     #[serde(default)]
     pub color: CategoryColor,
+    #[serde(default)]
+    pub is_student_fee: bool,
 }
 
 /// Changing a field whose value is not `expected_<field>` returns 409 `stale_state`.
@@ -85,6 +89,8 @@ pub struct UpdateCategoryRequest {
     pub color: Option<CategoryColor>,
     #[schema(nullable = false)]
     pub archived: Option<bool>,
+    #[schema(nullable = false)]
+    pub is_student_fee: Option<bool>,
     #[schema(nullable = false)]
     pub expected_name: Option<String>,
     #[schema(nullable = false)]

@@ -7,7 +7,8 @@ use crate::ledger::transactions::models::TransactionType;
 pub async fn list_categories(executor: impl PgExecutor<'_>) -> sqlx::Result<Vec<Category>> {
     sqlx::query_as!(
         Category,
-        r#"SELECT id, name, type AS "type: _", icon AS "icon: _", color AS "color: _", archived, sort
+        r#"SELECT id, name, type AS "type: _", icon AS "icon: _", color AS "color: _", archived, sort,
+            is_student_fee
         FROM categories
         ORDER BY type, sort"#
     )
@@ -29,13 +30,15 @@ pub async fn insert_category(
 ) -> sqlx::Result<Category> {
     sqlx::query_as!(
         Category,
-        r#"INSERT INTO categories (name, type, icon, color, sort)
-        SELECT $1, $2, $3, $4, coalesce(max(sort), 0) + 1 FROM categories WHERE type = $2
-        RETURNING id, name, type AS "type: _", icon AS "icon: _", color AS "color: _", archived, sort"#,
+        r#"INSERT INTO categories (name, type, icon, color, is_student_fee, sort)
+        SELECT $1, $2, $3, $4, $5, coalesce(max(sort), 0) + 1 FROM categories WHERE type = $2
+        RETURNING id, name, type AS "type: _", icon AS "icon: _", color AS "color: _", archived, sort,
+            is_student_fee"#,
         request.name,
         request.r#type as _,
         request.icon as _,
         request.color as _,
+        request.is_student_fee && request.r#type == TransactionType::Income,
     )
     .fetch_one(connection)
     .await
@@ -49,13 +52,15 @@ pub async fn update_category(
     sqlx::query!(
         "UPDATE categories
         SET name = coalesce($2, name), icon = coalesce($3, icon), color = coalesce($4, color),
-            archived = coalesce($5, archived)
+            archived = coalesce($5, archived),
+            is_student_fee = coalesce($6, is_student_fee) AND type = 'income'
         WHERE id = $1",
         id,
         request.name,
         request.icon as _,
         request.color as _,
         request.archived,
+        request.is_student_fee,
     )
     .execute(connection)
     .await?;
@@ -95,7 +100,8 @@ pub async fn find_category(
 ) -> sqlx::Result<Option<Category>> {
     sqlx::query_as!(
         Category,
-        r#"SELECT id, name, type AS "type: _", icon AS "icon: _", color AS "color: _", archived, sort
+        r#"SELECT id, name, type AS "type: _", icon AS "icon: _", color AS "color: _", archived, sort,
+            is_student_fee
         FROM categories
         WHERE id = $1"#,
         id,

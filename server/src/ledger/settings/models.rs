@@ -4,6 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::ledger::month::Month;
 use crate::ledger::partial_update::deserialize_nullable;
 
 #[derive(Clone, Copy, Serialize, ToSchema)]
@@ -26,12 +27,18 @@ pub struct Settings {
     #[schema(required)]
     pub closed_through_date: Option<NaiveDate>,
     pub setup_completed: bool,
+    /// The months in which no monthly fee is due, in ascending order.
+    pub fee_free_months: Vec<Month>,
 }
 
 impl Settings {
     /// Returns the current date in the school's time zone.
     pub fn get_today(&self, now: DateTime<Utc>) -> NaiveDate {
         now.with_timezone(&self.time_zone).date_naive()
+    }
+
+    pub fn get_current_month(&self, now: DateTime<Utc>) -> Month {
+        Month::from_date(self.get_today(now))
     }
 
     pub fn check_period_is_open(&self, date: NaiveDate) -> ApiResult<()> {
@@ -63,6 +70,10 @@ pub struct UpdateSettingsRequest {
     /// A past date. `null` or an earlier date reopens a closed period.
     #[serde(default, deserialize_with = "deserialize_nullable")]
     pub closed_through_date: Option<Option<NaiveDate>>,
+    #[schema(nullable = false)]
+    pub fee_free_months: Option<Vec<Month>>,
+    #[schema(nullable = false)]
+    pub expected_fee_free_months: Option<Vec<Month>>,
     #[schema(nullable = false)]
     pub expected_school_name: Option<String>,
     #[schema(nullable = false)]

@@ -1,12 +1,13 @@
 use sqlx::{PgConnection, PgExecutor};
 
 use super::models::{Settings, WeekStart};
+use crate::ledger::month::Month;
 
 pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settings> {
     let row = sqlx::query!(
-        "SELECT school_name, currency, currency_exponent, time_zone, closed_through_date,
-            setup_completed
-        FROM settings"
+        r#"SELECT school_name, currency, currency_exponent, time_zone, closed_through_date,
+            setup_completed, fee_free_months AS "fee_free_months: Vec<Month>"
+        FROM settings"#
     )
     .fetch_one(executor)
     .await?;
@@ -18,6 +19,7 @@ pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settin
         week_start: WeekStart::Mon,
         closed_through_date: row.closed_through_date,
         setup_completed: row.setup_completed,
+        fee_free_months: row.fee_free_months,
     })
 }
 
@@ -45,13 +47,14 @@ pub async fn save_settings(connection: &mut PgConnection, settings: &Settings) -
     sqlx::query!(
         "UPDATE settings
         SET school_name = $1, currency = $2, currency_exponent = $3, time_zone = $4,
-            closed_through_date = $5, setup_completed = $6",
+            closed_through_date = $5, setup_completed = $6, fee_free_months = $7",
         settings.school_name,
         settings.currency,
         settings.currency_exponent,
         settings.time_zone.name(),
         settings.closed_through_date,
         settings.setup_completed,
+        &settings.fee_free_months as _,
     )
     .execute(connection)
     .await?;

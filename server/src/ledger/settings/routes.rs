@@ -14,6 +14,7 @@ use crate::identity::{AdminUser, CurrentUser};
 use crate::ledger::closings::queries::insert_closing_event;
 use crate::ledger::currencies::{Currency, list_current_currencies, register_currency};
 use crate::ledger::dates::check_ledger_date;
+use crate::ledger::students::enrollments::queries::end_enrollments;
 use crate::live::{self, Change};
 use crate::stale_state::RecordEdit;
 use crate::state::AppState;
@@ -128,6 +129,13 @@ async fn register_changes(
     )
     .await?;
     edit.register_change(
+        "fee_free_months",
+        &current.fee_free_months,
+        &request.expected_fee_free_months,
+        &request.fee_free_months,
+    )
+    .await?;
+    edit.register_change(
         "time_zone",
         &current.time_zone,
         &request.expected_time_zone,
@@ -155,7 +163,15 @@ async fn apply_update(
     }
     if let Some(code) = request.currency {
         settings.currency_exponent = register_currency(connection, &code).await?;
+        if code != settings.currency {
+            end_enrollments(connection, None, settings.get_current_month(now)).await?;
+        }
         settings.currency = code;
+    }
+    if let Some(mut months) = request.fee_free_months {
+        months.sort();
+        months.dedup();
+        settings.fee_free_months = months;
     }
     if let Some(time_zone) = request.time_zone {
         settings.time_zone = time_zone;

@@ -10,6 +10,7 @@ use super::values::CreateTransactionRequest;
 use crate::error::ApiResult;
 use crate::identity::CurrentUser;
 use crate::ledger::settings::queries::lock_settings_for_share;
+use crate::ledger::students::changes::publish_balances;
 use crate::live::{self, Change, RecordVersion};
 
 pub enum Creation {
@@ -53,6 +54,8 @@ async fn validate_and_insert(
         settings.check_period_is_open(values.date)?;
     }
 
+    // Every write locks students before the transaction counter.
+    publish_balances(&mut db_transaction, &values.list_student_ids()).await?;
     let transaction = NewTransaction {
         created_by: user.id,
         client_id,

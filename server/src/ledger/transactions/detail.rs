@@ -1,3 +1,4 @@
+use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -6,12 +7,14 @@ use super::models::TransactionDetail;
 use super::queries;
 use crate::error::{ApiError, ApiResult};
 use crate::identity::{CurrentUser, Role};
+use crate::ledger::students::queries::list_students;
 
 /// Loads a transaction as `user` may see it. For staff, another user's id is `NotFound`.
 pub async fn load_transaction_detail(
     connection: &mut PgConnection,
     user: &CurrentUser,
     id: Uuid,
+    now: DateTime<Utc>,
 ) -> ApiResult<TransactionDetail> {
     let transaction = queries::find_transaction(connection, id)
         .await?
@@ -28,7 +31,9 @@ pub async fn load_transaction_detail(
             .remove(&id),
         Role::Staff => None,
     };
+    let student_ids = transaction.values.list_student_ids();
     Ok(TransactionDetail {
+        students: list_students(connection, user, Some(&student_ids), now).await?,
         transaction,
         attachments,
         status_events,

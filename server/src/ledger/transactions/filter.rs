@@ -35,8 +35,8 @@ pub fn can_access_transaction(user: &CurrentUser, created_by: Uuid) -> bool {
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct FilterParameters {
-    /// Words that are each part of the description or the category's name (ignoring case and
-    /// accents), an amount, or `#` and a number.
+    /// Words that are each part of the description, the category's name or a student's name
+    /// (ignoring case and accents), an amount, or `#` and a number.
     #[param(max_length = 200)]
     pub q: Option<String>,
     /// The first date to include.
@@ -50,6 +50,8 @@ pub struct FilterParameters {
     pub status: Option<TransactionStatus>,
     pub payment_method: Option<Uuid>,
     pub created_by: Option<Uuid>,
+    /// A student in `allocations`.
+    pub student: Option<Uuid>,
     pub currency: Option<String>,
 }
 
@@ -70,6 +72,7 @@ struct Conditions {
     payment_method_id: Option<Uuid>,
     currency: Option<String>,
     created_by: Option<Uuid>,
+    student_id: Option<Uuid>,
     excluded_creator: Option<Uuid>,
     search_term: Option<SearchTerm>,
 }
@@ -111,6 +114,7 @@ impl TransactionFilter {
             payment_method_id: parameters.payment_method,
             currency: parameters.currency,
             created_by: parameters.created_by,
+            student_id: parameters.student,
             excluded_creator: None,
             search_term,
         };
@@ -173,6 +177,10 @@ impl TransactionFilter {
         push_condition(query, "currency =", conditions.currency.as_ref());
         push_condition(query, "created_by =", conditions.created_by);
         push_condition(query, "created_by <>", conditions.excluded_creator);
+        if let Some(student_id) = conditions.student_id {
+            query.push(" AND id IN (SELECT transaction_id FROM allocations WHERE student_id = ");
+            query.push_bind(student_id).push(")");
+        }
     }
 
     fn push_status_condition(&self, query: &mut QueryBuilder<Postgres>) {

@@ -3,27 +3,20 @@
 use std::collections::HashMap;
 
 use axum::extract::State;
-use serde::{Deserialize, Serialize};
+use serde::Serialize;
 use sqlx::PgConnection;
-use utoipa::{IntoParams, ToSchema};
+use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::filter::can_access_transaction;
 use super::models::{Attachment, PossibleDuplicate, Transaction};
 use super::queries::{build_select_query, find_possible_duplicates};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::{Json, Query};
 use crate::identity::CurrentUser;
-use crate::live::MAX_NAMED_RECORD_COUNT;
+use crate::ledger::lookup_parameters::LookupParameters;
 use crate::state::AppState;
-
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-struct LookupParameters {
-    /// 1 to 100 transaction ids, separated by commas.
-    ids: String,
-}
 
 /// A transaction with every field that any list shows.
 #[derive(Serialize, ToSchema)]
@@ -53,7 +46,7 @@ async fn look_up_transactions(
     user: CurrentUser,
     Query(parameters): Query<LookupParameters>,
 ) -> ApiResult<Json<Vec<TransactionRecord>>> {
-    let ids = parse_ids(&parameters.ids)?;
+    let ids = parameters.parse_ids()?;
     let mut connection = state.pool.acquire().await?;
     let mut query = build_select_query();
     query.push(" WHERE id = ANY(").push_bind(&ids);
@@ -124,15 +117,4 @@ async fn list_attachments_by_transaction(
             .push(attachment);
     }
     Ok(attachments)
-}
-
-fn parse_ids(text: &str) -> ApiResult<Vec<Uuid>> {
-    let ids: Result<Vec<Uuid>, _> = text.split(',').map(Uuid::parse_str).collect();
-    ids.ok()
-        .filter(|ids| ids.len() <= MAX_NAMED_RECORD_COUNT)
-        .ok_or_else(|| {
-            let message =
-                format!("ids must be 1 to {MAX_NAMED_RECORD_COUNT} comma-separated UUIDs");
-            ApiError::invalid_value("ids", message)
-        })
 }

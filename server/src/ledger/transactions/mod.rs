@@ -1,3 +1,4 @@
+pub mod allocations;
 mod creation;
 pub mod detail;
 pub mod edits;

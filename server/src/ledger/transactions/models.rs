@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use super::edits::TransactionEdit;
 use super::values::TransactionValues;
+use crate::ledger::students::models::Student;
 
 #[derive(
     Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
@@ -85,7 +86,8 @@ pub struct StatusEvent {
     pub edits: Option<Json<Vec<TransactionEdit>>>,
 }
 
-/// Another pending or approved transaction with the same type, amount, date, category and description.
+/// Another pending or approved transaction with the same type, amount and date, and either the same
+/// student or the same category and description.
 #[derive(Serialize, ToSchema)]
 pub struct PossibleDuplicate {
     pub id: Uuid,
@@ -105,6 +107,9 @@ pub struct TransactionDetail {
     /// Always `null` for staff.
     #[schema(required)]
     pub possible_duplicate: Option<PossibleDuplicate>,
+    /// The students in `allocations`, with their current balances. Absent if there are none.
+    #[serde(skip_serializing_if = "Vec::is_empty")]
+    pub students: Vec<Student>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -154,4 +159,5 @@ pub struct LockedTransaction {
     pub date: NaiveDate,
     pub created_by: Uuid,
     pub creator_is_active: bool,
+    pub student_ids: Vec<Uuid>,
 }

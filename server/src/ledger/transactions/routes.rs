@@ -72,7 +72,7 @@ async fn create_transaction(
         Creation::Inserted(id) => (StatusCode::CREATED, id),
         Creation::Replayed(id) => (StatusCode::OK, id),
     };
-    let detail = load_transaction_detail(&mut connection, &user, id).await?;
+    let detail = load_transaction_detail(&mut connection, &user, id, state.clock.now()).await?;
     Ok((status_code, Json(detail)))
 }
 
@@ -89,7 +89,7 @@ async fn get_transaction(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<TransactionDetail>> {
     let mut connection = state.pool.acquire().await?;
-    let detail = load_transaction_detail(&mut connection, &user, id).await?;
+    let detail = load_transaction_detail(&mut connection, &user, id, state.clock.now()).await?;
     Ok(Json(detail))
 }
 
@@ -136,7 +136,7 @@ async fn update_transaction(
         let changes = current.values.list_changes(&values);
         record_edit(&mut db_transaction, id, user.id, &changes).await?;
     }
-    let detail = load_transaction_detail(&mut db_transaction, &user, id).await?;
+    let detail = load_transaction_detail(&mut db_transaction, &user, id, state.clock.now()).await?;
     db_transaction.commit().await?;
     Ok(Json(detail))
 }

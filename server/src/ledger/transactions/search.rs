@@ -1,5 +1,5 @@
-//! Interprets the `q` parameter. A transaction matches if each word is part of its description or
-//! its category's name, or if the whole of `q` is its amount or its number.
+//! Interprets the `q` parameter. A transaction matches if each word is part of its description,
+//! its category's name or a student's name, or if the whole of `q` is its amount or its number.
 
 use sqlx::{PgExecutor, Postgres, QueryBuilder};
 use uuid::Uuid;
@@ -27,6 +27,8 @@ struct SearchWord {
     pattern: String,
     /// The categories whose name matches `pattern`.
     category_ids: Vec<Uuid>,
+    /// The students whose name matches `pattern`.
+    student_ids: Vec<Uuid>,
 }
 
 impl SearchTerm {
@@ -70,6 +72,10 @@ impl SearchWord {
             query.push(" OR category_id = ANY(");
             query.push_bind(&self.category_ids).push(")");
         }
+        if !self.student_ids.is_empty() {
+            query.push(" OR student_ids && (SELECT ");
+            query.push_bind(&self.student_ids).push(")");
+        }
         query.push(")");
     }
 }
@@ -93,7 +99,8 @@ pub async fn load_search_term(
     let words = sqlx::query_as!(
         SearchWord,
         r#"SELECT DISTINCT ON (pattern) word AS "text!", pattern AS "pattern!",
-            ARRAY(SELECT id FROM categories WHERE search_text LIKE pattern) AS "category_ids!"
+            ARRAY(SELECT id FROM categories WHERE search_text LIKE pattern) AS "category_ids!",
+            ARRAY(SELECT id FROM students WHERE search_text LIKE pattern) AS "student_ids!"
         FROM unnest((SELECT $1::text[])) AS word, build_search_pattern(word) AS pattern
         WHERE pattern IS NOT NULL"#,
         &texts,

@@ -1,7 +1,6 @@
 //! The routes that change only a transaction's status.
 
 use axum::extract::State;
-use sqlx::PgPool;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
@@ -49,7 +48,7 @@ async fn submit_transaction(
         expected_values: body.and_then(|Json(request)| request.expected_values),
         ..WriteRequest::new(id, Action::Submit)
     };
-    change_status(&state.pool, &user, write).await
+    change_status(&state, &user, write).await
 }
 
 /// Returns the caller's pending transaction to draft.
@@ -73,7 +72,7 @@ async fn withdraw_transaction(
         expected_values: body.and_then(|Json(request)| request.expected_values),
         ..WriteRequest::new(id, Action::Withdraw)
     };
-    change_status(&state.pool, &user, write).await
+    change_status(&state, &user, write).await
 }
 
 /// Approves another user's pending transaction.
@@ -94,7 +93,7 @@ async fn approve_transaction(
     body: Option<Json<ReviewRequest>>,
 ) -> ApiResult<Json<TransactionDetail>> {
     let write = build_review(id, Action::Approve, idempotency_key, body)?;
-    change_status(&state.pool, &admin, write).await
+    change_status(&state, &admin, write).await
 }
 
 /// Rejects another user's pending transaction.
@@ -115,7 +114,7 @@ async fn reject_transaction(
     body: Option<Json<ReviewRequest>>,
 ) -> ApiResult<Json<TransactionDetail>> {
     let write = build_review(id, Action::Reject, idempotency_key, body)?;
-    change_status(&state.pool, &admin, write).await
+    change_status(&state, &admin, write).await
 }
 
 /// Moves a transaction to the deleted status. Its history and attachments are kept.
@@ -146,7 +145,7 @@ async fn delete_transaction(
         note: parse_free_text("reason", request.reason.as_deref())?,
         ..WriteRequest::new(id, Action::Delete)
     };
-    change_status(&state.pool, &user, write).await
+    change_status(&state, &user, write).await
 }
 
 fn build_review(
@@ -165,17 +164,17 @@ fn build_review(
 }
 
 async fn change_status(
-    pool: &PgPool,
+    state: &AppState,
     user: &CurrentUser,
     write: WriteRequest,
 ) -> ApiResult<Json<TransactionDetail>> {
     let id = write.transaction_id;
-    let mut db_transaction = pool.begin().await?;
+    let mut db_transaction = state.pool.begin().await?;
     if let WriteStart::Permitted(transition) = begin_write(&mut db_transaction, user, write).await?
     {
         apply_transition(&mut db_transaction, transition).await?;
     }
-    let detail = load_transaction_detail(&mut db_transaction, user, id).await?;
+    let detail = load_transaction_detail(&mut db_transaction, user, id, state.clock.now()).await?;
     db_transaction.commit().await?;
     Ok(Json(detail))
 }

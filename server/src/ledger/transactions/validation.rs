@@ -2,6 +2,7 @@ use chrono::{DateTime, Days, NaiveDate, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::allocations::{check_allocations, check_students_exist};
 use super::models::TransactionType;
 use super::values::{CreateTransactionRequest, TransactionValues, UpdateTransactionRequest};
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -32,6 +33,7 @@ pub(super) async fn validate_creation(
     check_date(settings, values.date, now)?;
     check_category(connection, values.category_id, values.r#type).await?;
     check_payment_method(connection, values.payment_method_id).await?;
+    check_students_exist(connection, &values).await?;
     Ok(values)
 }
 
@@ -53,6 +55,7 @@ pub(super) async fn validate_update(
     if values.payment_method_id != current.payment_method_id {
         check_payment_method(connection, values.payment_method_id).await?;
     }
+    check_students_exist(connection, &values).await?;
     Ok(values)
 }
 
@@ -63,19 +66,21 @@ pub fn parse_free_text(field: &'static str, text: Option<&str>) -> ApiResult<Opt
 
 /// Applies the rules that depend on neither the database nor the clock.
 pub(super) fn parse_values(mut values: TransactionValues) -> ApiResult<TransactionValues> {
-    check_amount(values.amount_minor)?;
+    check_amount_range("amount_minor", values.amount_minor, 1)?;
+    check_allocations(&values)?;
     values.description = parse_free_text("description", values.description.as_deref())?;
     Ok(values)
 }
 
-fn check_amount(amount_minor: i64) -> ApiResult<()> {
-    if (1..=MAX_AMOUNT_MINOR).contains(&amount_minor) {
+pub fn check_amount_range(field: &str, amount_minor: i64, minimum_minor: i64) -> ApiResult<()> {
+    if (minimum_minor..=MAX_AMOUNT_MINOR).contains(&amount_minor) {
         return Ok(());
     }
-    let message = format!("amount_minor must be from 1 to {MAX_AMOUNT_MINOR}, got {amount_minor}");
+    let message =
+        format!("{field} must be from {minimum_minor} to {MAX_AMOUNT_MINOR}, got {amount_minor}");
     Err(ApiError::validation(
         ErrorCode::AmountOutOfRange,
-        "amount_minor",
+        field,
         message,
     ))
 }

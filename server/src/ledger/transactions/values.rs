@@ -6,6 +6,7 @@ use sqlx::{FromRow, Postgres, QueryBuilder};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::allocations::Allocation;
 use super::edits::FieldChange;
 use super::models::{TransactionStatus, TransactionType};
 use super::values_macro::declare_transaction_values;
@@ -25,5 +26,8 @@ declare_transaction_values! {
     optional {
         #[schema(max_length = 500)]
         description: String,
+    }
+    lists {
+        allocations: Allocation,
     }
 }

@@ -2,10 +2,12 @@
 ///
 /// The requests repeat the fields instead of using `#[serde(flatten)]`, whose errors do not name
 /// the invalid field. An update keeps an absent value, and clears an optional one that is `null`.
+/// A list is stored as `jsonb`, and is empty by default.
 macro_rules! declare_transaction_values {
     (
         required { $($(#[schema $schema:tt])? $(#[sqlx $sqlx:tt])? $name:ident: $type:ty,)* }
         optional { $($(#[schema $optional_schema:tt])? $optional_name:ident: $optional_type:ty,)* }
+        lists { $($list_name:ident: $element_type:ty,)* }
     ) => {
         #[derive(PartialEq, Serialize, Deserialize, ToSchema, FromRow)]
         pub struct TransactionValues {
@@ -16,6 +18,12 @@ macro_rules! declare_transaction_values {
             $(
                 #[schema(required)]
                 pub $optional_name: Option<$optional_type>,
+            )*
+            $(
+                #[serde(default)]
+                #[schema(required)]
+                #[sqlx(json)]
+                pub $list_name: Vec<$element_type>,
             )*
         }
 
@@ -30,6 +38,10 @@ macro_rules! declare_transaction_values {
             $(
                 $(#[schema $optional_schema])?
                 $optional_name: Option<$optional_type>,
+            )*
+            $(
+                #[serde(default)]
+                $list_name: Vec<$element_type>,
             )*
             /// Must be the school's current currency.
             pub currency: String,
@@ -52,6 +64,10 @@ macro_rules! declare_transaction_values {
                 $(#[schema $optional_schema])?
                 $optional_name: Option<Option<$optional_type>>,
             )*
+            $(
+                #[schema(nullable = false)]
+                $list_name: Option<Vec<$element_type>>,
+            )*
             /// Any other current status returns 409.
             #[schema(nullable = false)]
             pub expected_status: Option<TransactionStatus>,
@@ -65,6 +81,7 @@ macro_rules! declare_transaction_values {
                 TransactionValues {
                     $($name: self.$name,)*
                     $($optional_name: self.$optional_name,)*
+                    $($list_name: self.$list_name,)*
                 }
             }
         }
@@ -74,6 +91,7 @@ macro_rules! declare_transaction_values {
                 TransactionValues {
                     $($name: self.$name.unwrap_or(current.$name),)*
                     $($optional_name: self.$optional_name.unwrap_or(current.$optional_name.clone()),)*
+                    $($list_name: self.$list_name.unwrap_or(current.$list_name.clone()),)*
                 }
             }
         }
@@ -83,6 +101,7 @@ macro_rules! declare_transaction_values {
                 let changes = [
                     $(FieldChange::new(stringify!($name), &self.$name, &updated.$name),)*
                     $(FieldChange::new(stringify!($optional_name), &self.$optional_name, &updated.$optional_name),)*
+                    $(FieldChange::new(stringify!($list_name), &self.$list_name, &updated.$list_name),)*
                 ];
                 changes.into_iter().filter(|change| change.from != change.to).collect()
             }
@@ -97,6 +116,7 @@ macro_rules! declare_transaction_values {
                 let mut binds = query.separated(", ");
                 $(binds.push_bind(&self.$name);)*
                 $(binds.push_bind(&self.$optional_name);)*
+                $(binds.push_bind(sqlx::types::Json(&self.$list_name));)*
             }
         }
     };

@@ -19,6 +19,7 @@ use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::CurrentUser;
 use crate::ledger::settings::models::Settings;
 use crate::ledger::settings::queries::lock_settings_for_share;
+use crate::ledger::students::changes::publish_balances;
 use crate::live::{self, Change, RecordVersion};
 
 pub struct WriteRequest {
@@ -51,6 +52,7 @@ impl WriteRequest {
 pub struct Transition {
     transaction_id: Uuid,
     created_by: Uuid,
+    student_ids: Vec<Uuid>,
     next_status: TransactionStatus,
     next_version: i32,
     /// The date whose approved totals change, which must be in an open period.
@@ -158,6 +160,11 @@ async fn apply_transitions(
     for (created_by, records) in records_by_creator {
         live::notify(connection, Change::from_transactions(created_by, records)).await?;
     }
+    let student_ids: Vec<Uuid> = transitions
+        .iter()
+        .flat_map(|transition| transition.student_ids.clone())
+        .collect();
+    publish_balances(connection, &student_ids).await?;
     Ok(())
 }
 
@@ -218,6 +225,7 @@ fn check_write(
     Ok(Transition {
         transaction_id: transaction.id,
         created_by: transaction.created_by,
+        student_ids: transaction.student_ids.clone(),
         next_status,
         next_version: transaction.version + 1,
         totals_date: changes_totals.then_some(transaction.date),

@@ -80,8 +80,8 @@ pub async fn find_possible_duplicates(
     connection: &mut PgConnection,
     ids: &[Uuid],
 ) -> sqlx::Result<HashMap<Uuid, PossibleDuplicate>> {
-    // The category determines the type. Income without a description has no duplicates, because
-    // several students pay the same fee on one day.
+    // If both transactions have students, only those decide. Otherwise, income without a description
+    // has no duplicates, because several students pay the same fee on one day.
     // The subquery around $1 hides its length, so that PostgreSQL reuses one plan: planning this
     // statement takes ten times as long as running it.
     let rows = sqlx::query!(
@@ -94,14 +94,18 @@ pub async fn find_possible_duplicates(
             FROM transactions
             WHERE id <> original.id AND status IN ('pending', 'approved')
                 AND amount_hundredths = original.amount_hundredths AND currency = original.currency
-                AND date = original.date AND category_id = original.category_id
-                AND search_text IS NOT DISTINCT FROM original.search_text
+                AND date = original.date AND type = original.type
+                AND coalesce(
+                    student_ids && original.student_ids,
+                    category_id = original.category_id
+                        AND search_text IS NOT DISTINCT FROM original.search_text
+                        AND (type = 'expense' OR description IS NOT NULL)
+                )
             ORDER BY created_at
             LIMIT 1
         ) AS duplicate
         WHERE original.id = ANY((SELECT $1::uuid[])::uuid[])
-            AND original.status IN ('pending', 'approved')
-            AND (original.type = 'expense' OR original.description IS NOT NULL)"#,
+            AND original.status IN ('pending', 'approved')"#,
         ids,
     )
     .fetch_all(connection)

@@ -74,6 +74,7 @@ pub async fn lock_transactions(
     sqlx::query_as!(
         LockedTransaction,
         r#"SELECT id, status AS "status: _", version, date, created_by,
+            coalesce(student_ids, '{}') AS "student_ids!",
             (SELECT active FROM users WHERE users.id = created_by) AS "creator_is_active!"
         FROM transactions
         WHERE id = ANY($1)

@@ -1,0 +1,4 @@
+pub mod models;
+pub mod queries;
+pub(super) mod routes;
+pub mod validation;
