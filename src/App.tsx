@@ -10,6 +10,7 @@ import {ToastHost} from './components/feedback/toast';
 import {KeyboardAvoidingRoot} from './components/layout/KeyboardAvoidingRoot';
 import {FormattersContainer} from './containers/settings/FormattersContainer';
 import {ThemeContainer} from './containers/settings/ThemeContainer';
+import {StudentNamesContainer} from './containers/students/StudentNamesContainer';
 import {PlatformContext} from './hooks/usePlatform';
 import './i18n/i18n';
 import {RootNavigator} from './navigation/RootNavigator';
@@ -26,14 +27,16 @@ export function App({platform}: {platform: AppPlatform}) {
         <PlatformContext value={platform}>
           <StoreProvider store={store}>
             <FormattersContainer>
-              <ThemeContainer>
-                <KeyboardAvoidingRoot>
-                  <ErrorBoundary logger={platform.logger}>
-                    <RootNavigator />
-                  </ErrorBoundary>
-                  <ToastHost />
-                </KeyboardAvoidingRoot>
-              </ThemeContainer>
+              <StudentNamesContainer>
+                <ThemeContainer>
+                  <KeyboardAvoidingRoot>
+                    <ErrorBoundary logger={platform.logger}>
+                      <RootNavigator />
+                    </ErrorBoundary>
+                    <ToastHost />
+                  </KeyboardAvoidingRoot>
+                </ThemeContainer>
+              </StudentNamesContainer>
             </FormattersContainer>
           </StoreProvider>
         </PlatformContext>

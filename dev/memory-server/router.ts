@@ -10,6 +10,7 @@ import {approvalRoutes} from './routes/approvals';
 import {attachmentRoutes} from './routes/attachments';
 import {authRoutes} from './routes/auth';
 import {schoolRoutes} from './routes/school';
+import {studentRoutes} from './routes/students';
 import {timeZoneRoutes} from './routes/timeZones';
 import {totalRoutes} from './routes/totals';
 import {transactionReadRoutes} from './routes/transactionReads';
@@ -26,6 +27,7 @@ const routes = [
   ...authRoutes,
   ...userRoutes,
   ...schoolRoutes,
+  ...studentRoutes,
   ...timeZoneRoutes,
   definePublicRoute('GET /health', () => null),
   definePublicRoute('HEAD /health', () => null),

@@ -20,7 +20,7 @@ export function applyChanges<Row extends Record<string, unknown>>(
     if (expectedValue !== undefined && expectedValue !== row[field]) {
       throw new ApiError('stale_state', undefined, {
         field,
-        current_value: z.string().nullable().parse(row[field]),
+        current_value: row[field],
         changed_by_name:
           state.fieldEditors.get(getFieldKey(field))?.display_name ?? null,
       });

@@ -8,6 +8,7 @@ import type {
   PaymentMethod,
   Settings,
   StatusEvent,
+  Student,
   Transaction,
   TransactionType,
   User,
@@ -33,6 +34,7 @@ export interface ServerState {
   settings: Settings;
   categories: Category[];
   paymentMethods: PaymentMethod[];
+  students: Student[];
   users: User[];
   erasedUserIds: string[];
   passwordsByUserId: Map<string, string>;
@@ -60,6 +62,7 @@ function createCategories(type: TransactionType, seeds: CategorySeed[]) {
     color,
     archived: false,
     sort: index + 1,
+    is_student_fee: name === 'Student Fee',
   }));
 }
 
@@ -74,6 +77,7 @@ export function createInitialState(): ServerState {
       week_start: 'mon',
       closed_through_date: null,
       setup_completed: true,
+      fee_free_months: [],
     },
     categories: [
       ...createCategories('income', [
@@ -97,6 +101,7 @@ export function createInitialState(): ServerState {
     paymentMethods: ['Cash', 'Card', 'Bank transfer', 'Mobile payment'].map(
       name => ({id: generateUuid(), name, archived: false}),
     ),
+    students: [],
     users: [],
     erasedUserIds: [],
     passwordsByUserId: new Map(),

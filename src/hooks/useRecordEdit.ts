@@ -1,7 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import {useRef, useState} from 'react';
 import {toApiFailure} from '../domain/failure';
 
-type FieldValues = Record<string, string | null>;
+type FieldValues = Record<string, unknown>;
 
 /** The changed fields, each with the value that the user saw as `expected_<field>`. */
 type FieldChanges<Values> = Partial<Values> & {
@@ -19,7 +20,7 @@ export function useRecordEdit<Values extends FieldValues>(
   function buildChanges(values: Values): FieldChanges<Values> {
     const changes = Object.entries(values).flatMap(([field, value]) => {
       if (!(field in expectedValues.current)) {
-        if (value === initialValues[field]) {
+        if (isEqual(value, initialValues[field])) {
           return [];
         }
         expectedValues.current[field] = initialValues[field] ?? null;

@@ -62,3 +62,16 @@ export function buildHeaders(request: ApiRequest): ApiRequest['headers'] {
   const input = JSON.stringify([method, expandPath(request), params, data]);
   return {...headers, 'Idempotency-Key': deriveUuid(input, submissionId)};
 }
+
+/** The argument of a mutation whose request has a `client_id`. */
+export type Creation<Request> = Omit<Request, 'client_id'> & {
+  submissionId: string;
+};
+
+/** Equal inputs with the same `submissionId` get the same `client_id`. */
+export function addClientId<Input extends {submissionId: string}>({
+  submissionId,
+  ...input
+}: Input) {
+  return {...input, client_id: deriveUuid(JSON.stringify(input), submissionId)};
+}

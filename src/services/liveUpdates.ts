@@ -11,6 +11,7 @@ import {logRejections} from './errorReporting';
 
 export const LIVE_TOPICS = [
   'transactions',
+  'students',
   'categories',
   'payment_methods',
   'settings',

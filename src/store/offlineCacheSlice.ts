@@ -43,7 +43,7 @@ function patchOfflineData(
   cache: OfflineCache,
   batch: RecordBatch,
 ): OfflineCache {
-  const context = {userId: cache.owner?.id, categories: cache.categories};
+  const context = {userId: cache.owner?.id, searchedRecords: cache};
   const entries = OFFLINE_QUERY_NAMES.filter(name => cache[name]).map(name => {
     const {endpointName, patchData} = OFFLINE_QUERIES[name];
     const patchedData = patchData(cache[name], (data, argument) =>

@@ -4,6 +4,7 @@ import type {ApiThunk, QueryResult} from './baseApi';
 import {dashboardApi} from './dashboard/dashboardApi';
 import {schoolApi} from './school/schoolApi';
 import {timeZonesApi} from './school/timeZonesApi';
+import {studentsApi} from './students/studentsApi';
 import {transactionsApi} from './transactions/transactionsApi';
 
 /** Applies changed records to `data`, which has the type that the endpoint caches. */
@@ -75,6 +76,7 @@ export const OFFLINE_QUERIES = {
   paymentMethods: defineOfflineQuery(listPaymentMethods, {
     dependsOnRole: false,
   }),
+  students: defineOfflineQuery(studentsApi.endpoints.listStudents),
   templates: defineOfflineQuery(listTemplates),
   /** The first page of the unfiltered transaction list. */
   firstPage: {

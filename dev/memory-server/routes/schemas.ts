@@ -18,3 +18,10 @@ export const noteSchema = z
   .refine(text => Array.from(text).length <= 500)
   .transform(text => text || null)
   .nullish();
+
+export const lookupSchema = z.object({
+  ids: z
+    .string()
+    .transform(text => text.split(','))
+    .pipe(z.array(z.guid()).max(100)),
+});

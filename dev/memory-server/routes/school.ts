@@ -18,15 +18,16 @@ const nameSchema = z.object({
   name: z.string().trim().min(1).max(MAX_TEXT_LENGTHS.categoryName),
 });
 const changesSchema = nameSchema.extend({archived: z.boolean()}).partial();
-const appearanceFields = {
+const optionalCategoryFields = {
   icon: z.custom<CategoryIcon>().optional(),
   color: z.custom<CategoryColor>().optional(),
+  is_student_fee: z.boolean().optional(),
 };
 const newCategorySchema = nameSchema.extend({
   type: typeSchema,
-  ...appearanceFields,
+  ...optionalCategoryFields,
 });
-const categoryChangesSchema = changesSchema.extend(appearanceFields);
+const categoryChangesSchema = changesSchema.extend(optionalCategoryFields);
 const orderSchema = z.object({payment_method_ids: z.array(z.guid())});
 const settingsSchema = z
   .object({
@@ -62,6 +63,7 @@ function createCategory({state, request}: UserContext): Category {
     color: 'gray',
     archived: false,
     sort: siblings.length + 1,
+    is_student_fee: false,
     ...fields,
   };
   state.categories.push(category);

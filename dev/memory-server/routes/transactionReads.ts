@@ -16,7 +16,7 @@ import {
   listVisibleTransactions,
 } from '../transactions';
 import {selectPage} from './pagination';
-import {dateSchema, statusSchema, typeSchema} from './schemas';
+import {dateSchema, lookupSchema, statusSchema, typeSchema} from './schemas';
 
 const MAX_TEMPLATE_COUNT = 6;
 
@@ -30,16 +30,10 @@ const filterSchema = z
     status: statusSchema,
     payment_method: z.guid(),
     created_by: z.guid(),
+    student: z.guid(),
     currency: z.string(),
   })
   .partial();
-
-const lookupSchema = z.object({
-  ids: z
-    .string()
-    .transform(text => text.split(','))
-    .pipe(z.array(z.guid()).max(100)),
-});
 
 function lookUpTransactions(context: UserContext): TransactionRecord[] {
   const {ids} = parseInput(lookupSchema, context.request.query);
@@ -71,7 +65,7 @@ export function listFilteredTransactions(context: UserContext): Transaction[] {
     .filter(
       row => context.user.role === 'admin' || !isDeletedByCreator(context, row),
     )
-    .filter(row => matchesFilters(row, filter, context.state.categories))
+    .filter(row => matchesFilters(row, filter, context.state))
     .sort((a, b) => b.date.localeCompare(a.date) || b.number - a.number);
 }
 

@@ -25,6 +25,11 @@ import {
 } from '../transactions';
 import {dateSchema, noteSchema, statusSchema, typeSchema} from './schemas';
 
+const allocationSchema = z.object({
+  student_id: z.guid(),
+  amount_minor: z.int(),
+  discount_minor: z.int().optional(),
+});
 /** The values that a creator enters. An optional value is `nullish`. */
 const valuesSchema = z.object({
   type: typeSchema,
@@ -33,6 +38,7 @@ const valuesSchema = z.object({
   category_id: z.guid(),
   payment_method_id: z.guid(),
   description: noteSchema,
+  allocations: z.array(allocationSchema).optional(),
 });
 const clientIdSchema = z.object({client_id: z.guid()});
 const createSchema = valuesSchema.extend({
@@ -145,7 +151,7 @@ function createTransaction(context: UserContext): Transaction {
   }
   const now = getTimestamp(state);
   const transaction: Transaction = {
-    ...fillOmittedValues(values),
+    ...fillOmittedValues({allocations: [], ...values}),
     id: generateUuid(),
     number: state.transactions.length + 1,
     client_id,

@@ -137,6 +137,7 @@ export class TestPhone {
       category_id: this.server.getCategoryId('Rent'),
       payment_method_id: this.server.getPaymentMethodId('Cash'),
       description: null,
+      allocations: [],
     };
     return {
       formId: generateUuid(),

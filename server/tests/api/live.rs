@@ -156,6 +156,7 @@ async fn after_a_listener_reconnect_every_topic_is_sent_and_changes_resume(pool:
 
     let all_topics = [
         "transactions",
+        "students",
         "categories",
         "payment_methods",
         "settings",

@@ -15,6 +15,7 @@ import {createThemedStyles} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Touchable, type TouchableProps} from '../common/Touchable';
+import {useTransactionSubject} from '../students/studentNames';
 import {TransactionSummary} from '../transactions/TransactionSummary';
 import {ApprovalWarnings} from './ApprovalWarnings';
 import {SelectionIndicator} from './bulk/SelectionIndicator';
@@ -61,7 +62,8 @@ export const ApprovalCard = memo(function ApprovalCard({
   const isSelecting = isSelected !== undefined;
   const category = rowContext.categoriesById.get(transaction.category_id);
   const date = formatRelativeDate(transaction.date);
-  const subject = transaction.description ?? category?.name;
+  const transactionSubject = useTransactionSubject(transaction);
+  const subject = transactionSubject ?? category?.name;
   const {attachments, possible_duplicate: duplicate} = transaction;
   const [firstAttachment] = attachments;
   const isClosed = isInClosedPeriod(transaction.date, closedThroughDate);
@@ -74,7 +76,7 @@ export const ApprovalCard = memo(function ApprovalCard({
   const toggleSelected = () => onToggleSelected(transaction);
 
   const accessibilityLabel = [
-    transaction.description,
+    transactionSubject,
     category?.name,
     `${t(`types.${transaction.type}`)} ${formatMoney(transaction.amount_minor, transaction)}`,
     transaction.created_by_name,

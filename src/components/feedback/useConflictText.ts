@@ -14,7 +14,8 @@ function hasKey<Texts extends object>(
 export function useConflictText(conflict: Conflict): string {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const {field, current_value: value} = conflict;
+  const {field, current_value: currentValue} = conflict;
+  const value = typeof currentValue === 'string' ? currentValue : null;
   const name = conflict.changed_by_name ?? t('conflicts.unknownName');
   if (field === 'closed_through_date') {
     return value === null

@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CurrencyUnit} from '../../domain/money';
@@ -10,6 +11,7 @@ import type {
 import {useFormatters} from '../../i18n/formatters';
 import type {FieldChange} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
+import {StudentNamesContext} from '../students/studentNames';
 
 type ValueFormatters = {
   [Field in EditableField]: (
@@ -39,6 +41,7 @@ export function FieldChangeList({
 }: FieldChangeListProps) {
   const {t} = useTranslation();
   const {formatMoney, formatDate} = useFormatters();
+  const studentNames = useContext(StudentNamesContext);
   const valueFormatters: ValueFormatters = {
     type: type => t(`types.${type}`),
     amount_minor: amountMinor => formatMoney(amountMinor, currencyUnit),
@@ -46,6 +49,13 @@ export function FieldChangeList({
     category_id: id => rowContext.categoriesById.get(id)?.name,
     payment_method_id: id => rowContext.paymentMethodsById.get(id)?.name,
     description: text => text && `“${text}”`,
+    allocations: allocations =>
+      allocations
+        .map(
+          ({student_id, amount_minor}) =>
+            `${studentNames[student_id] ?? ''} ${formatMoney(amount_minor, currencyUnit)}`,
+        )
+        .join(', ') || null,
   };
 
   function formatValue<Field extends EditableField>(

@@ -4,6 +4,7 @@ import type {TransactionView} from '../../domain/transactions/transactionView';
 import {useFormatters} from '../../i18n/formatters';
 import type {Category} from '../../types/api.generated';
 import {TouchableCard} from '../common/Card';
+import {useTransactionSubject} from '../students/studentNames';
 import {StatusBadge} from './StatusBadge';
 import {TransactionSummary} from './TransactionSummary';
 
@@ -24,9 +25,10 @@ export const TransactionRow = memo(function TransactionRow({
 }: TransactionRowProps) {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
+  const subject = useTransactionSubject(transaction);
   const hasAttachments = transaction.attachment_count > 0;
   const accessibilityLabel = [
-    transaction.description,
+    subject,
     category?.name,
     `${t(`types.${transaction.type}`)} ${formatMoney(transaction.amount_minor, transaction)}`,
     detail,

@@ -8,6 +8,7 @@ import {useAppTheme} from '../../styles/theme';
 import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
+import {useTransactionSubject} from '../students/studentNames';
 import {CategoryAvatar} from './CategoryAvatar';
 
 /** The text width, at font scale 1, below which the amount wraps to the next line. */
@@ -17,7 +18,8 @@ interface TransactionSummaryProps {
   transaction: Pick<
     TransactionValues,
     'type' | 'amount_minor' | 'currency' | 'currency_exponent' | 'description'
-  >;
+  > &
+    Partial<Pick<TransactionValues, 'allocations'>>;
   category: Category | undefined;
   /** The text after the category's name, for example the creator and the date. */
   detail: string | undefined;
@@ -42,8 +44,9 @@ export function TransactionSummary({
   const {fontScale} = useWindowDimensions();
   const lineCount = useIsCompactLayout() ? 2 : 1;
   const {formatTransactionAmount} = useFormatters();
-  const {description, type} = transaction;
-  const subtitle = [description ? category?.name : t(`types.${type}`), detail]
+  const {type} = transaction;
+  const subject = useTransactionSubject(transaction);
+  const subtitle = [subject ? category?.name : t(`types.${type}`), detail]
     .filter(Boolean)
     .join(' · ');
 
@@ -53,7 +56,7 @@ export function TransactionSummary({
       <View style={styles.columns}>
         <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <AppText variant="bodyStrong" numberOfLines={lineCount}>
-            {description ?? category?.name}
+            {subject ?? category?.name}
           </AppText>
           <View style={styles.subtitleRow}>
             <AppText

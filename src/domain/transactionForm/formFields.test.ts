@@ -5,6 +5,7 @@ import {
 } from '../transactions/transactionView';
 import {getFormChoices} from './formChoices';
 import type {TransactionFormFields} from './formFields';
+import {BLANK_SHARE_FIELDS} from './shares';
 import {parseFormFields} from './formFields';
 
 const server = createTestServer();
@@ -66,6 +67,7 @@ describe('parseFormFields', () => {
     categoryId: server.getCategoryId('Salary'),
     paymentMethodId: server.getPaymentMethodId('Card'),
     description: '  ',
+    ...BLANK_SHARE_FIELDS,
   };
   const choices = getFormChoices(school, null);
   const format = {

@@ -6,9 +6,15 @@ import {formatAmountInput, parseAmount, type AmountFormat} from '../amountText';
 import type {CurrencyUnit} from '../money';
 import type {TransactionValues} from '../transactions/transactionValues';
 import type {FormChoices} from './formChoices';
+import {
+  BLANK_SHARE_FIELDS,
+  parseShares,
+  toShareFields,
+  type ShareFields,
+} from './shares';
 
 /** The inputs as typed, before validation. */
-export interface TransactionFormFields {
+export interface TransactionFormFields extends ShareFields {
   type: TransactionType;
   amountText: string;
   /** The currency that `amountText` was entered in, or null if it is unknown. */
@@ -46,6 +52,7 @@ export function createBlankFields(
     categoryId: null,
     paymentMethodId: null,
     description: '',
+    ...BLANK_SHARE_FIELDS,
   };
 }
 
@@ -53,16 +60,15 @@ export function toUndatedFields(
   values: PrefillValues,
   decimalSeparator: string,
 ): Omit<TransactionFormFields, 'date'> {
+  const format = {exponent: values.currency_exponent, decimalSeparator};
   return {
     type: values.type,
-    amountText: formatAmountInput(values.amount_minor, {
-      exponent: values.currency_exponent,
-      decimalSeparator,
-    }),
+    amountText: formatAmountInput(values.amount_minor, format),
     amountCurrency: values.currency,
     categoryId: values.category_id,
     paymentMethodId: values.payment_method_id,
     description: values.description ?? '',
+    ...toShareFields(values.allocations ?? [], format),
   };
 }
 
@@ -90,6 +96,12 @@ export function parseFormFields(
   if (!category) {
     return {isValid: false, invalidField: 'categoryId'};
   }
+  const allocations = parseShares(fields, amountFormat, {
+    isRefund: fields.type === 'expense',
+  });
+  if (!allocations) {
+    return {isValid: false, invalidField: 'shares'};
+  }
   const paymentMethod = paymentMethods.find(
     ({id}) => id === fields.paymentMethodId,
   );
@@ -106,6 +118,7 @@ export function parseFormFields(
       category_id: category.id,
       payment_method_id: paymentMethod.id,
       description: fields.description.trim() || null,
+      allocations,
     },
   };
 }

@@ -10,6 +10,7 @@ const values: TransactionValues = {
   category_id: 'fee',
   payment_method_id: 'card',
   description: null,
+  allocations: [],
 };
 const defaults = {
   formId: 'form',

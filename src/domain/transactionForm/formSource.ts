@@ -57,6 +57,7 @@ export function createOpenForm(
           ...blankForm.fields,
           ...toUndatedFields(source.values, defaults.decimalSeparator),
           ...(!source.hasAmount && {amountText: ''}),
+          creditMinor: null,
         },
       };
     case 'edit': {

@@ -6,7 +6,7 @@ const later = addTransaction(staff, {date: '2020-02-01'});
 const earlier = addTransaction(staff, {date: '2020-01-01'});
 
 test('rows of several lists are returned once each, latest date first', () => {
-  expect(listCachedMatches([earlier, later, earlier], {}, [])).toEqual([
+  expect(listCachedMatches([earlier, later, earlier], {}, {})).toEqual([
     later,
     earlier,
   ]);
@@ -15,7 +15,7 @@ test('rows of several lists are returned once each, latest date first', () => {
 test('only the newest version of a row is matched', () => {
   const approved = {...later, status: 'approved' as const, version: 2};
 
-  expect(listCachedMatches([approved, later], {status: 'pending'}, [])).toEqual(
+  expect(listCachedMatches([approved, later], {status: 'pending'}, {})).toEqual(
     [],
   );
 });

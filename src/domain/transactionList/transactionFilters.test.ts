@@ -2,11 +2,7 @@ import {createTestServer} from '../../../dev/testing/createTestServer';
 import {matchesFilters, normalizeFilters} from './transactionFilters';
 import type {TransactionFilters} from './transactionFilters';
 
-const {
-  staff,
-  addTransaction,
-  state: {categories},
-} = createTestServer();
+const {staff, addTransaction, state} = createTestServer();
 const transaction = addTransaction(staff, {
   date: '2020-01-31',
   description: 'Étude books',
@@ -24,7 +20,7 @@ describe('matchesFilters', () => {
     {from: '2020-01-31', to: '2020-01-31'},
     {type: 'expense', status: 'pending', currency: 'USD'},
   ])('accepts %j', filters => {
-    expect(matchesFilters(transaction, filters, categories)).toBe(true);
+    expect(matchesFilters(transaction, filters, state)).toBe(true);
   });
 
   it.each<TransactionFilters>([
@@ -40,22 +36,18 @@ describe('matchesFilters', () => {
     {created_by: 'other'},
     {currency: 'EUR'},
   ])('rejects %j', filters => {
-    expect(matchesFilters(transaction, filters, categories)).toBe(false);
+    expect(matchesFilters(transaction, filters, state)).toBe(false);
   });
 
   it('excludes a deleted transaction without a status filter', () => {
-    expect(
-      matchesFilters({...transaction, status: 'deleted'}, {}, categories),
-    ).toBe(false);
+    expect(matchesFilters({...transaction, status: 'deleted'}, {}, state)).toBe(
+      false,
+    );
   });
 
   it('includes a deleted transaction in a search for its number', () => {
     expect(
-      matchesFilters(
-        {...transaction, status: 'deleted'},
-        {q: '#1'},
-        categories,
-      ),
+      matchesFilters({...transaction, status: 'deleted'}, {q: '#1'}, state),
     ).toBe(true);
   });
 });

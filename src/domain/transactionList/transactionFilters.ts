@@ -1,10 +1,11 @@
 import type {
-  Category,
   TransactionStatus,
   TransactionType,
 } from '../../types/api.generated';
+import {isAllocatedTo} from '../students/studentRecords';
 import type {LocalTransaction} from '../transactions/transactionView';
 import {matchesNumber, matchesSearch} from './transactionSearch';
+import type {SearchedRecords} from './transactionSearch';
 
 export interface TransactionFilters {
   q?: string;
@@ -15,6 +16,7 @@ export interface TransactionFilters {
   status?: TransactionStatus;
   payment_method?: string;
   created_by?: string;
+  student?: string;
   currency?: string;
 }
 
@@ -44,11 +46,11 @@ function matchesStatus(
     : transaction.status !== 'deleted' || matchesNumber(transaction, q);
 }
 
-/** Implements the server's list filter. `categories` is undefined until they have loaded. */
+/** Implements the server's list filter. */
 export function matchesFilters(
   transaction: LocalTransaction,
   filters: TransactionFilters,
-  categories: Category[] | undefined,
+  searchedRecords: SearchedRecords,
 ): boolean {
   const {date} = transaction;
   return (
@@ -60,6 +62,7 @@ export function matchesFilters(
     matchesValue(transaction.payment_method_id, filters.payment_method) &&
     matchesValue(transaction.created_by, filters.created_by) &&
     matchesValue(transaction.currency, filters.currency) &&
-    (!filters.q || matchesSearch(transaction, filters.q, categories))
+    (!filters.student || isAllocatedTo(transaction, filters.student)) &&
+    (!filters.q || matchesSearch(transaction, filters.q, searchedRecords))
   );
 }

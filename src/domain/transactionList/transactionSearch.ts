@@ -1,7 +1,14 @@
-import type {Category} from '../../types/api.generated';
+import type {Category, Student} from '../../types/api.generated';
 import {convertToAsciiDigit} from '../money';
+import {isAllocatedTo} from '../students/studentRecords';
 import {removeCaseAndAccents} from '../text';
 import type {LocalTransaction} from '../transactions/transactionView';
+
+/** The records whose names a search matches. Each list is undefined until it has loaded. */
+export interface SearchedRecords {
+  categories?: Category[];
+  students?: Student[];
+}
 
 const TRANSACTION_NUMBER = /^[#＃]\s*(\d+)$/;
 /** Whitespace, signs and currency symbols before or after an amount. */
@@ -25,7 +32,7 @@ export function matchesNumber(
 }
 
 /** Whether each word of `query` is part of one of `texts`. */
-function matchesWords(texts: string[], query: string): boolean {
+export function matchesWords(texts: string[], query: string): boolean {
   const normalizedTexts = texts.map(removeCaseAndAccents);
   const words = query.split(/\s+/).map(removeCaseAndAccents).filter(Boolean);
   return (
@@ -53,12 +60,15 @@ function matchesAmount(transaction: LocalTransaction, query: string): boolean {
 export function matchesSearch(
   transaction: LocalTransaction,
   query: string,
-  categories: Category[] | undefined,
+  {categories, students = []}: SearchedRecords,
 ): boolean {
   const category = categories?.find(({id}) => id === transaction.category_id);
+  const studentNames = students
+    .filter(({id}) => isAllocatedTo(transaction, id))
+    .map(({name}) => name);
   return (
     matchesWords(
-      [transaction.description ?? '', category?.name ?? ''],
+      [transaction.description ?? '', category?.name ?? '', ...studentNames],
       query,
     ) ||
     matchesAmount(transaction, query) ||

@@ -1,5 +1,4 @@
 import type {
-  Category,
   Dashboard,
   Transaction,
   TransactionPage,
@@ -7,6 +6,7 @@ import type {
 import {matchesFilters} from '../transactionList/transactionFilters';
 import type {TransactionFilters} from '../transactionList/transactionFilters';
 import type {LocalTransaction, TransactionView} from './transactionView';
+import type {SearchedRecords} from '../transactionList/transactionSearch';
 
 const RECENT_COUNT = 10;
 
@@ -116,7 +116,7 @@ export function applyToPages(
   pages: TransactionPage[],
   transaction: Transaction,
   filters: TransactionFilters,
-  categories: Category[] | undefined,
+  searchedRecords: SearchedRecords,
 ): TransactionPage[] {
   if (pages.some(({items}) => hasNewerVersion(items, transaction))) {
     return pages;
@@ -128,7 +128,8 @@ export function applyToPages(
   );
   return pages.map(page => {
     const isIncluded =
-      page === targetPage && matchesFilters(transaction, filters, categories);
+      page === targetPage &&
+      matchesFilters(transaction, filters, searchedRecords);
     return {
       ...page,
       items: updateRows(page.items, transaction, isIncluded, isDatedLater),
@@ -161,18 +162,19 @@ export function mergeUnsentIntoDashboard(
 function isUnsentViewListed(
   view: TransactionView,
   filters: TransactionFilters,
-  categories: Category[] | undefined,
+  searchedRecords: SearchedRecords,
 ): boolean {
   if (view.status === 'deleted') {
     // Only the deletion of an approved transaction can be rejected.
     return (
       !isQueuedDeletion(view) &&
-      matchesFilters({...view, status: 'approved'}, filters, categories)
+      matchesFilters({...view, status: 'approved'}, filters, searchedRecords)
     );
   }
   // The approved rows must add up to the reports, which count only what the server has.
   return (
-    filters.status !== 'approved' && matchesFilters(view, filters, categories)
+    filters.status !== 'approved' &&
+    matchesFilters(view, filters, searchedRecords)
   );
 }
 
@@ -180,14 +182,14 @@ export function mergeUnsentIntoList(
   views: TransactionView[],
   unsentViews: TransactionView[],
   filters: TransactionFilters,
-  categories: Category[] | undefined,
+  searchedRecords: SearchedRecords,
 ): TransactionView[] {
   return unsentViews.reduce(
     (result, view) =>
       updateRows(
         result,
         view,
-        isUnsentViewListed(view, filters, categories),
+        isUnsentViewListed(view, filters, searchedRecords),
         isDatedLater,
       ),
     views,

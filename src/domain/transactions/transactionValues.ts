@@ -34,6 +34,7 @@ export function getTransactionValues(
     category_id: record.category_id,
     payment_method_id: record.payment_method_id,
     description: record.description,
+    allocations: record.allocations,
   };
 }
 

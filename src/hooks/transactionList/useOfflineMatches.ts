@@ -13,6 +13,7 @@ import {
 } from '../../domain/transactions/transactionView';
 import {
   listCachedRows,
+  selectSearchedRecords,
   selectUnsentViews,
 } from '../../store/transactions/transactionSelectors';
 import {useAppSelector} from '../useAppStore';
@@ -32,7 +33,7 @@ export function useOfflineMatches(
     state => (isEnabled ? listCachedRows(state) : undefined),
     shallowEqual,
   );
-  const categories = useAppSelector(state => state.offlineCache.categories);
+  const searchedRecords = useAppSelector(selectSearchedRecords);
   const unsentViews = useAppSelector(selectUnsentViews);
 
   return useMemo(() => {
@@ -40,9 +41,16 @@ export function useOfflineMatches(
       return undefined;
     }
     const queryFilters = normalizeFilters(filters);
-    const views = listCachedMatches(cachedRows, queryFilters, categories).map(
-      row => toTransactionView(row),
+    const views = listCachedMatches(
+      cachedRows,
+      queryFilters,
+      searchedRecords,
+    ).map(row => toTransactionView(row));
+    return mergeUnsentIntoList(
+      views,
+      unsentViews,
+      queryFilters,
+      searchedRecords,
     );
-    return mergeUnsentIntoList(views, unsentViews, queryFilters, categories);
-  }, [cachedRows, filters, categories, unsentViews]);
+  }, [cachedRows, filters, searchedRecords, unsentViews]);
 }

@@ -9,6 +9,7 @@ import {requestNextPage} from '../../store/pagination';
 import {transactionsApi} from '../../store/transactions/transactionsApi';
 import {
   createViewConverter,
+  selectSearchedRecords,
   selectUnsentViews,
 } from '../../store/transactions/transactionSelectors';
 import {useAppDispatch, useAppSelector} from '../useAppStore';
@@ -25,7 +26,7 @@ export function useTransactionList(filters: TransactionFilters) {
       : undefined,
   );
   const unsentViews = useAppSelector(selectUnsentViews);
-  const categories = useAppSelector(state => state.offlineCache.categories);
+  const searchedRecords = useAppSelector(selectSearchedRecords);
 
   const [convertToViews] = useState(createViewConverter);
   const syncedViews = useMemo(() => {
@@ -36,8 +37,13 @@ export function useTransactionList(filters: TransactionFilters) {
   const views = useMemo(
     () =>
       syncedViews &&
-      mergeUnsentIntoList(syncedViews, unsentViews, queryFilters, categories),
-    [syncedViews, unsentViews, queryFilters, categories],
+      mergeUnsentIntoList(
+        syncedViews,
+        unsentViews,
+        queryFilters,
+        searchedRecords,
+      ),
+    [syncedViews, unsentViews, queryFilters, searchedRecords],
   );
 
   const dispatch = useAppDispatch();

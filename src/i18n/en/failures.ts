@@ -72,6 +72,10 @@ export const failures: Record<FailureCode, string> = {
   payment_method_archived:
     'That payment method has been archived. Choose another.',
   too_many_attachments: 'An entry can have at most 5 receipts.',
+  too_many_students: 'A school can have at most 5,000 students.',
+  unknown_student: 'That student has been removed. Choose another.',
+  student_archived:
+    'This student is archived. Restore them to continue their lessons.',
   period_closed: 'The books are closed for that date.',
   name_taken: 'That name is already in use. It may be archived.',
   email_taken: 'Someone at the school already uses that email.',

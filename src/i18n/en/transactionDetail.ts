@@ -46,6 +46,7 @@ export const transactionDetail = {
     category_id: 'Category: {{change}}',
     payment_method_id: 'Payment method: {{change}}',
     description: 'Description: {{change}}',
+    allocations: 'Students: {{change}}',
     noValue: 'none',
     added_one: 'Receipt added',
     added_other: '{{count}} receipts added',

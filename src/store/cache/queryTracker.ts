@@ -30,7 +30,7 @@ export function createQueryTracker(
       endpointName,
       argument: originalArgs,
       userId: session.user?.id,
-      categories: offlineCache.categories,
+      searchedRecords: offlineCache,
     };
   }
 

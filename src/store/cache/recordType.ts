@@ -1,5 +1,5 @@
+import type {SearchedRecords} from '../../domain/transactionList/transactionSearch';
 import type {ApiRequest} from '../../services/apiRequest';
-import type {Category} from '../../types/api.generated';
 
 export interface VersionedRecord {
   id: string;
@@ -10,7 +10,7 @@ export interface PatchContext<Argument = unknown> {
   /** The query's argument. */
   argument: Argument;
   userId: string | undefined;
-  categories: Category[] | undefined;
+  searchedRecords: SearchedRecords;
 }
 
 /** How a changed record affects the cached data of one endpoint. */

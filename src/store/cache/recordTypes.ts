@@ -1,10 +1,12 @@
 import type {LiveTopic} from '../../types/api.generated';
+import {studentRecordType} from '../students/studentRecordType';
 import {transactionRecordType} from '../transactions/transactionRecordType';
 import type {RecordBatch} from './cacheActions';
 import type {PatchContext, RecordType} from './recordType';
 
 export const RECORD_TYPES: Partial<Record<LiveTopic, RecordType>> = {
   transactions: transactionRecordType,
+  students: studentRecordType,
 };
 
 export interface QueryContext extends PatchContext {

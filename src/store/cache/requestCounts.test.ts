@@ -37,6 +37,7 @@ describe('a launch', () => {
       'GET /payment-methods',
       'GET /settings',
       'GET /settings/utc-offset',
+      'GET /students',
       'GET /transaction-templates',
       'GET /transactions',
       'POST /auth/refresh',

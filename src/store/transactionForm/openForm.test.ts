@@ -1,6 +1,7 @@
 import {expectLoggedError} from '../../../dev/testing/loggedErrors';
 import {startSignedInPhone} from '../../../dev/testing/store/startSignedInPhone';
 import {MAX_ATTACHMENT_BYTES} from '../../domain/attachments/attachments';
+import {BLANK_SHARE_FIELDS} from '../../domain/transactionForm/shares';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import {
   discardOpenForm,
@@ -25,6 +26,7 @@ async function storeFormWithPhoto() {
       categoryId: null,
       paymentMethodId: null,
       description: '',
+      ...BLANK_SHARE_FIELDS,
     },
   };
   await context.phone.dispatch(storeOpenForm(form));

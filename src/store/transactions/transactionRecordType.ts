@@ -32,15 +32,15 @@ const listTransactions: Patcher<
   InfiniteData<TransactionPage, Cursor>,
   TransactionFilters
 > = {
-  applyRecord: (list, record, {argument, categories}) => ({
+  applyRecord: (list, record, {argument, searchedRecords}) => ({
     ...list,
-    pages: applyToPages(list.pages, record, argument, categories),
+    pages: applyToPages(list.pages, record, argument, searchedRecords),
   }),
   // Staff see a deleted transaction only if an admin deleted it, which `record` does not say.
-  needsRefetch: (_list, record, {argument, userId, categories}) =>
+  needsRefetch: (_list, record, {argument, userId, searchedRecords}) =>
     record.status === 'deleted' &&
     record.created_by === userId &&
-    matchesFilters(record, argument, categories),
+    matchesFilters(record, argument, searchedRecords),
 };
 
 const listApprovals: Patcher<

@@ -43,6 +43,14 @@ export const selectUnsentViews = createSelector(
   entries => Object.values(entries).map(item => getUnsentView(item)),
 );
 
+export const selectSearchedRecords = createSelector(
+  [
+    (state: RootState) => state.offlineCache.categories,
+    (state: RootState) => state.offlineCache.students,
+  ],
+  (categories, students) => ({categories, students}),
+);
+
 const selectCurrentDashboard = createSelector(
   [
     (state: RootState) => state.offlineCache.dashboard,

@@ -62,6 +62,11 @@ export function cacheWrittenTransaction(
     const {id} = transaction;
     dispatch(transactionWritten(transaction));
     dispatch(recordsReceived({topic: 'transactions', records: [transaction]}));
+    if (transaction.students) {
+      dispatch(
+        recordsReceived({topic: 'students', records: transaction.students}),
+      );
+    }
     if (endpoints.getTransaction.select(id)(getState()).isUninitialized) {
       dispatch(
         util.upsertQueryEntries([

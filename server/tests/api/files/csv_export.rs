@@ -26,7 +26,7 @@ async fn query_csv(pool: &PgPool, csv: &str, query: &'static str) -> Vec<String>
     sqlx::query(
         "CREATE TABLE imported (number integer PRIMARY KEY, date date, type text, category text,
             payment_method text, description text, amount numeric, currency text, status text,
-            added_by text, reviewed_by text, review_note text, receipts integer)",
+            added_by text, reviewed_by text, review_note text, receipts integer, students text)",
     )
     .execute(&mut *db_transaction)
     .await
@@ -57,8 +57,8 @@ async fn the_file_has_a_byte_order_mark_a_header_and_every_column(pool: PgPool) 
     assert_eq!(
         export_csv(&school.admin, "").await,
         "\u{feff}Number,Date,Type,Category,Payment method,Description,Amount,Currency,Status,\
-        Added by,Reviewed by,Review note,Receipts\r\n\
-        1,2026-03-10,Expense,Rent,Cash,Hall,45.50,USD,Approved,Sam Staff,Ada Admin,ok,0\r\n"
+        Added by,Reviewed by,Review note,Receipts,Students\r\n\
+        1,2026-03-10,Expense,Rent,Cash,Hall,45.50,USD,Approved,Sam Staff,Ada Admin,ok,0,\r\n"
     );
 }
 

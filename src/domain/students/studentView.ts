@@ -1,0 +1,97 @@
+import type {
+  Student,
+  Transaction,
+  TransactionStatus,
+} from '../../types/api.generated';
+import type {OutboxItem} from '../outbox/outbox';
+import type {TransactionValues} from '../transactions/transactionValues';
+
+/** A student with this phone's unsent changes applied. */
+export interface StudentView extends Student {
+  /** Negative for a student who has paid ahead. Null if the user may not know it. */
+  to_collect_minor: number | null;
+}
+
+export type PaymentStatus = 'owing' | 'waiting' | 'paid' | 'ahead';
+
+type StatusValues = TransactionValues & {status: TransactionStatus | null};
+
+/**
+ * Returns, by student id, how much sending `items` would add to what they have paid.
+ *
+ * `findServerRow` returns a cached copy of an item's transaction. After a lost response it is newer
+ * than the item's own record, and the balances already include it.
+ */
+export function sumUnsentPayments(
+  items: OutboxItem[],
+  currency: string | undefined,
+  findServerRow: (item: OutboxItem) => Transaction | undefined,
+): Partial<Record<string, number>> {
+  const sums: Partial<Record<string, number>> = {};
+
+  function addPayments(values: StatusValues | null, factor: 1 | -1) {
+    const isCounted =
+      values?.status === 'pending' || values?.status === 'approved';
+    if (!isCounted || values.currency !== currency) {
+      return;
+    }
+    for (const {
+      student_id,
+      amount_minor,
+      discount_minor = 0,
+    } of values.allocations) {
+      const paidMinor =
+        values.type === 'income' ? amount_minor : discount_minor - amount_minor;
+      sums[student_id] = (sums[student_id] ?? 0) + factor * paidMinor;
+    }
+  }
+
+  for (const item of items) {
+    const {attempt, syncedValues, syncedStatus: status} = item;
+    const serverRow = attempt && findServerRow(item);
+    addPayments(item.transaction, 1);
+    addPayments(serverRow ?? (syncedValues && {...syncedValues, status}), -1);
+  }
+  return sums;
+}
+
+export function toStudentView(
+  student: Student,
+  unsentMinor: number,
+): StudentView {
+  const {balance_minor: balanceMinor, pending_minor: pendingMinor} = student;
+  return {
+    ...student,
+    to_collect_minor:
+      balanceMinor === null
+        ? null
+        : balanceMinor - (pendingMinor ?? 0) - unsentMinor,
+  };
+}
+
+export function getOwedMinor(student: StudentView): number {
+  return Math.max(student.to_collect_minor ?? 0, 0);
+}
+
+export function getCreditMinor(student: StudentView): number {
+  return Math.max(-(student.to_collect_minor ?? 0), 0);
+}
+
+/** One student's credit never offsets another's debt. */
+export function sumOwedMinor(students: StudentView[]): number {
+  return students.reduce((sum, student) => sum + getOwedMinor(student), 0);
+}
+
+/** `balanceMinor` counts only approved payments. */
+export function getPaymentStatus(
+  toCollectMinor: number,
+  balanceMinor: number,
+): PaymentStatus {
+  if (toCollectMinor > 0) {
+    return 'owing';
+  }
+  if (balanceMinor > 0) {
+    return 'waiting';
+  }
+  return toCollectMinor < 0 ? 'ahead' : 'paid';
+}
