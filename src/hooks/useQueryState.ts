@@ -1,7 +1,8 @@
 import {useCallback} from 'react';
 import {toApiFailure} from '../domain/failure';
 import type {ApiFailure} from '../domain/failure';
-import type {QueryResult} from '../store/baseApi';
+import {refetchQuery, type QueryResult} from '../store/baseApi';
+import {useAppDispatch} from './useAppStore';
 import {useRefetchWhileFocused} from './useRefetchWhileFocused';
 
 export interface QueryState<Data> {
@@ -21,12 +22,12 @@ export function useQueryState<Data>(
   data: Data | undefined,
 ): QueryState<Data> {
   useRefetchWhileFocused(query);
-  const {error, isFetching, isUninitialized, refetch: refetchQuery} = query;
-  const refetch = useCallback(async () => {
-    if (!isUninitialized) {
-      await refetchQuery();
-    }
-  }, [isUninitialized, refetchQuery]);
+  const dispatch = useAppDispatch();
+  const {endpointName, originalArgs, error, isFetching} = query;
+  const refetch = useCallback(
+    () => dispatch(refetchQuery({endpointName, originalArgs})),
+    [dispatch, endpointName, originalArgs],
+  );
   const failure = error === undefined ? null : toApiFailure(error);
   return {
     data,

@@ -73,6 +73,22 @@ export interface QueryResult {
   originalArgs?: unknown;
   error?: unknown;
   isFetching: boolean;
-  isUninitialized: boolean;
-  refetch: () => PromiseLike<unknown>;
+}
+
+/** Unlike a query hook's `refetch`, this also works after the hook's component has unmounted. */
+export function refetchQuery({
+  endpointName = '',
+  originalArgs,
+}: Pick<QueryResult, 'endpointName' | 'originalArgs'>): ApiThunk<
+  Promise<void>
+> {
+  return async dispatch => {
+    // A skipped query has no `endpointName`.
+    const endpoint = untypedApi.endpoints[endpointName];
+    if (endpoint) {
+      await dispatch(
+        endpoint.initiate(originalArgs, {subscribe: false, forceRefetch: true}),
+      );
+    }
+  };
 }

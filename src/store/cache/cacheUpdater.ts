@@ -2,7 +2,7 @@ import {QueryStatus} from '@reduxjs/toolkit/query/react';
 import {logRejections} from '../../services/errorReporting';
 import type {LiveTopic} from '../../types/api.generated';
 import type {AppServices} from '../appServices';
-import {untypedApi} from '../baseApi';
+import {refetchQuery} from '../baseApi';
 import type {AppDispatch, RootState} from '../rootReducer';
 import {getQueryId, recordsReceived} from './cacheActions';
 import type {RecordBatch} from './cacheActions';
@@ -113,17 +113,11 @@ export function createCacheUpdater({
       tracker.staleKeys.delete(key);
       return;
     }
-    const endpoint = untypedApi.endpoints[query.endpointName];
     const isNeeded =
       isQueryShown(getQueryId(query)) || isRefetchedWhileHidden(query);
     const isRunning = query.status === QueryStatus.pending;
-    if (endpoint && tracker.staleKeys.has(key) && isNeeded && !isRunning) {
-      void dispatch(
-        endpoint.initiate(query.originalArgs, {
-          subscribe: false,
-          forceRefetch: true,
-        }),
-      );
+    if (tracker.staleKeys.has(key) && isNeeded && !isRunning) {
+      void dispatch(refetchQuery(query));
     }
   }
 
