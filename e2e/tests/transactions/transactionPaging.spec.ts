@@ -1,5 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
-import type {TransactionPage} from '../../../src/types/api.generated';
+import type {
+  Transaction,
+  TransactionPage,
+} from '../../../src/types/api.generated';
 import {getButton, getScreenText, openTab} from '../../pages/app';
 import {signIn} from '../../pages/signIn';
 import {
@@ -29,6 +33,29 @@ async function scrollThroughFees(page: Page): Promise<string[][]> {
     });
   }
   return snapshots;
+}
+
+/** Serves "Fee `count`" down to "Fee 1" as copies of `template`, which is faster than creating them. */
+async function stubFeePages(page: Page, template: Transaction, count: number) {
+  const rows = Array.from({length: count}, (_, index) => ({
+    ...template,
+    id: randomUUID(),
+    client_id: randomUUID(),
+    description: `Fee ${count - index}`,
+  }));
+  await page.route(
+    url => url.pathname === '/transactions',
+    route => {
+      const {searchParams} = new URL(route.request().url());
+      const startIndex = Number(searchParams.get('cursor'));
+      const endIndex = startIndex + 50;
+      const json: TransactionPage = {
+        items: rows.slice(startIndex, endIndex),
+        next_cursor: endIndex < count ? String(endIndex) : null,
+      };
+      return route.fulfill({json});
+    },
+  );
 }
 
 test('120 transactions of one date load as 50, 50 and 20, each shown once', async ({
@@ -87,7 +114,7 @@ test('scrolling 2,000 rows keeps fewer than 60 mounted', async ({
   staff,
 }) => {
   test.slow();
-  await createFeeSeries(staff, 2000);
+  await stubFeePages(page, await staff.createTransaction(), 2000);
   await signIn(page, staff);
   await openTab(page, 'Transactions');
   const mountedCounts: number[] = [];
