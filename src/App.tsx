@@ -30,10 +30,11 @@ export function App({platform}: {platform: AppPlatform}) {
               <StudentNamesContainer>
                 <ThemeContainer>
                   <KeyboardAvoidingRoot>
-                    <ErrorBoundary logger={platform.logger}>
-                      <RootNavigator />
-                    </ErrorBoundary>
-                    <ToastHost />
+                    <ToastHost>
+                      <ErrorBoundary logger={platform.logger}>
+                        <RootNavigator />
+                      </ErrorBoundary>
+                    </ToastHost>
                   </KeyboardAvoidingRoot>
                 </ThemeContainer>
               </StudentNamesContainer>

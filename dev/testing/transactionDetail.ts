@@ -3,10 +3,6 @@ import type {Role} from '../../src/types/api.generated';
 import type {TestServer} from './createTestServer';
 import {renderSignedInApp} from './renderApp';
 
-export async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
 export async function pressRow(index: number) {
   const row = (await screen.findAllByTestId('transaction-row'))[index];
   if (!row) {

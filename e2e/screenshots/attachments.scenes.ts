@@ -36,7 +36,8 @@ test('receipts that are not added', async ({page}) => {
     getButton(page, 'Camera').click(),
   ]);
   await page.reload();
-  await captureMessage(/closed Ledgerline/, 'receipts/interrupted');
+  await expect(page.getByRole('dialog')).toContainText('closed Ledgerline');
+  await captureScreen(page, 'receipts/interrupted');
 });
 
 test('transparent and unreadable receipts', async ({page}) => {

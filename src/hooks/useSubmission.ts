@@ -4,7 +4,7 @@ import {type ApiFailure} from '../domain/failure';
 import {useErrorReporter} from './useErrorReporter';
 
 /** Tracks the request behind a form or a confirmation, and ignores a second one while it runs. */
-export function useSubmission(onFailure?: (failure: ApiFailure) => void) {
+export function useSubmission() {
   const reportError = useErrorReporter('submitRequest');
   const isRunning = useRef(false);
   const [submissionId, setSubmissionId] = useState(() => generateUuid());
@@ -23,11 +23,7 @@ export function useSubmission(onFailure?: (failure: ApiFailure) => void) {
     setFailure(null);
     sendRequest(submissionId)
       .then(() => setSubmissionId(generateUuid()))
-      .catch((error: unknown) => {
-        const requestFailure = reportError(error);
-        setFailure(requestFailure);
-        onFailure?.(requestFailure);
-      })
+      .catch((error: unknown) => setFailure(reportError(error)))
       .finally(() => {
         isRunning.current = false;
         setIsSubmitting(false);

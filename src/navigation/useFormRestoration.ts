@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {t} from 'i18next';
 import {useEffect, useEffectEvent} from 'react';
-import {showErrorToast, showSuccessToast} from '../components/feedback/toast';
+import {showSuccessToast} from '../components/feedback/toast';
 import {useAppDispatch} from '../hooks/useAppStore';
 import {
   getOpenForm,
@@ -19,10 +19,8 @@ export function useFormRestoration() {
       return;
     }
     navigation.navigate('TransactionForm', {kind: 'restored', form});
-    if (await dispatch(wasPickInterrupted())) {
-      // The receipts field keeps the explanation, but may be scrolled out of view.
-      showErrorToast(t('attachments.notAdded'));
-    } else {
+    // The receipts field reports an interrupted pick.
+    if (!(await dispatch(wasPickInterrupted()))) {
       showSuccessToast(t('transactionForm.restored'));
     }
   });

@@ -228,6 +228,22 @@ test.describe('straight after a save', () => {
     await expect(getAmountInput(page)).toHaveValue('');
   });
 
+  test('"Add another" and Done share a row on a 320 pt screen', async ({
+    page,
+  }) => {
+    await page.setViewportSize({width: 320, height: 568});
+    await startTransaction(page);
+    await getButton(page, 'Submit').click();
+
+    const getTop = (name: string) =>
+      getButton(page, name).evaluate(
+        button => button.getBoundingClientRect().top,
+      );
+    await expect
+      .poll(async () => (await getTop('Done')) - (await getTop('Add another')))
+      .toBe(0);
+  });
+
   test('Done returns to the screen that opened the first form', async ({
     page,
   }) => {

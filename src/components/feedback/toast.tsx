@@ -1,18 +1,21 @@
-import {t} from 'i18next';
+import {useCallback, useState, type ReactNode} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
-import {toApiFailure} from '../../domain/failure';
 import {shadows, type Tone} from '../../styles/colors';
 import {radii, spacing} from '../../styles/metrics';
 import {createThemedStyles, useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import type {IconName} from '../common/Icon';
 import {IconCircle} from '../common/IconCircle';
+import {
+  ToastClearanceContext,
+  type ReserveClearance,
+} from './useToastClearance';
 
 const DURATIONS_MS = {success: 2500, info: 4000, error: 7000};
-/** The offset that positions a toast above the tab bar or a screen's footer. */
-const BOTTOM_OFFSET = 88;
+/** Keeps a toast above the tab bar. */
+const MIN_CLEARANCE = 60;
 
 function showToast(
   type: keyof typeof DURATIONS_MS,
@@ -40,11 +43,6 @@ export function showInfoToast(title: string, detail?: string) {
 
 export function showErrorToast(title: string, detail?: string) {
   showToast('error', title, detail);
-}
-
-/** Reports a rejected request or device operation. */
-export function showFailureToast(error: unknown) {
-  showErrorToast(t(`failures.${toApiFailure(error).code}`));
 }
 
 interface ToastCardProps {
@@ -99,19 +97,40 @@ const toastConfig: ToastConfig = {
     ),
 };
 
-/** Toasts ignore touches, so that they never block the next action. */
-export function ToastHost() {
+/** Shows toasts above the views that use `useToastClearance`. Toasts ignore touches. */
+export function ToastHost({children}: {children: ReactNode}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [clearances, setClearances] = useState<{height: number}[]>([]);
+  const reserveClearance = useCallback<ReserveClearance>(height => {
+    const clearance = {height};
+    setClearances(current => [...current, clearance]);
+    return () =>
+      setClearances(current => current.filter(other => other !== clearance));
+  }, []);
+  const clearanceHeight = Math.max(
+    insets.bottom + MIN_CLEARANCE,
+    ...clearances.map(({height}) => height),
+  );
+
   return (
-    <View style={styles.host}>
-      <Toast
-        config={toastConfig}
-        position="bottom"
-        avoidKeyboard={false}
-        bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      />
-    </View>
+    <ToastClearanceContext value={reserveClearance}>
+      {children}
+      <View style={[styles.host, {paddingTop: insets.top}]}>
+        <View style={styles.toastArea}>
+          <Toast
+            config={toastConfig}
+            position="bottom"
+            avoidKeyboard={false}
+            bottomOffset={12}
+          />
+        </View>
+        <View
+          testID="toast-clearance"
+          style={[styles.clearance, {height: clearanceHeight}]}
+        />
+      </View>
+    </ToastClearanceContext>
   );
 }
 
@@ -122,6 +141,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
+  // Above a tall sheet, the clearance shrinks so that a toast still fits.
+  toastArea: {flex: 1, minHeight: 88},
+  clearance: {flexShrink: 1},
   card: {
     maxWidth: '90%',
     flexDirection: 'row',

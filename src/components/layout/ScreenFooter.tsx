@@ -1,9 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import {FixedBarTextScale} from '../common/FixedBarTextScale';
 import {TouchGuard} from '../common/TouchGuard';
+import {useToastClearance} from '../feedback/useToastClearance';
 
 const VERTICAL_PADDING = 12;
 
@@ -11,8 +13,10 @@ const VERTICAL_PADDING = 12;
 export function ScreenFooter({children}: {children: ReactNode}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastClearance(useIsFocused());
   return (
     <TouchGuard
+      onLayout={handleLayout}
       style={[
         styles.footer,
         {paddingBottom: insets.bottom + VERTICAL_PADDING},

@@ -1,7 +1,9 @@
-import {useTransition} from 'react';
+import {useState, useTransition} from 'react';
 import {useTranslation} from 'react-i18next';
+import {toApiFailure, type ApiFailure} from '../../domain/failure';
 import {Button} from '../common/Button';
-import {showFailureToast, showSuccessToast} from '../feedback/toast';
+import {showSuccessToast} from '../feedback/toast';
+import {FailureSheet} from '../sheets/AlertSheet';
 
 interface RestoreButtonProps {
   name: string;
@@ -12,24 +14,31 @@ interface RestoreButtonProps {
 export function RestoreButton({name, onRestore}: RestoreButtonProps) {
   const {t} = useTranslation();
   const [isRestoring, startRestoring] = useTransition();
+  const [failure, setFailure] = useState<ApiFailure | null>(null);
 
-  async function restoreItem() {
-    try {
-      await onRestore();
-      showSuccessToast(t('archive.restored', {name}));
-    } catch (error) {
-      showFailureToast(error);
-    }
+  function restoreItem() {
+    setFailure(null);
+    startRestoring(async () => {
+      try {
+        await onRestore();
+        showSuccessToast(t('archive.restored', {name}));
+      } catch (error) {
+        setFailure(toApiFailure(error));
+      }
+    });
   }
 
   return (
-    <Button
-      label={t('archive.restore')}
-      accessibilityLabel={t('archive.restoreLabel', {name})}
-      variant="tonal"
-      isSmall
-      isLoading={isRestoring}
-      onPress={() => startRestoring(restoreItem)}
-    />
+    <>
+      <Button
+        label={t('archive.restore')}
+        accessibilityLabel={t('archive.restoreLabel', {name})}
+        variant="tonal"
+        isSmall
+        isLoading={isRestoring}
+        onPress={restoreItem}
+      />
+      <FailureSheet failure={failure} />
+    </>
   );
 }

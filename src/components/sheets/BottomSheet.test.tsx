@@ -23,9 +23,8 @@ function TestScreen({isOpen = true, buttonLabel = 'Confirm'}) {
             <BottomSheet
               title="Title"
               footer={<Button label={buttonLabel} onPress={onPress} />}
-              onDismiss={onPress}>
-              {null}
-            </BottomSheet>
+              onDismiss={onPress}
+            />
           )}
         </SheetHost>
       </ThemeProvider>

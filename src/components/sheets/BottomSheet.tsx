@@ -34,6 +34,7 @@ import {AppText} from '../common/AppText';
 import {FixedBarTextScale} from '../common/FixedBarTextScale';
 import {TouchGuard} from '../common/TouchGuard';
 import {interceptBackButton} from '../feedback/interceptBackButton';
+import {useToastClearance} from '../feedback/useToastClearance';
 import {FieldScrollView} from '../layout/FieldScrollView';
 import {RegisterSheetContext, TopSheetIdContext} from './SheetHost';
 
@@ -45,7 +46,7 @@ interface BottomSheetProps {
   /** A heading that scrolls with the content. `title` is then only the accessible name. */
   introduction?: ReactNode;
   /** The content, which scrolls on overflow. */
-  children: ReactNode;
+  children?: ReactNode;
   /** Actions that stay visible below the content and above the keyboard. */
   footer?: ReactNode;
   onDismiss: () => void;
@@ -84,6 +85,7 @@ function SheetLayout({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastClearance(!isCovered);
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{translateY: dragDistance.get()}],
@@ -133,6 +135,7 @@ function SheetLayout({
       <Animated.View
         entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
         exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+        onLayout={handleLayout}
         style={styles.shrinkable}>
         <Animated.View
           style={[

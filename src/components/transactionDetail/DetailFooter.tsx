@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {DetailAction} from '../../domain/transactionDetail/detailActions';
+import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 import {Button} from '../common/Button';
 import {Notice} from '../feedback/Notice';
 import {ButtonRow} from '../layout/ButtonRow';
@@ -20,6 +21,7 @@ export function DetailFooter({
   onAction,
 }: DetailFooterProps) {
   const {t} = useTranslation();
+  const isCompact = useIsCompactLayout();
   if (actions.length === 0) {
     return null;
   }
@@ -41,7 +43,7 @@ export function DetailFooter({
               label={t(`transactionDetail.actions.${action}`)}
               variant={ACTION_APPEARANCES[action].variant}
               icon={
-                isDestructiveAction(action) || action === 'done'
+                isCompact || isDestructiveAction(action) || action === 'done'
                   ? undefined
                   : ACTION_APPEARANCES[action].icon
               }

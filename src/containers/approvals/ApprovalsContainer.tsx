@@ -1,4 +1,5 @@
 import {useCallback, useState} from 'react';
+import {FailureSheet} from '../../components/sheets/AlertSheet';
 import {toAttachmentView} from '../../domain/attachments/attachments';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
@@ -34,7 +35,12 @@ export function ApprovalsContainer({navigation}: TabRouteProps<'Approvals'>) {
   const closedThroughDate =
     useOfflineQuery('settings').data?.closed_through_date ?? null;
   const openTransaction = useOpenTransaction();
-  const {selection, actions: selectionActions, ...queueProps} = useSelection();
+  const {
+    selection,
+    selectAllFailure,
+    actions: selectionActions,
+    ...queueProps
+  } = useSelection();
   const [review, setReview] = useState<Review | null>(null);
   const [bulkReview, setBulkReview] = useState<BulkReview | null>(null);
 
@@ -84,6 +90,7 @@ export function ApprovalsContainer({navigation}: TabRouteProps<'Approvals'>) {
           onClose={() => setBulkReview(null)}
         />
       )}
+      <FailureSheet failure={selectAllFailure} />
     </>
   );
 }

@@ -1,12 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {pressControl} from '../../../dev/testing/controls';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
 
 const NOTE_LABEL = 'Note (optional)';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(name));
-}
 
 async function renderQueue() {
   const server = createTestServer();
@@ -16,7 +13,7 @@ async function renderQueue() {
     date: '2025-03-10',
   });
   const {platform} = await renderSignedInApp('admin', server);
-  await pressButton('Approvals, 1 waiting');
+  await pressControl('Approvals, 1 waiting');
   return {server, network: platform.network, otherAdmin, id};
 }
 
@@ -35,11 +32,11 @@ test.each([
       'lose_response',
       `POST /transactions/{id}/${decision}`,
     );
-    await pressButton(`${label}: Hall`);
-    await pressButton(label);
+    await pressControl(`${label}: Hall`);
+    await pressControl(label);
     await screen.findByText(/Check your network/);
 
-    await pressButton(label);
+    await pressControl(label);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   },
@@ -49,22 +46,22 @@ test('a bulk review reports its result when retried with another note after a lo
   const {network} = await renderQueue();
   network.failNextRequest('lose_response', 'POST /approvals/review');
   fireEvent(await screen.findByLabelText(/^Hall, Rent/), 'longPress');
-  await pressButton('Approve selected');
-  await pressButton('Approve');
+  await pressControl('Approve selected');
+  await pressControl('Approve');
   await screen.findByText(/Check your network/);
 
   await enterNote('Thanks');
-  await pressButton('Approve');
+  await pressControl('Approve');
 
   expect(await screen.findByText('1 entry approved')).toBeOnTheScreen();
 });
 
 test('a review names the admin who reviewed first', async () => {
   const {server, otherAdmin, id} = await renderQueue();
-  await pressButton('Approve: Hall');
+  await pressControl('Approve: Hall');
   server.requestAs(otherAdmin, 'POST', `/transactions/${id}/reject`);
 
-  await pressButton('Approve');
+  await pressControl('Approve');
 
   expect(
     await screen.findByText('Dana Lee has already rejected this entry'),
@@ -76,17 +73,32 @@ test.each([/^Reopen from/, /^Reject for a new date/])(
   'the note survives a closing of the books and %s',
   async label => {
     const {server, otherAdmin} = await renderQueue();
-    await pressButton('Approve: Hall');
+    await pressControl('Approve: Hall');
     await enterNote('Paid at the desk');
     server.requestAs(otherAdmin, 'PATCH', '/settings', {
       closed_through_date: '2025-03-31',
     });
-    await pressButton('Approve');
+    await pressControl('Approve');
 
-    await pressButton(label);
+    await pressControl(label);
 
     expect(await screen.findByLabelText(NOTE_LABEL)).toHaveDisplayValue(
       'Paid at the desk',
     );
   },
 );
+
+test('a reopening succeeds if its live update precedes its response', async () => {
+  const {server, network, otherAdmin} = await renderQueue();
+  server.requestAs(otherAdmin, 'PATCH', '/settings', {
+    closed_through_date: '2025-03-31',
+  });
+  await pressControl('Approve: Hall');
+  const response = network.holdNextResponse('PATCH /settings');
+  await pressControl(/^Reopen from/);
+  await screen.findByLabelText(NOTE_LABEL);
+
+  act(response.release);
+
+  expect(await screen.findByText(/books are open from/)).toBeOnTheScreen();
+});

@@ -6,15 +6,12 @@ import {
   within,
 } from '@testing-library/react-native';
 import {AccessibilityInfo, RefreshControl} from 'react-native';
+import {pressControl} from '../../../dev/testing/controls';
 import {
   createTestServer,
   type TestServer,
 } from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
-
-async function pressControl(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
 
 async function startSelection(server: TestServer) {
   const {platform} = await renderSignedInApp('admin', server);

@@ -2,7 +2,7 @@ import {
   AttachmentPage,
   type PageState,
 } from '../../components/attachments/AttachmentPage';
-import {showFailureToast} from '../../components/feedback/toast';
+import {FailureSheet} from '../../components/sheets/AlertSheet';
 import {
   PDF_MIME,
   type AttachmentView,
@@ -36,19 +36,22 @@ function AttachmentPageContainer({
 }: PageState & {attachment: AttachmentView}) {
   const {PdfViewer} = usePlatform();
   const dispatch = useAppDispatch();
-  const {submitRequest} = useSubmission(showFailureToast);
+  const {submitRequest, failure} = useSubmission();
   const uriQuery = useAttachmentUri(attachment);
   return (
-    <AttachmentPage
-      // The file moves when its upload completes, which must clear an error for the old location.
-      key={uriQuery.data}
-      uriQuery={uriQuery}
-      isPdf={attachment.mime === PDF_MIME}
-      PdfViewer={PdfViewer}
-      onOpenElsewhere={() =>
-        submitRequest(() => dispatch(shareAttachment(attachment)))
-      }
-      {...pageState}
-    />
+    <>
+      <AttachmentPage
+        // The file moves when its upload completes, which must clear an error for the old location.
+        key={uriQuery.data}
+        uriQuery={uriQuery}
+        isPdf={attachment.mime === PDF_MIME}
+        PdfViewer={PdfViewer}
+        onOpenElsewhere={() =>
+          submitRequest(() => dispatch(shareAttachment(attachment)))
+        }
+        {...pageState}
+      />
+      <FailureSheet failure={failure} />
+    </>
   );
 }

@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {AttachmentsField} from '../../components/attachments/AttachmentsField';
 import {CameraDeniedSheet} from '../../components/attachments/CameraDeniedSheet';
 import {RemoveAttachmentSheet} from '../../components/attachments/RemoveAttachmentSheet';
 import {SourceButtons} from '../../components/attachments/SourceButtons';
-import {showFailureToast} from '../../components/feedback/toast';
+import {AlertSheet, FailureSheet} from '../../components/sheets/AlertSheet';
 import type {TransactionForm} from '../../components/transactionForm/formControl';
 import {MAX_ATTACHMENT_COUNT} from '../../domain/attachments/attachments';
 import {listFormAttachments} from '../../domain/transactionForm/transactionForm';
@@ -31,7 +32,8 @@ export function AttachmentsFieldContainer({
   const {
     field: {value: removedAttachmentIds, onChange: setRemovedAttachmentIds},
   } = useController({control, name: 'removedAttachmentIds'});
-  const {submitRequest} = useSubmission(showFailureToast);
+  const {t} = useTranslation();
+  const {submitRequest, failure} = useSubmission();
   const [idToRemove, setIdToRemove] = useState<string | null>(null);
   const attachments = listFormAttachments({
     original,
@@ -90,6 +92,13 @@ export function AttachmentsFieldContainer({
           onDismiss={picking.dismissCameraDenial}
         />
       )}
+      {picking.pickErrors.includes('interrupted') && (
+        <AlertSheet
+          title={t('attachments.notAdded')}
+          message={t('attachments.pickErrors.interrupted')}
+        />
+      )}
+      <FailureSheet failure={failure} />
     </>
   );
 }

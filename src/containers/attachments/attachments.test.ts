@@ -1,24 +1,33 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
+import {pressButton} from '../../../dev/testing/controls';
 import {renderSignedInApp, restartApp} from '../../../dev/testing/renderApp';
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
+describe('a photo that is lost to termination in the camera', () => {
+  beforeEach(async () => {
+    const {platform} = await renderSignedInApp('staff');
+    const pickFiles = jest
+      .spyOn(platform.attachmentPicker, 'pickFiles')
+      .mockReturnValue(new Promise(() => undefined));
+    await pressButton('Add entry');
+    await pressButton('Camera');
+    await waitFor(() => expect(pickFiles).toHaveBeenCalled());
+    restartApp(platform);
+  });
 
-test('a photo that is lost to termination in the camera is reported', async () => {
-  const {platform} = await renderSignedInApp('staff');
-  const pickFiles = jest
-    .spyOn(platform.attachmentPicker, 'pickFiles')
-    .mockReturnValue(new Promise(() => undefined));
-  await pressButton('Add entry');
-  await pressButton('Camera');
-  await waitFor(() => expect(pickFiles).toHaveBeenCalled());
+  test('is reported in a sheet, and not as a restored form', async () => {
+    expect(
+      await screen.findByLabelText(/but the receipt wasn’t added/),
+    ).toHaveProp('role', 'dialog');
+    expect(screen.queryByText(/you were working on/)).toBeNull();
+  });
 
-  restartApp(platform);
+  test('stays reported in the form after the sheet closes', async () => {
+    await pressButton('OK');
 
-  expect(await screen.findByText(/closed Ledgerline before/)).toBeOnTheScreen();
-  expect(screen.queryByText(/you were working on/)).toBeNull();
+    await screen.findByRole('button', {name: 'Camera'});
+    expect(screen.getByText(/closed Ledgerline before/)).toBeOnTheScreen();
+  });
 });
 
 describe('the viewer', () => {

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {FailureSheet} from '../../components/sheets/AlertSheet';
 import {useSession} from '../../hooks/auth/useSession';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {usePlatform} from '../../hooks/usePlatform';
@@ -15,32 +16,39 @@ export function SignInContainer({navigation}: AuthRouteProps<'SignIn'>) {
   const {passkeyClient} = usePlatform();
   const {status, user, endReason, biometryType} = useSession();
   const dispatch = useAppDispatch();
-  const unlockWithBiometrics = useBiometricUnlock();
+  const {unlockWithBiometrics, unlockFailure} = useBiometricUnlock();
   const {submitRequest, isSubmitting, failure} = useSubmission();
   const [method, setMethod] = useState<SignInMethod>('password');
 
   return (
-    <SignInScreen
-      initialEmail={user?.email ?? ''}
-      endReason={endReason}
-      failure={failure}
-      pendingMethod={isSubmitting ? method : null}
-      isPasskeySupported={passkeyClient.isSupported()}
-      biometryType={status === 'signed_out' ? null : biometryType}
-      onSubmit={values => {
-        setMethod('password');
-        submitRequest(() => dispatch(signInWithPassword(values)));
-      }}
-      onUsePasskey={rememberMe => {
-        setMethod('passkey');
-        submitRequest(() => dispatch(signInWithPasskey({rememberMe})));
-      }}
-      onUnlock={() => void unlockWithBiometrics()}
-      onForgotPassword={email => navigation.navigate('ForgotPassword', {email})}
-      onAcceptInvitation={email =>
-        navigation.navigate('SetPassword', {purpose: 'invitation', email})
-      }
-      onOpenLegalDocument={document => navigation.navigate('Legal', {document})}
-    />
+    <>
+      <SignInScreen
+        initialEmail={user?.email ?? ''}
+        endReason={endReason}
+        failure={failure}
+        pendingMethod={isSubmitting ? method : null}
+        isPasskeySupported={passkeyClient.isSupported()}
+        biometryType={status === 'signed_out' ? null : biometryType}
+        onSubmit={values => {
+          setMethod('password');
+          submitRequest(() => dispatch(signInWithPassword(values)));
+        }}
+        onUsePasskey={rememberMe => {
+          setMethod('passkey');
+          submitRequest(() => dispatch(signInWithPasskey({rememberMe})));
+        }}
+        onUnlock={() => void unlockWithBiometrics()}
+        onForgotPassword={email =>
+          navigation.navigate('ForgotPassword', {email})
+        }
+        onAcceptInvitation={email =>
+          navigation.navigate('SetPassword', {purpose: 'invitation', email})
+        }
+        onOpenLegalDocument={document =>
+          navigation.navigate('Legal', {document})
+        }
+      />
+      <FailureSheet failure={unlockFailure} />
+    </>
   );
 }

@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {BackHandler, Keyboard} from 'react-native';
 import {interceptBackButton} from '../../components/feedback/interceptBackButton';
+import {FailureSheet} from '../../components/sheets/AlertSheet';
 import {useSession} from '../../hooks/auth/useSession';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {AuthRouteProps} from '../../navigation/routes';
@@ -16,7 +17,7 @@ function exitOnBackButton() {
 export function UnlockContainer({navigation}: AuthRouteProps<'Unlock'>) {
   const {user, biometryType} = useSession();
   const settings = useOfflineQuery('settings');
-  const unlockWithBiometrics = useBiometricUnlock();
+  const {unlockWithBiometrics, unlockFailure} = useBiometricUnlock();
   useFocusEffect(exitOnBackButton);
 
   const promptForUnlock = useCallback(async () => {
@@ -33,12 +34,15 @@ export function UnlockContainer({navigation}: AuthRouteProps<'Unlock'>) {
   }, [promptForUnlock]);
 
   return (
-    <UnlockScreen
-      displayName={user?.display_name ?? ''}
-      schoolName={settings.data?.school_name}
-      biometryType={biometryType ?? 'other'}
-      onUnlock={() => void promptForUnlock()}
-      onUsePassword={() => navigation.navigate('SignIn')}
-    />
+    <>
+      <UnlockScreen
+        displayName={user?.display_name ?? ''}
+        schoolName={settings.data?.school_name}
+        biometryType={biometryType ?? 'other'}
+        onUnlock={() => void promptForUnlock()}
+        onUsePassword={() => navigation.navigate('SignIn')}
+      />
+      <FailureSheet failure={unlockFailure} />
+    </>
   );
 }

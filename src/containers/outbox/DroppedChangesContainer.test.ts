@@ -1,12 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../dev/testing/controls';
 import {
   createTestServer,
   type TestServer,
 } from '../../../dev/testing/createTestServer';
-import {
-  openOnlyTransaction,
-  pressButton,
-} from '../../../dev/testing/transactionDetail';
+import {openOnlyTransaction} from '../../../dev/testing/transactionDetail';
 
 /** Offline, changes a draft of 60.00 to 62.00 with a photo. Reconnects after `changeOnServer`. */
 async function dropChange(

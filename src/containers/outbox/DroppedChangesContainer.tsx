@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showFailureToast} from '../../components/feedback/toast';
 import {DroppedChangeNotice} from '../../components/outbox/DroppedChangeNotice';
+import {FailureSheet} from '../../components/sheets/AlertSheet';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {toAttachmentView} from '../../domain/attachments/attachments';
 import {
@@ -51,7 +51,7 @@ function DroppedChangeContainer({
   const navigation = useNavigation<AppNavigation>();
   const dispatch = useAppDispatch();
   const rowContext = useRowContext();
-  const {submitRequest} = useSubmission(showFailureToast);
+  const {submitRequest, failure} = useSubmission();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function openForm(original: TransactionDetailView) {
@@ -105,6 +105,7 @@ function DroppedChangeContainer({
           onDismiss={() => setIsConfirmingDiscard(false)}
         />
       )}
+      <FailureSheet failure={failure} />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {pressButton} from '../../../dev/testing/controls';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp, restartApp} from '../../../dev/testing/renderApp';
 import {
   openOnlyTransaction,
-  pressButton,
   pressRow,
 } from '../../../dev/testing/transactionDetail';
 

@@ -18,6 +18,7 @@ export function SyncContainer({children}: {children: ReactNode}) {
     state => state.outbox.stored.droppedChanges.length,
   );
 
+  // The Dashboard keeps a notice of each failure, so these toasts may be missed.
   useSyncNotices(notice => {
     if (notice.kind === 'conflict') {
       // A toast replaces the previous one, so it counts every dropped change.

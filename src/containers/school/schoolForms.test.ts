@@ -1,17 +1,15 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {pressControl} from '../../../dev/testing/controls';
+import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
-
-async function pressControl(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
 
 async function saveField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await pressControl('Save');
 }
 
-async function openSettingsRow(title: string) {
-  const {server, platform} = await renderSignedInApp('admin');
+async function openSettingsRow(title: string, server = createTestServer()) {
+  const {platform} = await renderSignedInApp('admin', server);
   fireEvent.press(screen.getByText('Settings'));
   fireEvent.press(await screen.findByText(title));
   const otherAdmin = server.addTestUser('Dana Lee', 'admin');
@@ -129,4 +127,21 @@ test('an admin reorders the payment methods', async () => {
     'Bank transfer',
     'Mobile payment',
   ]);
+});
+
+test('each failure to restore a category is shown until it is dismissed', async () => {
+  const server = createTestServer();
+  const path = `/categories/${server.getCategoryId('Events')}`;
+  server.requestAs(server.admin, 'PATCH', path, {archived: true});
+  const {network} = await openSettingsRow('Categories', server);
+  network.selectFault = ({method}) =>
+    method === 'PATCH' ? 'lose_request' : undefined;
+  await pressControl('Restore Events');
+  await pressControl('OK');
+
+  await pressControl('Restore Events');
+
+  expect(await screen.findByLabelText('That didn’t work')).toHaveTextContent(
+    /Needs connection/,
+  );
 });

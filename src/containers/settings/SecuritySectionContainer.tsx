@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {
-  showErrorToast,
-  showFailureToast,
-} from '../../components/feedback/toast';
+import {showErrorToast} from '../../components/feedback/toast';
 import {SecuritySection} from '../../components/settings/SecuritySection';
+import {FailureSheet} from '../../components/sheets/AlertSheet';
 import {useSession} from '../../hooks/auth/useSession';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useSubmission} from '../../hooks/useSubmission';
@@ -18,7 +16,7 @@ export function SecuritySectionContainer() {
   const {isRemembered, isBiometricEnabled, biometryType} = useSession();
   const dispatch = useAppDispatch();
   const {data: passkeys} = useListPasskeysQuery();
-  const {submitRequest} = useSubmission(showFailureToast);
+  const {submitRequest, failure} = useSubmission();
 
   // Enabling needs a stored token and enrolled biometrics. Disabling needs neither.
   const isSwitchShown =
@@ -37,12 +35,15 @@ export function SecuritySectionContainer() {
   }
 
   return (
-    <SecuritySection
-      biometryType={isSwitchShown ? (biometryType ?? 'other') : null}
-      isBiometricEnabled={isBiometricEnabled}
-      passkeyCount={passkeys?.length}
-      onToggleBiometrics={() => submitRequest(() => toggleBiometrics())}
-      onOpen={route => navigation.navigate(route)}
-    />
+    <>
+      <SecuritySection
+        biometryType={isSwitchShown ? (biometryType ?? 'other') : null}
+        isBiometricEnabled={isBiometricEnabled}
+        passkeyCount={passkeys?.length}
+        onToggleBiometrics={() => submitRequest(() => toggleBiometrics())}
+        onOpen={route => navigation.navigate(route)}
+      />
+      <FailureSheet failure={failure} />
+    </>
   );
 }

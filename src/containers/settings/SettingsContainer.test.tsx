@@ -5,15 +5,12 @@ import {
   waitFor,
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
+import {pressButton} from '../../../dev/testing/controls';
 import {
   renderSignedInApp,
   restartApp,
   submitSignInForm,
 } from '../../../dev/testing/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openSettings() {
   fireEvent.press(await screen.findByLabelText('Settings'));

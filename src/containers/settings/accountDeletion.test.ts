@@ -1,14 +1,12 @@
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {pressButton} from '../../../dev/testing/controls';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
+import {createTestServer} from '../../../dev/testing/createTestServer';
 import {
-  createTestServer,
-  TEST_PASSWORD,
-} from '../../../dev/testing/createTestServer';
-import {renderApp, renderSignedInApp} from '../../../dev/testing/renderApp';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
+  renderApp,
+  renderSignedInApp,
+  submitSignInForm,
+} from '../../../dev/testing/renderApp';
 
 async function openDeletionSheet() {
   fireEvent.press(await screen.findByLabelText('Settings'));
@@ -40,12 +38,7 @@ test('a sign-in with an open request asks whether to keep the account', async ()
   const server = createTestServer();
   server.requestAs(server.staff, 'POST', '/deletion-requests');
   renderApp(createTestPlatform(server));
-  fireEvent.changeText(
-    await screen.findByLabelText('Email'),
-    server.staff.email,
-  );
-  fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
-  await pressButton('Sign in');
+  await submitSignInForm(server.staff);
 
   await pressButton('Keep my account');
 

@@ -1,10 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {pressButton} from '../../../dev/testing/controls';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
 import {
   openOnlyTransaction,
-  pressButton,
   pressRow,
 } from '../../../dev/testing/transactionDetail';
 

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {showFailureToast} from '../../components/feedback/toast';
+import {FailureSheet} from '../../components/sheets/AlertSheet';
 import {
   arrangeDetailActions,
   type DetailAction,
@@ -55,7 +55,7 @@ export function TransactionDetailContainer({
   const delayCause = useDelayCause(transaction.client_id);
   const droppedChanges = useDroppedChanges(transaction.client_id);
   const dispatch = useAppDispatch();
-  const {submitRequest} = useSubmission(showFailureToast);
+  const {submitRequest, failure} = useSubmission();
   const [reviewDecision, setReviewDecision] = useState<ReviewDecision | null>(
     null,
   );
@@ -151,6 +151,7 @@ export function TransactionDetailContainer({
           onClose={() => setActionToConfirm(null)}
         />
       )}
+      <FailureSheet failure={failure} />
     </>
   );
 }

@@ -2,16 +2,14 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {interceptBackButton} from '../../components/feedback/interceptBackButton';
-import {
-  showErrorToast,
-  showFailureToast,
-} from '../../components/feedback/toast';
+import {showErrorToast} from '../../components/feedback/toast';
 import {
   addToSelection,
   MAX_SELECTION_SIZE,
   toggleInSelection,
   type Selection,
 } from '../../domain/approvals/selection';
+import type {ApiFailure} from '../../domain/failure';
 import type {PendingTransaction} from '../../types/api.generated';
 import {useErrorReporter} from '../useErrorReporter';
 import {useFilteredQueue} from './useFilteredQueue';
@@ -51,6 +49,9 @@ export function useSelection() {
   const {t} = useTranslation();
   const reportError = useErrorReporter('selectAll');
   const [state, setState] = useState(IDLE_STATE);
+  const [selectAllFailure, setSelectAllFailure] = useState<ApiFailure | null>(
+    null,
+  );
   const {isSelecting, selection} = state;
   const {currentSelection, loadOldest, setCreatorId, ...queueProps} =
     useFilteredQueue(selection);
@@ -82,6 +83,7 @@ export function useSelection() {
 
   async function selectAll() {
     const loadId = Symbol();
+    setSelectAllFailure(null);
     // The loaded rows are selected at once, at the versions on screen.
     setState({
       isSelecting,
@@ -91,7 +93,7 @@ export function useSelection() {
     });
     const oldest = await loadOldest(MAX_SELECTION_SIZE).catch(
       (error: unknown) => {
-        showFailureToast(reportError(error));
+        setSelectAllFailure(reportError(error));
         return [];
       },
     );
@@ -116,6 +118,7 @@ export function useSelection() {
     ...queueProps,
     selection: isSelecting ? selection : null,
     isSelectingAll: state.loadId !== null,
+    selectAllFailure,
     actions: {
       setCreatorId,
       toggleSelected,

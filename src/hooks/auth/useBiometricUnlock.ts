@@ -1,16 +1,18 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showFailureToast} from '../../components/feedback/toast';
+import type {ApiFailure} from '../../domain/failure';
 import {unlockSession} from '../../store/auth/biometrics';
 import {useAppDispatch} from '../useAppStore';
 import {useErrorReporter} from '../useErrorReporter';
 
-/** Returns a function that shows the biometric prompt and resolves with whether it passed. */
-export function useBiometricUnlock(): () => Promise<boolean> {
+/** `unlockWithBiometrics` shows the prompt and resolves with whether it passed. */
+export function useBiometricUnlock() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const reportError = useErrorReporter('unlockSession');
-  return useCallback(async () => {
+  const [unlockFailure, setUnlockFailure] = useState<ApiFailure | null>(null);
+  const unlockWithBiometrics = useCallback(async () => {
+    setUnlockFailure(null);
     try {
       return await dispatch(
         unlockSession({
@@ -19,8 +21,9 @@ export function useBiometricUnlock(): () => Promise<boolean> {
         }),
       );
     } catch (error) {
-      showFailureToast(reportError(error));
+      setUnlockFailure(reportError(error));
       return false;
     }
   }, [t, dispatch, reportError]);
+  return {unlockWithBiometrics, unlockFailure};
 }

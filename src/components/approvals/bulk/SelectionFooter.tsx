@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -13,6 +14,7 @@ import {AppText} from '../../common/AppText';
 import {Button} from '../../common/Button';
 import {TextLink} from '../../common/TextLink';
 import {useChangeAnnouncement} from '../../feedback/useAnnouncement';
+import {useToastClearance} from '../../feedback/useToastClearance';
 import {ButtonRow} from '../../layout/ButtonRow';
 import {DECISIONS} from '../DecisionButtons';
 
@@ -39,6 +41,7 @@ export function SelectionFooter({
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatTransactionAmount} = useFormatters();
+  const handleLayout = useToastClearance(useIsFocused());
   const selectAllLabel =
     shownCount > MAX_SELECTION_SIZE
       ? t('bulkReview.selectOldest', {count: MAX_SELECTION_SIZE})
@@ -52,7 +55,7 @@ export function SelectionFooter({
   );
 
   return (
-    <View style={styles.footer}>
+    <View onLayout={handleLayout} style={styles.footer}>
       <View style={styles.row}>
         <View accessible testID="selection-summary" style={styles.summary}>
           <AppText variant="section" maxFontSizeMultiplier={1.4}>
