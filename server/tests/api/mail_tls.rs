@@ -13,7 +13,6 @@ use crate::identity::request_reset;
 use crate::support::{SmtpServer, TestApp, build_environment};
 
 /// Returns the server and its self-signed certificate.
-#[expect(deprecated, reason = "ring is the only provider in this build")]
 async fn start_tls_server() -> (SmtpServer, NamedTempFile) {
     let key = rcgen::generate_simple_self_signed(["127.0.0.1".to_owned()]).unwrap();
     let certificate_file = NamedTempFile::new().unwrap();

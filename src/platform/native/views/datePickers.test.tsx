@@ -75,6 +75,7 @@ describe('iOS', () => {
     );
     const confirmButton = await screen.findByRole('button', {
       name: 'Use this date',
+      disabled: false,
     });
 
     fireEvent(
