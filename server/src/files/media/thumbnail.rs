@@ -16,7 +16,8 @@ use crate::error::{ApiError, ApiResult};
 use crate::files::storage::MediaStorage;
 
 const MAX_SIDE_PIXELS: u32 = 320;
-const JPEG_QUALITY: u8 = 70;
+const TARGET_BYTES: usize = 15_000;
+const JPEG_QUALITIES: [u8; 4] = [70, 55, 40, 25];
 const MAX_SOURCE_SIDE_PIXELS: u32 = 16_384;
 /// 22 megapixels of 8-bit RGB.
 const MAX_DECODED_BYTES: u64 = 64 * 1024 * 1024;
@@ -63,8 +64,19 @@ fn render_thumbnail(receipt: File, format: ImageFormat) -> ImageResult<Vec<u8>> 
     // JPEG has no alpha channel, so the image is composited over white.
     let mut canvas = RgbaImage::from_pixel(image.width(), image.height(), Rgba([u8::MAX; 4]));
     imageops::overlay(&mut canvas, &image.into_rgba8(), 0, 0);
+    encode_thumbnail(&canvas)
+}
+
+/// Uses the highest of `JPEG_QUALITIES` that fits `TARGET_BYTES`, or else the lowest.
+fn encode_thumbnail(image: &RgbaImage) -> ImageResult<Vec<u8>> {
     let mut thumbnail = Vec::new();
-    JpegEncoder::new_with_quality(&mut thumbnail, JPEG_QUALITY).encode_image(&canvas)?;
+    for quality in JPEG_QUALITIES {
+        thumbnail.clear();
+        JpegEncoder::new_with_quality(&mut thumbnail, quality).encode_image(image)?;
+        if thumbnail.len() <= TARGET_BYTES {
+            break;
+        }
+    }
     Ok(thumbnail)
 }
 

@@ -2,7 +2,7 @@ use std::fs;
 use std::io::Cursor;
 
 use image::codecs::jpeg::JpegEncoder;
-use image::{ExtendedColorType, ImageEncoder, ImageFormat, Rgb, RgbImage, RgbaImage};
+use image::{ExtendedColorType, ImageEncoder, ImageFormat, Rgb, RgbImage, Rgba, RgbaImage};
 use serde_json::Value;
 use sqlx::PgPool;
 
@@ -22,6 +22,12 @@ fn encode_jpeg(width: u32, height: u32, exif: &[u8]) -> Vec<u8> {
         .write_image(&image, width, height, ExtendedColorType::Rgb8)
         .unwrap();
     content
+}
+
+fn encode_png(image: &RgbaImage) -> Vec<u8> {
+    let mut content = Cursor::new(Vec::new());
+    image.write_to(&mut content, ImageFormat::Png).unwrap();
+    content.into_inner()
 }
 
 async fn attach_to_draft(school: &TestSchool, content: &[u8]) -> Value {
@@ -62,13 +68,22 @@ async fn the_exif_orientation_is_applied(pool: PgPool) {
 
 #[sqlx::test]
 async fn transparent_pixels_become_white(pool: PgPool) {
-    let mut png = Cursor::new(Vec::new());
-    let image = RgbaImage::new(8, 8);
-    image.write_to(&mut png, ImageFormat::Png).unwrap();
-
-    let response = upload_and_get_thumbnail(pool, png.get_ref()).await;
+    let response = upload_and_get_thumbnail(pool, &encode_png(&RgbaImage::new(8, 8))).await;
 
     assert_eq!(decode_thumbnail(&response)[(4, 4)], Rgb([255; 3]));
+}
+
+#[sqlx::test]
+async fn a_detailed_image_is_compressed_to_15_kilobytes(pool: PgPool) {
+    let noise = RgbaImage::from_fn(240, 320, |x, y| {
+        let gray = 190 + ((x * x * 31 + y * y * 17 + x * y * 13) % 61) as u8;
+        Rgba([gray, gray, gray, u8::MAX])
+    });
+
+    let response = upload_and_get_thumbnail(pool, &encode_png(&noise)).await;
+
+    response.assert_success();
+    assert!(response.body.len() <= 15_000, "{}", response.body.len());
 }
 
 #[sqlx::test]
