@@ -108,7 +108,7 @@ macro_rules! declare_transaction_values {
 
             /// Returns the column names, separated by commas.
             pub fn format_columns() -> String {
-                stringify!($($name),*, $($optional_name),*).replace("r#", "")
+                stringify!($($name),*, $($optional_name),*, $($list_name),*).replace("r#", "")
             }
 
             /// Binds the values, separated by commas, in the order of `format_columns`.
