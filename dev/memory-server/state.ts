@@ -5,6 +5,7 @@ import type {
   CategoryColor,
   CategoryIcon,
   DeletionRequest,
+  MoneyAccount,
   PaymentMethod,
   Settings,
   StatusEvent,
@@ -34,6 +35,8 @@ export interface ServerState {
   settings: Settings;
   categories: Category[];
   paymentMethods: PaymentMethod[];
+  /** Returned as a test set them: this server derives no balance. */
+  moneyAccounts: MoneyAccount[];
   students: Student[];
   users: User[];
   erasedUserIds: string[];
@@ -66,6 +69,16 @@ function createCategories(type: TransactionType, seeds: CategorySeed[]) {
   }));
 }
 
+export function buildPaymentMethod(name: string): PaymentMethod {
+  return {
+    id: generateUuid(),
+    name,
+    archived: false,
+    kind: name === 'Cash' ? 'cash' : 'account',
+    money_account_id: generateUuid(),
+  };
+}
+
 export function createInitialState(): ServerState {
   return {
     clockOffsetMs: 0,
@@ -77,6 +90,7 @@ export function createInitialState(): ServerState {
       week_start: 'mon',
       closed_through_date: null,
       setup_completed: true,
+      balances_start_date: null,
       fee_free_months: [],
     },
     categories: [
@@ -99,8 +113,9 @@ export function createInitialState(): ServerState {
       ]),
     ],
     paymentMethods: ['Cash', 'Card', 'Bank transfer', 'Mobile payment'].map(
-      name => ({id: generateUuid(), name, archived: false}),
+      buildPaymentMethod,
     ),
+    moneyAccounts: [],
     students: [],
     users: [],
     erasedUserIds: [],

@@ -15,6 +15,7 @@ export const LIVE_TOPICS = [
   'categories',
   'payment_methods',
   'settings',
+  'money_accounts',
   'users',
   'profile',
 ] as const satisfies LiveTopic[];

@@ -12,6 +12,7 @@ import {ApiError, findById, parseBody} from '../http';
 import {defineAdminWrite} from '../idempotency';
 import {defineUserRoute, type UserContext} from '../route';
 import {applyChanges} from '../staleState';
+import {buildPaymentMethod} from '../state';
 import {dateSchema, typeSchema} from './schemas';
 
 const nameSchema = z.object({
@@ -84,7 +85,7 @@ function updateCategory(context: UserContext): Category {
 function createPaymentMethod({state, request}: UserContext): PaymentMethod {
   const fields = parseBody(nameSchema, request);
   validateAgainstSiblings(fields, state.paymentMethods, 'last_payment_method');
-  const paymentMethod = {id: generateUuid(), archived: false, ...fields};
+  const paymentMethod = buildPaymentMethod(fields.name);
   state.paymentMethods.push(paymentMethod);
   return paymentMethod;
 }
@@ -129,6 +130,7 @@ export const schoolRoutes = [
   defineAdminWrite('POST /payment-methods', createPaymentMethod),
   defineAdminWrite('PATCH /payment-methods/{id}', updatePaymentMethod),
   defineAdminWrite('PUT /payment-methods/order', reorderPaymentMethods),
+  defineUserRoute('GET /money-accounts', ({state}) => state.moneyAccounts),
   defineUserRoute('GET /settings', ({state}) => state.settings),
   defineAdminWrite('PATCH /settings', updateSettings),
 ];

@@ -1,6 +1,7 @@
 //! The ledger: transactions, reviews, totals and settings.
 
 mod approvals;
+pub mod balances;
 pub mod categories;
 mod closings;
 mod currencies;
@@ -29,6 +30,7 @@ use crate::state::AppState;
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(approvals::routes::build_router())
+        .merge(balances::build_router())
         .merge(categories::routes::build_router())
         .merge(closings::routes::build_router())
         .merge(dashboard::routes::build_router())

@@ -54,6 +54,10 @@ pub enum Change {
     Categories,
     PaymentMethods,
     Settings,
+    /// An account, its transfers or its checks. `user_id` is `None` for an account of the school.
+    MoneyAccount {
+        user_id: Option<Uuid>,
+    },
     User {
         user_id: Uuid,
     },
@@ -100,6 +104,10 @@ impl Change {
             Self::Categories => vec![LiveTopic::Categories],
             Self::PaymentMethods => vec![LiveTopic::PaymentMethods],
             Self::Settings => vec![LiveTopic::Settings],
+            Self::MoneyAccount { user_id } if viewer.is_admin() || user_id == Some(viewer.id) => {
+                vec![LiveTopic::MoneyAccounts]
+            }
+            Self::MoneyAccount { .. } => vec![],
             Self::User { user_id } => {
                 let users = viewer.is_admin().then_some(LiveTopic::Users);
                 let profile = (viewer.id == user_id).then_some(LiveTopic::Profile);

@@ -53,6 +53,9 @@ impl LiveEvent {
                 Change::Categories,
                 Change::PaymentMethods,
                 Change::Settings,
+                Change::MoneyAccount {
+                    user_id: Some(viewer.id),
+                },
                 Change::User { user_id: viewer.id },
             ]
             .map(|change| change.get_topics(viewer))

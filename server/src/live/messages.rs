@@ -42,6 +42,7 @@ pub enum LiveTopic {
     Categories,
     PaymentMethods,
     Settings,
+    MoneyAccounts,
     Users,
     Profile,
 }

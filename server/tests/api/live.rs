@@ -160,6 +160,7 @@ async fn after_a_listener_reconnect_every_topic_is_sent_and_changes_resume(pool:
         "categories",
         "payment_methods",
         "settings",
+        "money_accounts",
         "users",
         "profile",
     ];

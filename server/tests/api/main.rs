@@ -1,5 +1,6 @@
 //! Integration tests, in one binary so that they link once. Each test has its own database.
 
+mod balances;
 mod faults;
 mod files;
 mod identity;

@@ -25,6 +25,12 @@ export const conflicts = {
     color: '{{name}} has changed the colour',
     school_name: '{{name}} has renamed the school to “{{value}}”',
     currency: '{{name}} has changed the currency to {{value}}',
+    balances_start_date: '{{name}} has changed the start date of Balances',
+    opening_minor: '{{name}} has changed an opening balance',
+    kind: '{{name}} has changed where a payment method’s money goes',
+    money_account_id: '{{name}} has changed a payment method’s account',
+    held_minor: '{{name}} has changed the amount to settle',
+    remaining_minor: '{{name}} has changed this account’s balance',
     time_zone: '{{name}} has changed the time zone to {{value}}',
   },
 };
@@ -88,6 +94,16 @@ export const failures: Record<FailureCode, string> = {
   last_payment_method: 'Keep at least one payment method.',
   last_admin:
     'The school needs at least one active admin. Make someone else an admin first.',
+  balances_not_set_up: 'Set up Balances in Settings first.',
+  date_before_balances_start: 'The date can’t be before Balances starts.',
+  money_account_archived:
+    'That account is archived. Restore it in Balances, or choose another.',
+  money_account_not_empty:
+    'The balance must be zero first. Move the money to another account.',
+  money_account_in_use:
+    'A payment method still uses this account. Give it another account, or archive it.',
+  difference_not_recordable:
+    'This difference can’t be recorded any more. Check the balance again.',
   invalid_code:
     'That code is wrong or has expired. Check it, or ask for a new one.',
   incorrect_password: 'That isn’t your current password.',

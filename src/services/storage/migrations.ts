@@ -67,5 +67,12 @@ function addStudentFields<Cache>(cache: Cache) {
   return addAllocations(withCategories);
 }
 
+function addBalanceFields<Cache>(cache: Cache) {
+  return addDefaults(cache, ['school_name'], {balances_start_date: null});
+}
+
 /** Keyed by the version that each migration produces, starting at 2. */
-export const CACHE_MIGRATIONS: MigrationManifest = {2: addStudentFields};
+export const CACHE_MIGRATIONS: MigrationManifest = {
+  2: addStudentFields,
+  3: addBalanceFields,
+};

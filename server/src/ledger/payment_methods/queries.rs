@@ -1,14 +1,15 @@
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::models::{PaymentMethod, UpdatePaymentMethodRequest};
+use super::models::{PaymentMethod, PaymentMethodKind, UpdatePaymentMethodRequest};
 
 pub async fn list_payment_methods(
     executor: impl PgExecutor<'_>,
 ) -> sqlx::Result<Vec<PaymentMethod>> {
     sqlx::query_as!(
         PaymentMethod,
-        "SELECT id, name, archived FROM payment_methods ORDER BY sort"
+        r#"SELECT id, name, archived, kind AS "kind: _", money_account_id
+        FROM payment_methods ORDER BY sort"#
     )
     .fetch_all(executor)
     .await
@@ -28,7 +29,8 @@ pub async fn insert_payment_method(
 ) -> sqlx::Result<PaymentMethod> {
     sqlx::query_as!(
         PaymentMethod,
-        "INSERT INTO payment_methods (name) VALUES ($1) RETURNING id, name, archived",
+        r#"INSERT INTO payment_methods (name) VALUES ($1)
+        RETURNING id, name, archived, kind AS "kind: _", money_account_id"#,
         name
     )
     .fetch_one(connection)
@@ -53,6 +55,29 @@ pub async fn update_payment_method(
     Ok(())
 }
 
+/// `None` keeps the current value.
+pub async fn update_account_rule(
+    connection: &mut PgConnection,
+    id: Uuid,
+    kind: Option<PaymentMethodKind>,
+    money_account_id: Option<Uuid>,
+) -> sqlx::Result<PaymentMethod> {
+    sqlx::query_as!(
+        PaymentMethod,
+        r#"UPDATE payment_methods
+        SET kind = coalesce($2, kind),
+            money_account_id = CASE WHEN coalesce($2, kind) <> 'personal'
+                THEN coalesce($3, money_account_id, get_default_money_account_id()) END
+        WHERE id = $1
+        RETURNING id, name, archived, kind AS "kind: _", money_account_id"#,
+        id,
+        kind as _,
+        money_account_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 pub async fn has_unarchived_payment_method(connection: &mut PgConnection) -> sqlx::Result<bool> {
     sqlx::query_scalar!(
         r#"SELECT EXISTS (SELECT FROM payment_methods WHERE NOT archived) AS "exists!""#
@@ -67,7 +92,8 @@ pub async fn find_payment_method(
 ) -> sqlx::Result<Option<PaymentMethod>> {
     sqlx::query_as!(
         PaymentMethod,
-        "SELECT id, name, archived FROM payment_methods WHERE id = $1",
+        r#"SELECT id, name, archived, kind AS "kind: _", money_account_id
+        FROM payment_methods WHERE id = $1"#,
         id
     )
     .fetch_optional(connection)

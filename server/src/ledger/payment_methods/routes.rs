@@ -5,7 +5,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::models::{
-    CreatePaymentMethodRequest, PaymentMethod, ReorderPaymentMethodsRequest,
+    CreatePaymentMethodRequest, PaymentMethod, PaymentMethodKind, ReorderPaymentMethodsRequest,
     UpdatePaymentMethodRequest,
 };
 use super::queries;
@@ -13,6 +13,9 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{Json, Path};
 use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::{AdminUser, CurrentUser};
+use crate::ledger::balances::accounts::queries::{
+    find_account_record, load_unarchived_account, lock_money_accounts,
+};
 use crate::ledger::names::{map_name_conflict, parse_record_name};
 use crate::ledger::ordering::{parse_order, save_order};
 use crate::live::{self, Change};
@@ -68,9 +71,17 @@ async fn create_payment_method(
     }
 
     let name = parse_record_name(&request.name)?;
-    let payment_method = queries::insert_payment_method(&mut db_transaction, &name)
+    lock_money_accounts(&mut db_transaction).await?;
+    let inserted = queries::insert_payment_method(&mut db_transaction, &name)
         .await
         .map_err(map_name_conflict)?;
+    let payment_method = apply_account_rule(
+        &mut db_transaction,
+        inserted.id,
+        request.kind,
+        request.money_account_id,
+    )
+    .await?;
     idempotency_key
         .save_result(&mut db_transaction, admin.id, &payment_method.id)
         .await?;
@@ -79,7 +90,7 @@ async fn create_payment_method(
     Ok((StatusCode::CREATED, Json(payment_method)))
 }
 
-/// Renames, archives or restores a payment method.
+/// Renames, archives or restores a payment method, or changes the account that it selects.
 #[utoipa::path(
     patch,
     path = "/payment-methods/{id}",
@@ -117,15 +128,26 @@ async fn apply_update(
     mut request: UpdatePaymentMethodRequest,
 ) -> ApiResult<()> {
     request.name = request.name.as_deref().map(parse_record_name).transpose()?;
+    lock_money_accounts(connection).await?;
     queries::lock_payment_methods(connection).await?;
     let current = load_payment_method(connection, id).await?;
     let mut edit = RecordEdit::new(connection, id, admin.id);
     edit.register_change("name", &current.name, &request.expected_name, &request.name)
         .await?;
+    edit.register_change("kind", &current.kind, &request.expected_kind, &request.kind)
+        .await?;
+    edit.register_change(
+        "money_account_id",
+        &current.money_account_id,
+        &request.expected_money_account_id,
+        &request.money_account_id.map(Some),
+    )
+    .await?;
 
     queries::update_payment_method(connection, id, &request)
         .await
         .map_err(map_name_conflict)?;
+    apply_account_rule(connection, id, request.kind, request.money_account_id).await?;
     if !queries::has_unarchived_payment_method(connection).await? {
         let message = "at least one payment method must stay unarchived";
         return Err(ApiError::validation(
@@ -136,6 +158,27 @@ async fn apply_update(
     }
     live::notify(connection, Change::PaymentMethods).await?;
     Ok(())
+}
+
+/// A method's account must be the school's, and can be archived only if the method is.
+async fn apply_account_rule(
+    connection: &mut PgConnection,
+    id: Uuid,
+    kind: Option<PaymentMethodKind>,
+    money_account_id: Option<Uuid>,
+) -> ApiResult<PaymentMethod> {
+    if let Some(account_id) = money_account_id {
+        let account = find_account_record(connection, account_id).await?;
+        if account.is_none_or(|account| account.user_id.is_some()) {
+            let message = format!("money_account_id {account_id} is not an account of the school");
+            return Err(ApiError::invalid_value("money_account_id", message));
+        }
+    }
+    let method = queries::update_account_rule(connection, id, kind, money_account_id).await?;
+    if let Some(account_id) = method.money_account_id.filter(|_| !method.archived) {
+        load_unarchived_account(connection, "money_account_id", account_id).await?;
+    }
+    Ok(method)
 }
 
 /// Reorders the payment methods. The response lists all of them.

@@ -27,6 +27,9 @@ pub struct Settings {
     #[schema(required)]
     pub closed_through_date: Option<NaiveDate>,
     pub setup_completed: bool,
+    /// The date of the accounts' opening amounts. `null` until Balances is set up.
+    #[schema(required)]
+    pub balances_start_date: Option<NaiveDate>,
     /// The months in which no monthly fee is due, in ascending order.
     pub fee_free_months: Vec<Month>,
 }
@@ -70,6 +73,9 @@ pub struct UpdateSettingsRequest {
     /// A past date. `null` or an earlier date reopens a closed period.
     #[serde(default, deserialize_with = "deserialize_nullable")]
     pub closed_through_date: Option<Option<NaiveDate>>,
+    /// An open date up to today. Setting it first assigns the existing transactions to accounts.
+    #[schema(nullable = false)]
+    pub balances_start_date: Option<NaiveDate>,
     #[schema(nullable = false)]
     pub fee_free_months: Option<Vec<Month>>,
     #[schema(nullable = false)]
@@ -83,4 +89,7 @@ pub struct UpdateSettingsRequest {
     /// `null` expects that nothing is closed.
     #[serde(default, deserialize_with = "deserialize_nullable")]
     pub expected_closed_through_date: Option<Option<NaiveDate>>,
+    /// `null` expects that Balances is not set up.
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    pub expected_balances_start_date: Option<Option<NaiveDate>>,
 }

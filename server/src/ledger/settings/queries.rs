@@ -6,7 +6,7 @@ use crate::ledger::month::Month;
 pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settings> {
     let row = sqlx::query!(
         r#"SELECT school_name, currency, currency_exponent, time_zone, closed_through_date,
-            setup_completed, fee_free_months AS "fee_free_months: Vec<Month>"
+            setup_completed, balances_start_date, fee_free_months AS "fee_free_months: Vec<Month>"
         FROM settings"#
     )
     .fetch_one(executor)
@@ -19,6 +19,7 @@ pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settin
         week_start: WeekStart::Mon,
         closed_through_date: row.closed_through_date,
         setup_completed: row.setup_completed,
+        balances_start_date: row.balances_start_date,
         fee_free_months: row.fee_free_months,
     })
 }
@@ -47,7 +48,8 @@ pub async fn save_settings(connection: &mut PgConnection, settings: &Settings) -
     sqlx::query!(
         "UPDATE settings
         SET school_name = $1, currency = $2, currency_exponent = $3, time_zone = $4,
-            closed_through_date = $5, setup_completed = $6, fee_free_months = $7",
+            closed_through_date = $5, setup_completed = $6, fee_free_months = $7,
+            balances_start_date = $8",
         settings.school_name,
         settings.currency,
         settings.currency_exponent,
@@ -55,6 +57,7 @@ pub async fn save_settings(connection: &mut PgConnection, settings: &Settings) -
         settings.closed_through_date,
         settings.setup_completed,
         &settings.fee_free_months as _,
+        settings.balances_start_date,
     )
     .execute(connection)
     .await?;

@@ -11,6 +11,7 @@ use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::{AdminUser, CurrentUser};
+use crate::ledger::balances;
 use crate::ledger::closings::queries::insert_closing_event;
 use crate::ledger::currencies::{Currency, list_current_currencies, register_currency};
 use crate::ledger::dates::check_ledger_date;
@@ -143,6 +144,13 @@ async fn register_changes(
     )
     .await?;
     edit.register_change(
+        "balances_start_date",
+        &current.balances_start_date,
+        &request.expected_balances_start_date,
+        &request.balances_start_date.map(Some),
+    )
+    .await?;
+    edit.register_change(
         "closed_through_date",
         &current.closed_through_date,
         &request.expected_closed_through_date,
@@ -164,6 +172,7 @@ async fn apply_update(
     if let Some(code) = request.currency {
         settings.currency_exponent = register_currency(connection, &code).await?;
         if code != settings.currency {
+            balances::setup::reset_setup(connection, &mut settings).await?;
             end_enrollments(connection, None, settings.get_current_month(now)).await?;
         }
         settings.currency = code;
@@ -182,6 +191,9 @@ async fn apply_update(
             check_ledger_date("closed_through_date", date, yesterday)?;
         }
         settings.closed_through_date = closed_through_date;
+    }
+    if let Some(start_date) = request.balances_start_date {
+        balances::setup::set_start_date(connection, &mut settings, start_date, now).await?;
     }
     Ok(settings)
 }

@@ -1,5 +1,5 @@
 pub mod allocations;
-mod creation;
+pub mod creation;
 pub mod detail;
 pub mod edits;
 pub mod filter;
@@ -11,6 +11,6 @@ mod search;
 mod status_routes;
 pub mod transitions;
 pub mod validation;
-mod values;
+pub mod values;
 mod values_macro;
 pub mod writes;

@@ -57,6 +57,8 @@ pub struct Transaction {
     pub created_at: DateTime<Utc>,
     pub updated_at: DateTime<Utc>,
     pub attachment_count: i16,
+    /// `null` until the first submission, and provisional until Balances is set up.
+    pub money_account_id: Option<Uuid>,
 }
 
 // Also stored as JSON in `idempotency_keys`, so a new field needs `#[serde(default)]`.

@@ -73,6 +73,8 @@ pub async fn begin_write(
     user: &CurrentUser,
     mut request: WriteRequest,
 ) -> ApiResult<WriteStart> {
+    // The settings are locked first, because a change to them can update transactions.
+    let settings = lock_settings_for_share(connection).await?;
     let transactions = queries::lock_transactions(connection, &[request.transaction_id]).await?;
     let transaction = get_accessible_transaction(user, &transactions, request.transaction_id)?;
     let idempotency_key = request.idempotency_key.with_scope(transaction.id);
@@ -86,7 +88,6 @@ pub async fn begin_write(
         check_values(connection, transaction.id, expected_values).await?;
     }
     if let Some(date) = transition.totals_date {
-        let settings = lock_settings_for_share(connection).await?;
         settings.check_period_is_open(date)?;
     }
     Ok(WriteStart::Permitted(transition))
@@ -109,8 +110,8 @@ pub async fn apply_writes(
     requests: Vec<WriteRequest>,
 ) -> ApiResult<Vec<ApiResult<()>>> {
     let ids: Vec<Uuid> = requests.iter().map(|write| write.transaction_id).collect();
-    let transactions = queries::lock_transactions(connection, &ids).await?;
     let settings = lock_settings_for_share(connection).await?;
+    let transactions = queries::lock_transactions(connection, &ids).await?;
 
     let mut transitions = Vec::new();
     let mut outcomes = Vec::new();

@@ -5,6 +5,7 @@ use url::form_urlencoded;
 use uuid::Uuid;
 
 use super::document::{Access, Operation, resolve_schema};
+use crate::balances::fixtures::BANK;
 use crate::ledger::fixtures::TestSchool;
 use crate::support::{PASSWORD, TestClient, TestResponse};
 
@@ -88,6 +89,7 @@ async fn prepare_record(school: &TestSchool, operation: &Operation) -> Value {
         Some(("/transactions", _)) => school.create_draft().await["id"].take(),
         Some(("/categories", _)) => json!(school.get_category_id("Rent")),
         Some(("/payment-methods", _)) => json!(school.get_payment_method_id("Cash")),
+        Some(("/money-accounts", _)) => school.load_account_id(BANK).await,
         Some(("/users", _)) => json!(school.add_staff().await.id),
         _ => json!(Uuid::new_v4()),
     }

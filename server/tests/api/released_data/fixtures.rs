@@ -83,7 +83,7 @@ fn read_fixture(file_name: &str) -> String {
     fs::read_to_string(Path::new(FIXTURE_DIRECTORY).join(file_name)).unwrap()
 }
 
-async fn restore_database(pool: &PgPool) {
+pub async fn restore_database(pool: &PgPool) {
     // The dump clears `search_path`, so this connection must not return to the pool.
     let mut connection = pool.acquire().await.unwrap().detach();
     let dump = AssertSqlSafe(read_fixture("database.sql"));
