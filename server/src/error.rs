@@ -46,6 +46,7 @@ pub enum ErrorCode {
     UnknownStudent,
     StudentArchived,
     PeriodClosed,
+    AlreadyRecurring,
     NameTaken,
     EmailTaken,
     DisplayNameTaken,

@@ -17,6 +17,7 @@ export const LIVE_TOPICS = [
   'settings',
   'money_accounts',
   'users',
+  'recurring_transactions',
   'profile',
 ] as const satisfies LiveTopic[];
 

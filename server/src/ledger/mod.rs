@@ -4,6 +4,7 @@ mod approvals;
 pub mod balances;
 pub mod categories;
 mod closings;
+mod corrections;
 mod currencies;
 mod dashboard;
 mod dates;
@@ -15,6 +16,7 @@ pub mod pagination;
 mod partial_update;
 pub mod payment_methods;
 mod periods;
+mod recurring;
 mod reports;
 pub mod settings;
 pub mod students;
@@ -33,8 +35,10 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(balances::build_router())
         .merge(categories::routes::build_router())
         .merge(closings::routes::build_router())
+        .merge(corrections::routes::build_router())
         .merge(dashboard::routes::build_router())
         .merge(payment_methods::routes::build_router())
+        .merge(recurring::routes::build_router())
         .merge(reports::routes::build_router())
         .merge(settings::routes::build_router())
         .merge(students::build_router())

@@ -64,6 +64,7 @@ pub enum Change {
     Sessions {
         user_id: Uuid,
     },
+    RecurringTransactions,
 }
 
 impl Change {
@@ -113,6 +114,10 @@ impl Change {
                 let profile = (viewer.id == user_id).then_some(LiveTopic::Profile);
                 users.into_iter().chain(profile).collect()
             }
+            Self::RecurringTransactions if viewer.is_admin() => {
+                vec![LiveTopic::RecurringTransactions]
+            }
+            Self::RecurringTransactions => vec![],
         }
     }
 

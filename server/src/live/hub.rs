@@ -57,6 +57,7 @@ impl LiveEvent {
                     user_id: Some(viewer.id),
                 },
                 Change::User { user_id: viewer.id },
+                Change::RecurringTransactions,
             ]
             .map(|change| change.get_topics(viewer))
             .concat(),

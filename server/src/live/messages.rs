@@ -44,5 +44,6 @@ pub enum LiveTopic {
     Settings,
     MoneyAccounts,
     Users,
+    RecurringTransactions,
     Profile,
 }

@@ -83,6 +83,8 @@ export const failures: Record<FailureCode, string> = {
   student_archived:
     'This student is archived. Restore them to continue their lessons.',
   period_closed: 'The books are closed for that date.',
+  already_recurring:
+    'This entry already repeats. You can change it under Repeating entries in Settings.',
   name_taken: 'That name is already in use. It may be archived.',
   email_taken: 'Someone at the school already uses that email.',
   display_name_taken:

@@ -3,17 +3,27 @@ use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::models::MediaRecord;
+use crate::identity::CurrentUser;
+use crate::ledger::transactions::filter::can_access_transaction;
 
-pub async fn find_media(pool: &PgPool, media_public_id: Uuid) -> sqlx::Result<Option<MediaRecord>> {
-    sqlx::query_as!(
+/// Returns the file if `user` may access any of the transactions that reference it.
+pub async fn find_media(
+    pool: &PgPool,
+    user: &CurrentUser,
+    media_public_id: Uuid,
+) -> sqlx::Result<Option<MediaRecord>> {
+    let references = sqlx::query_as!(
         MediaRecord,
         "SELECT media_public_id, mime, bytes, number AS transaction_number, created_by
         FROM attachments JOIN transactions ON transactions.id = transaction_id
         WHERE media_public_id = $1",
         media_public_id,
     )
-    .fetch_optional(pool)
-    .await
+    .fetch_all(pool)
+    .await?;
+    Ok(references
+        .into_iter()
+        .find(|media| can_access_transaction(user, media.created_by)))
 }
 
 pub async fn list_media(pool: &PgPool) -> sqlx::Result<Vec<MediaRecord>> {

@@ -16,7 +16,6 @@ use crate::files::attachments::models::build_file_name;
 use crate::files::download::build_download_response;
 use crate::files::storage::{MediaStorage, run_blocking};
 use crate::identity::CurrentUser;
-use crate::ledger::transactions::filter::can_access_transaction;
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -39,9 +38,8 @@ async fn download_media(
     Path(media_public_id): Path<Uuid>,
     Query(query): Query<MediaQuery>,
 ) -> ApiResult<Response> {
-    let media = queries::find_media(&state.pool, media_public_id)
+    let media = queries::find_media(&state.pool, &user, media_public_id)
         .await?
-        .filter(|media| can_access_transaction(&user, media.created_by))
         .ok_or(ApiError::NotFound)?;
     let storage = MediaStorage::new(&state.config.media_directory);
     let file = open_receipt(storage.clone(), &media).await?;

@@ -7,6 +7,7 @@ use super::models::TransactionDetail;
 use super::queries;
 use crate::error::{ApiError, ApiResult};
 use crate::identity::{CurrentUser, Role};
+use crate::ledger::corrections::queries::load_correction_links;
 use crate::ledger::students::queries::list_students;
 
 /// Loads a transaction as `user` may see it. For staff, another user's id is `NotFound`.
@@ -34,6 +35,7 @@ pub async fn load_transaction_detail(
     let student_ids = transaction.values.list_student_ids();
     Ok(TransactionDetail {
         students: list_students(connection, user, Some(&student_ids), now).await?,
+        correction_links: load_correction_links(connection, id).await?,
         transaction,
         attachments,
         status_events,

@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use super::edits::TransactionEdit;
 use super::values::TransactionValues;
+use crate::ledger::corrections::models::CorrectionLinks;
 use crate::ledger::students::models::Student;
 
 #[derive(
@@ -112,6 +113,8 @@ pub struct TransactionDetail {
     /// The students in `allocations`, with their current balances. Absent if there are none.
     #[serde(skip_serializing_if = "Vec::is_empty")]
     pub students: Vec<Student>,
+    #[serde(flatten)]
+    pub correction_links: CorrectionLinks,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -29,7 +29,16 @@ pub(super) async fn validate_creation(
         request.currency_exponent,
     )
     .await?;
-    let values = parse_values(request.into_values())?;
+    validate_new_values(connection, settings, request.into_values(), now).await
+}
+
+pub async fn validate_new_values(
+    connection: &mut PgConnection,
+    settings: &Settings,
+    values: TransactionValues,
+    now: DateTime<Utc>,
+) -> ApiResult<TransactionValues> {
+    let values = parse_values(values)?;
     check_date(settings, values.date, now)?;
     check_category(connection, values.category_id, values.r#type).await?;
     check_payment_method(connection, values.payment_method_id).await?;
@@ -38,7 +47,7 @@ pub(super) async fn validate_creation(
 }
 
 /// Checks only the values that change, so an edit can keep an archived category or payment method.
-pub(super) async fn validate_update(
+pub async fn validate_update(
     connection: &mut PgConnection,
     settings: &Settings,
     current: &TransactionValues,
@@ -90,7 +99,7 @@ fn check_date(settings: &Settings, date: NaiveDate, now: DateTime<Utc>) -> ApiRe
     check_ledger_date("date", date, tomorrow)
 }
 
-async fn check_category(
+pub async fn check_category(
     connection: &mut PgConnection,
     id: Uuid,
     transaction_type: TransactionType,
@@ -107,7 +116,7 @@ async fn check_category(
     Err(ApiError::validation(code, "category_id", message))
 }
 
-async fn check_payment_method(connection: &mut PgConnection, id: Uuid) -> ApiResult<()> {
+pub async fn check_payment_method(connection: &mut PgConnection, id: Uuid) -> ApiResult<()> {
     let (code, problem) = match find_payment_method(connection, id).await? {
         None => (ErrorCode::InvalidValue, "does not exist"),
         Some(method) if method.archived => (ErrorCode::PaymentMethodArchived, "is archived"),

@@ -76,6 +76,42 @@ macro_rules! declare_transaction_values {
             pub expected_values: Option<TransactionValues>,
         }
 
+        #[derive(Deserialize, ToSchema)]
+        pub struct CorrectTransactionRequest {
+            /// The replacement's `client_id`. A repeat by the same user returns the replacement.
+            pub client_id: Uuid,
+            /// Any other current version returns 409.
+            pub expected_version: i32,
+            #[schema(min_length = 1, max_length = 500)]
+            pub reason: String,
+            $(
+                #[schema(nullable = false)]
+                $(#[schema $schema])?
+                pub $name: Option<$type>,
+            )*
+            $(
+                #[serde(default, deserialize_with = "deserialize_nullable")]
+                $(#[schema $optional_schema])?
+                pub $optional_name: Option<Option<$optional_type>>,
+            )*
+            $(
+                #[schema(nullable = false)]
+                pub $list_name: Option<Vec<$element_type>>,
+            )*
+        }
+
+        impl CorrectTransactionRequest {
+            pub fn into_update(self) -> UpdateTransactionRequest {
+                UpdateTransactionRequest {
+                    $($name: self.$name,)*
+                    $($optional_name: self.$optional_name,)*
+                    $($list_name: self.$list_name,)*
+                    expected_status: None,
+                    expected_values: None,
+                }
+            }
+        }
+
         impl CreateTransactionRequest {
             pub fn into_values(self) -> TransactionValues {
                 TransactionValues {

@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::document::{Access, Operation, resolve_schema};
 use crate::balances::fixtures::BANK;
 use crate::ledger::fixtures::TestSchool;
+use crate::ledger::recurring::fixtures::create_recurring;
 use crate::support::{PASSWORD, TestClient, TestResponse};
 
 /// A sample request for an operation. It references existing records, so that a test which
@@ -85,6 +86,10 @@ async fn prepare_record(school: &TestSchool, operation: &Operation) -> Value {
     match operation.path.split_once("/{id}") {
         Some(("/transactions", "/approve" | "/reject" | "/withdraw")) => {
             school.create_pending(json!({})).await["id"].take()
+        }
+        Some(("/transactions", "/correct")) => school.create_approved(json!({})).await["id"].take(),
+        Some(("/recurring-transactions", _)) => {
+            create_recurring(school, json!({})).await["id"].take()
         }
         Some(("/transactions", _)) => school.create_draft().await["id"].take(),
         Some(("/categories", _)) => json!(school.get_category_id("Rent")),

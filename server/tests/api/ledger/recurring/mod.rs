@@ -1,0 +1,4 @@
+mod due_dates;
+mod editing;
+pub mod fixtures;
+mod resolution;
