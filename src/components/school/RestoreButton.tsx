@@ -1,4 +1,4 @@
-import {useState, useTransition} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toApiFailure, type ApiFailure} from '../../domain/failure';
 import {Button} from '../common/Button';
@@ -13,19 +13,19 @@ interface RestoreButtonProps {
 /** Restores an archived category or payment method, and reports the result. */
 export function RestoreButton({name, onRestore}: RestoreButtonProps) {
   const {t} = useTranslation();
-  const [isRestoring, startRestoring] = useTransition();
+  const [isRestoring, setIsRestoring] = useState(false);
   const [failure, setFailure] = useState<ApiFailure | null>(null);
 
-  function restoreItem() {
+  async function restoreItem() {
     setFailure(null);
-    startRestoring(async () => {
-      try {
-        await onRestore();
-        showSuccessToast(t('archive.restored', {name}));
-      } catch (error) {
-        setFailure(toApiFailure(error));
-      }
-    });
+    setIsRestoring(true);
+    try {
+      await onRestore();
+      showSuccessToast(t('archive.restored', {name}));
+    } catch (error) {
+      setFailure(toApiFailure(error));
+    }
+    setIsRestoring(false);
   }
 
   return (
@@ -36,7 +36,7 @@ export function RestoreButton({name, onRestore}: RestoreButtonProps) {
         variant="tonal"
         isSmall
         isLoading={isRestoring}
-        onPress={restoreItem}
+        onPress={() => void restoreItem()}
       />
       <FailureSheet failure={failure} />
     </>

@@ -14,7 +14,7 @@ async function renderQueue() {
   });
   const {platform} = await renderSignedInApp('admin', server);
   await pressControl('Approvals, 1 waiting');
-  return {server, network: platform.network, otherAdmin, id};
+  return {server, platform, network: platform.network, otherAdmin, id};
 }
 
 async function enterNote(note: string) {
@@ -88,14 +88,23 @@ test.each([/^Reopen from/, /^Reject for a new date/])(
   },
 );
 
-test('a reopening succeeds if its live update precedes its response', async () => {
-  const {server, network, otherAdmin} = await renderQueue();
+test('a reopening succeeds if its sheet unmounts before the response arrives', async () => {
+  const {server, platform, network, otherAdmin} = await renderQueue();
+  await pressControl('Approve: Hall');
   server.requestAs(otherAdmin, 'PATCH', '/settings', {
     closed_through_date: '2025-03-31',
   });
-  await pressControl('Approve: Hall');
+  await pressControl('Approve');
   const response = network.holdNextResponse('PATCH /settings');
   await pressControl(/^Reopen from/);
+  await act(() => response.handled);
+  act(() =>
+    platform.webSockets[0]?.deliverMessage({
+      type: 'changed',
+      topics: ['settings'],
+      records: [],
+    }),
+  );
   await screen.findByLabelText(NOTE_LABEL);
 
   act(response.release);

@@ -4,7 +4,7 @@ import {pressButton} from '../../../dev/testing/controls';
 import {renderSignedInApp, restartApp} from '../../../dev/testing/renderApp';
 
 describe('a photo that is lost to termination in the camera', () => {
-  beforeEach(async () => {
+  async function terminateInCamera() {
     const {platform} = await renderSignedInApp('staff');
     const pickFiles = jest
       .spyOn(platform.attachmentPicker, 'pickFiles')
@@ -13,9 +13,12 @@ describe('a photo that is lost to termination in the camera', () => {
     await pressButton('Camera');
     await waitFor(() => expect(pickFiles).toHaveBeenCalled());
     restartApp(platform);
-  });
+    await screen.findByText('OK');
+  }
 
   test('is reported in a sheet, and not as a restored form', async () => {
+    await terminateInCamera();
+
     expect(
       await screen.findByLabelText(/but the receipt wasn’t added/),
     ).toHaveProp('role', 'dialog');
@@ -23,6 +26,8 @@ describe('a photo that is lost to termination in the camera', () => {
   });
 
   test('stays reported in the form after the sheet closes', async () => {
+    await terminateInCamera();
+
     await pressButton('OK');
 
     await screen.findByRole('button', {name: 'Camera'});

@@ -4,6 +4,7 @@ import DateTimePicker, {
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
+import {TouchGuardDurationContext} from '../../../components/common/TouchGuard';
 import {SheetHost} from '../../../components/sheets/SheetHost';
 import '../../../i18n/i18n';
 import {lightTheme} from '../../../styles/theme';
@@ -67,15 +68,16 @@ describe('iOS', () => {
     const props = createProps();
     render(
       <PaperProvider theme={lightTheme}>
-        <SheetHost>
-          <IosDatePicker {...props} />
-        </SheetHost>
+        <TouchGuardDurationContext value={0}>
+          <SheetHost>
+            <IosDatePicker {...props} />
+          </SheetHost>
+        </TouchGuardDurationContext>
       </PaperProvider>,
       {wrapper: GestureHandlerRootView},
     );
     const confirmButton = await screen.findByRole('button', {
       name: 'Use this date',
-      disabled: false,
     });
 
     fireEvent(
