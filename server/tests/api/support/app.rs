@@ -76,6 +76,9 @@ impl TestApp {
     }
 
     pub fn with_variables(pool: PgPool, variables: &[(&str, &str)]) -> Self {
+        // As in the server's own pool. Tables without statistics would trigger slow compilations.
+        let options = pool.connect_options().as_ref().clone();
+        pool.set_connect_options(options.options([("jit", "off")]));
         let media_directory = TempDir::new().unwrap();
         let environment = build_environment(media_directory.path(), variables);
         let config = Config::from_environment(&environment).unwrap();
