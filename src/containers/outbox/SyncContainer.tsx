@@ -5,18 +5,20 @@ import {showErrorToast} from '../../components/feedback/toast';
 import {BannerLayout} from '../../components/feedback/BannerLayout';
 import {useSyncNotices} from '../../hooks/outbox/useSyncNotices';
 import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
-import {useAppSelector} from '../../hooks/useAppStore';
 import {useFormatters} from '../../i18n/formatters';
 
 /** Reports the connection and the outbox on every signed-in screen. */
 export function SyncContainer({children}: {children: ReactNode}) {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
-  const {isOnline, isRetrying, isSyncing, unsentCount, flushOutbox} =
-    useSyncStatus();
-  const droppedCount = useAppSelector(
-    state => state.outbox.stored.droppedChanges.length,
-  );
+  const {
+    isOnline,
+    isRetrying,
+    isSyncing,
+    unsentCount,
+    droppedCount,
+    flushOutbox,
+  } = useSyncStatus();
 
   // The Dashboard keeps a notice of each failure, so these toasts may be missed.
   useSyncNotices(notice => {

@@ -7,6 +7,7 @@ import {
   renderSignedInApp,
   submitSignInForm,
 } from '../../../dev/testing/renderApp';
+import {openOnlyTransaction} from '../../../dev/testing/transactionDetail';
 
 async function openDeletionSheet() {
   fireEvent.press(await screen.findByLabelText('Settings'));
@@ -65,6 +66,22 @@ test('the only admin is told that their request needs another admin', async () =
 
 test('the request warns of a transaction that cannot be sent', async () => {
   await renderAppWithUnsentTransaction();
+
+  await openDeletionSheet();
+
+  expect(await screen.findByText(/it can’t be sent/)).toBeOnTheScreen();
+});
+
+test('the request warns of a change that a conflict left on the phone', async () => {
+  const server = createTestServer();
+  const {id} = server.addTransaction(server.staff, {is_draft: true});
+  await openOnlyTransaction('staff', server);
+  server.requestAs(server.staff, 'PATCH', `/transactions/${id}`, {
+    amount_minor: 77700,
+  });
+  await pressButton('Submit');
+  await screen.findByText(/Your submission didn’t go through/);
+  await pressButton('Back');
 
   await openDeletionSheet();
 

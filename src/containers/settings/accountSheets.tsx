@@ -16,11 +16,12 @@ interface AccountSheetProps {
 
 function UnsentTransactionsNotice({
   sheet,
+  count,
 }: {
   sheet: 'signOut' | 'accountDeletion';
+  count: number;
 }) {
   const {t} = useTranslation();
-  const {unsentCount: count} = useSyncStatus();
   return (
     count > 0 && (
       <Notice
@@ -54,6 +55,7 @@ function OnlyAdminNotice() {
 export function SignOutSheet({onDismiss}: AccountSheetProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {unsentCount} = useSyncStatus();
   return (
     <ConfirmRequestSheet
       icon="logout"
@@ -62,7 +64,7 @@ export function SignOutSheet({onDismiss}: AccountSheetProps) {
       confirmLabel={t('signOut.action')}
       sendRequest={() => dispatch(signOut())}
       onDismiss={onDismiss}>
-      <UnsentTransactionsNotice sheet="signOut" />
+      <UnsentTransactionsNotice sheet="signOut" count={unsentCount} />
     </ConfirmRequestSheet>
   );
 }
@@ -70,7 +72,7 @@ export function SignOutSheet({onDismiss}: AccountSheetProps) {
 export function RequestDeletionSheet({onDismiss}: AccountSheetProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {isSyncing, unsentCount, flushOutbox} = useSyncStatus();
+  const {isSyncing, unsentCount, droppedCount, flushOutbox} = useSyncStatus();
 
   // The warning then names only the transactions that cannot be sent.
   useEffect(() => {
@@ -93,7 +95,10 @@ export function RequestDeletionSheet({onDismiss}: AccountSheetProps) {
           title={t('accountDeletion.sending', {count: unsentCount})}
         />
       ) : (
-        <UnsentTransactionsNotice sheet="accountDeletion" />
+        <UnsentTransactionsNotice
+          sheet="accountDeletion"
+          count={unsentCount + droppedCount}
+        />
       )}
       <OnlyAdminNotice />
     </ConfirmRequestSheet>

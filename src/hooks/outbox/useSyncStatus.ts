@@ -11,6 +11,9 @@ export function useSyncStatus() {
     isOnline: useIsOnline(),
     /** Includes the transactions that need attention. */
     unsentCount: useAppSelector(state => selectUnsentViews(state).length),
+    droppedCount: useAppSelector(
+      state => state.outbox.stored.droppedChanges.length,
+    ),
     flushOutbox: useCallback(() => dispatch(flushOutbox()), [dispatch]),
   };
 }
