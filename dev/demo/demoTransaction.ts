@@ -10,6 +10,8 @@ export interface DemoTransaction {
   /** `resubmitted` is rejected for lack of a receipt, then submitted again with one. */
   outcome:
     'draft' | 'pending' | 'approved' | 'rejected' | 'resubmitted' | 'deleted';
+  /** The students who share the amount equally, each as "subject, name". */
+  studentKeys?: string[];
   /** The admin's note on the review or the deletion. */
   note?: string;
   /** Attaches a photograph of this vendor's receipt. */

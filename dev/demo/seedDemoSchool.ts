@@ -1,3 +1,4 @@
+import {formatCalendarDate} from '../../src/domain/dates';
 import type {
   CreateTransactionRequest,
   TransactionDetail,
@@ -11,6 +12,7 @@ import {
 import type {DemoTransaction} from './demoTransaction';
 import {planTransactions} from './planTransactions';
 import {drawInvoicePdf, drawReceiptPhoto} from './receipts';
+import {seedStudents} from './students';
 import {
   DEMO_USERS,
   INVITED_USER,
@@ -112,8 +114,10 @@ export async function seedDemoSchool(
     time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
 
+  const today = new Date();
+  const studentIds = await seedStudents(clients, formatCalendarDate(today));
   const schoolData = await admin.getSchoolData();
-  for (const transaction of planTransactions(new Date())) {
+  for (const transaction of planTransactions(today)) {
     const request = buildTransactionRequest(schoolData, {
       date: transaction.date,
       category: transaction.category,
@@ -121,6 +125,10 @@ export async function seedDemoSchool(
       amount_minor: transaction.amountMinor,
       paymentMethod: transaction.paymentMethod,
       is_draft: transaction.outcome === 'draft',
+      allocations: transaction.studentKeys?.map((key, _index, {length}) => ({
+        student_id: studentIds.get(key) ?? key,
+        amount_minor: transaction.amountMinor / length,
+      })),
     });
     await seedTransaction(clients, transaction, request);
   }

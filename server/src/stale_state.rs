@@ -35,6 +35,17 @@ impl<'a> RecordEdit<'a> {
         if requested.as_ref().is_none_or(|value| value == current) {
             return Ok(());
         }
+        self.check_unchanged(field, current, expected).await?;
+        Ok(self.save_editor(field).await?)
+    }
+
+    /// Fails if `current` is not `expected`.
+    pub async fn check_unchanged<T: PartialEq + Serialize + Sync>(
+        &mut self,
+        field: &str,
+        current: &T,
+        expected: &Option<T>,
+    ) -> ApiResult<()> {
         if expected.as_ref().is_some_and(|value| value != current) {
             return Err(ApiError::StaleState(Conflict {
                 field: field.to_owned(),
@@ -42,7 +53,7 @@ impl<'a> RecordEdit<'a> {
                 changed_by_name: self.find_editor_name(field).await?,
             }));
         }
-        Ok(self.save_editor(field).await?)
+        Ok(())
     }
 
     async fn find_editor_name(&mut self, field: &str) -> sqlx::Result<Option<String>> {

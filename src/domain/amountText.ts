@@ -182,6 +182,19 @@ export function parseAmount(
   return {...magnitude, amountMinor};
 }
 
+/** Like `parseAmount`, for text that a form has already validated. */
+export function requireAmountMinor(
+  text: string,
+  format: AmountFormat,
+  range = TRANSACTION_AMOUNT_RANGE,
+): number {
+  const amount = parseAmount(text, format, range);
+  if (!amount.isValid) {
+    throw new Error(`text "${text}" is not a valid amount: ${amount.error}`);
+  }
+  return amount.amountMinor;
+}
+
 /** Whether more digits would make `text` valid, as with the first `0` of `0.50`. */
 export function isPartialAmount(
   text: string,

@@ -4,6 +4,10 @@ export const MAX_TEXT_LENGTHS = {
   schoolName: 80,
   categoryName: 40,
   paymentMethodName: 40,
+  studentName: 80,
+  studentNote: 500,
+  subject: 80,
+  adjustmentReason: 200,
   supportSubject: 200,
   supportMessage: 5000,
 };

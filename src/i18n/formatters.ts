@@ -21,6 +21,10 @@ const DATE_STYLES = {
   weekday: {weekday: 'short'},
   /** January */
   month: {month: 'long'},
+  /** Jan */
+  shortMonth: {month: 'short'},
+  /** Jan 2027 */
+  shortMonthYear: {month: 'short', year: 'numeric'},
   /** J */
   monthInitial: {month: 'narrow'},
   /** January 2027 */

@@ -6,6 +6,7 @@ import {LaunchScreen} from '../screens/auth/LaunchScreen';
 import {MainTabs} from './MainTabs';
 import {accountRoutes, adminRoutes, renderSetupRoutes} from './settingsRoutes';
 import {AppStack, useStackNavigatorProps} from './stacks';
+import {adminStudentRoutes, studentRoutes} from './studentRoutes';
 import {transactionRoutes} from './transactionRoutes';
 
 /** React Navigation closes a screen whose route is removed, so a role change applies at once. */
@@ -29,6 +30,8 @@ export function SignedInNavigator() {
         <>
           <AppStack.Screen name="Tabs" component={MainTabs} />
           {transactionRoutes}
+          {studentRoutes}
+          {isAdmin && adminStudentRoutes}
           {accountRoutes}
           {isAdmin && adminRoutes}
           <AppStack.Screen name="Legal" component={LegalContainer} />

@@ -9,6 +9,7 @@ import type {
 } from '@react-navigation/stack';
 import type {TransactionFilters} from '../domain/transactionList/transactionFilters';
 import type {SettingsRouteParams} from './settingsRoutes';
+import type {StudentRouteParams} from './studentRoutes';
 import type {TransactionRouteParams} from './transactionRoutes';
 
 export type LegalDocument = 'privacy' | 'terms';
@@ -34,6 +35,7 @@ export type TabParams = {
 
 export type AppStackParams = LegalRouteParams &
   TransactionRouteParams &
+  StudentRouteParams &
   SettingsRouteParams & {Tabs: NavigatorScreenParams<TabParams> | undefined};
 
 export type AuthRouteProps<Name extends keyof AuthStackParams> =

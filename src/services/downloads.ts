@@ -82,28 +82,41 @@ export function downloadFile(
   });
 }
 
-/** Downloads an export and opens the share sheet. Rejects on failure and on abort. */
-export async function shareExport(
+/** Downloads a file, opens the share sheet and returns the response's headers. Rejects on failure and on abort. */
+export async function shareDownload(
   platform: AppPlatform,
   apiSession: ApiSession,
-  {format, filters, fileBaseName, ...options}: ExportOptions,
-): Promise<SharedExport> {
+  request: ApiRequest,
+  {format, fileBaseName, ...options}: Omit<ExportOptions, 'filters'>,
+): Promise<Headers> {
   const fileName = `${fileBaseName.replace(/[\\/:*?"<>|#%]/g, '-')}.${format}`;
   const destination = joinPath(EXPORT_DIRECTORY, fileName);
   // The receiving app may read a file after the sheet has closed, so it stays until the next export.
   await platform.fileStore.removePath(EXPORT_DIRECTORY);
   const headers = getDataOrThrow(
-    await downloadFile(
-      platform,
-      apiSession,
-      {
-        method: 'get',
-        url: '/exports/transactions',
-        params: {...normalizeFilters(filters), format},
-      },
-      {...options, destination},
-    ),
+    await downloadFile(platform, apiSession, request, {
+      ...options,
+      destination,
+    }),
   );
   await platform.shareSheet.shareFile(destination, EXPORT_MIMES[format]);
+  return headers;
+}
+
+export async function shareExport(
+  platform: AppPlatform,
+  apiSession: ApiSession,
+  {filters, ...options}: ExportOptions,
+): Promise<SharedExport> {
+  const headers = await shareDownload(
+    platform,
+    apiSession,
+    {
+      method: 'get',
+      url: '/exports/transactions',
+      params: {...normalizeFilters(filters), format: options.format},
+    },
+    options,
+  );
   return {missingReceipts: parseMissingReceipts(headers)};
 }

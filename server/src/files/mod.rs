@@ -25,6 +25,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(attachments::routes::build_router())
         .merge(exports::routes::build_router())
+        .merge(exports::students::build_router())
         .merge(media::routes::build_router())
         .layer(from_fn_with_state(
             TRANSFER_TIMEOUT,

@@ -22,6 +22,11 @@
       receipts, with who added, reviewed or deleted each one, when, and their notes.
     </li>
     <li>
+      <strong>Students,</strong> if the school lists them: each one’s name, subjects, teachers, fees,
+      charges, discounts and payments, and any note that an admin adds. The app asks for no contact
+      details or dates of birth.
+    </li>
+    <li>
       <strong>Your sign-ins:</strong> the name of each signed-in device, when it was last used, and
       the name and public key of any passkey that you add. The app gives each phone a random number,
       which records the phones that you have signed in on and used each passkey on.
@@ -42,6 +47,11 @@
       <strong>Admins</strong> see everyone’s name, email address, entries and receipts, and can
       export entries, for example for the school’s accountant.
     </li>
+    <li>
+      <strong>About students,</strong> all staff see names, subjects and teachers. A student’s own
+      teachers also see their fees and what they owe. Only admins see notes and statements, and can
+      export the list. A receipt or a reminder goes only to whoever you share it with.
+    </li>
     <li><strong>Whoever runs the server</strong> for the school can access what it stores.</li>
     <li>
       <strong>The school’s mail provider</strong> delivers invitations, reset codes, notices of a
@@ -58,9 +68,9 @@
     <li>Your face or fingerprint is checked by your phone. The app never receives it.</li>
     <li>With Remember me, your phone’s secure storage keeps you signed in for up to 30 days.</li>
     <li>
-      Recent entries are kept for use offline and erased when you sign out. Entries that are not yet
-      sent stay on the phone until you send or discard them, with the names of their categories and
-      payment methods.
+      Recent entries and the list of students are kept for use offline and erased when you sign out.
+      Entries that are not yet sent stay on the phone until you send or discard them, with the names
+      of their categories and payment methods.
     </li>
     <li>
       While signed out, the app asks the school’s server whether your account was deleted. If so, it
@@ -75,7 +85,8 @@
     Entries and receipts, including deleted entries, are part of the school’s financial records and
     stay for as long as the school keeps its books. The record of a sign-in is removed within 30
     days, and a phone’s random number a year after its last sign-in, or later with a passkey that
-    was used on it. Your account stays until it is deleted.
+    was used on it. Your account stays until it is deleted. A student’s records are part of the
+    books too: an admin can archive a student, change their name and erase their note.
   </p>
 </section>
 

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import type {ApiFailure} from '../../domain/failure';
 import {Button} from '../common/Button';
 import {FailureNotice} from '../feedback/Notice';
+import {ButtonRow} from '../layout/ButtonRow';
 import {Screen} from '../layout/Screen';
 import {ScreenFooter} from '../layout/ScreenFooter';
 import {ScrollContent} from '../layout/ScrollContent';
@@ -11,6 +12,7 @@ interface FormScreenProps {
   title: string;
   children: ReactNode;
   submitLabel: string;
+  secondaryAction?: {label: string; onPress: () => void};
   failure: ApiFailure | null;
   isSubmitting: boolean;
   onSubmit: () => void;
@@ -22,6 +24,7 @@ export function FormScreen({
   title,
   children,
   submitLabel,
+  secondaryAction,
   failure,
   isSubmitting,
   onSubmit,
@@ -33,11 +36,20 @@ export function FormScreen({
       <ScrollContent>{children}</ScrollContent>
       <ScreenFooter>
         <FailureNotice failure={failure} />
-        <Button
-          label={submitLabel}
-          isLoading={isSubmitting}
-          onPress={onSubmit}
-        />
+        <ButtonRow>
+          {secondaryAction && (
+            <Button
+              {...secondaryAction}
+              variant="outlined"
+              isDisabled={isSubmitting}
+            />
+          )}
+          <Button
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={onSubmit}
+          />
+        </ButtonRow>
       </ScreenFooter>
     </Screen>
   );

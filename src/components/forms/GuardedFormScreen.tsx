@@ -26,6 +26,7 @@ interface GuardedFormScreenProps<
   form: UseFormReturn<Values>;
   title: string;
   submitLabel: string;
+  secondaryAction?: {label: string; onPress: () => void};
   /** The failures that appear beside a field instead of above the submit button. */
   fieldsByFailureCode?: Partial<Record<FailureCode, FieldPath<Values>>>;
   /** Whether there are unsaved changes that `form` does not hold. */

@@ -3,14 +3,20 @@ import {t} from 'i18next';
 import type {FieldPath, FieldValues, UseFormReturn} from 'react-hook-form';
 import {countCharacters} from '../../domain/auth/credentials';
 
+export function getOptionalTextRules(maximum: number) {
+  return {
+    validate: (text: string) =>
+      countCharacters(text.trim()) <= maximum ||
+      t('settings.tooLong', {maximum}),
+  };
+}
+
 /** The server trims text, so whitespace alone counts as empty. */
 export function getRequiredTextRules(emptyMessage: string, maximum: number) {
   function validateText(text: string) {
-    const length = countCharacters(text.trim());
-    if (length === 0) {
-      return emptyMessage;
-    }
-    return length <= maximum || t('settings.tooLong', {maximum});
+    return text.trim() === ''
+      ? emptyMessage
+      : getOptionalTextRules(maximum).validate(text);
   }
   return {validate: validateText};
 }

@@ -4,7 +4,7 @@ import {Divider} from 'react-native-paper';
 import {Card} from '../common/Card';
 
 /** The horizontal offset of the text in a `ListRow` with an icon. */
-const ROW_TEXT_OFFSET = 62;
+export const ROW_TEXT_OFFSET = 62;
 
 interface ListGroupProps {
   children: ReactNode;

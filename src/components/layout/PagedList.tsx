@@ -13,7 +13,7 @@ import {ScrollContent} from './ScrollContent';
 import {PagingFooter, type PagedQueryState} from './PagingFooter';
 
 /** FlashList's default would leave a new first row above the viewport. */
-const NO_SCROLL_ANCHORING = {disabled: true};
+export const NO_SCROLL_ANCHORING = {disabled: true};
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,

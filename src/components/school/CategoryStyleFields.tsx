@@ -11,7 +11,10 @@ import {Circle} from '../common/IconCircle';
 import {CATEGORY_ICONS, CategoryAvatar} from '../transactions/CategoryAvatar';
 import {CHOICE_SIZE, ChoiceGrid} from './ChoiceGrid';
 
-export type CategoryFormValues = Pick<Category, 'name' | 'icon' | 'color'>;
+export type CategoryFormValues = Pick<
+  Category,
+  'name' | 'icon' | 'color' | 'is_student_fee'
+>;
 
 const ICONS = Object.keys(CATEGORY_ICONS) as CategoryIcon[];
 

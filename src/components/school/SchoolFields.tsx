@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
@@ -26,6 +27,8 @@ interface SchoolFieldsProps extends SchoolPickerFields {
   control: Control<SchoolFormValues>;
   /** The currency of existing transactions. Omitted during set-up. */
   savedCurrency?: string;
+  /** Further consequences of a change from `savedCurrency`. */
+  currencyWarnings?: ReactNode;
 }
 
 export function SchoolFields({
@@ -33,6 +36,7 @@ export function SchoolFields({
   currency,
   timeZone,
   savedCurrency = currency.value,
+  currencyWarnings,
 }: SchoolFieldsProps) {
   const {t} = useTranslation();
   return (
@@ -69,6 +73,7 @@ export function SchoolFields({
           })}
         />
       )}
+      {currency.value !== savedCurrency && currencyWarnings}
       <SelectField
         label={t('school.timeZone')}
         value={timeZone.displayValue}

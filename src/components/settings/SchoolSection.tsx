@@ -10,10 +10,17 @@ interface SchoolSectionProps {
   settings: Settings | undefined;
   userCount: number | undefined;
   deletionRequestCount: number;
+  studentCount: number | undefined;
   categoryCount: number | undefined;
   paymentMethodCount: number | undefined;
   onOpen: (
-    route: 'Users' | 'Categories' | 'PaymentMethods' | 'School' | 'CloseBooks',
+    route:
+      | 'Users'
+      | 'Students'
+      | 'Categories'
+      | 'PaymentMethods'
+      | 'School'
+      | 'CloseBooks',
   ) => void;
 }
 
@@ -21,6 +28,7 @@ export function SchoolSection({
   settings,
   userCount,
   deletionRequestCount,
+  studentCount,
   categoryCount,
   paymentMethodCount,
   onOpen,
@@ -41,6 +49,13 @@ export function SchoolSection({
           }
           value={userCount?.toString()}
           onPress={() => onOpen('Users')}
+        />
+        <ListRow
+          icon="account-music-outline"
+          title={t('students.title')}
+          subtitle={studentCount === 0 ? t('students.settingsHint') : undefined}
+          value={studentCount ? String(studentCount) : undefined}
+          onPress={() => onOpen('Students')}
         />
         <ListRow
           icon="shape-outline"

@@ -24,17 +24,28 @@ function useTileWidth(): number {
 interface CategoryFieldProps {
   control: FormControl;
   categories: Category[];
+  /** Called before the form's value changes. */
+  onChange?: (categoryId: string) => void;
 }
 
-export function CategoryField({control, categories}: CategoryFieldProps) {
+export function CategoryField({
+  control,
+  categories,
+  onChange,
+}: CategoryFieldProps) {
   const {t} = useTranslation();
   const tileWidth = useTileWidth();
   const type = useWatch({control, name: 'fields.type', exact: true});
   const {
-    field: {value, onChange},
+    field: {value, onChange: setCategoryId},
     fieldState: {invalid},
   } = useController({control, name: 'fields.categoryId'});
   const label = t('transactionForm.category');
+
+  function selectCategory(categoryId: string) {
+    onChange?.(categoryId);
+    setCategoryId(categoryId);
+  }
 
   return (
     <ChoiceField
@@ -50,7 +61,7 @@ export function CategoryField({control, categories}: CategoryFieldProps) {
               width={tileWidth}
               isSelected={category.id === value}
               hasError={invalid}
-              onSelect={onChange}
+              onSelect={selectCategory}
             />
           ))}
       </View>

@@ -25,6 +25,7 @@ export function CategoryFormContainer({route}: AppRouteProps<'CategoryForm'>) {
     name: category?.name ?? '',
     icon: category?.icon ?? 'music_note',
     color: category?.color ?? 'indigo',
+    is_student_fee: category?.is_student_fee ?? false,
   });
 
   async function saveCategory(

@@ -9,6 +9,7 @@ import {SchoolScreen} from '../../screens/school/SchoolScreen';
 import type {Settings} from '../../types/api.generated';
 import {useFormRoute} from '../../hooks/settings/useFormRoute';
 import {useSchoolForm} from '../../hooks/school/useSchoolForm';
+import {FeesCurrencyWarningContainer} from '../students/FeesCurrencyWarningContainer';
 
 export function SchoolContainer({navigation}: AppRouteProps<'School'>) {
   const {t} = useTranslation();
@@ -37,5 +38,12 @@ function SchoolFormContainer(props: {settings: Settings}) {
       showSuccessToast(t('school.saved'));
     },
   );
-  return <SchoolScreen {...formProps} {...pickerFields} settings={settings} />;
+  return (
+    <SchoolScreen
+      {...formProps}
+      {...pickerFields}
+      settings={settings}
+      currencyWarnings={<FeesCurrencyWarningContainer />}
+    />
+  );
 }

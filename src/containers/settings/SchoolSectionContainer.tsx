@@ -16,11 +16,13 @@ export function SchoolSectionContainer() {
   const {data: users} = useRefetchWhileFocused(useListUsersQuery());
   const {data: categories} = useOfflineQuery('categories');
   const {data: paymentMethods} = useOfflineQuery('paymentMethods');
+  const {data: students} = useOfflineQuery('students');
   return (
     <SchoolSection
       settings={settings}
       userCount={users?.filter(user => user.active).length}
       deletionRequestCount={countDeletionRequests(users ?? [])}
+      studentCount={countUnarchived(students)}
       categoryCount={countUnarchived(categories)}
       paymentMethodCount={countUnarchived(paymentMethods)}
       onOpen={route => navigation.navigate(route)}

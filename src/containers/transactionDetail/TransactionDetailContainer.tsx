@@ -29,6 +29,8 @@ import type {
 import {ReviewSheetContainer} from '../approvals/ReviewSheetContainer';
 import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
 import {DroppedChangesContainer} from '../outbox/DroppedChangesContainer';
+import {AllocationListContainer} from '../students/AllocationListContainer';
+import {ShareReceiptContainer} from '../students/ShareReceiptContainer';
 import {
   ConfirmActionContainer,
   type ConfirmedAction,
@@ -125,6 +127,8 @@ export function TransactionDetailContainer({
             transaction={transaction}
           />
         }
+        allocationList={<AllocationListContainer transaction={transaction} />}
+        shareReceiptButton={<ShareReceiptContainer transaction={transaction} />}
         attachmentGrid={
           <AttachmentGridContainer
             attachments={transaction.attachments}

@@ -13,6 +13,7 @@ import {usePlatform} from '../../hooks/usePlatform';
 import {TransactionFormScreen} from '../../screens/transactionForm/TransactionFormScreen';
 import {discardOpenForm} from '../../store/transactionForm/openForm';
 import {AttachmentsFieldContainer} from '../attachments/AttachmentsFieldContainer';
+import {SharesFieldContainer} from './SharesFieldContainer';
 
 interface TransactionFormContainerProps {
   initialForm: OpenForm;
@@ -34,7 +35,7 @@ export function TransactionFormContainer({
   const scrollRef = useRef<ScrollView>(null);
   // The system's picker closes before its files are imported, and a save would omit them.
   const [isPicking, setIsPicking] = useState(false);
-  const {form, storeForm, changeType} = useTransactionForm(
+  const {form, storeForm, changeType, changeCategory} = useTransactionForm(
     initialForm,
     choices,
   );
@@ -64,6 +65,7 @@ export function TransactionFormContainer({
         closedThroughDate={closedThroughDate}
         DatePicker={DatePicker}
         scrollRef={scrollRef}
+        sharesField={<SharesFieldContainer form={form} choices={choices} />}
         attachmentsField={
           <AttachmentsFieldContainer
             form={form}
@@ -86,6 +88,7 @@ export function TransactionFormContainer({
           />
         }
         onChangeType={changeType}
+        onChangeCategory={changeCategory}
         onClose={() => navigation.goBack()}
       />
       <DiscardGuard

@@ -32,3 +32,13 @@ export function isAllocatedTo(
 ): boolean {
   return allocations.some(({student_id}) => student_id === studentId);
 }
+
+export function listSubjects({enrollments}: Student): string[] {
+  return [...new Set(enrollments.flatMap(({subject}) => subject ?? []))];
+}
+
+export function listTeacherNames({enrollments}: Student): string[] {
+  return [
+    ...new Set(enrollments.flatMap(({teacher_name}) => teacher_name ?? [])),
+  ];
+}

@@ -1,15 +1,24 @@
 import type {
+  Settings,
   Student,
   Transaction,
   TransactionStatus,
 } from '../../types/api.generated';
 import type {OutboxItem} from '../outbox/outbox';
 import type {TransactionValues} from '../transactions/transactionValues';
+import type {Ambiguity} from './namesakes';
 
 /** A student with this phone's unsent changes applied. */
 export interface StudentView extends Student {
   /** Negative for a student who has paid ahead. Null if the user may not know it. */
   to_collect_minor: number | null;
+  ambiguity: Ambiguity | undefined;
+}
+
+/** The students, with the settings that give their amounts a currency. */
+export interface Roster {
+  students: StudentView[];
+  settings: Settings;
 }
 
 export type PaymentStatus = 'owing' | 'waiting' | 'paid' | 'ahead';
@@ -58,10 +67,12 @@ export function sumUnsentPayments(
 export function toStudentView(
   student: Student,
   unsentMinor: number,
+  ambiguity?: Ambiguity,
 ): StudentView {
   const {balance_minor: balanceMinor, pending_minor: pendingMinor} = student;
   return {
     ...student,
+    ambiguity,
     to_collect_minor:
       balanceMinor === null
         ? null
@@ -94,4 +105,14 @@ export function getPaymentStatus(
     return 'waiting';
   }
   return toCollectMinor < 0 ? 'ahead' : 'paid';
+}
+
+/** Returns null if the user may not know the balance. */
+export function getStudentStatus({
+  to_collect_minor: toCollectMinor,
+  balance_minor: balanceMinor,
+}: StudentView): PaymentStatus | null {
+  return toCollectMinor === null
+    ? null
+    : getPaymentStatus(toCollectMinor, balanceMinor ?? 0);
 }

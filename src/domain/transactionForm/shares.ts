@@ -80,6 +80,18 @@ export function replaceShares(
   return {shares, amountText: sumText, derivedAmountText: sumText};
 }
 
+/** Returns the fields of a new form for one student. */
+export function createSingleShareFields(
+  share: Share,
+  currency: string,
+  format: AmountFormat,
+) {
+  return {
+    ...replaceShares({amountText: '', derivedAmountText: ''}, [share], format),
+    amountCurrency: currency,
+  };
+}
+
 /**
  * Returns the amount of each share, or null for one that the user has yet to type. The derived
  * shares divide what the typed ones leave: in order, each up to its suggestion, the rest to the last.
@@ -121,19 +133,35 @@ export function getExcessMinor(
   return shares.length === 1 ? Math.max(excessMinor, 0) : 0;
 }
 
+type ShareProblem =
+  | {kind: 'incomplete'}
+  | {kind: 'mismatch'; sumMinor: number; totalMinor: number};
+
+export function findShareProblem(
+  fields: ShareFields,
+  format: AmountFormat,
+): ShareProblem | null {
+  const amounts = resolveShares(fields, format);
+  if (amounts.includes(null)) {
+    return {kind: 'incomplete'};
+  }
+  const sumMinor = sumAmounts(amounts);
+  const totalMinor = readAmount(fields.amountText, format) ?? 0;
+  return amounts.length === 0 || sumMinor === totalMinor
+    ? null
+    : {kind: 'mismatch', sumMinor, totalMinor};
+}
+
 /** Returns null unless each share has an amount and they sum to the transaction's. */
 export function parseShares(
   fields: ShareFields,
   format: AmountFormat,
   {isRefund}: {isRefund: boolean},
 ): Allocation[] | null {
-  const amounts = resolveShares(fields, format);
-  const isComplete =
-    !amounts.includes(null) &&
-    sumAmounts(amounts) === readAmount(fields.amountText, format);
-  if (amounts.length > 0 && !isComplete) {
+  if (findShareProblem(fields, format)) {
     return null;
   }
+  const amounts = resolveShares(fields, format);
   const discountMinor =
     isRefund && fields.isExcessDiscounted ? getExcessMinor(fields, format) : 0;
   return fields.shares.map((share, index) => ({

@@ -33,5 +33,5 @@ export function useFormRoute<Values>(
       ),
     onBack: () => navigation.goBack(),
   };
-  return {formProps, closeForm};
+  return {formProps, closeForm, submitRequest};
 }

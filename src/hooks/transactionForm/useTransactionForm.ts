@@ -9,6 +9,7 @@ import type {
 } from '../../domain/transactionForm/transactionForm';
 import type {TransactionValues} from '../../domain/transactions/transactionValues';
 import {useFormatters} from '../../i18n/formatters';
+import {selectCreditMinor} from '../../store/students/studentSelectors';
 import {storeOpenForm} from '../../store/transactionForm/openForm';
 import type {TransactionType} from '../../types/api.generated';
 import {useAppDispatch, useAppSelector} from '../useAppStore';
@@ -42,9 +43,14 @@ export function useTransactionForm(
   const {fields, addedAttachments, removedAttachmentIds} = initialForm;
   const paymentMethodId =
     fields.paymentMethodId ?? getDefaultMethodId(fields.type);
+  const creditMinor = useAppSelector(
+    state =>
+      fields.creditMinor ??
+      selectCreditMinor(state, fields.shares[0]?.studentId),
+  );
   const form = useForm<FormInputs, unknown, TransactionValues>({
     defaultValues: {
-      fields: {...fields, paymentMethodId},
+      fields: {...fields, paymentMethodId, creditMinor},
       addedAttachments,
       removedAttachmentIds,
     },
@@ -63,6 +69,21 @@ export function useTransactionForm(
     [subscribe, storeForm],
   );
 
+  const clearShares = () => setValue('fields.shares', [], {shouldDirty: true});
+
+  /** An income keeps its students only in a fee category, or if it had no category before. */
+  function changeCategory(categoryId: string) {
+    const category = choices.categories.find(({id}) => id === categoryId);
+    const previousId = getValues('fields.categoryId') ?? categoryId;
+    if (
+      category?.type === 'income' &&
+      !category.is_student_fee &&
+      previousId !== categoryId
+    ) {
+      clearShares();
+    }
+  }
+
   /** Also preselects the payment method of `type`, unless the current one was chosen. */
   function changeType(type: TransactionType) {
     const current = getValues('fields');
@@ -71,6 +92,9 @@ export function useTransactionForm(
       !getFieldState('fields.paymentMethodId').isTouched &&
       current.paymentMethodId === getDefaultMethodId(current.type);
     setValue('fields.type', type, {shouldDirty: true});
+    if (type !== current.type) {
+      clearShares();
+    }
     if (isMethodPreselected) {
       setValue('fields.paymentMethodId', getDefaultMethodId(type), {
         shouldDirty: true,
@@ -78,5 +102,5 @@ export function useTransactionForm(
     }
   }
 
-  return {form, storeForm, changeType};
+  return {form, storeForm, changeType, changeCategory};
 }

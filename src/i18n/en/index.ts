@@ -7,6 +7,7 @@ import * as reports from './reports';
 import * as closing from './closing';
 import * as school from './school';
 import * as settings from './settings';
+import * as students from './students';
 import * as users from './users';
 import * as approvals from './approvals';
 import * as attachments from './attachments';
@@ -26,6 +27,7 @@ export const en = {
   ...closing,
   ...school,
   ...settings,
+  ...students,
   ...users,
   ...approvals,
   ...attachments,

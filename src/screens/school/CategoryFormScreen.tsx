@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useForm, useWatch, type Control} from 'react-hook-form';
+import {Controller, useForm, useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FormTextField} from '../../components/forms/FormTextField';
@@ -12,6 +12,7 @@ import {
   GuardedFormScreen,
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
+import {SwitchCard} from '../../components/forms/SwitchCard';
 import {CategoryAvatar} from '../../components/transactions/CategoryAvatar';
 import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
 import type {Category, TransactionType} from '../../types/api.generated';
@@ -57,6 +58,20 @@ export function CategoryFormScreen({
         )}
       />
       <CategoryStyleFields control={form.control} />
+      {type === 'income' && (
+        <Controller
+          control={form.control}
+          name="is_student_fee"
+          render={({field: {value, onChange}}) => (
+            <SwitchCard
+              title={t('students.feeCategory')}
+              subtitle={t('students.feeCategoryHint')}
+              isOn={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      )}
       {archiveRow}
     </GuardedFormScreen>
   );

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -14,12 +15,14 @@ import type {Settings} from '../../types/api.generated';
 interface SchoolScreenProps
   extends FormRouteProps<SchoolFormValues>, SchoolPickerFields {
   settings: Settings;
+  currencyWarnings: ReactNode;
 }
 
 export function SchoolScreen({
   settings,
   currency,
   timeZone,
+  currencyWarnings,
   ...formProps
 }: SchoolScreenProps) {
   const {t} = useTranslation();
@@ -38,6 +41,7 @@ export function SchoolScreen({
         control={form.control}
         currency={currency}
         timeZone={timeZone}
+        currencyWarnings={currencyWarnings}
         savedCurrency={settings.currency}
       />
     </GuardedFormScreen>

@@ -5,6 +5,7 @@ import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {Section} from '../../components/layout/Section';
 import {StackHeader} from '../../components/layout/StackHeader';
+import {useStudentNames} from '../../components/students/studentNames';
 import {ActionMenuSheet} from '../../components/transactionDetail/ActionMenuSheet';
 import {DetailFields} from '../../components/transactionDetail/DetailFields';
 import {DetailFooter} from '../../components/transactionDetail/DetailFooter';
@@ -39,6 +40,8 @@ interface TransactionDetailScreenProps {
   isOnline: boolean;
   delayCause: DelayCause | null;
   droppedChanges: ReactNode;
+  allocationList: ReactNode;
+  shareReceiptButton: ReactNode;
   attachmentGrid: ReactNode;
   onAction: (action: DetailAction) => void;
   onOpenDuplicate: (reference: TransactionReference) => void;
@@ -55,6 +58,8 @@ export function TransactionDetailScreen({
   isOnline,
   delayCause,
   droppedChanges,
+  allocationList,
+  shareReceiptButton,
   attachmentGrid,
   onAction,
   onOpenDuplicate,
@@ -64,6 +69,7 @@ export function TransactionDetailScreen({
   const {t} = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const {description, status_events: events} = transaction;
+  const studentNames = useStudentNames(transaction.allocations);
   const categoryName = rowContext.categoriesById.get(
     transaction.category_id,
   )?.name;
@@ -101,7 +107,9 @@ export function TransactionDetailScreen({
           <DetailHeader
             transaction={transaction}
             subtitle={
-              description && !isDescriptionLong ? description : categoryName
+              description && !isDescriptionLong
+                ? description
+                : (studentNames ?? categoryName)
             }
             isPeriodClosed={isPeriodClosed}
           />
@@ -113,11 +121,13 @@ export function TransactionDetailScreen({
           delayCause={delayCause}
           onOpenDuplicate={onOpenDuplicate}
         />
+        {allocationList}
         <DetailFields
           transaction={transaction}
           rowContext={rowContext}
           showsDescription={isDescriptionLong}
         />
+        {shareReceiptButton}
         {transaction.attachments.length > 0 && (
           <Section
             title={t('transactionDetail.receipts', {

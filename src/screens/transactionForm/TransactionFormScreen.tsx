@@ -27,9 +27,11 @@ interface TransactionFormScreenProps extends DateFieldProps {
   initialForm: OpenForm;
   choices: FormChoices;
   scrollRef: Ref<ScrollView>;
+  sharesField: ReactNode;
   attachmentsField: ReactNode;
   footer: ReactNode;
   onChangeType: (type: TransactionType) => void;
+  onChangeCategory: (categoryId: string) => void;
   onClose: () => void;
 }
 
@@ -38,9 +40,11 @@ export function TransactionFormScreen({
   initialForm: {original, fields},
   choices,
   scrollRef,
+  sharesField,
   attachmentsField,
   footer,
   onChangeType,
+  onChangeCategory,
   onClose,
   ...dateFieldProps
 }: TransactionFormScreenProps) {
@@ -74,7 +78,12 @@ export function TransactionFormScreen({
           currency={choices.currencyUnit.currency}
         />
         {original && <CorrectionNotice transaction={original} />}
-        <CategoryField control={control} categories={choices.categories} />
+        <CategoryField
+          control={control}
+          categories={choices.categories}
+          onChange={onChangeCategory}
+        />
+        {sharesField}
         <PaymentMethodField
           control={control}
           paymentMethods={choices.paymentMethods}

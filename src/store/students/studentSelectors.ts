@@ -1,4 +1,12 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {findAmbiguities} from '../../domain/students/namesakes';
+import {
+  getCreditMinor,
+  sumUnsentPayments,
+  toStudentView,
+} from '../../domain/students/studentView';
+import {getTransactionKey} from '../../domain/transactions/transactionView';
 import type {RootState} from '../rootReducer';
 
 const selectStudents = (state: RootState) => state.offlineCache.students;
@@ -8,3 +16,43 @@ export const selectStudentNames = createSelector(
   (students = []) =>
     Object.fromEntries(students.map(({id, name}) => [id, name])),
 );
+
+const selectUnsentPayments = createSelector(
+  [
+    (state: RootState) => state.outbox.stored.entries,
+    (state: RootState) => state.offlineCache.settings?.currency,
+    (state: RootState) => state.offlineCache.dashboard?.recent_transactions,
+  ],
+  (entries, currency, recentRows = []) =>
+    sumUnsentPayments(Object.values(entries), currency, ({transaction}) =>
+      recentRows.find(
+        row => getTransactionKey(row) === getTransactionKey(transaction),
+      ),
+    ),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+/** An unchanged student keeps their view, so that their row does not re-render. */
+const getStudentView = weakMapMemoize(toStudentView);
+
+export const selectStudentViews = createSelector(
+  [selectStudents, selectUnsentPayments],
+  (students, unsentPayments) => {
+    const ambiguities = findAmbiguities(students ?? []);
+    return students?.map(student =>
+      getStudentView(
+        student,
+        unsentPayments[student.id] ?? 0,
+        ambiguities.get(student.id),
+      ),
+    );
+  },
+);
+
+export function selectCreditMinor(
+  state: RootState,
+  studentId: string | undefined,
+): number | null {
+  const student = selectStudentViews(state)?.find(({id}) => id === studentId);
+  return student ? getCreditMinor(student) : null;
+}

@@ -5,6 +5,7 @@ mod models;
 mod queries;
 mod reader;
 pub mod routes;
+pub mod students;
 mod summary_sheet;
 mod table;
 mod workbook;

@@ -22,7 +22,7 @@ use crate::state::AppState;
 use crate::validation::parse_name;
 
 /// The settings are a single row without an id.
-const SETTINGS_RECORD_ID: Uuid = Uuid::nil();
+pub const SETTINGS_RECORD_ID: Uuid = Uuid::nil();
 const MAX_SCHOOL_NAME_LENGTH: usize = 80;
 
 /// Excludes legacy names such as `EST` and `US/Eastern`, which `PATCH /settings` still accepts.

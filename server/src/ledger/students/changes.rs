@@ -10,7 +10,8 @@ use crate::live::{self, Audience, Change, RecordVersion};
 struct ChangedStudent {
     id: Uuid,
     version: i32,
-    teacher_ids: Vec<Uuid>,
+    /// The student's teachers, and the users whose `unsubmitted_payment` a review can change.
+    staff_ids: Vec<Uuid>,
 }
 
 impl ChangedStudent {
@@ -40,12 +41,8 @@ pub async fn publish_balances(connection: &mut PgConnection, ids: &[Uuid]) -> sq
     }
     let mut records_by_audience: HashMap<Audience, Vec<RecordVersion>> = HashMap::new();
     for student in increment_versions(connection, ids).await? {
-        let teachers = student
-            .teacher_ids
-            .iter()
-            .copied()
-            .map(Audience::StaffMember);
-        for audience in teachers.chain([Audience::Admins]) {
+        let staff = student.staff_ids.iter().copied().map(Audience::StaffMember);
+        for audience in staff.chain([Audience::Admins]) {
             let records = records_by_audience.entry(audience).or_default();
             records.push(student.to_record());
         }
@@ -66,9 +63,11 @@ async fn increment_versions(
         r#"UPDATE students SET version = version + 1
         WHERE id = ANY(ARRAY(SELECT id FROM students WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE))
         RETURNING id, version, ARRAY(
-            SELECT DISTINCT teacher_id FROM enrollments
+            SELECT teacher_id FROM enrollments
             WHERE student_id = students.id AND teacher_id IS NOT NULL
-        ) AS "teacher_ids!""#,
+            UNION
+            SELECT created_by FROM allocations WHERE student_id = students.id AND status = 'rejected'
+        ) AS "staff_ids!""#,
         ids,
     )
     .fetch_all(connection)

@@ -9,6 +9,7 @@ pub mod models;
 pub mod queries;
 mod routes;
 mod statement;
+mod unsubmitted;
 mod writes;
 
 use utoipa_axum::router::OpenApiRouter;

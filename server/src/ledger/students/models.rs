@@ -3,6 +3,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::enrollments::models::{Enrollment, EnrollmentValues};
+use super::unsubmitted::UnsubmittedPayment;
 use crate::ledger::partial_update::deserialize_nullable;
 
 /// Staff get the amounts only of a student with whom they have an enrollment in `enrollments`.
@@ -24,12 +25,19 @@ pub struct Student {
     /// The net of the pending allocations. Income is positive.
     #[schema(required)]
     pub pending_minor: Option<i64>,
+    /// The caller's own latest one for this student. Absent if there is none.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub unsubmitted_payment: Option<UnsubmittedPayment>,
 }
 
 #[derive(Deserialize, ToSchema)]
 pub struct CreateStudentRequest {
     /// Chosen by the client. A repeat by the same user returns the existing student.
     pub client_id: Uuid,
+    /// Any other school currency returns 409 `stale_state`.
+    #[schema(nullable = false)]
+    pub expected_currency: Option<String>,
     #[schema(min_length = 1, max_length = 80)]
     pub name: String,
     #[schema(max_length = 500)]

@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::enrollments::models::Enrollment;
 use super::enrollments::queries::list_current_enrollments;
 use super::models::{LockedStudent, Student};
+use super::unsubmitted::{UnsubmittedPayment, load_unsubmitted_payments};
 use crate::identity::CurrentUser;
 use crate::ledger::month::Month;
 use crate::ledger::settings::models::Settings;
@@ -44,9 +45,11 @@ pub async fn list_students(
         let student_enrollments = enrollments.entry(enrollment.student_id).or_default();
         student_enrollments.push(enrollment);
     }
+    let mut payments = load_unsubmitted_payments(connection, user.id, &settings.currency).await?;
     let students = rows.into_iter().map(|row| {
         let student_enrollments = enrollments.remove(&row.id).unwrap_or_default();
-        build_student(user, row, student_enrollments)
+        let payment = payments.remove(&row.id);
+        build_student(user, row, student_enrollments, payment)
     });
     Ok(students.collect())
 }
@@ -82,7 +85,12 @@ async fn list_rows(
 }
 
 /// The only constructor of `Student`, so that no response can skip the access rule.
-fn build_student(user: &CurrentUser, row: StudentRow, mut enrollments: Vec<Enrollment>) -> Student {
+fn build_student(
+    user: &CurrentUser,
+    row: StudentRow,
+    mut enrollments: Vec<Enrollment>,
+    unsubmitted_payment: Option<UnsubmittedPayment>,
+) -> Student {
     let can_read_amounts = user.is_admin()
         || enrollments
             .iter()
@@ -101,6 +109,7 @@ fn build_student(user: &CurrentUser, row: StudentRow, mut enrollments: Vec<Enrol
         enrollments,
         balance_minor: can_read_amounts.then_some(row.balance_minor),
         pending_minor: can_read_amounts.then_some(row.pending_minor),
+        unsubmitted_payment,
     }
 }
 

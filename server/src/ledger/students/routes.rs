@@ -9,7 +9,7 @@ use super::enrollments::queries::end_enrollments;
 use super::enrollments::validation::parse_enrollment;
 use super::models::{CreateStudentRequest, LockedStudent, Student, UpdateStudentRequest};
 use super::queries;
-use super::writes::{StudentWrite, load_student};
+use super::writes::{StudentWrite, check_currency, load_student};
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
 use crate::idempotency::{IdempotencyKey, KeyUse};
@@ -84,6 +84,8 @@ async fn create_student(
     let settings = lock_settings_for_share(&mut db_transaction).await?;
     let key_use = key.claim(&mut db_transaction, admin.id).await?;
     if key_use == KeyUse::First {
+        let expected = request.expected_currency.as_deref();
+        check_currency(&mut db_transaction, &admin, &settings.currency, expected).await?;
         let mut student = NewStudent {
             id: Uuid::new_v4(),
             name: parse_student_name(&request.name)?,

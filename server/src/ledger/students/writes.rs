@@ -11,6 +11,8 @@ use crate::extract::Json;
 use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::CurrentUser;
 use crate::ledger::settings::queries::lock_settings_for_share;
+use crate::ledger::settings::routes::SETTINGS_RECORD_ID;
+use crate::stale_state::RecordEdit;
 use crate::state::AppState;
 
 pub struct StudentWrite {
@@ -59,6 +61,18 @@ impl StudentWrite {
         self.db_transaction.commit().await?;
         Ok(Json(student))
     }
+}
+
+/// Rejects an amount that was entered before a change of the school's currency.
+pub async fn check_currency(
+    connection: &mut PgConnection,
+    admin: &CurrentUser,
+    current: &str,
+    expected: Option<&str>,
+) -> ApiResult<()> {
+    RecordEdit::new(connection, SETTINGS_RECORD_ID, admin.id)
+        .check_unchanged("currency", &current, &expected)
+        .await
 }
 
 pub async fn load_student(

@@ -15,6 +15,7 @@ mod report_comparison;
 mod reports;
 mod settings;
 mod stale_writes;
+pub mod students;
 mod templates;
 mod time_zones;
 mod transaction_totals;

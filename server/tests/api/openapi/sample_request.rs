@@ -27,6 +27,9 @@ impl<'a> SampleRequest<'a> {
             "email": format!("{}@school.test", Uuid::new_v4()),
             "current_password": PASSWORD,
             "time_zone": "UTC",
+            "first_month": "2026-01",
+            "last_month": null,
+            "teacher_id": null,
             "closed_through_date": null,
         }));
         let get_value = |name: &str, schema| match known_values.get(name) {
@@ -95,6 +98,7 @@ async fn prepare_record(school: &TestSchool, operation: &Operation) -> Value {
         Some(("/categories", _)) => json!(school.get_category_id("Rent")),
         Some(("/payment-methods", _)) => json!(school.get_payment_method_id("Cash")),
         Some(("/money-accounts", _)) => school.load_account_id(BANK).await,
+        Some(("/students", _)) => school.add_student("Kim Park", json!([])).await["id"].take(),
         Some(("/users", _)) => json!(school.add_staff().await.id),
         _ => json!(Uuid::new_v4()),
     }

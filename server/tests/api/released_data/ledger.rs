@@ -134,3 +134,24 @@ async fn a_replayed_upload_returns_its_original_response(pool: PgPool) {
     let expected = &school.client_state["upload_response"];
     assert_json_includes(&replay.json(), expected, "attachment");
 }
+
+#[sqlx::test(migrations = false)]
+async fn only_the_seeded_fee_category_is_a_student_fee(pool: PgPool) {
+    let school = ReleasedSchool::new(pool).await;
+
+    let categories = school.get_client("staff").get("/categories").await.json();
+
+    let categories = categories.as_array().unwrap().iter();
+    let fee_categories = categories.filter(|category| category["is_student_fee"] == true);
+    let names: Vec<_> = fee_categories.map(|category| &category["name"]).collect();
+    assert_eq!(names, ["Student Fee"]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn a_transaction_has_no_allocations(pool: PgPool) {
+    let school = ReleasedSchool::new(pool).await;
+
+    let page = school.get_client("staff").get("/transactions").await.json();
+
+    assert_eq!(page["items"][0]["allocations"], json!([]));
+}

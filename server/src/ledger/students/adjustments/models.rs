@@ -14,6 +14,9 @@ pub struct AdjustmentValues {
 pub struct CreateAdjustmentRequest {
     /// Chosen by the client. A repeat by the same user adds nothing.
     pub client_id: Uuid,
+    /// Any other school currency returns 409 `stale_state`.
+    #[schema(nullable = false)]
+    pub expected_currency: Option<String>,
     pub date: NaiveDate,
     /// In the school's current currency: positive for a charge, negative for a discount.
     #[schema(minimum = -100000000, maximum = 100000000)]

@@ -13,7 +13,7 @@ use crate::identity::AdminUser;
 use crate::ledger::dates::check_ledger_date;
 use crate::ledger::students::changes::publish_balances;
 use crate::ledger::students::models::Student;
-use crate::ledger::students::writes::StudentWrite;
+use crate::ledger::students::writes::{StudentWrite, check_currency};
 use crate::ledger::transactions::validation::check_amount_range;
 use crate::stale_state::RecordEdit;
 use crate::state::AppState;
@@ -48,6 +48,8 @@ async fn create_adjustment(
     let mut write = StudentWrite::begin(&state, admin, id).await?;
     let key_use = write.claim_key(&key).await?;
     if key_use == KeyUse::First {
+        let expected = request.expected_currency.as_deref();
+        check_currency(&mut write.db_transaction, &admin, &write.currency, expected).await?;
         let values = parse_adjustment(
             request.date,
             request.amount_minor,

@@ -53,6 +53,9 @@ pub struct EnrollmentValues {
 pub struct CreateEnrollmentRequest {
     /// Chosen by the client. A repeat by the same user adds nothing.
     pub client_id: Uuid,
+    /// Any other school currency returns 409 `stale_state`.
+    #[schema(nullable = false)]
+    pub expected_currency: Option<String>,
     #[schema(max_length = 80)]
     subject: Option<String>,
     teacher_id: Option<Uuid>,

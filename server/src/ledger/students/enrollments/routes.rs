@@ -13,7 +13,7 @@ use crate::identity::AdminUser;
 use crate::ledger::month::Month;
 use crate::ledger::students::changes::publish_students;
 use crate::ledger::students::models::Student;
-use crate::ledger::students::writes::StudentWrite;
+use crate::ledger::students::writes::{StudentWrite, check_currency};
 use crate::stale_state::RecordEdit;
 use crate::state::AppState;
 
@@ -44,6 +44,8 @@ async fn create_enrollment(
     let mut write = StudentWrite::begin(&state, admin, id).await?;
     let key_use = write.claim_key(&key).await?;
     if key_use == KeyUse::First {
+        let expected = request.expected_currency.as_deref();
+        check_currency(&mut write.db_transaction, &admin, &write.currency, expected).await?;
         let values = parse_values(&mut write, request.into_values()).await?;
         queries::insert_enrollments(&mut write.db_transaction, &write.currency, &[(id, &values)])
             .await?;
