@@ -6,6 +6,7 @@ import {startOfMonth} from 'date-fns/startOfMonth';
 import {subMonths} from 'date-fns/subMonths';
 import {formatCalendarDate} from '../../src/domain/dates';
 import {selectTransactions, type DemoTransaction} from './demoTransaction';
+import {omitDueOccurrences} from './seedRoutine';
 import {selectFeePayments} from './students';
 import {MONTHLY_ROWS, ONE_TIME_ROWS, WEEKLY_ROWS} from './transactionTables';
 
@@ -24,7 +25,7 @@ function removeAttachment({
 /** Returns the demo school's transactions up to `today`, oldest first. */
 export function planTransactions(today: Date): DemoTransaction[] {
   const start = startOfMonth(subMonths(today, PREVIOUS_MONTH_COUNT));
-  return eachDayOfInterval({start, end: today}).flatMap(day => {
+  const plan = eachDayOfInterval({start, end: today}).flatMap(day => {
     const date = formatCalendarDate(day);
     const ageInDays = differenceInCalendarDays(today, day);
     const monthAge = differenceInCalendarMonths(today, day);
@@ -41,4 +42,5 @@ export function planTransactions(today: Date): DemoTransaction[] {
       ...selectTransactions(ONE_TIME_ROWS, ageInDays, date),
     ];
   });
+  return omitDueOccurrences(plan);
 }

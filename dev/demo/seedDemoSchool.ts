@@ -12,6 +12,7 @@ import {
 import type {DemoTransaction} from './demoTransaction';
 import {planTransactions} from './planTransactions';
 import {drawInvoicePdf, drawReceiptPhoto} from './receipts';
+import {seedRoutine} from './seedRoutine';
 import {seedStudents} from './students';
 import {
   DEMO_USERS,
@@ -133,6 +134,7 @@ export async function seedDemoSchool(
     await seedTransaction(clients, transaction, request);
   }
 
+  await seedRoutine(admin);
   await admin.post('/users', INVITED_USER);
   await admin.patch(`/users/${clients.dan.user.id}`, {active: false});
   await clients.nora.post('/deletion-requests');

@@ -9,6 +9,7 @@ import {definePublicRoute} from './route';
 import {approvalRoutes} from './routes/approvals';
 import {attachmentRoutes} from './routes/attachments';
 import {authRoutes} from './routes/auth';
+import {recurringRoutes} from './routes/recurring';
 import {schoolRoutes} from './routes/school';
 import {studentRoutes} from './routes/students';
 import {timeZoneRoutes} from './routes/timeZones';
@@ -23,6 +24,7 @@ const routes = [
   ...transactionReadRoutes,
   ...attachmentRoutes,
   ...approvalRoutes,
+  ...recurringRoutes,
   ...totalRoutes,
   ...authRoutes,
   ...userRoutes,

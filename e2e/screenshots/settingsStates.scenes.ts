@@ -10,6 +10,11 @@ const SCREENS = [
   {name: 'users', row: 'Users', path: '/users'},
   {name: 'categories', row: 'Categories', path: '/categories'},
   {name: 'payment-methods', row: 'Payment methods', path: '/payment-methods'},
+  {
+    name: 'recurring',
+    row: 'Repeating entries',
+    path: '/recurring-transactions',
+  },
   {name: 'closing', row: 'Close the books', path: '/period-closings'},
   {name: 'passkeys', row: 'Passkeys', path: '/me/passkeys'},
   {name: 'devices', row: 'Signed-in devices', path: '/me/sessions'},

@@ -13,6 +13,6 @@ export function useOfflineQuery<
   );
   return useQueryState(
     useQuery(undefined, {skip}),
-    useAppSelector(state => state.offlineCache[name]),
+    useAppSelector(state => state.offlineCache[name] ?? undefined),
   );
 }

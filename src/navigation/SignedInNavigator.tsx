@@ -7,7 +7,7 @@ import {MainTabs} from './MainTabs';
 import {accountRoutes, adminRoutes, renderSetupRoutes} from './settingsRoutes';
 import {AppStack, useStackNavigatorProps} from './stacks';
 import {adminStudentRoutes, studentRoutes} from './studentRoutes';
-import {transactionRoutes} from './transactionRoutes';
+import {adminTransactionRoutes, transactionRoutes} from './transactionRoutes';
 
 /** React Navigation closes a screen whose route is removed, so a role change applies at once. */
 export function SignedInNavigator() {
@@ -34,6 +34,7 @@ export function SignedInNavigator() {
           {isAdmin && adminStudentRoutes}
           {accountRoutes}
           {isAdmin && adminRoutes}
+          {isAdmin && adminTransactionRoutes}
           <AppStack.Screen name="Legal" component={LegalContainer} />
         </>
       )}

@@ -2,6 +2,7 @@ import {isUnfiltered} from '../domain/transactionList/transactionFilters';
 import type {Role, TransactionPage} from '../types/api.generated';
 import type {ApiThunk, QueryResult} from './baseApi';
 import {dashboardApi} from './dashboard/dashboardApi';
+import {recurringApi} from './recurring/recurringApi';
 import {schoolApi} from './school/schoolApi';
 import {timeZonesApi} from './school/timeZonesApi';
 import {studentsApi} from './students/studentsApi';
@@ -65,6 +66,9 @@ const {listTemplates, listTransactions} = transactionsApi.endpoints;
 /** The queries that are kept offline. Each key is a field of the stored cache. */
 export const OFFLINE_QUERIES = {
   dashboard: defineOfflineQuery(getDashboard),
+  occurrences: defineOfflineQuery(recurringApi.endpoints.listOccurrences, {
+    role: 'admin',
+  }),
   settings: defineOfflineQuery(getSettings, {
     dependsOnRole: false,
     updatedBy: updateSettings,

@@ -7,6 +7,8 @@ import {QueryPlaceholder, type QueryPlaceholderProps} from './QueryPlaceholder';
 
 interface QueryScreenProps<Data> extends QueryPlaceholderProps<Data> {
   title: string;
+  /** An `IconButton` at the end of the title bar. */
+  action?: ReactNode;
   /** The content of the `StackHeaderExtension`. Like `footer`, it is shown only with data. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -17,6 +19,7 @@ interface QueryScreenProps<Data> extends QueryPlaceholderProps<Data> {
 /** A pushed screen whose content comes from one query. */
 export function QueryScreen<Data>({
   title,
+  action,
   header,
   footer,
   children,
@@ -27,7 +30,7 @@ export function QueryScreen<Data>({
   const hasData = data !== undefined;
   return (
     <Screen>
-      <StackHeader title={title} onBack={onBack} />
+      <StackHeader title={title} action={action} onBack={onBack} />
       <ScrollContent
         onRefresh={refetch}
         header={

@@ -19,6 +19,7 @@ interface SchoolSectionProps {
       | 'Students'
       | 'Categories'
       | 'PaymentMethods'
+      | 'RecurringList'
       | 'School'
       | 'CloseBooks',
   ) => void;
@@ -56,6 +57,12 @@ export function SchoolSection({
           subtitle={studentCount === 0 ? t('students.settingsHint') : undefined}
           value={studentCount ? String(studentCount) : undefined}
           onPress={() => onOpen('Students')}
+        />
+        <ListRow
+          icon="calendar-sync-outline"
+          title={t('recurring.title')}
+          subtitle={t('recurring.explanation')}
+          onPress={() => onOpen('RecurringList')}
         />
         <ListRow
           icon="shape-outline"

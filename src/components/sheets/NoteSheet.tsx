@@ -17,6 +17,8 @@ export interface NoteSheetProps {
   children: ReactNode;
   noteLabel: string;
   notePlaceholder: string;
+  /** Makes the note required. */
+  blankNoteError?: string;
   /** Fills the note while it is empty. */
   initialNote?: string;
   /** Renders another sheet in this one's place, and keeps the note meanwhile. */
@@ -30,12 +32,13 @@ export interface NoteSheetProps {
   onDismiss: () => void;
 }
 
-/** Confirms an admin's decision, with an optional note for the transaction's history. */
+/** Confirms an admin's decision, with a note for the transaction's history. */
 export function NoteSheet({
   title,
   children,
   noteLabel,
   notePlaceholder,
+  blankNoteError,
   initialNote = '',
   renderReplacement,
   confirmLabel,
@@ -46,7 +49,7 @@ export function NoteSheet({
   onDismiss,
 }: NoteSheetProps) {
   const {t} = useTranslation();
-  const {control, getValues, setValue} = useForm({
+  const {control, getValues, setValue, handleSubmit} = useForm({
     defaultValues: {note: initialNote},
   });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -100,7 +103,7 @@ export function NoteSheet({
               variant={isDestructive ? 'danger' : 'filled'}
               isLoading={isSubmitting}
               isDisabled={failure?.conflict !== undefined}
-              onPress={() => onConfirm(getNote())}
+              onPress={() => void handleSubmit(() => onConfirm(getNote()))()}
             />
           </ButtonRow>
         </>
@@ -109,6 +112,7 @@ export function NoteSheet({
       <FormTextField
         control={control}
         name="note"
+        rules={{validate: note => note.trim() !== '' || blankNoteError}}
         label={noteLabel}
         placeholder={notePlaceholder}
         maxLength={MAX_NOTE_LENGTH}

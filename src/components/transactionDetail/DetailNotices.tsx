@@ -4,30 +4,35 @@ import type {
   TransactionDetailView,
   TransactionReference,
 } from '../../domain/transactions/transactionView';
+import {CorrectionLinks} from '../corrections/CorrectionLinks';
 import {Notice} from '../feedback/Notice';
 import {ClosedPeriodNotice} from './ClosedPeriodNotice';
-import {CorrectionNotice} from './CorrectionNotice';
+import {RejectionNotice} from './RejectionNotice';
 import {DeletionNotice} from './DeletionNotice';
 
 interface DetailNoticesProps {
   transaction: TransactionDetailView;
   closedThroughDate: string | null;
   delayCause: DelayCause | null;
-  onOpenDuplicate: (reference: TransactionReference) => void;
+  onOpenTransaction: (reference: TransactionReference) => void;
 }
 
 export function DetailNotices({
   transaction,
   closedThroughDate,
   delayCause,
-  onOpenDuplicate,
+  onOpenTransaction,
 }: DetailNoticesProps) {
   const {t} = useTranslation();
   const {status, display_status, possible_duplicate: duplicate} = transaction;
   return (
     <>
-      <CorrectionNotice transaction={transaction} />
-      <DeletionNotice transaction={transaction} />
+      <RejectionNotice transaction={transaction} />
+      <CorrectionLinks
+        transaction={transaction}
+        onOpenTransaction={onOpenTransaction}
+      />
+      {!transaction.replaced_by && <DeletionNotice transaction={transaction} />}
       {display_status === 'queued' && delayCause && (
         <Notice
           tone="info"
@@ -50,7 +55,7 @@ export function DetailNotices({
             name: duplicate.created_by_name,
             status: t(`statuses.${duplicate.status}`),
           })}
-          onPress={() => onOpenDuplicate(duplicate)}
+          onPress={() => onOpenTransaction(duplicate)}
         />
       )}
       {(status === 'draft' || status === 'pending') && (

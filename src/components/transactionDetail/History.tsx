@@ -26,6 +26,7 @@ const ACTION_ICONS: Record<HistoryAction, IconName> = {
   edited: 'pencil-outline',
   reopened: 'undo-variant',
   recorded: 'check',
+  corrected: 'file-replace-outline',
   approved: 'check',
   rejected: 'close',
   deleted: 'trash-can-outline',
@@ -49,15 +50,14 @@ export function History({transaction, rowContext, link}: HistoryProps) {
             key={item.id}
             item={item}
             isLast={index === items.length - 1}>
-            {item.action === 'edited' ? (
+            {item.note !== null && <AppText selectable>{item.note}</AppText>}
+            {item.changes.length > 0 && (
               <FieldChangeList
                 changes={item.changes}
                 currencyUnit={transaction}
                 rowContext={rowContext}
                 color={colors.onSurface}
               />
-            ) : (
-              item.note !== null && <AppText selectable>{item.note}</AppText>
             )}
           </HistoryRow>
         ))}
@@ -96,7 +96,9 @@ function HistoryRow({item, isLast, children}: HistoryRowProps) {
         <AppText variant="caption" color="onSurfaceVariant">
           {formatTimestamp(item.at)}
         </AppText>
-        {children && <View style={styles.note}>{children}</View>}
+        {(item.note !== null || item.changes.length > 0) && (
+          <View style={styles.note}>{children}</View>
+        )}
       </View>
     </View>
   );
@@ -114,6 +116,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   texts: {flex: 1},
   separatedTexts: {paddingBottom: 12},
   note: {
+    gap: 4,
     marginTop: 6,
     paddingHorizontal: 10,
     paddingVertical: 7,

@@ -10,22 +10,22 @@ import {
 import {useFormatters} from '../../i18n/formatters';
 import {useToday} from '../../i18n/useToday';
 import type {DatePickerProps} from '../../platform/views';
-import type {Role} from '../../types/api.generated';
 import {SelectField} from '../forms/SelectField';
 import {ClosedPeriodNotice} from '../transactionDetail/ClosedPeriodNotice';
 import type {FormControl} from './formControl';
 
-export interface DateFieldProps {
+interface DateFieldProps {
   control: FormControl;
-  role: Role;
   closedThroughDate: string | null;
+  /** Tells the user what to do about a date in the closed period. */
+  closedPeriodText: string;
   DatePicker: ComponentType<DatePickerProps>;
 }
 
 export function DateField({
   control,
-  role,
   closedThroughDate,
+  closedPeriodText,
   DatePicker,
 }: DateFieldProps) {
   const {t} = useTranslation();
@@ -64,7 +64,7 @@ export function DateField({
       <ClosedPeriodNotice
         date={date}
         closedThroughDate={closedThroughDate}
-        helperText={t(`transactionForm.closedPeriod.${role}`)}
+        helperText={closedPeriodText}
       />
       {isPickerOpen && (
         <DatePicker

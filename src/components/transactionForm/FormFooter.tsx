@@ -1,17 +1,15 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {parseAmount} from '../../domain/amountText';
 import type {ApiFailure} from '../../domain/failure';
 import type {CurrencyUnit} from '../../domain/money';
-import {hasCurrencyChanged} from '../../domain/transactionForm/formFields';
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
-import {useFormatters} from '../../i18n/formatters';
 import type {Role} from '../../types/api.generated';
 import {Button} from '../common/Button';
 import {FailureNotice} from '../feedback/Notice';
 import {ButtonRow} from '../layout/ButtonRow';
 import {ScreenFooter} from '../layout/ScreenFooter';
 import type {FormControl} from './formControl';
+import {useIsAmountValid} from './useIsAmountValid';
 
 interface FormFooterProps {
   control: FormControl;
@@ -33,14 +31,11 @@ export function FormFooter({
   onSave,
 }: FormFooterProps) {
   const {t} = useTranslation();
-  const {getAmountFormat} = useFormatters();
-  const fields = useWatch({control, name: 'fields'});
-  const isAmountValid =
-    parseAmount(fields.amountText, getAmountFormat(currencyUnit)).isValid &&
-    !hasCurrencyChanged(fields, currencyUnit.currency);
+  const date = useWatch({control, name: 'fields.date', exact: true});
+  const isAmountValid = useIsAmountValid(control, currencyUnit);
   // An admin's transaction is approved at once, which a closed period forbids.
   const isDateForbidden =
-    role === 'admin' && isInClosedPeriod(fields.date, closedThroughDate);
+    role === 'admin' && isInClosedPeriod(date, closedThroughDate);
 
   return (
     <ScreenFooter>

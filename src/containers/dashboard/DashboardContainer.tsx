@@ -6,6 +6,7 @@ import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {TabRouteProps} from '../../navigation/routes';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
 import {OutboxNoticesContainer} from '../outbox/OutboxNoticesContainer';
+import {DueNoticeContainer} from '../recurring/DueNoticeContainer';
 import {FeesTileContainer} from '../students/FeesTileContainer';
 import {AddButtonContainer} from '../transactions/AddButtonContainer';
 import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
@@ -42,6 +43,7 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
       schoolName={settings.data?.school_name}
       rowContext={rowContext}
       tiles={<FeesTileContainer />}
+      dueNotice={<DueNoticeContainer />}
       outboxNotices={<OutboxNoticesContainer />}
       addButton={<AddButtonContainer />}
       onOpenTransaction={openTransaction}

@@ -29,6 +29,7 @@ import type {
 import {ReviewSheetContainer} from '../approvals/ReviewSheetContainer';
 import {AttachmentGridContainer} from '../attachments/AttachmentGridContainer';
 import {DroppedChangesContainer} from '../outbox/DroppedChangesContainer';
+import {RepeatSheetContainer} from '../recurring/RepeatSheetContainer';
 import {AllocationListContainer} from '../students/AllocationListContainer';
 import {ShareReceiptContainer} from '../students/ShareReceiptContainer';
 import {
@@ -63,6 +64,9 @@ export function TransactionDetailContainer({
   );
   const [actionToConfirm, setActionToConfirm] =
     useState<ConfirmedAction | null>(null);
+  const [isRepeatOpen, setIsRepeatOpen] = useState(false);
+  const storedTransaction =
+    transaction.id === null ? null : {...transaction, id: transaction.id};
   const closedThroughDate = settings?.closed_through_date ?? null;
   const permittedActions = usePermittedActions(transaction, closedThroughDate);
   const isJustSaved =
@@ -82,6 +86,14 @@ export function TransactionDetailContainer({
           'TransactionForm',
           createPrefilledSource(transaction, settings?.currency),
         );
+        break;
+      case 'repeat':
+        setIsRepeatOpen(true);
+        break;
+      case 'correct':
+        if (storedTransaction) {
+          navigation.navigate('Correction', {original: storedTransaction});
+        }
         break;
       case 'add_another':
         navigation.replace('TransactionForm', {
@@ -136,16 +148,22 @@ export function TransactionDetailContainer({
           />
         }
         onAction={startAction}
-        onOpenDuplicate={({id, client_id}) =>
+        onOpenTransaction={({id, client_id}) =>
           navigation.push('TransactionDetail', {id, client_id})
         }
         onBack={() => navigation.goBack()}
       />
-      {reviewDecision && transaction.id !== null && (
+      {reviewDecision && storedTransaction && (
         <ReviewSheetContainer
-          transaction={{...transaction, id: transaction.id}}
+          transaction={storedTransaction}
           decision={reviewDecision}
           onClose={() => setReviewDecision(null)}
+        />
+      )}
+      {isRepeatOpen && storedTransaction && (
+        <RepeatSheetContainer
+          source={storedTransaction}
+          onClose={() => setIsRepeatOpen(false)}
         />
       )}
       {actionToConfirm && (

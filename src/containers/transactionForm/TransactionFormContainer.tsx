@@ -1,12 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
-import type {ScrollView} from 'react-native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
+import {RejectionNotice} from '../../components/transactionDetail/RejectionNotice';
+import {DateField} from '../../components/transactionForm/DateField';
 import {FormFooter} from '../../components/transactionForm/FormFooter';
 import type {FormChoices} from '../../domain/transactionForm/formChoices';
 import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {useFormSubmission} from '../../hooks/transactionForm/useFormSubmission';
+import {useStoredForm} from '../../hooks/transactionForm/useStoredForm';
 import {useTransactionForm} from '../../hooks/transactionForm/useTransactionForm';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {usePlatform} from '../../hooks/usePlatform';
@@ -28,17 +31,19 @@ export function TransactionFormContainer({
   choices,
   closedThroughDate,
 }: TransactionFormContainerProps) {
+  const {original} = initialForm;
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {role} = useCurrentUser();
   const {DatePicker} = usePlatform();
-  const scrollRef = useRef<ScrollView>(null);
   // The system's picker closes before its files are imported, and a save would omit them.
   const [isPicking, setIsPicking] = useState(false);
-  const {form, storeForm, changeType, changeCategory} = useTransactionForm(
+  const {form, screenProps, scrollToTop} = useTransactionForm(
     initialForm,
     choices,
   );
+  const storeForm = useStoredForm(form, initialForm);
   const {submitForm, isSubmitting, isSaved, failure} = useFormSubmission(
     form,
     initialForm,
@@ -58,20 +63,20 @@ export function TransactionFormContainer({
   return (
     <>
       <TransactionFormScreen
-        control={form.control}
-        initialForm={initialForm}
-        choices={choices}
-        role={role}
-        closedThroughDate={closedThroughDate}
-        DatePicker={DatePicker}
-        scrollRef={scrollRef}
+        {...screenProps}
+        title={
+          original
+            ? t('transactionForm.editTitle')
+            : t('transactionForm.newTitle')
+        }
+        notice={original && <RejectionNotice transaction={original} />}
         sharesField={<SharesFieldContainer form={form} choices={choices} />}
-        attachmentsField={
-          <AttachmentsFieldContainer
-            form={form}
-            original={initialForm.original}
-            storeForm={storeForm}
-            onPickingChange={setIsPicking}
+        dateField={
+          <DateField
+            control={form.control}
+            closedThroughDate={closedThroughDate}
+            closedPeriodText={t(`transactionForm.closedPeriod.${role}`)}
+            DatePicker={DatePicker}
           />
         }
         footer={
@@ -82,15 +87,17 @@ export function TransactionFormContainer({
             closedThroughDate={closedThroughDate}
             failure={failure}
             isBusy={isPicking || isSubmitting || isSaved}
-            onSave={({isDraft}) =>
-              submitForm(isDraft, () => scrollRef.current?.scrollTo({y: 0}))
-            }
+            onSave={({isDraft}) => submitForm(isDraft, scrollToTop)}
           />
         }
-        onChangeType={changeType}
-        onChangeCategory={changeCategory}
-        onClose={() => navigation.goBack()}
-      />
+        onClose={() => navigation.goBack()}>
+        <AttachmentsFieldContainer
+          form={form}
+          original={original}
+          storeForm={storeForm}
+          onPickingChange={setIsPicking}
+        />
+      </TransactionFormScreen>
       <DiscardGuard
         hasUnsavedInput={hasInput && !isSaved}
         onDiscard={() => void dispatch(discardOpenForm())}

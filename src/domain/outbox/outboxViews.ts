@@ -79,6 +79,8 @@ export function buildDetailView({
       : storedAttachments.map(toAttachmentView),
     status_events: detail?.status_events ?? [],
     possible_duplicate: detail?.possible_duplicate ?? null,
+    replaces: detail?.replaces,
+    replaced_by: detail?.replaced_by,
     is_complete: detail !== undefined || view.id === null,
   };
 }

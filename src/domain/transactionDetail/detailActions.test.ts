@@ -55,7 +55,25 @@ test('an admin’s own draft has Save as its main action', () => {
   ).toEqual(['edit', 'save']);
 });
 
-test('staff can only repeat an approved transaction', () => {
+test('an admin can repeat and correct an approved transaction', () => {
+  expect(arrangeActions({status: 'approved'}, {role: 'admin'}).menu).toEqual([
+    'add_again',
+    'repeat',
+    'correct',
+    'delete',
+  ]);
+});
+
+test('an approved transaction in a closed period cannot be corrected', () => {
+  expect(
+    arrangeActions(
+      {status: 'approved'},
+      {role: 'admin', closedThroughDate: pendingView.date},
+    ).menu,
+  ).toEqual(['add_again', 'repeat']);
+});
+
+test('staff can only copy an approved transaction', () => {
   expect(arrangeActions({status: 'approved'})).toEqual({
     footer: [],
     menu: ['add_again'],

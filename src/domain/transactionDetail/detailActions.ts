@@ -14,6 +14,9 @@ export type DetailAction =
   | 'retry'
   | 'withdraw'
   | 'add_again'
+  /** Starts a recurring transaction. */
+  | 'repeat'
+  | 'correct'
   /** Opens a blank form with the same date. */
   | 'add_another'
   | 'done'
@@ -45,8 +48,12 @@ function listActions(
   const needsFix = ['rejected', 'sync_failed'].includes(
     transaction.display_status,
   );
+  const canManageApproved =
+    role === 'admin' && transaction.display_status === 'approved';
   const actions: (DetailAction | false)[] = [
     'add_again',
+    canManageApproved && 'repeat',
+    canManageApproved && permitted.canDelete && 'correct',
     permitted.canEdit && (needsFix ? 'fix' : 'edit'),
     permitted.canSubmit && (role === 'admin' ? 'save' : 'submit'),
     permitted.canRetry && 'retry',

@@ -10,6 +10,8 @@ export type HistoryAction =
   | 'reopened'
   /** An admin saved their own transaction, which needs no review. */
   | 'recorded'
+  /** An admin created the transaction as the replacement of another. */
+  | 'corrected'
   | 'approved'
   | 'rejected'
   | 'deleted';
@@ -24,7 +26,7 @@ export function isAttachmentChange({field}: FieldChange): boolean {
 }
 
 function getHistoryAction(
-  {from_status, to_status}: StatusEvent,
+  {from_status, to_status, note}: StatusEvent,
   earlierEvents: StatusEvent[],
 ): HistoryAction {
   switch (to_status) {
@@ -38,7 +40,11 @@ function getHistoryAction(
         ? 'resubmitted'
         : 'submitted';
     case 'approved':
-      return from_status === 'pending' ? 'approved' : 'recorded';
+      if (from_status === 'pending') {
+        return 'approved';
+      }
+      // Outside a review, only a correction's reason is a note on an approval.
+      return note === null ? 'recorded' : 'corrected';
     default:
       return to_status;
   }
@@ -67,6 +73,9 @@ function listEditItems({edits = [], ...event}: StatusEvent): HistoryItem[] {
 export function buildHistory(events: StatusEvent[]): HistoryItem[] {
   const items = events.flatMap((event, index): HistoryItem[] => {
     const action = getHistoryAction(event, events.slice(0, index));
+    if (action === 'corrected') {
+      return [{...event, action, changes: event.edits?.[0]?.changes ?? []}];
+    }
     return [{...event, action, changes: []}, ...listEditItems(event)];
   });
   // A later edit or submission implies the return to draft.

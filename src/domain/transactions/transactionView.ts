@@ -1,4 +1,5 @@
 import type {
+  CorrectionLinks,
   PossibleDuplicate,
   StatusEvent,
   Transaction,
@@ -33,7 +34,8 @@ export interface TransactionView extends LocalTransaction {
   may_be_locked?: boolean;
 }
 
-export interface TransactionDetailView extends TransactionView {
+export interface TransactionDetailView
+  extends TransactionView, CorrectionLinks {
   attachments: AttachmentView[];
   status_events: StatusEvent[];
   possible_duplicate: PossibleDuplicate | null;

@@ -1,5 +1,6 @@
-import {useCallback, useEffect} from 'react';
+import {useRef} from 'react';
 import {useForm, type ResolverResult} from 'react-hook-form';
+import type {ScrollView} from 'react-native';
 import type {AmountFormat} from '../../domain/amountText';
 import {type FormChoices} from '../../domain/transactionForm/formChoices';
 import {parseFormFields} from '../../domain/transactionForm/formFields';
@@ -10,9 +11,8 @@ import type {
 import type {TransactionValues} from '../../domain/transactions/transactionValues';
 import {useFormatters} from '../../i18n/formatters';
 import {selectCreditMinor} from '../../store/students/studentSelectors';
-import {storeOpenForm} from '../../store/transactionForm/openForm';
 import type {TransactionType} from '../../types/api.generated';
-import {useAppDispatch, useAppSelector} from '../useAppStore';
+import {useAppSelector} from '../useAppStore';
 
 function validateInputs(
   inputs: FormInputs,
@@ -28,12 +28,12 @@ function validateInputs(
       };
 }
 
-/** Holds the form's inputs and stores them on the device after each change. */
+/** Holds the form's inputs. `screenProps` connects them to `TransactionFormScreen`. */
 export function useTransactionForm(
   initialForm: OpenForm,
   choices: FormChoices,
 ) {
-  const dispatch = useAppDispatch();
+  const scrollRef = useRef<ScrollView>(null);
   const {getAmountFormat} = useFormatters();
   const {paymentMethodIds} = useAppSelector(
     state => state.session.formDefaults,
@@ -57,17 +57,7 @@ export function useTransactionForm(
     resolver: inputs =>
       validateInputs(inputs, choices, getAmountFormat(choices.currencyUnit)),
   });
-  const {getFieldState, getValues, setValue, subscribe} = form;
-
-  const storeForm = useCallback(
-    () => dispatch(storeOpenForm({...initialForm, ...getValues()})),
-    [dispatch, initialForm, getValues],
-  );
-  useEffect(
-    () =>
-      subscribe({formState: {values: true}, callback: () => void storeForm()}),
-    [subscribe, storeForm],
-  );
+  const {getFieldState, getValues, setValue} = form;
 
   const clearShares = () => setValue('fields.shares', [], {shouldDirty: true});
 
@@ -102,5 +92,16 @@ export function useTransactionForm(
     }
   }
 
-  return {form, storeForm, changeType, changeCategory};
+  return {
+    form,
+    scrollToTop: () => scrollRef.current?.scrollTo({y: 0}),
+    screenProps: {
+      control: form.control,
+      choices,
+      scrollRef,
+      focusesAmount: fields.amountText === '',
+      onChangeType: changeType,
+      onChangeCategory: changeCategory,
+    },
+  };
 }

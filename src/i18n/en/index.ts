@@ -1,5 +1,7 @@
 import * as auth from './auth';
 import * as common from './common';
+import * as corrections from './corrections';
+import * as recurring from './recurring';
 import * as dashboard from './dashboard';
 import * as failures from './failures';
 import * as exporting from './exports';
@@ -20,6 +22,8 @@ import * as transactionList from './transactionList';
 export const en = {
   ...auth,
   ...common,
+  ...corrections,
+  ...recurring,
   ...dashboard,
   ...failures,
   ...exporting,

@@ -17,6 +17,7 @@ const verbs: Record<HistoryAction, string> = {
   resubmitted: 'resubmitted',
   withdrawn: 'withdrew',
   recorded: 'saved',
+  corrected: 'corrected',
   approved: 'approved',
   rejected: 'rejected',
   deleted: 'deleted',

@@ -19,6 +19,7 @@ interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
   schoolName: string | undefined;
   /** The `DashboardTile`s of the features that the school has set up. */
   tiles?: ReactNode;
+  dueNotice: ReactNode;
   outboxNotices: ReactNode;
   addButton: ReactNode;
   onOpenPending: () => void;
@@ -29,6 +30,7 @@ export function DashboardScreen({
   query,
   schoolName,
   tiles,
+  dueNotice,
   outboxNotices,
   addButton,
   onOpenPending,
@@ -51,6 +53,7 @@ export function DashboardScreen({
           />
         }>
         <DashboardTileRow>{tiles}</DashboardTileRow>
+        {dueNotice}
         {outboxNotices}
         {dashboard && dashboard.rejected_count > 0 && (
           <Notice

@@ -44,7 +44,7 @@ interface TransactionDetailScreenProps {
   shareReceiptButton: ReactNode;
   attachmentGrid: ReactNode;
   onAction: (action: DetailAction) => void;
-  onOpenDuplicate: (reference: TransactionReference) => void;
+  onOpenTransaction: (reference: TransactionReference) => void;
   onRefresh: () => Promise<void>;
   onBack: () => void;
 }
@@ -62,7 +62,7 @@ export function TransactionDetailScreen({
   shareReceiptButton,
   attachmentGrid,
   onAction,
-  onOpenDuplicate,
+  onOpenTransaction,
   onRefresh,
   onBack,
 }: TransactionDetailScreenProps) {
@@ -119,7 +119,7 @@ export function TransactionDetailScreen({
           transaction={transaction}
           closedThroughDate={closedThroughDate}
           delayCause={delayCause}
-          onOpenDuplicate={onOpenDuplicate}
+          onOpenTransaction={onOpenTransaction}
         />
         {allocationList}
         <DetailFields

@@ -1,5 +1,4 @@
 import type {ReactNode, Ref} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
@@ -7,59 +6,53 @@ import {
   StackHeader,
   StackHeaderExtension,
 } from '../../components/layout/StackHeader';
-import {CorrectionNotice} from '../../components/transactionDetail/CorrectionNotice';
 import {AmountField} from '../../components/transactionForm/AmountField';
 import {CategoryField} from '../../components/transactionForm/CategoryField';
 import {CurrencyChangeNotice} from '../../components/transactionForm/CurrencyChangeNotice';
-import {
-  DateField,
-  type DateFieldProps,
-} from '../../components/transactionForm/DateField';
 import {DescriptionField} from '../../components/transactionForm/DescriptionField';
+import type {FormControl} from '../../components/transactionForm/formControl';
 import {PaymentMethodField} from '../../components/transactionForm/PaymentMethodField';
 import {TypeField} from '../../components/transactionForm/TypeField';
 import type {FormChoices} from '../../domain/transactionForm/formChoices';
-import type {OpenForm} from '../../domain/transactionForm/transactionForm';
 import {spacing} from '../../styles/metrics';
 import type {TransactionType} from '../../types/api.generated';
 
-interface TransactionFormScreenProps extends DateFieldProps {
-  initialForm: OpenForm;
+interface TransactionFormScreenProps {
+  title: string;
+  control: FormControl;
   choices: FormChoices;
   scrollRef: Ref<ScrollView>;
-  sharesField: ReactNode;
-  attachmentsField: ReactNode;
+  focusesAmount: boolean;
+  notice: ReactNode;
+  sharesField?: ReactNode;
+  dateField?: ReactNode;
+  /** The content after the description. */
+  children?: ReactNode;
   footer: ReactNode;
   onChangeType: (type: TransactionType) => void;
   onChangeCategory: (categoryId: string) => void;
   onClose: () => void;
 }
 
+/** The form of a transaction, of its correction and of a recurring transaction. */
 export function TransactionFormScreen({
+  title,
   control,
-  initialForm: {original, fields},
   choices,
   scrollRef,
+  focusesAmount,
+  notice,
   sharesField,
-  attachmentsField,
+  dateField,
+  children,
   footer,
   onChangeType,
   onChangeCategory,
   onClose,
-  ...dateFieldProps
 }: TransactionFormScreenProps) {
-  const {t} = useTranslation();
   return (
     <Screen>
-      <StackHeader
-        title={
-          original
-            ? t('transactionForm.editTitle')
-            : t('transactionForm.newTitle')
-        }
-        isModal
-        onBack={onClose}
-      />
+      <StackHeader title={title} isModal onBack={onClose} />
       <ScrollContent
         ref={scrollRef}
         gap={12}
@@ -69,7 +62,7 @@ export function TransactionFormScreen({
             <AmountField
               control={control}
               currencyUnit={choices.currencyUnit}
-              autoFocus={fields.amountText === ''}
+              autoFocus={focusesAmount}
             />
           </StackHeaderExtension>
         }>
@@ -77,7 +70,7 @@ export function TransactionFormScreen({
           control={control}
           currency={choices.currencyUnit.currency}
         />
-        {original && <CorrectionNotice transaction={original} />}
+        {notice}
         <CategoryField
           control={control}
           categories={choices.categories}
@@ -89,10 +82,10 @@ export function TransactionFormScreen({
           paymentMethods={choices.paymentMethods}
         />
         <View style={styles.inputGroup}>
-          <DateField control={control} {...dateFieldProps} />
+          {dateField}
           <DescriptionField control={control} />
         </View>
-        {attachmentsField}
+        {children}
       </ScrollContent>
       {footer}
     </Screen>

@@ -3,7 +3,7 @@ import type {TransactionDetailView} from '../../domain/transactions/transactionV
 import {Notice} from '../feedback/Notice';
 
 /** Shows the `sync_error` or rejection note of `transaction`. Renders nothing if neither applies. */
-export function CorrectionNotice({
+export function RejectionNotice({
   transaction,
 }: {
   transaction: TransactionDetailView;

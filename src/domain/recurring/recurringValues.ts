@@ -1,0 +1,32 @@
+import type {
+  Occurrence,
+  RecurringTransaction,
+  RecurringValues,
+} from '../../types/api.generated';
+
+/** Copies the values that a request accepts out of a larger record, such as a transaction. */
+export function getRecurringValues(record: RecurringValues) {
+  return {
+    type: record.type,
+    amount_minor: record.amount_minor,
+    currency: record.currency,
+    category_id: record.category_id,
+    payment_method_id: record.payment_method_id,
+    description: record.description,
+  };
+}
+
+/** Returns the records that are running or still have due occurrences, by next due date. */
+export function listActiveRecords(
+  records: RecurringTransaction[],
+  occurrences: Occurrence[],
+): RecurringTransaction[] {
+  const dueIds = new Set(
+    occurrences.map(occurrence => occurrence.recurring_transaction_id),
+  );
+  return records
+    .filter(record => record.next_due_date !== null || dueIds.has(record.id))
+    .sort((left, right) =>
+      (left.next_due_date ?? '').localeCompare(right.next_due_date ?? ''),
+    );
+}
