@@ -7,7 +7,7 @@ use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 use uuid::Uuid;
 
 use crate::state::AppState;
-use crate::{files, identity};
+use crate::{files, identity, imports};
 
 const MAIL_RETRY_INTERVAL: Duration = Duration::from_secs(10);
 const EXPIRY_INTERVAL: Duration = Duration::from_mins(1);
@@ -35,6 +35,9 @@ async fn retry_mail(state: AppState) {
 async fn delete_expired_rows(state: AppState) {
     if let Err(error) = identity::delete_expired_rows(&state.pool, state.clock.now()).await {
         tracing::error!(%error, "cannot delete expired rows");
+    }
+    if let Err(error) = imports::delete_expired_uploads(&state.pool, state.clock.now()).await {
+        tracing::error!(%error, "cannot delete expired import uploads");
     }
 }
 

@@ -11,6 +11,7 @@ pub mod files;
 mod health;
 pub mod idempotency;
 pub mod identity;
+pub mod imports;
 mod jobs;
 pub mod ledger;
 mod legal;

@@ -3,7 +3,7 @@
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::validation::parse_name;
 
-const MAX_NAME_LENGTH: usize = 40;
+pub const MAX_NAME_LENGTH: usize = 40;
 
 pub fn parse_record_name(name: &str) -> ApiResult<String> {
     parse_name("name", name, MAX_NAME_LENGTH)

@@ -4,6 +4,7 @@ mod balances;
 mod faults;
 mod files;
 mod identity;
+mod imports;
 mod ledger;
 mod legal;
 mod live;

@@ -100,6 +100,26 @@ export const failures: Record<FailureCode, string> = {
   unknown_student: 'That student has been removed. Choose another.',
   student_archived:
     'This student is archived. Restore them to continue their lessons.',
+  import_not_spreadsheet:
+    'That isn’t a spreadsheet. Choose an Excel workbook (.xlsx) or a CSV file.',
+  import_workbook_format:
+    'Ledgerline can’t read this kind of workbook. Save it as an Excel workbook (.xlsx) and choose that.',
+  import_protected:
+    'This workbook has a password. Save a copy without one and choose that.',
+  import_encoding:
+    'Some letters in this file can’t be read. Save it as an Excel workbook or as CSV UTF-8.',
+  import_damaged:
+    'This workbook is damaged. Open it, save a new copy and choose that.',
+  import_unclosed_quote:
+    'A quotation mark in this file is never closed, so its rows run together. Remove it, or save the file as an Excel workbook.',
+  import_empty: 'This file has no rows.',
+  import_unpacked_too_large:
+    'This workbook holds too much to open. Save the sheet you need as CSV UTF-8.',
+  import_too_many_rows:
+    'A sheet can have at most 100,000 rows. Copy the rows you need into smaller files.',
+  import_too_many_columns:
+    'A sheet can have at most 100 columns. Copy the columns you need into a new file.',
+  import_has_questions: 'Answer the questions about this file first.',
   period_closed: 'The books are closed for that date.',
   already_recurring:
     'This entry already repeats. You can change it under Repeating entries in Settings.',

@@ -5,9 +5,10 @@ use uuid::Uuid;
 
 use super::models::{AttachmentUpload, UploadParameters};
 use super::queries;
-use super::upload::{MAX_BODY_BYTES, receive_file};
+use super::upload::receive_file;
 use crate::error::ApiResult;
 use crate::extract::{Json, Path, Query};
+use crate::files::multipart::MAX_BODY_BYTES;
 use crate::files::storage::{MediaStorage, run_blocking};
 use crate::idempotency::IdempotencyKey;
 use crate::identity::CurrentUser;

@@ -1,27 +1,16 @@
 //! Streams a multipart upload to a temporary file.
 
-use std::time::Duration;
-
-use axum::body::{Body, BodyDataStream, Bytes};
-use axum::extract::multipart::{Field, MultipartError, MultipartRejection};
-use axum::extract::{FromRequest, Multipart, Request};
-use axum::http::StatusCode;
-use axum::http::request::Parts;
-use futures_util::{StreamExt, TryStreamExt, future, stream};
+use axum::extract::Request;
+use axum::extract::multipart::Field;
 use tempfile::{NamedTempFile, TempPath};
 use tokio::fs::File;
 use tokio::io::AsyncWriteExt;
 
 use super::models::find_file_extension;
 use crate::error::{ApiError, ApiResult};
+use crate::files::multipart::{check_file_size, open_file_field, seek_file_field};
 use crate::files::storage::{MediaStorage, run_blocking};
 
-const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
-/// The size limit of the multipart boundaries, the headers and any other fields.
-const MAX_FRAMING_BYTES: usize = 64 * 1024;
-pub const MAX_BODY_BYTES: usize = MAX_FILE_BYTES + MAX_FRAMING_BYTES;
-const DISCARD_TIMEOUT: Duration = Duration::from_mins(1);
-const FIELD_NAME: &str = "file";
 /// The number of leading bytes that determine a file's type.
 const SIGNATURE_BYTES: usize = 1024;
 
@@ -33,61 +22,8 @@ pub struct ReceivedFile {
 }
 
 pub async fn receive_file(storage: MediaStorage, request: Request) -> ApiResult<ReceivedFile> {
-    let (parts, body) = request.into_parts();
-    let mut chunks = body.into_data_stream();
-    // The parser buffers its input while it searches for a boundary or the end of a field's
-    // headers, so it gets the rest of the body only if the file starts within the prefix.
-    let prefix = read_prefix(&mut chunks).await?;
-    let field_index = match find_file_field_index(parts.clone(), prefix.clone()).await {
-        Ok(field_index) => field_index,
-        Err(error) => {
-            discard_in_background(chunks);
-            return Err(error);
-        }
-    };
-
-    let body = Body::from_stream(stream::iter([Ok(prefix)]).chain(chunks));
-    let mut multipart = parse_multipart(parts, body).await?;
-    for _ in 0..field_index {
-        multipart.next_field().await?;
-    }
-    let field = multipart.next_field().await?;
-    write_field(storage, field.expect("the prefix contains the field")).await
-}
-
-/// Reads at least `MAX_FRAMING_BYTES`, unless the body is shorter.
-async fn read_prefix(chunks: &mut BodyDataStream) -> ApiResult<Bytes> {
-    let mut prefix = Vec::new();
-    while prefix.len() < MAX_FRAMING_BYTES
-        && let Some(chunk) = chunks.next().await
-    {
-        let chunk = chunk.map_err(|error| ApiError::MalformedRequest(error.to_string()))?;
-        prefix.extend_from_slice(&chunk);
-    }
-    Ok(prefix.into())
-}
-
-async fn find_file_field_index(parts: Parts, prefix: Bytes) -> ApiResult<usize> {
-    let mut multipart = parse_multipart(parts, prefix.into()).await?;
-    let mut field_index = 0;
-    while let Some(field) = multipart.next_field().await? {
-        if field.name() == Some(FIELD_NAME) {
-            return Ok(field_index);
-        }
-        field_index += 1;
-    }
-    let message = format!("the multipart field `{FIELD_NAME}` is missing");
-    Err(ApiError::invalid_value(FIELD_NAME, message))
-}
-
-async fn parse_multipart(parts: Parts, body: Body) -> ApiResult<Multipart> {
-    Ok(Multipart::from_request(Request::from_parts(parts, body), &()).await?)
-}
-
-/// Closing a connection with unread input resets it, and the client would lose the response.
-fn discard_in_background(chunks: BodyDataStream) {
-    let discard_chunks = chunks.try_for_each(|_| future::ok(()));
-    tokio::spawn(tokio::time::timeout(DISCARD_TIMEOUT, discard_chunks));
+    let mut multipart = seek_file_field(request).await?;
+    write_field(storage, open_file_field(&mut multipart).await?).await
 }
 
 async fn write_field(storage: MediaStorage, mut field: Field<'_>) -> ApiResult<ReceivedFile> {
@@ -100,11 +36,7 @@ async fn write_field(storage: MediaStorage, mut field: Field<'_>) -> ApiResult<R
     let mut byte_count = 0;
     while let Some(chunk) = field.chunk().await? {
         byte_count += chunk.len();
-        if byte_count > MAX_FILE_BYTES {
-            return Err(ApiError::FileTooLarge {
-                max_bytes: MAX_FILE_BYTES,
-            });
-        }
+        check_file_size(byte_count)?;
         signature.extend(chunk.iter().take(SIGNATURE_BYTES - signature.len()));
         file.write_all(&chunk)
             .await
@@ -130,21 +62,4 @@ fn detect_mime(signature: &[u8]) -> ApiResult<&'static str> {
         .ok_or_else(|| {
             ApiError::UnsupportedMediaType("the file's content is not JPEG, PNG or PDF".to_owned())
         })
-}
-
-impl From<MultipartRejection> for ApiError {
-    fn from(rejection: MultipartRejection) -> Self {
-        Self::MalformedRequest(rejection.body_text())
-    }
-}
-
-impl From<MultipartError> for ApiError {
-    fn from(error: MultipartError) -> Self {
-        match error.status() {
-            StatusCode::PAYLOAD_TOO_LARGE => Self::FileTooLarge {
-                max_bytes: MAX_FILE_BYTES,
-            },
-            _ => Self::MalformedRequest(error.body_text()),
-        }
-    }
 }

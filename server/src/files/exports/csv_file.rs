@@ -9,7 +9,7 @@ use super::table::{COLUMNS, Cell, build_row};
 /// Without this mark, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
 /// A spreadsheet evaluates a field that starts with one of these.
-const FORMULA_PREFIXES: [char; 10] = ['=', '+', '-', '@', '\t', '\r', '＝', '＋', '－', '＠'];
+pub const FORMULA_PREFIXES: [char; 10] = ['=', '+', '-', '@', '\t', '\r', '＝', '＋', '－', '＠'];
 
 pub fn write_csv(
     mut output: impl Write,

@@ -1,5 +1,5 @@
 mod archive;
-mod csv_file;
+pub mod csv_file;
 pub mod missing_receipts;
 mod models;
 mod queries;

@@ -87,6 +87,10 @@ async fn check_student_count(connection: &mut PgConnection) -> ApiResult<()> {
     let student_count = sqlx::query_scalar!(r#"SELECT count(*) AS "count!" FROM students"#)
         .fetch_one(connection)
         .await?;
+    check_student_limit(student_count)
+}
+
+pub fn check_student_limit(student_count: i64) -> ApiResult<()> {
     if student_count <= MAX_STUDENT_COUNT {
         return Ok(());
     }

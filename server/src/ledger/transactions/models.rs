@@ -10,7 +10,18 @@ use crate::ledger::corrections::models::CorrectionLinks;
 use crate::ledger::students::models::Student;
 
 #[derive(
-    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+    Clone,
+    Copy,
+    Debug,
+    PartialEq,
+    Eq,
+    PartialOrd,
+    Ord,
+    Hash,
+    Serialize,
+    Deserialize,
+    ToSchema,
+    sqlx::Type,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "transaction_type", rename_all = "snake_case")]
@@ -58,6 +69,10 @@ pub struct Transaction {
     pub created_at: DateTime<Utc>,
     pub updated_at: DateTime<Utc>,
     pub attachment_count: i16,
+    /// The import that created the transaction. Absent if it was entered in the app.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub import_id: Option<Uuid>,
     /// `null` until the first submission, and provisional until Balances is set up.
     pub money_account_id: Option<Uuid>,
 }

@@ -13,7 +13,7 @@ use crate::ledger::payment_methods::queries::find_payment_method;
 use crate::ledger::settings::models::Settings;
 use crate::validation::parse_optional_text;
 
-const MAX_AMOUNT_MINOR: i64 = 100_000_000;
+pub const MAX_AMOUNT_MINOR: i64 = 100_000_000;
 const MAX_TEXT_LENGTH: usize = 500;
 
 pub(super) async fn validate_creation(

@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use super::document::{Access, Operation, resolve_schema};
 use crate::balances::fixtures::BANK;
+use crate::imports::fixtures::{LESSON_FILE, upload_entries};
 use crate::ledger::fixtures::TestSchool;
 use crate::ledger::recurring::fixtures::create_recurring;
 use crate::support::{PASSWORD, TestClient, TestResponse};
@@ -99,6 +100,7 @@ async fn prepare_record(school: &TestSchool, operation: &Operation) -> Value {
         Some(("/payment-methods", _)) => json!(school.get_payment_method_id("Cash")),
         Some(("/money-accounts", _)) => school.load_account_id(BANK).await,
         Some(("/students", _)) => school.add_student("Kim Park", json!([])).await["id"].take(),
+        Some(("/imports", _)) => upload_entries(school, LESSON_FILE).await["id"].take(),
         Some(("/users", _)) => json!(school.add_staff().await.id),
         _ => json!(Uuid::new_v4()),
     }

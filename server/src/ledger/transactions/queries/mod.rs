@@ -23,7 +23,7 @@ fn build_select_list() -> QueryBuilder<Postgres> {
     QueryBuilder::new(format!(
         "SELECT id, number, client_id, {columns}, currency, currency_exponent, status, version,
             created_by, reviewed_by, reviewed_at, review_note, submitted_at, created_at, updated_at,
-            attachment_count, money_account_id,
+            attachment_count, import_id, money_account_id,
             (SELECT display_name FROM users WHERE users.id = created_by LIMIT 1) AS created_by_name"
     ))
 }

@@ -1,0 +1,212 @@
+//! Reads each row's date and amount, or the reason to skip it.
+
+use chrono::{Days, NaiveDate};
+use itertools::Itertools;
+
+use crate::imports::answers::DateOrder;
+use crate::imports::context::{AmountReader, Findings, ImportContext};
+use crate::imports::models::{ImportField, ImportKind};
+use crate::imports::questions::{Detection, ImportQuestion, QuestionCode, QuestionOption};
+use crate::imports::reading::currency::SchoolCurrency;
+use crate::imports::reading::dates::{detect_date_order, parse_date, parse_date_cell};
+use crate::imports::reading::header::count_column_names;
+use crate::imports::reading::sheet::Sheet;
+use crate::imports::reading::table::Row;
+use crate::imports::reading::total_rows::{is_total_label, mentions_total};
+use crate::imports::reading::vocabulary::APPROVED_STATUSES;
+use crate::imports::reading::words::fold_words;
+use crate::imports::skipped_rows::{SkipCause, SkipReason};
+use crate::ledger::dates::EARLIEST_DATE;
+use crate::ledger::transactions::models::TransactionType;
+use crate::ledger::transactions::validation::parse_free_text;
+
+const AMOUNT_FIELDS: [ImportField; 3] = [
+    ImportField::Amount,
+    ImportField::Income,
+    ImportField::Expense,
+];
+
+pub struct ParsedRow<'a> {
+    pub source: Row<'a>,
+    pub date: NaiveDate,
+    /// Signed, and never 0.
+    pub amount_minor: i64,
+    /// Set if the amount is in an income or an expense column.
+    pub column_type: Option<TransactionType>,
+}
+
+pub fn parse_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Vec<ParsedRow<'a>> {
+    let missing_fields = list_missing_fields(&context.sheet);
+    if !missing_fields.is_empty() && context.sheet.list_data_rows().len() > 0 {
+        let build_question = |field| ImportQuestion::for_column(QuestionCode::MissingColumn, field);
+        findings
+            .questions
+            .extend(missing_fields.into_iter().map(build_question));
+        return Vec::new();
+    }
+    let rows = select_rows(context, findings);
+    let date_order = decide_date_order(context, &rows, findings);
+    let amount_reader = AmountReader::new(context, &rows, findings);
+    let parse_row = |row: Row<'a>| {
+        let date = read_date(context, row, date_order)?;
+        let (amount_minor, column_type) = read_amount(&amount_reader, row)?;
+        parse_free_text("description", Some(&build_description(&context.sheet, row)))
+            .map_err(|_| SkipReason::TextTooLong.with_field(ImportField::Description))?;
+        Ok(ParsedRow {
+            source: row,
+            date,
+            amount_minor,
+            column_type,
+        })
+    };
+    rows.into_iter()
+        .filter_map(|row| findings.accept_or_skip(row.index, parse_row(row)))
+        .collect()
+}
+
+pub fn build_description(sheet: &Sheet, row: Row) -> String {
+    [
+        ImportField::Description,
+        ImportField::Payee,
+        ImportField::Student,
+    ]
+    .into_iter()
+    .map(|field| sheet.get_text(row, field))
+    .filter(|text| !text.is_empty())
+    .dedup()
+    .join(", ")
+}
+
+fn list_missing_fields(sheet: &Sheet) -> Vec<ImportField> {
+    let alternatives: [&[ImportField]; 2] = [&[ImportField::Date], &AMOUNT_FIELDS];
+    alternatives
+        .into_iter()
+        .filter(|fields| !fields.iter().any(|&field| sheet.has_field(field)))
+        .map(|fields| fields[0])
+        .collect()
+}
+
+/// Returns the rows that are meant as entries, so that no other row decides a notation.
+fn select_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Vec<Row<'a>> {
+    let ImportContext {
+        sheet,
+        settings,
+        answers,
+        ..
+    } = context;
+    let currency = SchoolCurrency::new(&settings.currency, settings.currency_exponent);
+    let is_export = sheet.is_export();
+    let mut is_in_second_table = false;
+    let mut rows = Vec::new();
+    for row in sheet.list_data_rows() {
+        let cause = if !has_date_digits(sheet, row)
+            && count_column_names(row, ImportKind::Transactions) >= 2
+        {
+            is_in_second_table = !rows.is_empty() && !repeats_header(sheet, row);
+            SkipReason::Heading.into()
+        } else if is_in_second_table {
+            SkipReason::SecondTable.into()
+        } else if !is_export && is_total_row(sheet, row) && !answers.includes_row(row.number) {
+            SkipReason::TotalRow.into()
+        } else if sheet.has_shifted_cells(row) {
+            SkipReason::ExtraCells.into()
+        } else if !APPROVED_STATUSES.contains(&fold_words(sheet.get_text(row, ImportField::Status)))
+        {
+            SkipReason::NotApproved.with_field(ImportField::Status)
+        } else if !currency.accepts_mark(sheet.get_text(row, ImportField::Currency)) {
+            SkipReason::OtherCurrency.with_field(ImportField::Currency)
+        } else {
+            rows.push(row);
+            continue;
+        };
+        findings.skip_row(row.index, cause);
+    }
+    rows
+}
+
+fn has_date_digits(sheet: &Sheet, row: Row) -> bool {
+    sheet
+        .get_text(row, ImportField::Date)
+        .contains(char::is_numeric)
+}
+
+fn repeats_header(sheet: &Sheet, row: Row) -> bool {
+    let mut fields = sheet.columns.keys();
+    fields.all(|&field| {
+        fold_words(sheet.get_text(row, field)) == fold_words(sheet.get_column_name(field))
+    })
+}
+
+fn is_total_row(sheet: &Sheet, row: Row) -> bool {
+    if !has_date_digits(sheet, row) {
+        return row.list_texts().any(mentions_total);
+    }
+    if sheet.get_text(row, ImportField::Description).is_empty() {
+        return row.list_texts().any(is_total_label);
+    }
+    let labels = [
+        ImportField::Description,
+        ImportField::Category,
+        ImportField::Type,
+    ]
+    .map(|field| sheet.get_text(row, field));
+    row.list_texts().take(1).chain(labels).any(is_total_label)
+}
+
+fn decide_date_order(context: &ImportContext, rows: &[Row], findings: &mut Findings) -> DateOrder {
+    let answer = context.answers.date_order;
+    let (example_rows, texts): (Vec<Row>, Vec<&str>) = rows
+        .iter()
+        .map(|&row| (row, context.sheet.get_text(row, ImportField::Date)))
+        .unique_by(|&(_, text)| text)
+        .unzip();
+    let example_index = match detect_date_order(&texts) {
+        Detection::Settled(order) => return answer.unwrap_or(order),
+        Detection::Open { example_index } => example_index,
+    };
+    let text = texts[example_index];
+    let year_first = parse_date(text, DateOrder::YearFirst).map(|_| DateOrder::YearFirst);
+    let options = [DateOrder::DayFirst, DateOrder::MonthFirst]
+        .into_iter()
+        .chain(year_first)
+        .map(|order| QuestionOption {
+            date: parse_date(text, order),
+            ..QuestionOption::new(order)
+        });
+    let question = ImportQuestion::new(QuestionCode::DateOrder, answer);
+    findings.questions.push(
+        question
+            .with_example(example_rows[example_index], text)
+            .with_options(options),
+    );
+    answer.unwrap_or(DateOrder::DayFirst)
+}
+
+fn read_date(context: &ImportContext, row: Row, order: DateOrder) -> Result<NaiveDate, SkipCause> {
+    let text = context.sheet.get_text(row, ImportField::Date);
+    let reason = match parse_date_cell(text, order, context.sheet.file.table.format) {
+        None if text.is_empty() => return Err(SkipReason::MissingDate.into()),
+        None => SkipReason::InvalidDate,
+        Some(date) if date < EARLIEST_DATE => SkipReason::DateTooEarly,
+        Some(date) if date > context.today + Days::new(1) => SkipReason::DateInFuture,
+        Some(date) if context.settings.check_period_is_open(date).is_err() => {
+            SkipReason::PeriodClosed
+        }
+        Some(date) => return Ok(date),
+    };
+    Err(reason.with_field(ImportField::Date))
+}
+
+fn read_amount(
+    reader: &AmountReader,
+    row: Row,
+) -> Result<(i64, Option<TransactionType>), SkipCause> {
+    let [amount, income, expense] = AMOUNT_FIELDS.map(|field| reader.read_amount(row, field));
+    match (amount?, income?, expense?) {
+        (0, 0, 0) => Err(SkipReason::MissingAmount.into()),
+        (amount, 0, 0) => Ok((amount, None)),
+        (0, income, 0) => Ok((income, Some(TransactionType::Income))),
+        (0, 0, expense) => Ok((expense, Some(TransactionType::Expense))),
+        _ => Err(SkipReason::BothAmounts.into()),
+    }
+}

@@ -1,0 +1,53 @@
+//! Text comparison for a file's own labels. Stored names are compared by PostgreSQL.
+
+use itertools::Itertools;
+use unicode_normalization::UnicodeNormalization;
+use unicode_normalization::char::is_combining_mark;
+
+/// Terms in the form that `fold_words` returns, separated by `|`.
+#[derive(Clone, Copy)]
+pub struct Terms(pub &'static str);
+
+impl Terms {
+    pub fn find_index(self, term: &str) -> Option<usize> {
+        self.0.split('|').position(|candidate| candidate == term)
+    }
+
+    pub fn contains(self, term: &str) -> bool {
+        self.find_index(term).is_some()
+    }
+}
+
+/// Maps full-width and no-break characters to their plain forms, and removes invisible ones.
+pub fn normalize_width(text: &str) -> String {
+    if text.is_ascii() {
+        return text.to_owned();
+    }
+    text.nfkc()
+        .filter(|character| !matches!(character, '\u{200b}'..='\u{200f}' | '\u{202a}'..='\u{202e}' | '\u{feff}'))
+        .collect()
+}
+
+/// Returns the words of `text` in lower case, without accents, and separated by single spaces.
+pub fn fold_words(text: &str) -> String {
+    let letters: String = text
+        .nfkd()
+        .filter(|&character| !is_combining_mark(character))
+        .collect();
+    letters
+        .to_lowercase()
+        .split(|character: char| !character.is_alphanumeric())
+        .filter(|word| !word.is_empty())
+        .join(" ")
+}
+
+/// Returns `text` on one line, with at most `max_length` characters.
+pub fn truncate_line(text: &str, max_length: usize) -> String {
+    let line: String = text
+        .split_whitespace()
+        .join(" ")
+        .chars()
+        .take(max_length)
+        .collect();
+    line.trim_end().to_owned()
+}

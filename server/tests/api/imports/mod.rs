@@ -1,0 +1,11 @@
+mod commit;
+mod duplicates;
+pub mod fixtures;
+mod names;
+mod questions;
+mod reading;
+mod rejections;
+mod roster;
+mod round_trip;
+mod undo;
+mod workbooks;
