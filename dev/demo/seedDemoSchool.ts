@@ -9,6 +9,7 @@ import {
   UserClient,
   type FilePayload,
 } from '../support/userClient';
+import {seedBalances} from './balances';
 import type {DemoTransaction} from './demoTransaction';
 import {planTransactions} from './planTransactions';
 import {drawInvoicePdf, drawReceiptPhoto} from './receipts';
@@ -135,6 +136,7 @@ export async function seedDemoSchool(
   }
 
   await seedRoutine(admin);
+  await seedBalances(admin, clients.tom, formatCalendarDate(today));
   await admin.post('/users', INVITED_USER);
   await admin.patch(`/users/${clients.dan.user.id}`, {active: false});
   await clients.nora.post('/deletion-requests');

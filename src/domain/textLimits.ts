@@ -4,6 +4,7 @@ export const MAX_TEXT_LENGTHS = {
   schoolName: 80,
   categoryName: 40,
   paymentMethodName: 40,
+  moneyAccountName: 40,
   studentName: 80,
   studentNote: 500,
   subject: 80,

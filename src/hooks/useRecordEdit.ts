@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {toApiFailure} from '../domain/failure';
 
 type FieldValues = Record<string, unknown>;
@@ -9,25 +9,24 @@ type FieldChanges<Values> = Partial<Values> & {
   [Field in keyof Values & string as `expected_${Field}`]?: Values[Field];
 };
 
-/** Saves a form's changes to a record that another user can change meanwhile. */
-export function useRecordEdit<Values extends FieldValues>(
-  loadedValues: Values,
+/** The state behind `useRecordEdit`, for a form that edits several records. */
+export function createRecordEdit<Values extends FieldValues>(
+  initialValues: Values,
 ) {
-  const [initialValues] = useState(loadedValues);
   // A field that was sent once is sent again, because a failed request may have been applied.
-  const expectedValues = useRef<FieldValues>({});
+  const expectedValues: FieldValues = {};
 
   function buildChanges(values: Values): FieldChanges<Values> {
     const changes = Object.entries(values).flatMap(([field, value]) => {
-      if (!(field in expectedValues.current)) {
+      if (!(field in expectedValues)) {
         if (isEqual(value, initialValues[field])) {
           return [];
         }
-        expectedValues.current[field] = initialValues[field] ?? null;
+        expectedValues[field] = initialValues[field] ?? null;
       }
       return [
         [field, value],
-        [`expected_${field}`, expectedValues.current[field]],
+        [`expected_${field}`, expectedValues[field]],
       ];
     });
     return Object.fromEntries(changes) as FieldChanges<Values>;
@@ -43,11 +42,19 @@ export function useRecordEdit<Values extends FieldValues>(
     } catch (error) {
       const {conflict} = toApiFailure(error);
       if (conflict) {
-        expectedValues.current[conflict.field] = conflict.current_value;
+        expectedValues[conflict.field] = conflict.current_value;
       }
       throw error;
     }
   }
 
   return {initialValues, saveChanges};
+}
+
+/** Saves a form's changes to a record that another user can change meanwhile. */
+export function useRecordEdit<Values extends FieldValues>(
+  loadedValues: Values,
+) {
+  const [edit] = useState(() => createRecordEdit(loadedValues));
+  return edit;
 }

@@ -3,6 +3,7 @@ import {useOfflineQuery} from '../hooks/useOfflineQuery';
 import {useRoleChangeToast} from '../hooks/users/useRoleChangeToast';
 import {useCurrentUser} from '../hooks/auth/useCurrentUser';
 import {LaunchScreen} from '../screens/auth/LaunchScreen';
+import {renderBalanceRoutes} from './balanceRoutes';
 import {MainTabs} from './MainTabs';
 import {accountRoutes, adminRoutes, renderSetupRoutes} from './settingsRoutes';
 import {AppStack, useStackNavigatorProps} from './stacks';
@@ -30,6 +31,7 @@ export function SignedInNavigator() {
         <>
           <AppStack.Screen name="Tabs" component={MainTabs} />
           {transactionRoutes}
+          {renderBalanceRoutes(role)}
           {studentRoutes}
           {isAdmin && adminStudentRoutes}
           {accountRoutes}

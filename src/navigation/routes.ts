@@ -8,6 +8,7 @@ import type {
   StackScreenProps,
 } from '@react-navigation/stack';
 import type {TransactionFilters} from '../domain/transactionList/transactionFilters';
+import type {BalanceRouteParams} from './balanceRoutes';
 import type {SettingsRouteParams} from './settingsRoutes';
 import type {StudentRouteParams} from './studentRoutes';
 import type {TransactionRouteParams} from './transactionRoutes';
@@ -34,6 +35,7 @@ export type TabParams = {
 };
 
 export type AppStackParams = LegalRouteParams &
+  BalanceRouteParams &
   TransactionRouteParams &
   StudentRouteParams &
   SettingsRouteParams & {Tabs: NavigatorScreenParams<TabParams> | undefined};

@@ -1,6 +1,7 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
+import {applyWrittenTransaction} from '../domain/balances/ownCash';
 import {toApiFailure} from '../domain/failure';
 import {hasNewerVersion} from '../domain/transactions/transactionLists';
 import type {TransactionDetail, User} from '../types/api.generated';
@@ -54,6 +55,24 @@ function patchOfflineData(
   return {...cache, ...Object.fromEntries(entries)};
 }
 
+/** The accounts are refetched together with the first page, so its row is the version that they count. */
+function patchMoneyAccounts(
+  {moneyAccounts, firstPage, details}: OfflineCache,
+  written: TransactionDetail,
+) {
+  const previous = [...(firstPage?.items ?? []), ...details].find(
+    ({id}) => id === written.id,
+  );
+  return previous || written.version === 1
+    ? copyWithStructuralSharing(
+        moneyAccounts,
+        moneyAccounts?.map(account =>
+          applyWrittenTransaction(account, previous, written),
+        ),
+      )
+    : moneyAccounts;
+}
+
 const {getTransaction} = transactionsApi.endpoints;
 
 const offlineCacheSlice = createSlice({
@@ -81,6 +100,7 @@ const offlineCacheSlice = createSlice({
       .addCase(transactionWritten, (state, {payload}) => {
         const {details} = original(state);
         if (!hasNewerVersion(details, payload)) {
+          state.moneyAccounts = patchMoneyAccounts(original(state), payload);
           state.details = addDetail(details, payload);
         }
       })

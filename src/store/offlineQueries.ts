@@ -1,5 +1,6 @@
 import {isUnfiltered} from '../domain/transactionList/transactionFilters';
 import type {Role, TransactionPage} from '../types/api.generated';
+import {balancesApi} from './balances/balancesApi';
 import type {ApiThunk, QueryResult} from './baseApi';
 import {dashboardApi} from './dashboard/dashboardApi';
 import {recurringApi} from './recurring/recurringApi';
@@ -81,6 +82,7 @@ export const OFFLINE_QUERIES = {
     dependsOnRole: false,
   }),
   students: defineOfflineQuery(studentsApi.endpoints.listStudents),
+  moneyAccounts: defineOfflineQuery(balancesApi.endpoints.listMoneyAccounts),
   templates: defineOfflineQuery(listTemplates),
   /** The first page of the unfiltered transaction list. */
   firstPage: {

@@ -27,6 +27,11 @@
       details or dates of birth.
     </li>
     <li>
+      <strong>The school’s cash that you hold,</strong> or what it owes you, if the school uses
+      Balances: your opening amount, and each hand-over and repayment. Only you and admins see them,
+      and they stay in the books as entries do.
+    </li>
+    <li>
       <strong>Your sign-ins:</strong> the name of each signed-in device, when it was last used, and
       the name and public key of any passkey that you add. The app gives each phone a random number,
       which records the phones that you have signed in on and used each passkey on.

@@ -6,17 +6,24 @@ import {TextLink} from '../common/TextLink';
 
 interface SectionProps {
   title: string;
+  /** A total beside the title. */
+  value?: string;
   link?: {label: string; onPress: () => void};
   children: ReactNode;
 }
 
-export function Section({title, link, children}: SectionProps) {
+export function Section({title, value, link, children}: SectionProps) {
   return (
     <View style={styles.section}>
       <View style={styles.titleRow}>
         <AppText variant="section" role="heading" style={styles.title}>
           {title}
         </AppText>
+        {value !== undefined && (
+          <AppText variant="control" color="onSurfaceVariant" isTabular>
+            {value}
+          </AppText>
+        )}
         {link && <TextLink {...link} style={styles.link} />}
       </View>
       {children}

@@ -17,6 +17,8 @@ interface SchoolSectionProps {
     route:
       | 'Users'
       | 'Students'
+      | 'Balances'
+      | 'BalancesSetup'
       | 'Categories'
       | 'PaymentMethods'
       | 'RecurringList'
@@ -37,6 +39,7 @@ export function SchoolSection({
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
   const closedThroughDate = settings?.closed_through_date;
+  const balancesStartDate = settings?.balances_start_date;
   return (
     <Section title={t('settings.sections.school')}>
       <ListGroup>
@@ -57,6 +60,20 @@ export function SchoolSection({
           subtitle={studentCount === 0 ? t('students.settingsHint') : undefined}
           value={studentCount ? String(studentCount) : undefined}
           onPress={() => onOpen('Students')}
+        />
+        <ListRow
+          icon="bank-outline"
+          title={t('balances.title')}
+          subtitle={
+            balancesStartDate
+              ? t('balances.settingsSince', {
+                  date: formatShortDate(balancesStartDate),
+                })
+              : t('balances.settingsHint')
+          }
+          onPress={() =>
+            onOpen(balancesStartDate ? 'Balances' : 'BalancesSetup')
+          }
         />
         <ListRow
           icon="calendar-sync-outline"

@@ -13,6 +13,7 @@ import {
   useListClosingEventsQuery,
 } from '../../store/closing/closingApi';
 import type {ClosingPreview} from '../../types/api.generated';
+import {ClosingBalancesContainer} from '../balances/ClosingBalancesContainer';
 import {CloseBooksSheet, ReopenBooksSheet} from './closingSheets';
 import {PendingSectionContainer} from './PendingSectionContainer';
 
@@ -61,6 +62,9 @@ export function CloseBooksContainer({navigation}: AppRouteProps<'CloseBooks'>) {
           preview.pending_count > 0 && (
             <PendingSectionContainer preview={preview} />
           )
+        }
+        balancesSection={
+          closingDate && <ClosingBalancesContainer closingDate={closingDate} />
         }
         onChooseDate={() => setDialog({name: 'date_picker'})}
         onCloseBooks={() =>

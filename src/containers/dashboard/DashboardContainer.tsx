@@ -5,6 +5,7 @@ import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {TabRouteProps} from '../../navigation/routes';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
+import {BalancesTileContainer} from '../balances/BalancesTileContainer';
 import {OutboxNoticesContainer} from '../outbox/OutboxNoticesContainer';
 import {DueNoticeContainer} from '../recurring/DueNoticeContainer';
 import {FeesTileContainer} from '../students/FeesTileContainer';
@@ -42,7 +43,12 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
       query={query}
       schoolName={settings.data?.school_name}
       rowContext={rowContext}
-      tiles={<FeesTileContainer />}
+      tiles={
+        <>
+          <FeesTileContainer />
+          <BalancesTileContainer />
+        </>
+      }
       dueNotice={<DueNoticeContainer />}
       outboxNotices={<OutboxNoticesContainer />}
       addButton={<AddButtonContainer />}

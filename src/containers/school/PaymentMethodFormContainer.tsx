@@ -1,10 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
+import {useActiveBalances} from '../../hooks/balances/useBalances';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useRecordEdit} from '../../hooks/useRecordEdit';
 import type {AppRouteProps} from '../../navigation/routes';
-import {PaymentMethodFormScreen} from '../../screens/school/PaymentMethodFormScreen';
-import type {CreatePaymentMethodRequest} from '../../types/api.generated';
+import {
+  PaymentMethodFormScreen,
+  type PaymentMethodFormValues,
+} from '../../screens/school/PaymentMethodFormScreen';
 import {
   useCreatePaymentMethodMutation,
   useUpdatePaymentMethodMutation,
@@ -22,12 +25,18 @@ export function PaymentMethodFormContainer({
   );
   const [createPaymentMethod] = useCreatePaymentMethodMutation();
   const [updatePaymentMethod] = useUpdatePaymentMethodMutation();
-  const {saveChanges} = useRecordEdit({name: paymentMethod?.name ?? ''});
+  const balances = useActiveBalances();
+  const {saveChanges} = useRecordEdit({
+    name: paymentMethod?.name,
+    kind: paymentMethod?.kind,
+    money_account_id: paymentMethod?.money_account_id,
+  });
 
   async function savePaymentMethod(
-    values: CreatePaymentMethodRequest,
+    {name, rule}: PaymentMethodFormValues,
     submissionId: string,
   ) {
+    const values = {name, ...rule};
     if (paymentMethodId) {
       await saveChanges(values, changes =>
         updatePaymentMethod({
@@ -53,6 +62,7 @@ export function PaymentMethodFormContainer({
     <PaymentMethodFormScreen
       {...formProps}
       paymentMethod={paymentMethod}
+      accounts={balances?.accounts}
       archiveRow={
         paymentMethod && (
           <ArchiveRowContainer

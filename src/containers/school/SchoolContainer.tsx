@@ -9,6 +9,7 @@ import {SchoolScreen} from '../../screens/school/SchoolScreen';
 import type {Settings} from '../../types/api.generated';
 import {useFormRoute} from '../../hooks/settings/useFormRoute';
 import {useSchoolForm} from '../../hooks/school/useSchoolForm';
+import {BalancesCurrencyWarning} from '../balances/balanceWarnings';
 import {FeesCurrencyWarningContainer} from '../students/FeesCurrencyWarningContainer';
 
 export function SchoolContainer({navigation}: AppRouteProps<'School'>) {
@@ -43,7 +44,12 @@ function SchoolFormContainer(props: {settings: Settings}) {
       {...formProps}
       {...pickerFields}
       settings={settings}
-      currencyWarnings={<FeesCurrencyWarningContainer />}
+      currencyWarnings={
+        <>
+          <FeesCurrencyWarningContainer />
+          <BalancesCurrencyWarning />
+        </>
+      }
     />
   );
 }

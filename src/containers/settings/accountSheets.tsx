@@ -8,6 +8,7 @@ import {useAppDispatch} from '../../hooks/useAppStore';
 import {requestAccountDeletion, signOut} from '../../store/auth/authentication';
 import {useCancelDeletionRequestMutation} from '../../store/settings/profileApi';
 import {useListUsersQuery} from '../../store/users/usersApi';
+import {HeldMoneyWarning} from '../balances/balanceWarnings';
 import {ConfirmRequestSheet} from './ConfirmRequestSheet';
 
 interface AccountSheetProps {
@@ -72,6 +73,7 @@ export function SignOutSheet({onDismiss}: AccountSheetProps) {
 export function RequestDeletionSheet({onDismiss}: AccountSheetProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const user = useCurrentUser();
   const {isSyncing, unsentCount, droppedCount, flushOutbox} = useSyncStatus();
 
   // The warning then names only the transactions that cannot be sent.
@@ -100,6 +102,7 @@ export function RequestDeletionSheet({onDismiss}: AccountSheetProps) {
           count={unsentCount + droppedCount}
         />
       )}
+      <HeldMoneyWarning userId={user.id} />
       <OnlyAdminNotice />
     </ConfirmRequestSheet>
   );

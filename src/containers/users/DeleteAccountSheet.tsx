@@ -1,13 +1,16 @@
 import {useTranslation} from 'react-i18next';
+import {HeldMoneyWarning} from '../balances/balanceWarnings';
 import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
 
 interface DeleteAccountSheetProps {
+  userId: string;
   name: string;
   sendRequest: () => Promise<unknown>;
   onDismiss: () => void;
 }
 
 export function DeleteAccountSheet({
+  userId,
   name,
   ...sheetProps
 }: DeleteAccountSheetProps) {
@@ -20,7 +23,8 @@ export function DeleteAccountSheet({
       message={t('deletionRequests.completeMessage')}
       confirmLabel={t('deletionRequests.complete')}
       isDestructive
-      successMessage={t('deletionRequests.completed')}
-    />
+      successMessage={t('deletionRequests.completed')}>
+      <HeldMoneyWarning userId={userId} />
+    </ConfirmRequestSheet>
   );
 }

@@ -27,6 +27,7 @@ export function DeletionRequestsContainer({
       />
       {requestToComplete && (
         <DeleteAccountSheet
+          userId={requestToComplete.user_id}
           name={requestToComplete.display_name}
           sendRequest={() => completeRequest(requestToComplete.id).unwrap()}
           onDismiss={() => setRequestToComplete(null)}

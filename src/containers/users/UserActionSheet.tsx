@@ -9,6 +9,7 @@ import {
   useUpdateUserMutation,
   useWithdrawInvitationMutation,
 } from '../../store/users/usersApi';
+import {HeldMoneyWarning} from '../balances/balanceWarnings';
 import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
 
@@ -113,6 +114,7 @@ function EraseSheet({user, onRemoved, onDismiss}: RemovalSheetProps) {
   const [eraseUser] = useEraseUserMutation();
   return (
     <DeleteAccountSheet
+      userId={user.id}
       name={user.display_name}
       sendRequest={() => eraseUser(user.id).unwrap().then(onRemoved)}
       onDismiss={onDismiss}
@@ -133,8 +135,9 @@ function DeactivateSheet({user, onDismiss}: UserSheetProps) {
       isDestructive
       sendRequest={() => updateUser({id: user.id, active: false}).unwrap()}
       successMessage={t('userAccess.deactivated', {name: user.display_name})}
-      onDismiss={onDismiss}
-    />
+      onDismiss={onDismiss}>
+      <HeldMoneyWarning userId={user.id} />
+    </ConfirmRequestSheet>
   );
 }
 

@@ -1,4 +1,5 @@
 import * as auth from './auth';
+import * as balances from './balances';
 import * as common from './common';
 import * as corrections from './corrections';
 import * as recurring from './recurring';
@@ -21,6 +22,7 @@ import * as transactionList from './transactionList';
 /** Each export of these modules is the first segment of its keys. */
 export const en = {
   ...auth,
+  ...balances,
   ...common,
   ...corrections,
   ...recurring,

@@ -26,6 +26,7 @@ interface CloseBooksScreenProps extends NextClosingProps {
   closedThroughDate: string | null;
   hasClosableDates: boolean;
   pendingSection: ReactNode;
+  balancesSection: ReactNode;
   onCloseBooks: () => void;
   onReopen: () => void;
   onBack: () => void;
@@ -36,6 +37,7 @@ export function CloseBooksScreen({
   closedThroughDate,
   hasClosableDates,
   pendingSection,
+  balancesSection,
   onCloseBooks,
   onReopen,
   onBack,
@@ -65,6 +67,7 @@ export function CloseBooksScreen({
         <>
           <NextClosing {...nextClosing} />
           {pendingSection}
+          {balancesSection}
           {closedThroughDate !== null && (
             <ListGroup>
               {closingDate === null && hasClosableDates && (

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {useForm} from 'react-hook-form';
+import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {AccountRuleField} from '../../components/balances/AccountRuleField';
 import {Introduction} from '../../components/common/Introduction';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {getPaymentMethodIcon} from '../../components/transactions/paymentMethodIcon';
@@ -12,25 +13,42 @@ import {
   GuardedFormScreen,
   type FormRouteProps,
 } from '../../components/forms/GuardedFormScreen';
+import {
+  getAccountRule,
+  getDefaultRule,
+  type AccountRule,
+} from '../../domain/balances/setup';
 import {MAX_TEXT_LENGTHS} from '../../domain/textLimits';
-import type {
-  CreatePaymentMethodRequest,
-  PaymentMethod,
-} from '../../types/api.generated';
+import type {MoneyAccount, PaymentMethod} from '../../types/api.generated';
 
-interface PaymentMethodFormScreenProps extends FormRouteProps<CreatePaymentMethodRequest> {
+export interface PaymentMethodFormValues {
+  name: string;
+  rule: AccountRule;
+}
+
+interface PaymentMethodFormScreenProps extends FormRouteProps<PaymentMethodFormValues> {
   /** Undefined for a new payment method. */
   paymentMethod: PaymentMethod | undefined;
+  /** Undefined unless Balances is set up. */
+  accounts: MoneyAccount[] | undefined;
   archiveRow: ReactNode;
 }
 
 export function PaymentMethodFormScreen({
   paymentMethod,
+  accounts,
   archiveRow,
   ...formProps
 }: PaymentMethodFormScreenProps) {
   const {t} = useTranslation();
-  const form = useForm({defaultValues: {name: paymentMethod?.name ?? ''}});
+  const form = useForm({
+    defaultValues: {
+      name: paymentMethod?.name ?? '',
+      rule: paymentMethod
+        ? getAccountRule(paymentMethod)
+        : getDefaultRule(accounts ?? []),
+    },
+  });
   return (
     <GuardedFormScreen
       {...formProps}
@@ -59,6 +77,21 @@ export function PaymentMethodFormScreen({
         )}
         {...getSubmitKeyProps(form, formProps.onSubmit)}
       />
+      {accounts && (
+        <Controller
+          control={form.control}
+          name="rule"
+          render={({field: {value, onChange}}) => (
+            <AccountRuleField
+              label={t('accountRules.label')}
+              hint={paymentMethod && t('accountRules.laterEntriesHint')}
+              accounts={accounts}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      )}
       {archiveRow}
     </GuardedFormScreen>
   );

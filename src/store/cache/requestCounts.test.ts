@@ -34,6 +34,7 @@ describe('a launch', () => {
     expect(takeRequests(platform)).toEqual([
       'GET /categories',
       'GET /dashboard',
+      'GET /money-accounts',
       'GET /occurrences',
       'GET /payment-methods',
       'GET /settings',

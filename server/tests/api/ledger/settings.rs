@@ -12,6 +12,7 @@ async fn a_new_school_has_the_default_settings(pool: PgPool) {
             "school_name": "Music School", "currency": "USD", "currency_exponent": 2,
             "time_zone": "UTC", "week_start": "mon", "closed_through_date": null,
             "setup_completed": false,
+            "balances_start_date": null,
             "fee_free_months": [],
         }),
     );

@@ -5,7 +5,6 @@ use url::form_urlencoded;
 use uuid::Uuid;
 
 use super::document::{Access, Operation, resolve_schema};
-use crate::balances::fixtures::BANK;
 use crate::imports::fixtures::{LESSON_FILE, upload_entries};
 use crate::ledger::fixtures::TestSchool;
 use crate::ledger::recurring::fixtures::create_recurring;
@@ -23,11 +22,15 @@ pub struct SampleRequest<'a> {
 
 impl<'a> SampleRequest<'a> {
     pub async fn new(school: &'a TestSchool, operation: &'a Operation) -> Self {
+        let account_ids = list_account_ids(school).await;
         let known_values = school.build_request(json!({
             "id": prepare_record(school, operation).await,
             "email": format!("{}@school.test", Uuid::new_v4()),
             "current_password": PASSWORD,
             "time_zone": "UTC",
+            "money_account_id": account_ids[0],
+            "from_account_id": account_ids[0],
+            "to_account_id": account_ids[1],
             "first_month": "2026-01",
             "last_month": null,
             "teacher_id": null,
@@ -98,12 +101,19 @@ async fn prepare_record(school: &TestSchool, operation: &Operation) -> Value {
         Some(("/transactions", _)) => school.create_draft().await["id"].take(),
         Some(("/categories", _)) => json!(school.get_category_id("Rent")),
         Some(("/payment-methods", _)) => json!(school.get_payment_method_id("Cash")),
-        Some(("/money-accounts", _)) => school.load_account_id(BANK).await,
+        Some(("/money-accounts", _)) => json!(list_account_ids(school).await[0]),
         Some(("/students", _)) => school.add_student("Kim Park", json!([])).await["id"].take(),
         Some(("/imports", _)) => upload_entries(school, LESSON_FILE).await["id"].take(),
         Some(("/users", _)) => json!(school.add_staff().await.id),
         _ => json!(Uuid::new_v4()),
     }
+}
+
+async fn list_account_ids(school: &TestSchool) -> Vec<Uuid> {
+    sqlx::query_scalar("SELECT id FROM money_accounts ORDER BY sort")
+        .fetch_all(&school.app.pool)
+        .await
+        .unwrap()
 }
 
 fn generate_value(schema: &'static Value) -> Value {
