@@ -1,4 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import {pressButton, pressControl} from '../../../dev/testing/controls';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {renderSignedInApp} from '../../../dev/testing/renderApp';
@@ -19,6 +24,11 @@ async function openFeeForm(otherStudents: Student[] = []) {
   await pressControl('Collect from Ben Clarke');
   await screen.findByLabelText('Remove Ben Clarke');
   return app;
+}
+
+async function shareText() {
+  fireEvent.press(await screen.findByLabelText('Share'));
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Share'));
 }
 
 test('a school without students has neither the tile nor the field', async () => {
@@ -114,13 +124,11 @@ test('a shared receipt says that it is not yet approved', async () => {
   await screen.findByText('History');
 
   await pressControl('Share receipt');
-  await pressControl('Share');
+  await shareText();
 
-  await waitFor(() =>
-    expect(platform.shareSheet.shareText).toHaveBeenCalledWith(
-      expect.stringMatching(
-        /^Riverside Music School\nReceipt #1\nDate: .+\nFor: Ben Clarke\nAmount: \$110\.00\nPaid by: Cash\nReceived by: Sam Staff\nNot yet approved by the school\.$/,
-      ),
+  expect(platform.shareSheet.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(
+      /^Riverside Music School\nReceipt #1\nDate: .+\nFor: Ben Clarke\nAmount: \$110\.00\nPaid by: Cash\nReceived by: Sam Staff\nNot yet approved by the school\.$/,
     ),
   );
 });
@@ -130,13 +138,11 @@ test('a reminder names the school, the student and the amount', async () => {
   fireEvent.press(await screen.findByText('Ben Clarke'));
 
   await pressControl('Remind');
-  await pressControl('Share');
+  await shareText();
 
-  await waitFor(() =>
-    expect(platform.shareSheet.shareText).toHaveBeenCalledWith(
-      expect.stringContaining(
-        'Riverside Music School that $110.00 is due for Ben Clarke',
-      ),
+  expect(platform.shareSheet.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(
+      'Riverside Music School that $110.00 is due for Ben Clarke',
     ),
   );
 });

@@ -1,5 +1,6 @@
 import type {TransactionValues} from '../transactions/transactionValues';
 import {createOpenForm, createPrefilledSource} from './formSource';
+import {BLANK_SHARE_FIELDS} from './shares';
 
 const values: TransactionValues = {
   type: 'income',
@@ -25,6 +26,7 @@ test('a prefilled form copies every value except the date', () => {
     createOpenForm(createPrefilledSource(values, 'USD'), defaults).fields,
   ).toEqual({
     type: 'income',
+    ...BLANK_SHARE_FIELDS,
     amountText: '25.00',
     amountCurrency: 'USD',
     date: '2026-10-01',

@@ -81,10 +81,10 @@ export function useTransactionForm(
       initialForm.original === null &&
       !getFieldState('fields.paymentMethodId').isTouched &&
       current.paymentMethodId === getDefaultMethodId(current.type);
-    setValue('fields.type', type, {shouldDirty: true});
     if (type !== current.type) {
       clearShares();
     }
+    setValue('fields.type', type, {shouldDirty: true});
     if (isMethodPreselected) {
       setValue('fields.paymentMethodId', getDefaultMethodId(type), {
         shouldDirty: true,
