@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {ApiFailure} from '../../domain/failure';
 import {Button} from '../common/Button';
 import {FailureNotice} from '../feedback/Notice';
-import {ButtonRow} from '../layout/ButtonRow';
 import {Screen} from '../layout/Screen';
 import {ScreenFooter} from '../layout/ScreenFooter';
 import {ScrollContent} from '../layout/ScrollContent';
@@ -36,21 +36,30 @@ export function FormScreen({
       <ScrollContent>{children}</ScrollContent>
       <ScreenFooter>
         <FailureNotice failure={failure} />
-        <ButtonRow>
+        <View style={styles.buttons}>
           {secondaryAction && (
             <Button
               {...secondaryAction}
               variant="outlined"
               isDisabled={isSubmitting}
+              style={styles.button}
             />
           )}
           <Button
             label={submitLabel}
             isLoading={isSubmitting}
             onPress={onSubmit}
+            style={[styles.button, styles.submitButton]}
           />
-        </ButtonRow>
+        </View>
       </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A second row of buttons would leave no room for a field above the keyboard.
+  buttons: {flexDirection: 'row', gap: 12},
+  button: {flexGrow: 1, flexShrink: 1},
+  submitButton: {minWidth: 96},
+});

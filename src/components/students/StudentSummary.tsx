@@ -34,6 +34,8 @@ export function StudentSummary({
           student.balance_minor ?? 0,
           currencyUnit,
         );
+  // A namesake's longer detail leaves no room for the status on its line.
+  const separator = student.ambiguity ? '\n' : ' · ';
   return (
     <View style={styles.summary}>
       {!isCompact && <InitialsAvatar name={student.name} />}
@@ -41,7 +43,7 @@ export function StudentSummary({
         <AppText variant="bodyStrong">{student.name}</AppText>
         {Boolean(detail || status) && (
           <AppText variant="caption" color="onSurfaceVariant">
-            {detail && status ? `${detail} · ` : detail}
+            {detail && status ? detail + separator : detail}
             {getOwedMinor(student) > 0 ? (
               <AppText
                 variant="label"

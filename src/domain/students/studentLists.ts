@@ -1,7 +1,12 @@
 import type {Student} from '../../types/api.generated';
 import {matchesWords} from '../transactionList/transactionSearch';
 import {listSubjects, listTeacherNames} from './studentRecords';
-import {getOwedMinor, sumOwedMinor, type StudentView} from './studentView';
+import {
+  getOwedMinor,
+  getStudentStatus,
+  sumOwedMinor,
+  type StudentView,
+} from './studentView';
 
 export type StudentFilter =
   {kind: 'all' | 'archived'} | {kind: 'teacher'; teacherId: string};
@@ -65,6 +70,10 @@ export function summarizeStudents(
   };
 }
 
+function isWaiting(student: StudentView): boolean {
+  return getStudentStatus(student) === 'waiting';
+}
+
 function searchStudents(students: StudentView[], query: string) {
   return query.trim() === ''
     ? students
@@ -80,14 +89,18 @@ function searchStudents(students: StudentView[], query: string) {
       );
 }
 
-/** Lists the largest debts first. Another teacher's student appears only in a search. */
+/** Lists the largest debts first, then unapproved payments. Another teacher's student appears only in a search. */
 export function buildListItems(
   students: StudentView[],
   query: string,
 ): StudentListItem[] {
   const matches = searchStudents(students, query)
     .filter(student => query.trim() !== '' || getSection(student) !== 'other')
-    .sort((left, right) => getOwedMinor(right) - getOwedMinor(left));
+    .sort(
+      (left, right) =>
+        getOwedMinor(right) - getOwedMinor(left) ||
+        Number(isWaiting(right)) - Number(isWaiting(left)),
+    );
   return SECTIONS.flatMap((section): StudentListItem[] => {
     const rows = matches
       .filter(student => getSection(student) === section)
