@@ -37,7 +37,9 @@ CREATE TABLE enrollments (
     subject text CHECK (char_length(subject) BETWEEN 1 AND 80)
 );
 
-CREATE INDEX enrollments_by_student ON enrollments (student_id);
+-- Each index by student covers the columns that a balance reads.
+CREATE INDEX enrollments_by_student ON enrollments (student_id)
+    INCLUDE (fee_minor, interval_months, first_month, last_month, currency);
 
 CREATE TABLE adjustments (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -49,7 +51,7 @@ CREATE TABLE adjustments (
     reason text NOT NULL CHECK (char_length(reason) BETWEEN 1 AND 200)
 );
 
-CREATE INDEX adjustments_by_student ON adjustments (student_id);
+CREATE INDEX adjustments_by_student ON adjustments (student_id) INCLUDE (amount_minor, currency);
 
 -- Allocations
 

@@ -80,17 +80,19 @@ pub async fn find_possible_duplicates(
     connection: &mut PgConnection,
     ids: &[Uuid],
 ) -> sqlx::Result<HashMap<Uuid, PossibleDuplicate>> {
-    // If both transactions have students, only those decide. Otherwise, income without a description
-    // has no duplicates, because several students pay the same fee on one day.
+    // If both transactions have students, they need one in common, and an equal amount or share.
+    // Otherwise, income without a description has no duplicates, because several students pay the
+    // same fee on one day.
     // The subquery around $1 hides its length, so that PostgreSQL reuses one plan: planning this
     // statement takes ten times as long as running it.
     let rows = sqlx::query!(
-        r#"SELECT original.id AS original_id, duplicate.id, duplicate.client_id, duplicate.number,
-            duplicate.status AS "status: TransactionStatus",
+        r#"SELECT original.id AS original_id, duplicate.id AS "id!",
+            duplicate.client_id AS "client_id!", duplicate.number AS "number!",
+            duplicate.status AS "status!: TransactionStatus",
             (SELECT display_name FROM users WHERE users.id = duplicate.created_by) AS "created_by_name!"
         FROM transactions AS original
         CROSS JOIN LATERAL (
-            SELECT id, client_id, number, status, created_by
+            SELECT id, client_id, number, status, created_by, created_at
             FROM transactions
             WHERE id <> original.id AND status IN ('pending', 'approved')
                 AND amount_hundredths = original.amount_hundredths AND currency = original.currency
@@ -101,6 +103,13 @@ pub async fn find_possible_duplicates(
                         AND search_text IS NOT DISTINCT FROM original.search_text
                         AND (type = 'expense' OR description IS NOT NULL)
                 )
+            UNION ALL
+            SELECT id, client_id, number, other.status, other.created_by, created_at
+            FROM allocations AS own
+            JOIN allocations AS other USING (student_id, paid_minor, currency)
+            JOIN transactions ON id = other.transaction_id
+            WHERE own.transaction_id = original.id AND id <> original.id
+                AND other.status IN ('pending', 'approved') AND date = original.date
             ORDER BY created_at
             LIMIT 1
         ) AS duplicate

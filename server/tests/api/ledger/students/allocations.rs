@@ -124,6 +124,18 @@ async fn the_same_student_amount_and_date_is_a_possible_duplicate(pool: PgPool) 
 }
 
 #[sqlx::test]
+async fn a_payment_that_repeats_a_share_is_a_possible_duplicate(pool: PgPool) {
+    let (school, ben, zoe) = create_school_with_siblings(pool).await;
+    let first = school
+        .create_pending(school.build_payment(&[(&ben, 300), (&zoe, 200)]))
+        .await;
+
+    let second = school.add_payment(&school.admin, &ben, 300).await;
+
+    assert_eq!(second["possible_duplicate"]["id"], first["id"]);
+}
+
+#[sqlx::test]
 async fn equal_payments_by_different_students_are_not_duplicates(pool: PgPool) {
     let (school, ben, zoe) = create_school_with_siblings(pool).await;
 
