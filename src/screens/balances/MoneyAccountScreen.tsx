@@ -17,6 +17,7 @@ import {
   getSettlementDirection,
   isSchoolAccount,
 } from '../../domain/balances/accountViews';
+import {useIsCompactLayout} from '../../styles/useIsCompactLayout';
 
 export type AccountAction = 'menu' | 'check' | 'move' | 'settle';
 
@@ -77,10 +78,12 @@ function AccountButtons({
   onAction,
 }: Pick<MoneyAccountScreenProps, 'account' | 'onAction'>) {
   const {t} = useTranslation();
+  const isCompact = useIsCompactLayout();
   return isSchoolAccount(account) ? (
     <ButtonRow>
       <Button
-        label={t('balanceChecks.title')}
+        label={t(isCompact ? 'balanceChecks.submit' : 'balanceChecks.title')}
+        accessibilityLabel={t('balanceChecks.title')}
         variant="outlined"
         onPress={() => onAction('check')}
       />
