@@ -9,6 +9,7 @@ import {definePublicRoute} from './route';
 import {approvalRoutes} from './routes/approvals';
 import {attachmentRoutes} from './routes/attachments';
 import {authRoutes} from './routes/auth';
+import {closingRoutes} from './routes/closings';
 import {recurringRoutes} from './routes/recurring';
 import {schoolRoutes} from './routes/school';
 import {studentRoutes} from './routes/students';
@@ -26,6 +27,7 @@ const routes = [
   ...approvalRoutes,
   ...recurringRoutes,
   ...totalRoutes,
+  ...closingRoutes,
   ...authRoutes,
   ...userRoutes,
   ...schoolRoutes,

@@ -4,6 +4,7 @@ import type {
   Category,
   CategoryColor,
   CategoryIcon,
+  ClosingEvent,
   DeletionRequest,
   MoneyAccount,
   PaymentMethod,
@@ -33,6 +34,8 @@ export interface ServerState {
   /** The offset from the system clock. */
   clockOffsetMs: number;
   settings: Settings;
+  /** Newest first. */
+  closingEvents: ClosingEvent[];
   categories: Category[];
   paymentMethods: PaymentMethod[];
   /** Returned as a test set them: this server derives no balance. */
@@ -88,11 +91,14 @@ export function createInitialState(): ServerState {
       currency_exponent: 2,
       time_zone: 'UTC',
       week_start: 'mon',
+      fiscal_year_start_month: 1,
       closed_through_date: null,
+      max_closed_through_date: null,
       setup_completed: true,
       balances_start_date: null,
       fee_free_months: [],
     },
+    closingEvents: [],
     categories: [
       ...createCategories('income', [
         ['Student Fee', 'music_note', 'green'],

@@ -4,6 +4,7 @@ import type {AmountFormat} from '../domain/amountText';
 import {listCurrencySymbols} from '../domain/currencySymbols';
 import {formatCalendarDate, getDeviceToday, shiftDate} from '../domain/dates';
 import {convertToAsciiDigit, type CurrencyUnit} from '../domain/money';
+import {JANUARY} from '../domain/periods';
 import type {TransactionType} from '../types/api.generated';
 
 const MINUS_SIGN = '−';
@@ -180,10 +181,15 @@ function createDateFormatters(locale: string, today: string) {
 }
 
 /** `today` is the school's current date, which date labels are relative to. */
-export function createFormatters(locale: string, today: string) {
+export function createFormatters(
+  locale: string,
+  today: string,
+  fiscalYearStartMonth = JANUARY,
+) {
   return {
     locale,
     today,
+    fiscalYearStartMonth,
     ...createAmountFormatters(locale),
     ...createDateFormatters(locale, today),
   };

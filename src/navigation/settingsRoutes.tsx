@@ -56,7 +56,8 @@ export type SettingsRouteParams = {
   SchoolSetup: SchoolFormParams;
   CurrencyPicker: PickerParams;
   TimeZonePicker: PickerParams;
-  CloseBooks: undefined;
+  /** `through` is the initial last day to close. */
+  CloseBooks: {through: string} | undefined;
 };
 
 const {Group, Screen} = AppStack;

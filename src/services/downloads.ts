@@ -10,7 +10,7 @@ import type {FileDownload} from '../platform/storage';
 import {expandPath} from './apiRequest';
 import type {ApiRequest} from './apiRequest';
 import type {ApiSession} from './apiSession';
-import type {ExportFormat} from '../types/api.generated';
+import type {CsvDialect, ExportFormat} from '../types/api.generated';
 import {EXPORT_DIRECTORY, joinPath} from './storage/fileLocations';
 
 /** A download reports only its HTTP status, not the error body. */
@@ -36,6 +36,7 @@ type DownloadOptions = Omit<FileDownload, 'url' | 'headers'>;
 
 export interface ExportOptions extends Omit<DownloadOptions, 'destination'> {
   format: ExportFormat;
+  csvDialect?: CsvDialect;
   filters: TransactionFilters;
   fileBaseName: string;
 }
@@ -106,7 +107,7 @@ export async function shareDownload(
 export async function shareExport(
   platform: AppPlatform,
   apiSession: ApiSession,
-  {filters, ...options}: ExportOptions,
+  {filters, csvDialect, ...options}: ExportOptions,
 ): Promise<SharedExport> {
   const headers = await shareDownload(
     platform,
@@ -114,7 +115,11 @@ export async function shareExport(
     {
       method: 'get',
       url: '/exports/transactions',
-      params: {...normalizeFilters(filters), format: options.format},
+      params: {
+        ...normalizeFilters(filters),
+        format: options.format,
+        csv_dialect: csvDialect,
+      },
     },
     options,
   );

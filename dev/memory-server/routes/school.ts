@@ -8,6 +8,7 @@ import type {
   PaymentMethod,
   Settings,
 } from '../../../src/types/api.generated';
+import {getTimestamp} from '../clock';
 import {ApiError, findById, parseBody} from '../http';
 import {defineAdminWrite} from '../idempotency';
 import {defineUserRoute, type UserContext} from '../route';
@@ -35,6 +36,7 @@ const settingsSchema = z
     school_name: z.string().trim().min(1).max(MAX_TEXT_LENGTHS.schoolName),
     currency: z.string().regex(/^[A-Z]{3}$/),
     time_zone: z.string(),
+    fiscal_year_start_month: z.int().min(1).max(12),
     closed_through_date: dateSchema.nullable(),
   })
   .partial();
@@ -113,11 +115,33 @@ export function getCurrencyExponent(currency: string): number {
   return format.resolvedOptions().maximumFractionDigits ?? 2;
 }
 
+function recordClosingEvent(
+  {state, user}: UserContext,
+  previousDate: string | null,
+) {
+  const {settings} = state;
+  const date = settings.closed_through_date;
+  if (date !== null && date > (settings.max_closed_through_date ?? '')) {
+    settings.max_closed_through_date = date;
+  }
+  state.closingEvents.unshift({
+    id: generateUuid(),
+    previous_date: previousDate,
+    closed_through_date: date,
+    actor_name: user.display_name,
+    at: getTimestamp(state),
+  });
+}
+
 function updateSettings(context: UserContext): Settings {
   const {settings} = context.state;
   const changes = parseBody(settingsSchema, context.request);
+  const previousDate = settings.closed_through_date;
   applyChanges(context, settings, changes);
   settings.currency_exponent = getCurrencyExponent(settings.currency);
+  if (settings.closed_through_date !== previousDate) {
+    recordClosingEvent(context, previousDate);
+  }
   settings.setup_completed ||= changes.school_name !== undefined;
   return settings;
 }

@@ -1,6 +1,10 @@
 import {z} from 'zod';
 import {shiftDate} from '../../../src/domain/dates';
-import {getPeriodRange, shiftPeriod} from '../../../src/domain/periods';
+import {
+  getPeriodRange,
+  shiftPeriod,
+  type DateRange,
+} from '../../../src/domain/periods';
 import type {
   Dashboard,
   Report,
@@ -14,6 +18,7 @@ import {getToday} from '../clock';
 import {findById, parseInput} from '../http';
 import {addPercentages, sumAmounts} from '../percentages';
 import {defineUserRoute, type UserContext} from '../route';
+import type {ServerState} from '../state';
 import {isSubmitted, listVisibleTransactions} from '../transactions';
 import {listApprovalQueue} from './approvals';
 import {dateSchema, typeSchema} from './schemas';
@@ -26,7 +31,7 @@ const reportSchema = z.object({
   currency: z.string().length(3).optional(),
 });
 
-function filterBy<Field extends keyof Transaction>(
+export function filterBy<Field extends keyof Transaction>(
   rows: Transaction[],
   field: Field,
   value: Transaction[Field],
@@ -34,12 +39,7 @@ function filterBy<Field extends keyof Transaction>(
   return rows.filter(row => row[field] === value);
 }
 
-function filterByPeriod(
-  rows: Transaction[],
-  period: ReportPeriod,
-  date: string,
-) {
-  const {from, to} = getPeriodRange(period, date);
+export function filterByRange(rows: Transaction[], {from, to}: DateRange) {
   return rows.filter(row => row.date >= from && row.date <= to);
 }
 
@@ -49,7 +49,7 @@ function calculateTotals(rows: Transaction[]): Totals {
   return {income_minor, expense_minor, net_minor: income_minor - expense_minor};
 }
 
-function summarizeCurrency(rows: Transaction[], currency: string) {
+export function summarizeCurrency(rows: Transaction[], currency: string) {
   const currencies = new Set(rows.map(row => row.currency));
   return {
     ...calculateTotals(filterBy(rows, 'currency', currency)),
@@ -81,7 +81,7 @@ function getDashboard(context: UserContext): Dashboard {
   const rows = listVisibleTransactions(context)
     .filter(({status}) => status !== 'deleted')
     .reverse();
-  const monthRows = filterByPeriod(rows, 'month', today);
+  const monthRows = filterByRange(rows, getPeriodRange('month', today));
   const todayRows = filterBy(rows, 'date', today);
   const pendingRows =
     user.role === 'admin'
@@ -108,14 +108,13 @@ function getDashboard(context: UserContext): Dashboard {
 function buildBuckets(
   rows: Transaction[],
   period: ReportPeriod,
-  start: string,
+  {from, to}: DateRange,
 ) {
-  const {from, to} = getPeriodRange(period, start);
   const bucketPeriod = period === 'year' ? 'month' : 'day';
   const buckets: ReportBucket[] = [];
   for (let date = from; date <= to; date = shiftPeriod(bucketPeriod, date, 1)) {
     const {income_minor, expense_minor} = calculateTotals(
-      filterByPeriod(rows, bucketPeriod, date),
+      filterByRange(rows, getPeriodRange(bucketPeriod, date)),
     );
     buckets.push({date, income_minor, expense_minor});
   }
@@ -144,11 +143,15 @@ function buildBreakdown(
 /** Returns the preceding period, cut at the day that corresponds to `today` if the period has days left. */
 function getComparisonRange(
   period: ReportPeriod,
-  start: string,
-  today: string,
+  range: DateRange,
+  state: ServerState,
 ) {
-  const range = getPeriodRange(period, start);
-  const {from, to} = getPeriodRange(period, shiftDate(range.from, -1));
+  const today = getToday(state);
+  const {from, to} = getPeriodRange(
+    period,
+    shiftDate(range.from, -1),
+    state.settings.fiscal_year_start_month,
+  );
   if (today < range.from || today >= range.to) {
     return {from, to};
   }
@@ -170,25 +173,29 @@ function getReport(context: UserContext): Report {
     start = getToday(state),
     currency = state.settings.currency,
   } = parseInput(reportSchema, request.query);
-  const range = getPeriodRange(period, start);
+  const range = getPeriodRange(
+    period,
+    start,
+    state.settings.fiscal_year_start_month,
+  );
   const visibleRows = listVisibleTransactions(context);
   const approvedRows = filterBy(visibleRows, 'status', 'approved');
   const pendingRows = filterBy(visibleRows, 'status', 'pending');
   const currencyRows = filterBy(approvedRows, 'currency', currency);
-  const rows = filterByPeriod(currencyRows, period, start);
-  const previousRange = getComparisonRange(period, start, getToday(state));
+  const rows = filterByRange(currencyRows, range);
+  const previousRange = getComparisonRange(period, range, state);
   const earlierRows = currencyRows.filter(({date}) => date <= previousRange.to);
   const previousRows = earlierRows.filter(
     ({date}) => date >= previousRange.from,
   );
   return {
-    ...summarizeCurrency(filterByPeriod(approvedRows, period, start), currency),
+    ...summarizeCurrency(filterByRange(approvedRows, range), currency),
     ...range,
     period,
     previous: earlierRows.length > 0 ? calculateTotals(previousRows) : null,
     previous_from: previousRange.from,
     previous_to: previousRange.to,
-    buckets: buildBuckets(rows, period, start),
+    buckets: buildBuckets(rows, period, range),
     categories: buildBreakdown(rows, 'category_id', state.categories).map(
       ({id, ...total}) => ({category_id: id, ...total}),
     ),
@@ -211,7 +218,7 @@ function getReport(context: UserContext): Report {
       ).length,
       ...total,
     })),
-    pending_count: filterByPeriod(pendingRows, period, start).length,
+    pending_count: filterByRange(pendingRows, range).length,
   };
 }
 

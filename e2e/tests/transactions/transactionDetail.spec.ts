@@ -184,6 +184,13 @@ test.describe('approving a transaction in a closed period', () => {
     });
   });
 
+  test('is followed by an offer to close again', async ({page}) => {
+    await getSheetButton(page, 'Reopen from Mar 15, 2020').click();
+    await confirmReview(page, 'Approve');
+
+    await expect(getButton(page, /The books are reopened/)).toBeVisible();
+  });
+
   test('can become a rejection that asks for a new date', async ({page}) => {
     await getSheetButton(page, 'Reject for a new date').click();
     await getSheetButton(page, 'Reject').click();

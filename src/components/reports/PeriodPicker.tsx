@@ -9,7 +9,7 @@ import {
 import {isInClosedPeriod} from '../../domain/transactions/transactionActions';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
-import {useToday} from '../../i18n/useToday';
+import {useSchoolCalendar} from '../../i18n/useSchoolCalendar';
 import {useAppTheme} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
@@ -30,7 +30,7 @@ export function PeriodLengthPicker({
   onSelectPeriod,
 }: Omit<PeriodPickerProps, 'closedThroughDate'>) {
   const {t} = useTranslation();
-  const today = useToday();
+  const calendar = useSchoolCalendar();
   return (
     <SegmentedControl
       label={t('reports.period')}
@@ -40,7 +40,7 @@ export function PeriodLengthPicker({
       }))}
       value={selection.period}
       onChange={period =>
-        onSelectPeriod(changePeriodLength(selection, period, today))
+        onSelectPeriod(changePeriodLength(selection, period, calendar))
       }
     />
   );
@@ -55,14 +55,18 @@ export function PeriodPicker({
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const formatters = useFormatters();
-  const today = useToday();
-  const range = getPeriodRange(selection.period, selection.date);
+  const calendar = useSchoolCalendar();
+  const range = getPeriodRange(
+    selection.period,
+    selection.date,
+    calendar.fiscalYearStartMonth,
+  );
   const title = formatDateRange(range, formatters);
   useChangeAnnouncement(title);
 
   function renderArrow(direction: 'previous' | 'next') {
     const isNext = direction === 'next';
-    const target = getAdjacentPeriod(selection, isNext ? 1 : -1, today);
+    const target = getAdjacentPeriod(selection, isNext ? 1 : -1, calendar);
     return (
       <IconButton
         icon={isNext ? 'chevron-right' : 'chevron-left'}

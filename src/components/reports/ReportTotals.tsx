@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {getPeriodRange} from '../../domain/periods';
+import {isWholePeriod} from '../../domain/periods';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import type {Report} from '../../types/api.generated';
@@ -55,10 +55,9 @@ function ComparisonNote({report}: {report: Report}) {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const {period, previous_from: from, previous_to: to} = report;
-  const isWholePeriod = to === getPeriodRange(period, from).to;
   return (
     <AppText variant="badge" color="onHeader" style={styles.footnote}>
-      {isWholePeriod
+      {isWholePeriod(period, {from, to}, formatters.fiscalYearStartMonth)
         ? t(`reports.comparison.${period}`)
         : t('reports.partialComparison', {
             dates: formatDateRange({from, to}, formatters),

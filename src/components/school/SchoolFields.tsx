@@ -9,6 +9,8 @@ import {getRequiredTextRules} from '../forms/fieldProps';
 
 export interface SchoolFormValues {
   school_name: string;
+  /** Omitted during set-up. */
+  fiscal_year_start_month?: number;
 }
 
 /** A value that is chosen on a picker screen. */

@@ -96,6 +96,7 @@ export function SchoolSection({
         <ListRow
           icon="school-outline"
           title={t('school.row')}
+          subtitle={t('school.rowHint')}
           value={settings?.currency}
           onPress={() => onOpen('School')}
         />

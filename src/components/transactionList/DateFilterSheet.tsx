@@ -9,7 +9,7 @@ import {getFilterRange} from '../../domain/transactionList/filterNames';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
-import {useToday} from '../../i18n/useToday';
+import {useSchoolCalendar} from '../../i18n/useSchoolCalendar';
 import type {DatePickerProps} from '../../platform/views';
 import {Button} from '../common/Button';
 import {BottomSheet} from '../sheets/BottomSheet';
@@ -39,16 +39,16 @@ export function DateFilterSheet({
   const {t} = useTranslation();
   const formatters = useFormatters();
   const [customRange, setCustomRange] = useState<DateRange | null>(null);
-  const today = useToday();
-  const presets = listDatePresets(today);
+  const calendar = useSchoolCalendar();
+  const presets = listDatePresets(calendar);
   const range = getFilterRange(filters);
   const hasDateFilter = Boolean(filters.from ?? filters.to);
-  const presetName = range && findPresetName(range, today);
+  const presetName = range && findPresetName(range, calendar);
   const selectedValue = hasDateFilter ? (presetName ?? 'custom') : undefined;
 
   function selectOption(value: string | undefined) {
     if (value === 'custom') {
-      const to = filters.to ?? today;
+      const to = filters.to ?? calendar.today;
       setCustomRange({from: filters.from ?? shiftPeriod('month', to, 0), to});
     } else {
       onSelect(presets.find(preset => preset.name === value)?.range);

@@ -10,7 +10,7 @@ import {
 } from '../../domain/transactionList/filterNames';
 import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
-import {useToday} from '../../i18n/useToday';
+import {useSchoolCalendar} from '../../i18n/useSchoolCalendar';
 import type {DatePickerProps} from '../../platform/views';
 import {spacing} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
@@ -40,7 +40,7 @@ export function FilterBar({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
-  const today = useToday();
+  const calendar = useSchoolCalendar();
   const [openSheet, setOpenSheet] = useState<SheetName | 'menu' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -50,7 +50,7 @@ export function FilterBar({
   }
 
   function formatRange(range: DateRange) {
-    const presetName = findPresetName(range, today);
+    const presetName = findPresetName(range, calendar);
     return presetName
       ? t(`dateRanges.presets.${presetName}`)
       : formatDateRange(range, formatters);

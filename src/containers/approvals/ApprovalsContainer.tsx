@@ -1,6 +1,7 @@
 import {useCallback, useState} from 'react';
 import {FailureSheet} from '../../components/sheets/AlertSheet';
 import {toAttachmentView} from '../../domain/attachments/attachments';
+import {useClosingReminder} from '../../hooks/closing/useClosingReminder';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {TabRouteProps} from '../../navigation/routes';
@@ -34,6 +35,7 @@ export function ApprovalsContainer({navigation}: TabRouteProps<'Approvals'>) {
   const rowContext = useRowContext();
   const closedThroughDate =
     useOfflineQuery('settings').data?.closed_through_date ?? null;
+  const closingReminder = useClosingReminder();
   const openTransaction = useOpenTransaction();
   const {
     selection,
@@ -65,6 +67,7 @@ export function ApprovalsContainer({navigation}: TabRouteProps<'Approvals'>) {
         {...queueProps}
         rowContext={rowContext}
         closedThroughDate={closedThroughDate}
+        closingReminder={closingReminder}
         selection={selection}
         onOpenTransaction={openTransaction}
         renderThumbnail={renderThumbnail}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PendingNotice} from '../../components/closing/PendingNotice';
 import {ReopenScopePicker} from '../../components/closing/ReopenScopePicker';
+import {UnresolvedNotice} from '../../components/closing/UnresolvedNotice';
 import {
   getDateAfterReopening,
   type ReopenScope,
@@ -14,13 +14,18 @@ import {ConfirmRequestSheet} from '../settings/ConfirmRequestSheet';
 
 interface CloseBooksSheetProps {
   preview: ClosingPreview;
+  unresolvedCount: number;
   onDismiss: () => void;
 }
 
-export function CloseBooksSheet({preview, onDismiss}: CloseBooksSheetProps) {
+export function CloseBooksSheet({
+  preview,
+  unresolvedCount,
+  onDismiss,
+}: CloseBooksSheetProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const {from, through, pending_count: pendingCount} = preview;
+  const {from, through} = preview;
   const setClosedThroughDate = useClosedThroughDateChange(
     from && shiftDate(from, -1),
   );
@@ -33,10 +38,8 @@ export function CloseBooksSheet({preview, onDismiss}: CloseBooksSheetProps) {
       message={t('closing.closeMessage')}
       confirmLabel={t('closing.title')}
       sendRequest={submissionId => setClosedThroughDate(through, submissionId)}
-      successMessage={t('closing.closed')}
-      successDetail={t('closing.closedDetail')}
       onDismiss={onDismiss}>
-      {pendingCount > 0 && <PendingNotice count={pendingCount} />}
+      {unresolvedCount > 0 && <UnresolvedNotice count={unresolvedCount} />}
     </ConfirmRequestSheet>
   );
 }

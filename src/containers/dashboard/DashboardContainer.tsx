@@ -1,5 +1,6 @@
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useClosingReminder} from '../../hooks/closing/useClosingReminder';
 import {useDashboard} from '../../hooks/dashboard/useDashboard';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
@@ -16,6 +17,7 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
   const query = useDashboard();
   const user = useCurrentUser();
   const settings = useOfflineQuery('settings');
+  const closingReminder = useClosingReminder();
   const rowContext = useRowContext();
   const openTransaction = useOpenTransaction();
 
@@ -42,6 +44,7 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
     <DashboardScreen
       query={query}
       schoolName={settings.data?.school_name}
+      closingReminder={closingReminder}
       rowContext={rowContext}
       tiles={
         <>

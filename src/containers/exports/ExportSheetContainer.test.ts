@@ -1,9 +1,17 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
-import {renderSignedInApp} from '../../../dev/testing/renderApp';
+import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
+import {createTestServer} from '../../../dev/testing/createTestServer';
+import {renderApp, signIn} from '../../../dev/testing/renderApp';
 
-async function exportFromReports(responseHeaders: Record<string, string>) {
-  const {platform} = await renderSignedInApp('staff');
+async function exportFromReports(
+  responseHeaders: Record<string, string>,
+  locale = 'en-US',
+) {
+  const server = createTestServer();
+  const platform = createTestPlatform(server);
+  renderApp({...platform, device: {...platform.device, locale}});
+  await signIn(server.staff);
   jest
     .spyOn(platform.fileStore, 'downloadFile')
     .mockResolvedValue({status: 200, headers: new Headers(responseHeaders)});
@@ -21,6 +29,19 @@ test('an export claims no success, because its share may have been cancelled', a
   await waitFor(() => expect(screen.queryByText('Format')).toBeNull());
   expect(platform.shareSheet.shareFile).toHaveBeenCalled();
   expect(showToast).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['en-US', 'comma'],
+  ['de-DE', 'semicolon'],
+  ['de-CH', 'comma'],
+])('a phone in %s requests the %s dialect of CSV', async (locale, dialect) => {
+  const platform = await exportFromReports({}, locale);
+
+  await waitFor(() => expect(screen.queryByText('Format')).toBeNull());
+  expect(
+    jest.mocked(platform.fileStore).downloadFile.mock.lastCall?.[0].url,
+  ).toContain(`csv_dialect=${dialect}`);
 });
 
 test.each([

@@ -10,7 +10,7 @@ import {useSyncStatus} from '../../hooks/outbox/useSyncStatus';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
-import {useToday} from '../../i18n/useToday';
+import {useSchoolCalendar} from '../../i18n/useSchoolCalendar';
 import type {ExportFormat} from '../../types/api.generated';
 import {useFilterOptions} from '../../hooks/transactionList/useFilterOptions';
 
@@ -27,7 +27,7 @@ export function ExportSheetContainer({
   onClose,
 }: ExportSheetContainerProps) {
   const {DatePicker} = usePlatform();
-  const today = useToday();
+  const calendar = useSchoolCalendar();
   const {role} = useCurrentUser();
   const {isOnline, unsentCount} = useSyncStatus();
   const filterOptions = useFilterOptions();
@@ -40,7 +40,7 @@ export function ExportSheetContainer({
   const filters = {...fixedFilters, ...range};
 
   async function shareExport() {
-    const baseName = getExportBaseName(filters, today);
+    const baseName = getExportBaseName(filters, role, calendar);
     const result = await exportTransactions(format, filters, baseName);
     if (result === 'cancelled') {
       return;

@@ -119,3 +119,17 @@ test('a new period is announced to screen readers', async () => {
     jest.mocked(AccessibilityInfo).announceForAccessibility,
   ).toHaveBeenLastCalledWith('December 2026');
 });
+
+test('the Year report covers the fiscal year', async () => {
+  const server = createTestServer();
+  server.state.settings.fiscal_year_start_month = 9;
+  for (const date of ['2026-08-31', '2026-09-01', '2027-01-02']) {
+    server.addTransaction(server.admin, {date, amount_minor: 1000});
+  }
+  await renderReports(server);
+
+  fireEvent.press(screen.getByText('Year'));
+
+  expect(await screen.findByLabelText(/^Expense \$20.00/)).toBeOnTheScreen();
+  expect(screen.getByTestId('report-period')).toHaveTextContent('2026–27');
+});

@@ -1,10 +1,11 @@
 import {useState} from 'react';
+import {FinishedMonthNotice} from '../../components/closing/FinishedMonthNotice';
 import {getPeriodRange} from '../../domain/periods';
 import type {PeriodSelection} from '../../domain/reports/periodSelection';
 import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useReport} from '../../hooks/reports/useReport';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
-import {useToday} from '../../i18n/useToday';
+import {useSchoolCalendar} from '../../i18n/useSchoolCalendar';
 import type {TabRouteProps} from '../../navigation/routes';
 import {ReportsScreen} from '../../screens/reports/ReportsScreen';
 import {ExportSheetContainer} from '../exports/ExportSheetContainer';
@@ -12,7 +13,7 @@ import {ExportSheetContainer} from '../exports/ExportSheetContainer';
 export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
   const {data: settings} = useOfflineQuery('settings');
   const rowContext = useRowContext();
-  const today = useToday();
+  const {today, fiscalYearStartMonth} = useSchoolCalendar();
   const [selection, setSelection] = useState<PeriodSelection>({
     period: 'month',
     date: today,
@@ -20,7 +21,11 @@ export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
   const [chosenCurrency, setChosenCurrency] = useState<string>();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
-  const range = getPeriodRange(selection.period, selection.date);
+  const range = getPeriodRange(
+    selection.period,
+    selection.date,
+    fiscalYearStartMonth,
+  );
   const query = useReport({
     period: selection.period,
     start: range.from,
@@ -33,6 +38,10 @@ export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
     selectedCurrency,
     ...(query.data?.other_currencies ?? []),
   ]);
+  const offersMonthEnd =
+    rowContext.viewerRole === 'admin' &&
+    selection.period === 'month' &&
+    range.to < today;
 
   function selectPeriod(newSelection: PeriodSelection) {
     setSelection(newSelection);
@@ -49,6 +58,19 @@ export function ReportsContainer({navigation}: TabRouteProps<'Reports'>) {
         closedThroughDate={settings?.closed_through_date ?? null}
         currencies={[...currencies].filter(code => code !== undefined).sort()}
         selectedCurrency={selectedCurrency}
+        monthEndNotice={
+          offersMonthEnd &&
+          settings && (
+            <FinishedMonthNotice
+              lastDay={range.to}
+              settings={settings}
+              onCloseBooks={() =>
+                navigation.navigate('CloseBooks', {through: range.to})
+              }
+              onExport={() => setIsExportOpen(true)}
+            />
+          )
+        }
         onSelectPeriod={selectPeriod}
         onSelectCurrency={setChosenCurrency}
         onOpenList={filters => navigation.navigate('Transactions', {filters})}

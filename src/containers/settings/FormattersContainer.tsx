@@ -6,9 +6,12 @@ import {createFormatters, FormattersContext} from '../../i18n/formatters';
 export function FormattersContainer({children}: {children: ReactNode}) {
   const {locale} = usePlatform().device;
   const today = useAppSelector(state => state.today);
+  const fiscalYearStartMonth = useAppSelector(
+    state => state.offlineCache.settings?.fiscal_year_start_month,
+  );
   const formatters = useMemo(
-    () => createFormatters(locale, today),
-    [locale, today],
+    () => createFormatters(locale, today, fiscalYearStartMonth),
+    [locale, today, fiscalYearStartMonth],
   );
   return <FormattersContext value={formatters}>{children}</FormattersContext>;
 }

@@ -11,6 +11,7 @@ import type {TransactionDetailView} from '../../domain/transactions/transactionV
 import {useDelayCause} from '../../hooks/outbox/useDelayCause';
 import {useDroppedChanges} from '../../hooks/outbox/useDroppedChanges';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useClosingReminder} from '../../hooks/closing/useClosingReminder';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -54,6 +55,7 @@ export function TransactionDetailContainer({
   const user = useCurrentUser();
   const rowContext = useRowContext();
   const {data: settings} = useOfflineQuery('settings');
+  const closingReminder = useClosingReminder();
   const isOnline = useIsOnline();
   const delayCause = useDelayCause(transaction.client_id);
   const droppedChanges = useDroppedChanges(transaction.client_id);
@@ -133,6 +135,7 @@ export function TransactionDetailContainer({
         closedThroughDate={closedThroughDate}
         isOnline={isOnline}
         delayCause={delayCause}
+        closingReminder={closingReminder}
         droppedChanges={
           <DroppedChangesContainer
             clientId={transaction.client_id}

@@ -1,6 +1,6 @@
 import type {ReportPeriod} from '../../types/api.generated';
 import {EARLIEST_DATE, getLatestTransactionDate} from '../dates';
-import {getPeriodRange, shiftPeriod} from '../periods';
+import {getPeriodRange, shiftPeriod, type SchoolCalendar} from '../periods';
 
 export interface PeriodSelection {
   period: ReportPeriod;
@@ -12,9 +12,13 @@ export interface PeriodSelection {
 export function changePeriodLength(
   selection: PeriodSelection,
   period: ReportPeriod,
-  today: string,
+  {today, fiscalYearStartMonth}: SchoolCalendar,
 ): PeriodSelection {
-  const {from, to} = getPeriodRange(selection.period, selection.date);
+  const {from, to} = getPeriodRange(
+    selection.period,
+    selection.date,
+    fiscalYearStartMonth,
+  );
   return {period, date: from <= today && today <= to ? today : selection.date};
 }
 
@@ -22,9 +26,10 @@ export function changePeriodLength(
 export function getAdjacentPeriod(
   {period, date}: PeriodSelection,
   offset: -1 | 1,
-  today: string,
+  {today, fiscalYearStartMonth}: SchoolCalendar,
 ): PeriodSelection | null {
-  const {from, to} = getPeriodRange(period, shiftPeriod(period, date, offset));
+  const from = shiftPeriod(period, date, offset, fiscalYearStartMonth);
+  const {to} = getPeriodRange(period, from, fiscalYearStartMonth);
   return to < EARLIEST_DATE || from > getLatestTransactionDate(today)
     ? null
     : {period, date: from};

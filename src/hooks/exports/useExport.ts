@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
+import {useFormatters} from '../../i18n/formatters';
 import type {ExportFormat} from '../../types/api.generated';
 import {exportTransactions} from '../../store/exports/exportTransactions';
 import {useAppDispatch} from '../useAppStore';
@@ -12,6 +13,7 @@ export interface ExportProgress {
 /** `progress` is null while no export is running. Unmounting cancels the download. */
 export function useExport() {
   const dispatch = useAppDispatch();
+  const {decimalSeparator} = useFormatters();
   const [progress, setProgress] = useState<ExportProgress | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -31,6 +33,8 @@ export function useExport() {
       return await dispatch(
         exportTransactions({
           format,
+          // A spreadsheet program in such a locale opens a comma-separated file as one column.
+          csvDialect: decimalSeparator === ',' ? 'semicolon' : 'comma',
           filters,
           fileBaseName,
           signal: controller.signal,

@@ -27,10 +27,11 @@ export function useSchoolForm(
     useRoute<AppRouteProps<SchoolFormRoute>['route']>();
   const {data: currencies} = useListCurrenciesQuery();
   const [updateSettings] = useUpdateSettingsMutation();
-  const {saveChanges} = useRecordEdit({
+  const {initialValues, saveChanges} = useRecordEdit({
     school_name: settings.school_name,
     currency: settings.currency,
     time_zone: settings.time_zone,
+    fiscal_year_start_month: settings.fiscal_year_start_month,
   });
   const {currency, timeZone} = {...defaults, ...params};
   const currencyDetails = currencies?.find(({code}) => code === currency);
@@ -61,7 +62,13 @@ export function useSchoolForm(
   function saveSchool(values: SchoolFormValues, submissionId: string) {
     // Saving the name completes the set-up, which therefore sends it even if it is unchanged.
     const requiredFields = settings.setup_completed ? {} : values;
-    return saveChanges({...values, currency, time_zone: timeZone}, changes =>
+    const newValues = {
+      ...initialValues,
+      ...values,
+      currency,
+      time_zone: timeZone,
+    };
+    return saveChanges(newValues, changes =>
       updateSettings({...requiredFields, ...changes, submissionId}).unwrap(),
     );
   }

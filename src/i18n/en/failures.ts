@@ -50,6 +50,7 @@ export const conflicts = {
     held_minor: '{{name}} has changed the amount to settle',
     remaining_minor: '{{name}} has changed this account’s balance',
     time_zone: '{{name}} has changed the time zone to {{value}}',
+    fiscal_year_start_month: '{{name}} has changed the financial year',
   },
 };
 

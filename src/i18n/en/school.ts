@@ -2,6 +2,7 @@ import type {CategoryColor, CategoryIcon} from '../../types/api.generated';
 
 export const school = {
   row: 'Name and currency',
+  rowHint: 'Time zone, financial year',
   title: 'School',
   offline: 'You can change the school’s details when you’re back online.',
   name: 'School name',
@@ -15,6 +16,9 @@ export const school = {
     'Nothing in {{previous}} is converted. New entries use {{next}}, and reports keep the two apart.',
   timeZone: 'Time zone',
   timeZoneHint: 'Decides when the school’s day and month end.',
+  fiscalYear: 'Financial year starts in',
+  fiscalYearHint: 'This year’s report covers {{from}} – {{to}}.',
+  calendarYear: 'The calendar year',
   saved: 'School settings saved',
 };
 

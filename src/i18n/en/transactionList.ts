@@ -54,6 +54,8 @@ export const dateRanges = {
     lastMonth: 'Last month',
     thisYear: 'This year',
     lastYear: 'Last year',
+    thisFiscalYear: 'This financial year',
+    lastFiscalYear: 'Last financial year',
   },
   custom: 'Custom range',
   customHint: 'Choose the first and last day',

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   ApprovalList,
   type ApprovalListProps,
@@ -8,16 +9,22 @@ import {
   type CreatorChipsProps,
 } from '../../components/approvals/bulk/CreatorChips';
 import {SelectionFooter} from '../../components/approvals/bulk/SelectionFooter';
+import {
+  ClosingReminderNotice,
+  type ClosingReminderNoticeProps,
+} from '../../components/closing/ClosingReminderNotice';
 import {Button} from '../../components/common/Button';
 import {Screen} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {MAX_SELECTION_SIZE} from '../../domain/approvals/selection';
+import {spacing} from '../../styles/metrics';
 import type {ReviewDecision} from '../../types/api.generated';
 
 interface ApprovalsScreenProps extends ApprovalListProps, CreatorChipsProps {
   /** The length of the whole queue. Undefined while it is unknown. */
   totalCount: number | undefined;
   isSelectingAll: boolean;
+  closingReminder: ClosingReminderNoticeProps | null;
   /** Enters selection mode with nothing selected. */
   onStartSelection: () => void;
   onEndSelection: () => void;
@@ -30,6 +37,7 @@ export function ApprovalsScreen({
   creators,
   creatorId,
   isSelectingAll,
+  closingReminder,
   onSelectCreator,
   onStartSelection,
   onEndSelection,
@@ -72,6 +80,11 @@ export function ApprovalsScreen({
           onSelectCreator={onSelectCreator}
         />
       )}
+      {!selection && closingReminder?.reason === 'reopened' && (
+        <View style={styles.reminder}>
+          <ClosingReminderNotice {...closingReminder} />
+        </View>
+      )}
       <ApprovalList key={creatorId} {...listProps} />
       {selection && !isUnavailable && (
         <SelectionFooter
@@ -92,3 +105,7 @@ export function ApprovalsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  reminder: {paddingHorizontal: spacing.screen, paddingTop: 16},
+});

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClosingHistory} from '../../components/closing/ClosingHistory';
+import {ClosingResult} from '../../components/closing/ClosingResult';
 import {ClosingStatusCard} from '../../components/closing/ClosingStatusCard';
 import {ClosingTotals} from '../../components/closing/ClosingTotals';
 import {Button} from '../../components/common/Button';
@@ -10,13 +11,16 @@ import {ListGroup} from '../../components/layout/ListGroup';
 import {ListRow} from '../../components/layout/ListRow';
 import {QueryPlaceholder} from '../../components/feedback/QueryPlaceholder';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
+import type {DateRange} from '../../domain/periods';
 import type {QueryState} from '../../hooks/useQueryState';
+import {formatDateRange} from '../../i18n/formatDateRange';
 import {useFormatters} from '../../i18n/formatters';
 import type {ClosingEvent, ClosingPreview} from '../../types/api.generated';
 
 interface NextClosingProps {
-  /** The proposed last closed date. Null if every finished month is closed. */
+  /** The proposed last closed date. Null if there is nothing to close, or after a closing. */
   closingDate: string | null;
+  hasJustClosed: boolean;
   previewQuery: QueryState<ClosingPreview>;
   onChooseDate: () => void;
 }
@@ -25,9 +29,12 @@ interface CloseBooksScreenProps extends NextClosingProps {
   historyQuery: QueryState<ClosingEvent[]>;
   closedThroughDate: string | null;
   hasClosableDates: boolean;
-  pendingSection: ReactNode;
+  /** The closed dates to export. Null if nothing is closed. */
+  exportRange: DateRange | null;
+  unresolvedSections: ReactNode;
   balancesSection: ReactNode;
   onCloseBooks: () => void;
+  onExport: (range: DateRange) => void;
   onReopen: () => void;
   onBack: () => void;
 }
@@ -36,15 +43,17 @@ export function CloseBooksScreen({
   historyQuery,
   closedThroughDate,
   hasClosableDates,
-  pendingSection,
+  exportRange,
+  unresolvedSections,
   balancesSection,
   onCloseBooks,
+  onExport,
   onReopen,
   onBack,
   ...nextClosing
 }: CloseBooksScreenProps) {
   const {t} = useTranslation();
-  const {formatShortDate} = useFormatters();
+  const formatters = useFormatters();
   const {closingDate, previewQuery, onChooseDate} = nextClosing;
   return (
     <QueryScreen
@@ -53,20 +62,32 @@ export function CloseBooksScreen({
       offlineMessage={t('closing.offline')}
       header={<ClosingStatusCard closedThroughDate={closedThroughDate} />}
       footer={
-        closingDate !== null && (
+        closingDate !== null ? (
           <Button
-            label={t('closing.close', {date: formatShortDate(closingDate)})}
+            label={t('closing.close', {
+              date: formatters.formatShortDate(closingDate),
+            })}
             icon="lock-outline"
             isDisabled={!previewQuery.data}
             onPress={onCloseBooks}
           />
+        ) : (
+          exportRange && (
+            <Button
+              label={t('closing.export', {
+                period: formatDateRange(exportRange, formatters),
+              })}
+              icon="export-variant"
+              onPress={() => onExport(exportRange)}
+            />
+          )
         )
       }
       onBack={onBack}>
       {events => (
         <>
           <NextClosing {...nextClosing} />
-          {pendingSection}
+          {unresolvedSections}
           {balancesSection}
           {closedThroughDate !== null && (
             <ListGroup>
@@ -95,11 +116,15 @@ export function CloseBooksScreen({
 
 function NextClosing({
   closingDate,
+  hasJustClosed,
   previewQuery,
   onChooseDate,
 }: NextClosingProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
+  if (hasJustClosed) {
+    return <ClosingResult />;
+  }
   if (closingDate === null) {
     return (
       <Notice

@@ -1,6 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {
+  ClosingReminderNotice,
+  type ClosingReminderNoticeProps,
+} from '../../components/closing/ClosingReminderNotice';
 import {DashboardHeader} from '../../components/dashboard/DashboardHeader';
 import {
   DashboardLists,
@@ -17,6 +21,7 @@ import type {QueryState} from '../../hooks/useQueryState';
 interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
   query: QueryState<DashboardView>;
   schoolName: string | undefined;
+  closingReminder: ClosingReminderNoticeProps | null;
   /** The `DashboardTile`s of the features that the school has set up. */
   tiles?: ReactNode;
   dueNotice: ReactNode;
@@ -29,6 +34,7 @@ interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
 export function DashboardScreen({
   query,
   schoolName,
+  closingReminder,
   tiles,
   dueNotice,
   outboxNotices,
@@ -54,6 +60,7 @@ export function DashboardScreen({
         }>
         <DashboardTileRow>{tiles}</DashboardTileRow>
         {dueNotice}
+        {closingReminder && <ClosingReminderNotice {...closingReminder} />}
         {outboxNotices}
         {dashboard && dashboard.rejected_count > 0 && (
           <Notice

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ExportButton} from '../../components/exports/ExportButton';
@@ -32,6 +33,7 @@ interface ReportsScreenProps extends PeriodPickerProps {
   rowContext: RowContext;
   currencies: string[];
   selectedCurrency: string | undefined;
+  monthEndNotice: ReactNode;
   onSelectCurrency: (currency: string) => void;
   onOpenList: (filters: TransactionFilters) => void;
   onExport: () => void;
@@ -42,6 +44,7 @@ export function ReportsScreen({
   rowContext,
   currencies,
   selectedCurrency,
+  monthEndNotice,
   onSelectCurrency,
   onOpenList,
   onExport,
@@ -71,6 +74,7 @@ export function ReportsScreen({
           {isLoading && <ReportTotalsSkeleton />}
           {report && <ReportTotals report={report} />}
         </View>
+        {(report || isLoading) && monthEndNotice}
         {currencies.length > 1 && (
           <View style={styles.currencies}>
             <ChipRow role="radiogroup" aria-label={t('reports.currency')}>

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {FiscalYearField} from '../../components/school/FiscalYearField';
 import {
   SchoolFields,
   type SchoolFormValues,
@@ -26,7 +27,12 @@ export function SchoolScreen({
   ...formProps
 }: SchoolScreenProps) {
   const {t} = useTranslation();
-  const form = useForm({defaultValues: {school_name: settings.school_name}});
+  const form = useForm<SchoolFormValues>({
+    defaultValues: {
+      school_name: settings.school_name,
+      fiscal_year_start_month: settings.fiscal_year_start_month,
+    },
+  });
   return (
     <GuardedFormScreen
       {...formProps}
@@ -44,6 +50,7 @@ export function SchoolScreen({
         currencyWarnings={currencyWarnings}
         savedCurrency={settings.currency}
       />
+      <FiscalYearField control={form.control} />
     </GuardedFormScreen>
   );
 }

@@ -33,7 +33,9 @@ export function SchoolSetupScreen({
   ...pickerFields
 }: SchoolSetupScreenProps) {
   const {t} = useTranslation();
-  const {control, handleSubmit} = useForm({defaultValues: {school_name: ''}});
+  const {control, handleSubmit} = useForm<SchoolFormValues>({
+    defaultValues: {school_name: ''},
+  });
   return (
     <Screen statusBarColor="background">
       <ScrollContent>

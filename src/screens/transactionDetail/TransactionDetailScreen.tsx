@@ -1,5 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {
+  ClosingReminderNotice,
+  type ClosingReminderNoticeProps,
+} from '../../components/closing/ClosingReminderNotice';
 import {IconButton} from '../../components/common/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
@@ -39,6 +43,7 @@ interface TransactionDetailScreenProps {
   closedThroughDate: string | null;
   isOnline: boolean;
   delayCause: DelayCause | null;
+  closingReminder: ClosingReminderNoticeProps | null;
   droppedChanges: ReactNode;
   allocationList: ReactNode;
   shareReceiptButton: ReactNode;
@@ -57,6 +62,7 @@ export function TransactionDetailScreen({
   closedThroughDate,
   isOnline,
   delayCause,
+  closingReminder,
   droppedChanges,
   allocationList,
   shareReceiptButton,
@@ -76,6 +82,11 @@ export function TransactionDetailScreen({
   const isDescriptionLong =
     (description?.length ?? 0) > MAX_HEADER_DESCRIPTION_LENGTH;
   const isPeriodClosed = isInClosedPeriod(transaction.date, closedThroughDate);
+  const offersClosing =
+    closingReminder?.reason === 'reopened' &&
+    transaction.status === 'approved' &&
+    !isPeriodClosed &&
+    transaction.date <= closingReminder.through;
   const withdrawLink = {
     label: t('transactionDetail.actions.withdraw'),
     onPress: () => onAction('withdraw'),
@@ -115,6 +126,7 @@ export function TransactionDetailScreen({
           />
         }>
         {droppedChanges}
+        {offersClosing && <ClosingReminderNotice {...closingReminder} />}
         <DetailNotices
           transaction={transaction}
           closedThroughDate={closedThroughDate}

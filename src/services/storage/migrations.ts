@@ -71,8 +71,16 @@ function addBalanceFields<Cache>(cache: Cache) {
   return addDefaults(cache, ['school_name'], {balances_start_date: null});
 }
 
+function addFiscalYearFields<Cache>(cache: Cache) {
+  return addDefaults(cache, ['school_name'], {
+    fiscal_year_start_month: 1,
+    max_closed_through_date: null,
+  });
+}
+
 /** Keyed by the version that each migration produces, starting at 2. */
 export const CACHE_MIGRATIONS: MigrationManifest = {
   2: addStudentFields,
   3: addBalanceFields,
+  4: addFiscalYearFields,
 };

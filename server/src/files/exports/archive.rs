@@ -12,7 +12,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::files::media::verification::verify_receipt;
 use crate::files::storage::MediaStorage;
 
-/// Bounds the archive's directory, which stays in memory until the end.
+/// Bounds the archive's directory, which stays in memory, and is under a sheet's limit of 65,530 links.
 const MAX_RECEIPT_COUNT: usize = 50_000;
 
 /// Returns the receipts that were omitted because their files are missing.
@@ -22,20 +22,22 @@ pub fn write_archive(
     mut workbook: WorkbookWriter,
     batches: impl Iterator<Item = ExportBatch>,
 ) -> ApiResult<Vec<Receipt>> {
-    let mut receipts = Vec::new();
-    for batch in batches {
-        workbook.add_transactions(&batch.transactions)?;
-        receipts.extend(batch.receipts);
-        if receipts.len() > MAX_RECEIPT_COUNT {
+    let (mut receipts, mut missing_receipts) = (Vec::new(), Vec::new());
+    for mut batch in batches {
+        if receipts.len() + missing_receipts.len() + batch.receipts.len() > MAX_RECEIPT_COUNT {
             let message = format!(
                 "an archive holds at most {MAX_RECEIPT_COUNT} receipts; narrow `from` and `to`"
             );
             return Err(ApiError::invalid_value("format", message));
         }
+        let (intact, missing) =
+            partition_receipts(storage, batch.receipts).map_err(ApiError::StorageUnavailable)?;
+        batch.receipts = intact;
+        workbook.add_batch(&batch)?;
+        receipts.extend(batch.receipts);
+        missing_receipts.extend(missing);
     }
-
-    let (receipts, missing_receipts) =
-        partition_receipts(storage, receipts).map_err(ApiError::StorageUnavailable)?;
+    missing_receipts.sort_by_key(|receipt| receipt.transaction_number);
 
     let mut archive = ZipWriter::new(BufWriter::new(output));
     start_entry(&mut archive, "entries.xlsx").map_err(ApiError::StorageUnavailable)?;

@@ -3,7 +3,7 @@ use std::io::{self, Write};
 
 use csv::{Terminator, WriterBuilder};
 
-use super::models::{ExportBatch, ReferenceData};
+use super::models::{CsvDialect, ExportBatch, ReferenceData};
 use super::table::{COLUMNS, Cell, build_row};
 
 /// Without this mark, Excel reads the file in the system's legacy encoding.
@@ -13,22 +13,29 @@ pub const FORMULA_PREFIXES: [char; 10] = ['=', '+', '-', '@', '\t', '\r', '＝',
 
 pub fn write_csv(
     mut output: impl Write,
+    dialect: CsvDialect,
     references: &ReferenceData,
     batches: impl Iterator<Item = ExportBatch>,
 ) -> io::Result<()> {
+    let (delimiter, decimal_separator) = match dialect {
+        CsvDialect::Comma => (b',', "."),
+        CsvDialect::Semicolon => (b';', ","),
+    };
     output.write_all(BYTE_ORDER_MARK.as_bytes())?;
     let mut writer = WriterBuilder::new()
+        .delimiter(delimiter)
         .terminator(Terminator::CRLF)
         .from_writer(output);
-    writer.write_record(COLUMNS.map(|(title, _)| title))?;
+    writer.write_record(COLUMNS.map(|column| column.title))?;
     for transaction in batches.flat_map(|batch| batch.transactions) {
-        let fields = build_row(&transaction, references).map(format_cell);
+        let fields =
+            build_row(&transaction, references).map(|cell| format_cell(cell, decimal_separator));
         writer.write_record(fields.iter().map(|field| field.as_bytes()))?;
     }
     writer.flush()
 }
 
-fn format_cell(cell: Cell<'_>) -> Cow<'_, str> {
+fn format_cell<'a>(cell: Cell<'a>, decimal_separator: &str) -> Cow<'a, str> {
     match cell {
         Cell::Text(text) if text.starts_with(FORMULA_PREFIXES) => format!("'{text}").into(),
         Cell::Text(text) => text,
@@ -36,7 +43,8 @@ fn format_cell(cell: Cell<'_>) -> Cow<'_, str> {
         Cell::Date(date) => date.to_string().into(),
         Cell::Amount(amount) => {
             let precision = usize::from(amount.exponent.unsigned_abs());
-            format!("{:.precision$}", amount.to_major_units()).into()
+            let text = format!("{:.precision$}", amount.to_major_units());
+            text.replace('.', decimal_separator).into()
         }
     }
 }

@@ -3,10 +3,11 @@
 use std::collections::BTreeSet;
 
 use axum::http::HeaderName;
-use rust_xlsxwriter::{Color, Format, FormatAlign, Worksheet, XlsxError};
+use rust_xlsxwriter::{Color, Workbook, Worksheet, XlsxError};
 
 use super::models::Receipt;
-use super::workbook_formats::write_table_header;
+use super::table::{Cell, Column};
+use super::table_sheet::TableSheet;
 
 pub const MISSING_RECEIPT_NUMBERS_HEADER: HeaderName =
     HeaderName::from_static("missing-receipt-transaction-numbers");
@@ -14,20 +15,24 @@ pub const MISSING_RECEIPT_COUNT_HEADER: HeaderName =
     HeaderName::from_static("missing-receipt-transaction-count");
 /// Reverse proxies limit the size of a response's headers.
 const MAX_LISTED_NUMBERS: usize = 10;
-const COLUMNS: [(&str, u8); 2] = [("Number", 11), ("File missing from the server", 36)];
+const COLUMNS: [Column; 2] = [
+    Column::left("Number", 11),
+    Column::left("File missing from the server", 36),
+];
 
-pub fn build_sheet(missing_receipts: &[Receipt]) -> Result<Worksheet, XlsxError> {
-    let mut sheet = Worksheet::new();
-    sheet
-        .set_name("Missing receipts")?
-        .set_tab_color(Color::Red);
-    write_table_header(&mut sheet, &COLUMNS)?;
-    let number_format = Format::new().set_align(FormatAlign::Left);
-    for (row, receipt) in (1..).zip(missing_receipts) {
-        sheet
-            .write_number_with_format(row, 0, receipt.transaction_number, &number_format)?
-            .write_string(row, 1, receipt.get_archive_path())?;
+pub fn build_sheet(
+    workbook: &mut Workbook,
+    missing_receipts: &[Receipt],
+) -> Result<Worksheet, XlsxError> {
+    let mut table = TableSheet::new(workbook, "Missing receipts", &COLUMNS)?;
+    for receipt in missing_receipts {
+        table.add_row([
+            Cell::Integer(receipt.transaction_number),
+            Cell::from_text(receipt.get_archive_path()),
+        ])?;
     }
+    let mut sheet = table.into_worksheet();
+    sheet.set_tab_color(Color::Red);
     Ok(sheet)
 }
 

@@ -1,12 +1,18 @@
 mod archive;
+mod audit;
 pub mod csv_file;
+mod entries_sheet;
+mod heading;
 pub mod missing_receipts;
 mod models;
 mod queries;
 mod reader;
 pub mod routes;
+mod row_height;
 pub mod students;
 mod summary_sheet;
+mod summary_table;
 mod table;
+mod table_sheet;
 mod workbook;
 mod workbook_formats;

@@ -10,8 +10,10 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use super::archive::write_archive;
 use super::csv_file::write_csv;
 use super::missing_receipts;
-use super::models::{ExportBatch, ExportFile, ExportFormat, ExportParameters, ReferenceData};
-use super::reader::SnapshotReader;
+use super::models::{
+    CsvDialect, ExportBatch, ExportFile, ExportFormat, ExportParameters, ExportRequest,
+};
+use super::reader::{ExportContext, SnapshotReader};
 use super::workbook::WorkbookWriter;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::Query;
@@ -27,7 +29,7 @@ static EXPORT_PERMITS: Semaphore = Semaphore::const_new(2);
 
 /// utoipa does not collect the schemas of query parameters.
 #[derive(OpenApi)]
-#[openapi(components(schemas(ExportFormat)))]
+#[openapi(components(schemas(ExportFormat, CsvDialect)))]
 struct ExportSchemas;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -57,14 +59,22 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 async fn export_transactions(
     State(state): State<AppState>,
     user: CurrentUser,
-    Query(ExportParameters { format }): Query<ExportParameters>,
+    Query(options): Query<ExportParameters>,
     Query(mut parameters): Query<FilterParameters>,
 ) -> ApiResult<Response> {
     parameters.status.get_or_insert(TransactionStatus::Approved);
-    let filter = TransactionFilter::parse(&state.pool, &user, parameters).await?;
+    let request = ExportRequest {
+        user,
+        options,
+        filter: TransactionFilter::parse(&state.pool, &user, parameters.clone()).await?,
+        filter_parameters: parameters,
+        now: state.clock.now(),
+    };
     // The file is complete before the response starts, so a failure cannot truncate the export.
-    let export = create_export_file(&state, &filter, format).await?;
-    let file_name = format!("entries.{}", format.get_file_extension());
+    let export = create_export_file(&state, &request).await?;
+    let format = options.format;
+    let suffix = if export.is_filtered { "-filtered" } else { "" };
+    let file_name = format!("entries{suffix}.{}", format.get_file_extension());
     let response =
         build_download_response(export.file.into(), format.get_mime(), &file_name).await?;
     let headers = missing_receipts::build_headers(&export.missing_receipts);
@@ -72,30 +82,29 @@ async fn export_transactions(
 }
 
 /// Reads the next batch from the database while a blocking thread writes the previous one.
-async fn create_export_file(
-    state: &AppState,
-    filter: &TransactionFilter,
-    format: ExportFormat,
-) -> ApiResult<ExportFile> {
+async fn create_export_file(state: &AppState, request: &ExportRequest) -> ApiResult<ExportFile> {
     let permit = EXPORT_PERMITS.acquire().await.map_err(ApiError::internal)?;
     let storage = MediaStorage::new(&state.config.media_directory);
     let mut reader = SnapshotReader::begin(&state.pool).await?;
-    let references = reader.load_reference_data().await?;
+    let context = reader.load_context(request).await?;
+    let (options, has_audit_sheets) = (request.options, context.audit.is_some());
 
     let (sender, mut receiver) = mpsc::channel(1);
     let writer = tokio::task::spawn_blocking(move || {
         let _permit = permit;
         let batches = iter::from_fn(|| receiver.blocking_recv());
-        write_export_file(format, &storage, &references, batches)
+        write_export_file(options, &storage, &context, batches)
     });
-    reader.send_batches(filter, format, sender).await?;
+    reader
+        .send_batches(request, has_audit_sheets, sender)
+        .await?;
     writer.await.map_err(ApiError::internal)?
 }
 
 fn write_export_file(
-    format: ExportFormat,
+    options: ExportParameters,
     storage: &MediaStorage,
-    references: &ReferenceData,
+    context: &ExportContext,
     batches: impl Iterator<Item = ExportBatch>,
 ) -> ApiResult<ExportFile> {
     let directory = storage
@@ -103,25 +112,25 @@ fn write_export_file(
         .map_err(ApiError::StorageUnavailable)?;
     let mut file = tempfile::tempfile_in(directory).map_err(ApiError::StorageUnavailable)?;
     let mut missing_receipts = Vec::new();
-    match format {
-        ExportFormat::Csv => {
-            write_csv(&file, references, batches).map_err(ApiError::StorageUnavailable)?
-        }
+    match options.format {
+        ExportFormat::Csv => write_csv(&file, options.csv_dialect, &context.references, batches)
+            .map_err(ApiError::StorageUnavailable)?,
         ExportFormat::Xlsx => {
-            let mut workbook = WorkbookWriter::new(references, directory)?;
+            let mut workbook = WorkbookWriter::new(context, options.format, directory)?;
             for batch in batches {
-                workbook.add_transactions(&batch.transactions)?;
+                workbook.add_batch(&batch)?;
             }
             workbook.write_to(&file, &[])?;
         }
         ExportFormat::Zip => {
-            let workbook = WorkbookWriter::new(references, directory)?;
+            let workbook = WorkbookWriter::new(context, options.format, directory)?;
             missing_receipts = write_archive(&file, storage, workbook, batches)?;
         }
     }
     file.rewind().map_err(ApiError::StorageUnavailable)?;
     Ok(ExportFile {
         file,
+        is_filtered: context.heading.is_filtered(),
         missing_receipts,
     })
 }

@@ -3,12 +3,15 @@
 use axum::extract::State;
 use axum::http::header;
 use axum::response::{IntoResponse, Response};
-use rust_xlsxwriter::{Format, Workbook, Worksheet, XlsxError};
+use chrono::NaiveDate;
+use rust_xlsxwriter::{Workbook, Worksheet, XlsxError};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
+use super::heading::format_date;
 use super::models::ExportFormat;
-use super::table::Amount;
-use super::workbook_formats::{get_amount_pattern, write_table_header};
+use super::table::{Cell, Column};
+use super::table_sheet::TableSheet;
+use super::workbook_formats::set_print_layout;
 use crate::error::{ApiError, ApiResult};
 use crate::identity::AdminUser;
 use crate::ledger::settings::models::Settings;
@@ -18,16 +21,16 @@ use crate::ledger::students::models::Student;
 use crate::ledger::students::queries::list_students;
 use crate::state::AppState;
 
-const COLUMNS: [(&str, u8); 9] = [
-    ("Name", 28),
-    ("Subject", 20),
-    ("Teacher", 22),
-    ("Amount owed", 17),
-    ("Waiting for approval", 23),
-    ("To collect", 14),
-    ("Currency", 12),
-    ("Status", 11),
-    ("Note", 44),
+const COLUMNS: [Column; 9] = [
+    Column::left("Name", 28),
+    Column::left("Subject", 20),
+    Column::left("Teacher", 22),
+    Column::right("Amount owed", 17),
+    Column::right("Waiting for approval", 23),
+    Column::right("To collect", 14),
+    Column::left("Currency", 12),
+    Column::left("Status", 11),
+    Column::left("Note", 44),
 ];
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -53,9 +56,10 @@ async fn export_students(
     let mut connection = state.pool.acquire().await?;
     let settings = load_settings(&mut *connection).await?;
     let students = list_students(&mut connection, &admin, None, state.clock.now()).await?;
+    let today = settings.get_today(state.clock.now());
     let writer = tokio::task::spawn_blocking(move || {
         let mut workbook = Workbook::new();
-        workbook.push_worksheet(build_sheet(&students, &settings)?);
+        workbook.push_worksheet(build_sheet(&students, &settings, today)?);
         workbook.save_to_buffer()
     });
     let content = writer.await.map_err(ApiError::internal)??;
@@ -69,37 +73,36 @@ async fn export_students(
     Ok((headers, content).into_response())
 }
 
-fn build_sheet(students: &[Student], settings: &Settings) -> Result<Worksheet, XlsxError> {
+fn build_sheet(
+    students: &[Student],
+    settings: &Settings,
+    today: NaiveDate,
+) -> Result<Worksheet, XlsxError> {
     let exponent = settings.currency_exponent;
-    let amount_format = Format::new().set_num_format(get_amount_pattern(exponent));
-    let mut sheet = Worksheet::new();
-    write_table_header(sheet.set_name("Students")?, &COLUMNS)?;
-    for (row, student) in (1..).zip(students) {
+    let mut table = TableSheet::from_worksheet(Worksheet::new(), "Students", &COLUMNS)?;
+    for student in students {
         let balance_minor = student.balance_minor.unwrap_or_default();
         let pending_minor = student.pending_minor.unwrap_or_default();
         let to_collect_minor = (balance_minor - pending_minor).max(0);
-        let amounts = [balance_minor, pending_minor, to_collect_minor].map(|minor_units| {
-            Amount {
-                minor_units,
-                exponent,
-            }
-            .to_major_units()
-        });
         let status = if student.archived {
             "Archived"
         } else {
             "Active"
         };
-        sheet
-            .write_string(row, 0, &student.name)?
-            .write_string(row, 1, join_distinct(student, |item| &item.subject))?
-            .write_string(row, 2, join_distinct(student, |item| &item.teacher_name))?
-            .write_row_with_format(row, 3, amounts, &amount_format)?
-            .write_string(row, 6, &settings.currency)?
-            .write_string(row, 7, status)?
-            .write_string(row, 8, student.note.as_deref().unwrap_or_default())?;
+        table.add_row([
+            Cell::from_text(&student.name),
+            Cell::from_text(join_distinct(student, |item| &item.subject)),
+            Cell::from_text(join_distinct(student, |item| &item.teacher_name)),
+            Cell::from_amount(balance_minor, exponent),
+            Cell::from_amount(pending_minor, exponent),
+            Cell::from_amount(to_collect_minor, exponent),
+            Cell::from_text(&settings.currency),
+            Cell::from_text(status),
+            Cell::from_text(student.note.as_deref().unwrap_or_default()),
+        ])?;
     }
-    sheet.autofilter(0, 0, students.len() as u32, COLUMNS.len() as u16 - 1)?;
+    let mut sheet = table.into_filterable_worksheet()?;
+    set_print_layout(&mut sheet, &settings.school_name, &format_date(today));
     Ok(sheet)
 }
 

@@ -1,73 +1,60 @@
-//! The approved amounts among the exported rows, by category and month, in one table per currency.
+//! What the export covers, one table of approved amounts per currency, and where each number is.
 
-use std::collections::{BTreeMap, BTreeSet, HashMap};
+use std::collections::BTreeMap;
 
-use chrono::{Datelike, NaiveDate};
-use rust_xlsxwriter::{ColNum, Format, FormatAlign, FormatBorder, RowNum, Worksheet, XlsxError};
-use uuid::Uuid;
+use rust_xlsxwriter::{Format, FormatAlign, RowNum, Worksheet, XlsxError};
 
+use super::audit::sheets::NumberCounts;
+use super::heading::ExportHeading;
 use super::models::ReferenceData;
-use super::table::{Amount, get_type_label};
-use super::workbook_formats::{
-    HEADER_ROW_HEIGHT, SECTION_COLOR, build_header_format, get_amount_pattern, set_print_layout,
-};
-use crate::ledger::transactions::models::{Transaction, TransactionStatus, TransactionType};
+use super::summary_table::{CurrencySums, HEADER_ROW_HEIGHT, TableWriter};
+use super::workbook_formats::{build_header_format, build_note_format, build_total_format};
+use crate::ledger::transactions::models::{Transaction, TransactionStatus};
 
-const FIRST_TABLE_ROW: RowNum = 3;
 const LABEL_COLUMN_WIDTH: u8 = 40;
-const AMOUNT_COLUMN_WIDTH: u8 = 16;
+const MAX_PORTRAIT_MONTH_COUNT: usize = 4;
 
 #[derive(Default)]
 pub struct Summary {
-    /// Keyed by currency code and exponent.
+    /// Keyed by currency code and exponent. A currency without approved transactions has no months.
     currencies: BTreeMap<(String, i16), CurrencySums>,
-}
-
-#[derive(Default)]
-struct CurrencySums {
-    /// The first day of each month that has a transaction.
-    months: BTreeSet<NaiveDate>,
-    by_category_and_month: HashMap<Uuid, HashMap<NaiveDate, i64>>,
+    /// The lowest and the highest transaction number.
+    number_bounds: Option<(i32, i32)>,
 }
 
 impl Summary {
     pub fn add_transaction(&mut self, transaction: &Transaction) {
-        if transaction.status != TransactionStatus::Approved {
-            return;
-        }
-        let month = transaction
-            .values
-            .date
-            .with_day(1)
-            .expect("every month has a day 1");
+        let number = transaction.number;
+        let (lowest, highest) = self.number_bounds.unwrap_or((number, number));
+        self.number_bounds = Some((lowest.min(number), highest.max(number)));
+
         let currency = (transaction.currency.clone(), transaction.currency_exponent);
         let sums = self.currencies.entry(currency).or_default();
-        sums.months.insert(month);
-        let sums_by_month = sums
-            .by_category_and_month
-            .entry(transaction.values.category_id)
-            .or_default();
-        *sums_by_month.entry(month).or_default() += transaction.values.amount_minor;
+        if transaction.status == TransactionStatus::Approved {
+            sums.add_values(&transaction.values);
+        }
     }
 
-    pub fn build_sheet(&self, references: &ReferenceData) -> Result<Worksheet, XlsxError> {
-        let title_format = Format::new().set_bold().set_font_size(14);
-        let subtitle = if self.currencies.is_empty() {
-            "This export has no approved entries"
-        } else {
-            "Approved entries in this export, by category and month"
-        };
+    pub fn build_sheet(
+        &self,
+        heading: &ExportHeading,
+        references: &ReferenceData,
+        number_counts: Option<NumberCounts>,
+    ) -> Result<Worksheet, XlsxError> {
+        let title_format = Format::new().set_bold().set_font_size(16);
         let mut sheet = Worksheet::new();
-        set_print_layout(&mut sheet);
         sheet
             .set_name("Summary")?
+            .set_screen_gridlines(false)
             .set_freeze_panes(0, 1)?
             .set_column_width(0, LABEL_COLUMN_WIDTH)?
-            .write_string_with_format(0, 0, &references.school_name, &title_format)?
-            .write_string(1, 0, subtitle)?;
+            .write_string_with_format(0, 0, &references.settings.school_name, &title_format)?;
+        let mut row = self.write_heading(&mut sheet, heading)? + 1;
 
-        let mut row = FIRST_TABLE_ROW;
-        for ((currency, exponent), sums) in &self.currencies {
+        for ((currency, exponent), sums) in self.iterate_approved_sums() {
+            if sums.get_month_count() > MAX_PORTRAIT_MONTH_COUNT {
+                sheet.set_landscape();
+            }
             let mut table = TableWriter {
                 sheet: &mut sheet,
                 row,
@@ -78,118 +65,77 @@ impl Summary {
             table.write_table(currency)?;
             row = table.row + 1;
         }
+        if let Some((bounds, counts)) = self.number_bounds.zip(number_counts) {
+            write_number_counts(&mut sheet, row, bounds, counts)?;
+        }
         Ok(sheet)
     }
-}
 
-/// Writes one currency's table downward from `row`.
-struct TableWriter<'a> {
-    sheet: &'a mut Worksheet,
-    row: RowNum,
-    exponent: i16,
-    sums: &'a CurrencySums,
-    references: &'a ReferenceData,
-}
-
-impl TableWriter<'_> {
-    fn write_table(&mut self, currency: &str) -> Result<(), XlsxError> {
-        self.write_header(currency)?;
-        let income = self.write_section(TransactionType::Income, "Total income")?;
-        let expense = self.write_section(TransactionType::Expense, "Total expense")?;
-        let net: Vec<i64> = income
+    fn iterate_approved_sums(&self) -> impl Iterator<Item = (&(String, i16), &CurrencySums)> {
+        self.currencies
             .iter()
-            .zip(expense)
-            .map(|(income, expense)| income - expense)
-            .collect();
-        let net_format = Format::new().set_bold().set_background_color(SECTION_COLOR);
-        self.write_amounts("Net", &net, &net_format)
+            .filter(|(_, sums)| sums.get_month_count() > 0)
     }
 
-    fn write_header(&mut self, currency: &str) -> Result<(), XlsxError> {
-        let month_format = build_header_format()
-            .set_align(FormatAlign::Right)
-            .set_num_format("mmm yyyy");
-        let total_column = self.sums.months.len() as ColNum + 1;
-        self.sheet
-            .set_row_height(self.row, HEADER_ROW_HEIGHT)?
-            .set_column_range_width(1, total_column, AMOUNT_COLUMN_WIDTH)?
-            .write_string_with_format(self.row, 0, currency, &build_header_format())?
-            .write_row_with_format(self.row, 1, &self.sums.months, &month_format)?
-            .write_string_with_format(self.row, total_column, "Total", &month_format)?;
-        self.row += 1;
-        Ok(())
-    }
-
-    /// Writes the categories of one type and returns their total for each month.
-    fn write_section(
-        &mut self,
-        transaction_type: TransactionType,
-        total_label: &str,
-    ) -> Result<Vec<i64>, XlsxError> {
-        let bold = Format::new().set_bold();
-        self.sheet.write_string_with_format(
-            self.row,
-            0,
-            get_type_label(transaction_type),
-            &bold,
-        )?;
-        self.row += 1;
-
-        let mut categories: Vec<_> = self
-            .sums
-            .by_category_and_month
-            .iter()
-            .map(|(id, sums_by_month)| (&self.references.categories[id], sums_by_month))
-            .filter(|(category, _)| category.r#type == transaction_type)
+    /// Returns the first unused row.
+    fn write_heading(
+        &self,
+        sheet: &mut Worksheet,
+        heading: &ExportHeading,
+    ) -> Result<RowNum, XlsxError> {
+        let mut filters: Vec<&str> = heading.filters.iter().map(String::as_str).collect();
+        if filters.is_empty() {
+            filters.push("None");
+        }
+        let mut codes: Vec<&str> = self
+            .currencies
+            .keys()
+            .map(|(code, _)| code.as_str())
             .collect();
-        categories.sort_by_key(|(category, _)| (category.sort, category.id));
+        if codes.is_empty() {
+            codes.push(&heading.default_currency);
+        }
+        let currencies = codes.join(", ");
+        let totals = match self.iterate_approved_sums().next() {
+            Some(_) => "Approved entries, by category and month",
+            None => "This export has no approved entries",
+        };
 
-        let mut totals = vec![0; self.sums.months.len()];
-        for (category, sums_by_month) in categories {
-            let amounts: Vec<i64> = self
-                .sums
-                .months
-                .iter()
-                .map(|month| sums_by_month.get(month).copied().unwrap_or(0))
-                .collect();
-            self.write_amounts(&category.name, &amounts, &Format::new())?;
-            for (total, amount) in totals.iter_mut().zip(amounts) {
-                *total += amount;
+        let mut row = 1;
+        for (label, lines) in [
+            ("Dates", vec![heading.dates.as_str()]),
+            ("Filters", filters),
+            ("Currency", vec![&currencies]),
+            ("Totals", vec![totals]),
+            ("Exported", vec![&heading.origin]),
+        ] {
+            sheet.write_string_with_format(row, 0, label, &build_note_format())?;
+            for line in lines {
+                sheet.write_string(row, 1, line)?;
+                row += 1;
             }
         }
-        self.write_amounts(
-            total_label,
-            &totals,
-            &bold.set_border_top(FormatBorder::Thin),
-        )?;
-        self.row += 1;
-        Ok(totals)
+        Ok(row)
     }
+}
 
-    /// Writes a row of `label`, one amount for each month, and their sum.
-    fn write_amounts(
-        &mut self,
-        label: &str,
-        amounts: &[i64],
-        format: &Format,
-    ) -> Result<(), XlsxError> {
-        let exponent = self.exponent;
-        let amount_format = format.clone().set_num_format(get_amount_pattern(exponent));
-        let values = amounts
-            .iter()
-            .copied()
-            .chain([amounts.iter().sum()])
-            .map(|minor_units| {
-                Amount {
-                    minor_units,
-                    exponent,
-                }
-                .to_major_units()
-            });
-        self.sheet
-            .write_string_with_format(self.row, 0, label, format)?
-            .write_row_with_format(self.row, 1, values, &amount_format)?;
-        self.row += 1;
-        Ok(())
-    }
+fn write_number_counts(
+    sheet: &mut Worksheet,
+    header_row: RowNum,
+    (lowest, highest): (i32, i32),
+    counts: NumberCounts,
+) -> Result<(), XlsxError> {
+    let title = format!("Entry numbers {lowest} to {highest}, by sheet");
+    let count_header_format = build_header_format().set_align(FormatAlign::Right);
+    let total_row = header_row + counts.len() as RowNum + 1;
+    let total: u32 = counts.iter().map(|(_, count)| count).sum();
+    sheet
+        .set_row_height(header_row, HEADER_ROW_HEIGHT)?
+        .write_string_with_format(header_row, 0, title, &build_header_format())?
+        .write_string_with_format(header_row, 1, "Count", &count_header_format)?
+        .write_column(header_row + 1, 0, counts.map(|(sheet_name, _)| sheet_name))?
+        .write_column(header_row + 1, 1, counts.map(|(_, count)| count))?
+        .write_string_with_format(total_row, 0, "All numbers", &build_total_format())?
+        .write_number_with_format(total_row, 1, total, &build_total_format())?;
+    Ok(())
 }

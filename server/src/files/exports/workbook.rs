@@ -1,71 +1,61 @@
-//! An XLSX workbook with a sheet of transactions and a summary sheet.
+//! Assembles the sheets of an XLSX workbook.
 
 use std::io::Write;
 use std::path::Path;
 
-use rust_xlsxwriter::{Format, FormatAlign, RowNum, Workbook, Worksheet, XlsxError};
+use rust_xlsxwriter::{Workbook, XlsxError};
 use zip::result::ZipError;
 
+use super::audit::sheets::AuditSheets;
+use super::entries_sheet::EntriesSheet;
 use super::missing_receipts;
-use super::models::{Receipt, ReferenceData};
+use super::models::{ExportBatch, ExportFormat, Receipt};
+use super::reader::ExportContext;
 use super::summary_sheet::Summary;
-use super::table::{COLUMNS, Cell, build_row};
-use super::workbook_formats::{get_amount_pattern, write_table_header};
+use super::workbook_formats::set_print_layout;
 use crate::error::{ApiError, ApiResult};
-use crate::ledger::transactions::models::Transaction;
+use crate::ledger::transactions::models::TransactionStatus;
 
-/// Rows go to a temporary file as they are added, so memory does not grow with their count.
 pub struct WorkbookWriter<'a> {
     workbook: Workbook,
-    sheet: Worksheet,
-    last_row: RowNum,
+    entries_sheet: EntriesSheet<'a>,
     summary: Summary,
-    references: &'a ReferenceData,
+    audit_sheets: Option<AuditSheets<'a>>,
+    context: &'a ExportContext,
 }
 
 impl<'a> WorkbookWriter<'a> {
-    pub fn new(references: &'a ReferenceData, temporary_directory: &Path) -> ApiResult<Self> {
+    pub fn new(
+        context: &'a ExportContext,
+        format: ExportFormat,
+        temporary_directory: &Path,
+    ) -> ApiResult<Self> {
         let mut workbook = Workbook::new();
         workbook.set_tempdir(temporary_directory)?;
-        let mut sheet = workbook.new_worksheet_with_constant_memory()?;
-        write_table_header(sheet.set_name("Entries")?, &COLUMNS)?;
+        let (references, audit) = (&context.references, context.audit.as_ref());
+        let balances = audit.and_then(|audit| audit.balances.as_ref());
         Ok(Self {
-            workbook,
-            sheet,
-            last_row: 0,
+            entries_sheet: EntriesSheet::new(&mut workbook, format, references, balances)?,
+            audit_sheets: audit
+                .map(|audit| AuditSheets::new(&mut workbook, audit, references))
+                .transpose()?,
             summary: Summary::default(),
-            references,
+            workbook,
+            context,
         })
     }
 
-    pub fn add_transactions(&mut self, transactions: &[Transaction]) -> ApiResult<()> {
-        let integer_format = Format::new().set_align(FormatAlign::Left);
-        let date_format = integer_format.clone().set_num_format("yyyy-mm-dd");
-        for transaction in transactions {
-            self.last_row += 1;
-            let (sheet, row) = (&mut self.sheet, self.last_row);
-            for (column, cell) in (0..).zip(build_row(transaction, self.references)) {
-                match cell {
-                    Cell::Text(text) => sheet.write_string(row, column, text),
-                    Cell::Integer(integer) => {
-                        sheet.write_number_with_format(row, column, integer, &integer_format)
-                    }
-                    Cell::Date(date) => {
-                        sheet.write_datetime_with_format(row, column, date, &date_format)
-                    }
-                    Cell::Amount(amount) => {
-                        let format =
-                            Format::new().set_num_format(get_amount_pattern(amount.exponent));
-                        sheet.write_number_with_format(
-                            row,
-                            column,
-                            amount.to_major_units(),
-                            &format,
-                        )
-                    }
-                }?;
-            }
+    pub fn add_batch(&mut self, batch: &ExportBatch) -> ApiResult<()> {
+        for transaction in &batch.transactions {
             self.summary.add_transaction(transaction);
+            match &mut self.audit_sheets {
+                Some(sheets) if transaction.status != TransactionStatus::Approved => {
+                    sheets.add_transaction(transaction, batch.deletions.get(&transaction.id))?
+                }
+                _ => self
+                    .entries_sheet
+                    .add_transaction(transaction, &batch.receipts)?,
+            }
         }
         Ok(())
     }
@@ -75,14 +65,33 @@ impl<'a> WorkbookWriter<'a> {
         output: impl Write + Send,
         missing_receipts: &[Receipt],
     ) -> ApiResult<()> {
-        self.sheet
-            .autofilter(0, 0, self.last_row, COLUMNS.len() as u16 - 1)?;
-        self.workbook.push_worksheet(self.sheet);
-        self.workbook
-            .push_worksheet(self.summary.build_sheet(self.references)?);
+        let ExportContext {
+            references,
+            heading,
+            ..
+        } = self.context;
+        let entry_count = self.entries_sheet.get_row_count();
+        let number_counts = self
+            .audit_sheets
+            .as_ref()
+            .map(|sheets| sheets.count_numbers(entry_count));
+        let mut sheets = vec![
+            self.entries_sheet.into_worksheet()?,
+            self.summary
+                .build_sheet(heading, references, number_counts)?,
+        ];
+        if let Some(audit_sheets) = self.audit_sheets {
+            sheets.extend(audit_sheets.into_worksheets(&mut self.workbook)?);
+        }
         if !missing_receipts.is_empty() {
-            self.workbook
-                .push_worksheet(missing_receipts::build_sheet(missing_receipts)?);
+            sheets.push(missing_receipts::build_sheet(
+                &mut self.workbook,
+                missing_receipts,
+            )?);
+        }
+        for mut sheet in sheets {
+            set_print_layout(&mut sheet, &references.settings.school_name, &heading.dates);
+            self.workbook.push_worksheet(sheet);
         }
         Ok(self.workbook.save_to_writer(output)?)
     }

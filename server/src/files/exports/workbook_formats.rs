@@ -1,10 +1,10 @@
 //! The formats that the sheets of a workbook share.
 
-use rust_xlsxwriter::{Color, Format, FormatAlign, Worksheet, XlsxError};
+use rust_xlsxwriter::{Color, Format, FormatAlign, Worksheet};
 
 const HEADER_COLOR: Color = Color::RGB(0x4F46E5);
-pub const SECTION_COLOR: Color = Color::RGB(0xE0E7FF);
-pub const HEADER_ROW_HEIGHT: u8 = 22;
+const TOTAL_COLOR: Color = Color::RGB(0xE0E7FF);
+const NOTE_COLOR: Color = Color::RGB(0x4B5563);
 
 pub fn build_header_format() -> Format {
     Format::new()
@@ -14,26 +14,25 @@ pub fn build_header_format() -> Format {
         .set_align(FormatAlign::VerticalCenter)
 }
 
+pub fn build_total_format() -> Format {
+    Format::new().set_bold().set_background_color(TOTAL_COLOR)
+}
+
+pub fn build_note_format() -> Format {
+    Format::new().set_font_color(NOTE_COLOR)
+}
+
 pub fn get_amount_pattern(exponent: i16) -> &'static str {
     if exponent == 0 { "#,##0" } else { "#,##0.00" }
 }
 
-/// Prints `sheet` one landscape page wide.
-pub fn set_print_layout(sheet: &mut Worksheet) {
-    sheet.set_landscape().set_print_fit_to_pages(1, 0);
-}
-
-/// Writes a frozen header row. `columns` holds each column's title and width in characters.
-pub fn write_table_header(sheet: &mut Worksheet, columns: &[(&str, u8)]) -> Result<(), XlsxError> {
-    set_print_layout(sheet);
+/// Prints `sheet` one page wide, with the school, the sheet's name and `dates` on every page.
+pub fn set_print_layout(sheet: &mut Worksheet, school_name: &str, dates: &str) {
+    // In a page header, a single `&` starts a control code.
+    let school_name = school_name.replace('&', "&&");
     sheet
-        .set_freeze_panes(1, 0)?
-        .set_repeat_rows(0, 0)?
-        .set_row_height(0, HEADER_ROW_HEIGHT)?;
-    for (column, &(title, width)) in (0..).zip(columns) {
-        sheet
-            .set_column_width(column, width)?
-            .write_string_with_format(0, column, title, &build_header_format())?;
-    }
-    Ok(())
+        .set_print_fit_to_pages(1, 0)
+        .set_margins(0.4, 0.4, 0.75, 0.7, 0.4, 0.4)
+        .set_header(format!("&L{school_name}&R&[Tab] · {dates}"))
+        .set_footer("&RPage &[Page] of &[Pages]");
 }

@@ -29,7 +29,16 @@ pub struct ClosingPreview {
     /// One element for each currency with approved transactions, the school's first.
     pub totals: Vec<CurrencyTotals>,
     pub approved_count: i64,
+    #[serde(flatten)]
+    pub unresolved_counts: UnresolvedCounts,
+}
+
+/// The transactions of every user that are neither approved nor deleted.
+#[derive(Serialize, ToSchema)]
+pub struct UnresolvedCounts {
     pub pending_count: i64,
+    pub rejected_count: i64,
+    pub draft_count: i64,
 }
 
 /// A change of `closed_through_date`: a closing or a reopening.

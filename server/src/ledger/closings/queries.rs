@@ -2,7 +2,8 @@ use chrono::NaiveDate;
 use sqlx::{FromRow, PgConnection, PgPool, QueryBuilder};
 use uuid::Uuid;
 
-use super::models::ClosingEvent;
+use super::models::{ClosingEvent, UnresolvedCounts};
+use crate::ledger::periods::DateRange;
 use crate::ledger::totals::SUM_COLUMNS;
 use crate::ledger::transactions::filter::TransactionFilter;
 use crate::ledger::transactions::models::TransactionStatus;
@@ -32,6 +33,24 @@ pub async fn sum_by_currency(
     query.push(" GROUP BY currency ORDER BY currency <> ");
     query.push_bind(first_currency).push(", currency");
     query.build_query_as().fetch_all(connection).await
+}
+
+pub async fn count_unresolved(
+    connection: &mut PgConnection,
+    range: DateRange,
+) -> sqlx::Result<UnresolvedCounts> {
+    sqlx::query_as!(
+        UnresolvedCounts,
+        r#"SELECT count(*) FILTER (WHERE status = 'pending') AS "pending_count!",
+            count(*) FILTER (WHERE status = 'rejected') AS "rejected_count!",
+            count(*) FILTER (WHERE status = 'draft') AS "draft_count!"
+        FROM transactions
+        WHERE status IN ('pending', 'rejected', 'draft') AND date BETWEEN $1 AND $2"#,
+        range.from,
+        range.to,
+    )
+    .fetch_one(connection)
+    .await
 }
 
 pub async fn list_closing_events(pool: &PgPool) -> sqlx::Result<Vec<ClosingEvent>> {

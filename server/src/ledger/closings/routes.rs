@@ -11,7 +11,7 @@ use crate::identity::AdminUser;
 use crate::ledger::dates::{EARLIEST_DATE, check_query_date};
 use crate::ledger::periods::DateRange;
 use crate::ledger::settings::queries::load_settings;
-use crate::ledger::totals::{Totals, find_exclusions};
+use crate::ledger::totals::Totals;
 use crate::ledger::transactions::filter::TransactionFilter;
 use crate::state::AppState;
 
@@ -64,13 +64,13 @@ async fn preview_closing(
     let filter = TransactionFilter::new(&admin).with_date_range(range);
 
     let sums = queries::sum_by_currency(&mut connection, &filter, &settings.currency).await?;
-    let exclusions = find_exclusions(&mut *connection, &filter, &settings.currency).await?;
+    let unresolved_counts = queries::count_unresolved(&mut connection, range).await?;
     Ok(Json(ClosingPreview {
         from,
         through,
         approved_count: sums.iter().map(|sum| sum.transaction_count).sum(),
         totals: sums.into_iter().map(build_currency_totals).collect(),
-        pending_count: exclusions.pending_count,
+        unresolved_counts,
     }))
 }
 

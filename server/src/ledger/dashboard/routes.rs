@@ -37,7 +37,8 @@ async fn get_dashboard(
     let settings = load_settings(&state.pool).await?;
     let today = settings.get_today(state.clock.now());
     let build_filter = |period: ReportPeriod| {
-        TransactionFilter::new(&user).with_date_range(period.get_range(today))
+        let range = period.get_range(today, settings.fiscal_year_start_month);
+        TransactionFilter::new(&user).with_date_range(range)
     };
     let month_filter = build_filter(ReportPeriod::Month);
     let today_filter = build_filter(ReportPeriod::Day);

@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::models::{CategoryTotal, PaymentMethodTotal, PersonTotal, ReportBucket};
 use super::percentages::calculate_percentages;
 use super::queries::GroupSum;
+use crate::ledger::fiscal_year::FiscalYearStart;
 use crate::ledger::periods::{DateRange, ReportPeriod};
 use crate::ledger::totals::Totals;
 use crate::ledger::transactions::models::TransactionType;
@@ -15,14 +16,15 @@ pub fn build_buckets(
     sums: &[GroupSum],
     range: DateRange,
     bucket_period: ReportPeriod,
+    year_start: FiscalYearStart,
 ) -> Vec<ReportBucket> {
     let first_days = range
         .from
         .iter_days()
         .take_while(|date| *date <= range.to)
-        .filter(|date| bucket_period.get_first_day(*date) == *date);
+        .filter(|date| bucket_period.get_first_day(*date, year_start) == *date);
     first_days
-        .map(|date| build_bucket(sums, bucket_period.get_range(date)))
+        .map(|date| build_bucket(sums, bucket_period.get_range(date, year_start)))
         .collect()
 }
 

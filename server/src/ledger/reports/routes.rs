@@ -43,16 +43,17 @@ async fn get_report(
         None => (&settings.currency, settings.currency_exponent),
     };
     let period = parameters.period;
-    let range = period.get_range(start);
+    let year_start = settings.fiscal_year_start_month;
+    let range = period.get_range(start, year_start);
     let filter = TransactionFilter::new(&user).with_date_range(range);
-    let previous_range = period.get_comparison_range(start, today);
+    let previous_range = period.get_comparison_range(start, today, year_start);
 
     let (sums, previous, exclusions) = tokio::try_join!(
         queries::sum_by_group(&state.pool, &filter, currency),
         queries::find_comparison_totals(&state.pool, &user, previous_range, currency),
         find_exclusions(&state.pool, &filter, currency),
     )?;
-    let buckets = build_buckets(&sums, range, period.get_bucket_period());
+    let buckets = build_buckets(&sums, range, period.get_bucket_period(), year_start);
     let people = if user.is_admin() {
         build_person_totals(&sums)
     } else {

@@ -4,6 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::ledger::fiscal_year::FiscalYearStart;
 use crate::ledger::month::Month;
 use crate::ledger::partial_update::deserialize_nullable;
 
@@ -23,9 +24,13 @@ pub struct Settings {
     pub time_zone: Tz,
     #[schema(inline)]
     pub week_start: WeekStart,
+    pub fiscal_year_start_month: FiscalYearStart,
     /// The approved totals up to and including this date cannot change.
     #[schema(required)]
     pub closed_through_date: Option<NaiveDate>,
+    /// The latest value that `closed_through_date` has ever had. It is later after a reopening.
+    #[schema(required)]
+    pub max_closed_through_date: Option<NaiveDate>,
     pub setup_completed: bool,
     /// The date of the accounts' opening amounts. `null` until Balances is set up.
     #[schema(required)]
@@ -70,6 +75,8 @@ pub struct UpdateSettingsRequest {
     pub currency: Option<String>,
     #[schema(nullable = false, value_type = Option<String>)]
     pub time_zone: Option<Tz>,
+    #[schema(nullable = false)]
+    pub fiscal_year_start_month: Option<FiscalYearStart>,
     /// A past date. `null` or an earlier date reopens a closed period.
     #[serde(default, deserialize_with = "deserialize_nullable")]
     pub closed_through_date: Option<Option<NaiveDate>>,
@@ -86,6 +93,8 @@ pub struct UpdateSettingsRequest {
     pub expected_currency: Option<String>,
     #[schema(nullable = false, value_type = Option<String>)]
     pub expected_time_zone: Option<Tz>,
+    #[schema(nullable = false)]
+    pub expected_fiscal_year_start_month: Option<FiscalYearStart>,
     /// `null` expects that nothing is closed.
     #[serde(default, deserialize_with = "deserialize_nullable")]
     pub expected_closed_through_date: Option<Option<NaiveDate>>,

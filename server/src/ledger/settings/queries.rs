@@ -1,12 +1,14 @@
 use sqlx::{PgConnection, PgExecutor};
 
 use super::models::{Settings, WeekStart};
+use crate::ledger::fiscal_year::FiscalYearStart;
 use crate::ledger::month::Month;
 
 pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settings> {
     let row = sqlx::query!(
         r#"SELECT school_name, currency, currency_exponent, time_zone, closed_through_date,
-            setup_completed, balances_start_date, fee_free_months AS "fee_free_months: Vec<Month>"
+            setup_completed, balances_start_date, fee_free_months AS "fee_free_months: Vec<Month>",
+            fiscal_year_start_month, max_closed_through_date
         FROM settings"#
     )
     .fetch_one(executor)
@@ -17,7 +19,10 @@ pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settin
         currency_exponent: row.currency_exponent,
         time_zone: row.time_zone.parse().map_err(sqlx::Error::decode)?,
         week_start: WeekStart::Mon,
+        fiscal_year_start_month: FiscalYearStart::try_from(row.fiscal_year_start_month)
+            .map_err(|message| sqlx::Error::Decode(message.into()))?,
         closed_through_date: row.closed_through_date,
+        max_closed_through_date: row.max_closed_through_date,
         setup_completed: row.setup_completed,
         balances_start_date: row.balances_start_date,
         fee_free_months: row.fee_free_months,
@@ -49,7 +54,8 @@ pub async fn save_settings(connection: &mut PgConnection, settings: &Settings) -
         "UPDATE settings
         SET school_name = $1, currency = $2, currency_exponent = $3, time_zone = $4,
             closed_through_date = $5, setup_completed = $6, fee_free_months = $7,
-            balances_start_date = $8",
+            balances_start_date = $8,
+            fiscal_year_start_month = $9, max_closed_through_date = $10",
         settings.school_name,
         settings.currency,
         settings.currency_exponent,
@@ -58,6 +64,8 @@ pub async fn save_settings(connection: &mut PgConnection, settings: &Settings) -
         settings.setup_completed,
         &settings.fee_free_months as _,
         settings.balances_start_date,
+        i16::from(settings.fiscal_year_start_month),
+        settings.max_closed_through_date,
     )
     .execute(connection)
     .await?;

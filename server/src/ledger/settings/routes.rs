@@ -151,6 +151,13 @@ async fn register_changes(
     )
     .await?;
     edit.register_change(
+        "fiscal_year_start_month",
+        &current.fiscal_year_start_month,
+        &request.expected_fiscal_year_start_month,
+        &request.fiscal_year_start_month,
+    )
+    .await?;
+    edit.register_change(
         "closed_through_date",
         &current.closed_through_date,
         &request.expected_closed_through_date,
@@ -185,12 +192,17 @@ async fn apply_update(
     if let Some(time_zone) = request.time_zone {
         settings.time_zone = time_zone;
     }
+    if let Some(year_start) = request.fiscal_year_start_month {
+        settings.fiscal_year_start_month = year_start;
+    }
     if let Some(closed_through_date) = request.closed_through_date {
         if let Some(date) = closed_through_date {
             let yesterday = settings.get_today(now) - Days::new(1);
             check_ledger_date("closed_through_date", date, yesterday)?;
         }
         settings.closed_through_date = closed_through_date;
+        settings.max_closed_through_date =
+            settings.max_closed_through_date.max(closed_through_date);
     }
     if let Some(start_date) = request.balances_start_date {
         balances::setup::set_start_date(connection, &mut settings, start_date, now).await?;

@@ -32,7 +32,7 @@ pub fn can_access_transaction(user: &CurrentUser, created_by: Uuid) -> bool {
     get_creator_restriction(user).is_none_or(|creator_id| creator_id == created_by)
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Clone, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct FilterParameters {
     /// Words that are each part of the description, the category's name or a student's name

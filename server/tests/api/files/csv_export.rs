@@ -26,7 +26,8 @@ async fn query_csv(pool: &PgPool, csv: &str, query: &'static str) -> Vec<String>
     sqlx::query(
         "CREATE TABLE imported (number integer PRIMARY KEY, date date, type text, category text,
             payment_method text, description text, amount numeric, currency text, status text,
-            added_by text, reviewed_by text, review_note text, receipts integer, students text)",
+            added_by text, reviewed_by text, review_note text, receipts integer, students text,
+            signed_amount numeric)",
     )
     .execute(&mut *db_transaction)
     .await
@@ -57,8 +58,8 @@ async fn the_file_has_a_byte_order_mark_a_header_and_every_column(pool: PgPool) 
     assert_eq!(
         export_csv(&school.admin, "").await,
         "\u{feff}Number,Date,Type,Category,Payment method,Description,Amount,Currency,Status,\
-        Added by,Reviewed by,Review note,Receipts,Students\r\n\
-        1,2026-03-10,Expense,Rent,Cash,Hall,45.50,USD,Approved,Sam Staff,Ada Admin,ok,0,\r\n"
+        Added by,Reviewed by,Review note,Receipts,Students,Signed amount\r\n\
+        1,2026-03-10,Expense,Rent,Cash,Hall,45.50,USD,Approved,Sam Staff,Ada Admin,ok,0,,-45.50\r\n"
     );
 }
 
@@ -140,6 +141,35 @@ async fn an_amount_has_the_decimals_of_its_currency(pool: PgPool) {
         .await;
 
     assert!(export_csv(&school.admin, "").await.contains(",8000,JPY,"));
+}
+
+#[sqlx::test]
+async fn the_signed_amounts_sum_to_the_net(pool: PgPool) {
+    let school = TestSchool::new(pool.clone()).await;
+    school.create_approved(json!({"amount_minor": 4550})).await;
+    school
+        .create_approved_income(json!({"amount_minor": 18000}))
+        .await;
+
+    let csv = export_csv(&school.admin, "").await;
+
+    let query = "SELECT sum(signed_amount)::text FROM imported";
+    assert_eq!(query_csv(&pool, &csv, query).await, ["134.50"]);
+}
+
+#[sqlx::test]
+async fn the_semicolon_dialect_has_decimal_commas_and_unchanged_text(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    school
+        .create_approved(json!({"description": "Hall; 1.5 h", "amount_minor": 123450}))
+        .await;
+
+    let csv = export_csv(&school.admin, "csv_dialect=semicolon").await;
+
+    assert_eq!(
+        csv.lines().nth(1).unwrap(),
+        "1;2026-03-10;Expense;Rent;Cash;\"Hall; 1.5 h\";1234,50;USD;Approved;Ada Admin;;;0;;-1234,50"
+    );
 }
 
 #[sqlx::test]

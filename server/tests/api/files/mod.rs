@@ -1,4 +1,6 @@
 mod attachment_removal;
+mod audit_sheets;
+mod balance_sheets;
 mod csv_export;
 pub mod fixtures;
 mod media;
@@ -6,3 +8,5 @@ mod sweep;
 mod thumbnails;
 mod uploads;
 pub mod workbook_export;
+mod workbook_heading;
+mod workbook_records;

@@ -8,13 +8,14 @@ use sqlx::PgPool;
 use zip::ZipArchive;
 
 use super::fixtures::{JPEG, PDF, upload_file};
+use super::workbook_records::{list_sheet_names, read_columns};
 use crate::ledger::fixtures::{TestSchool, post_action};
 
 const DATE_COLUMN: usize = 1;
 const DESCRIPTION_COLUMN: usize = 5;
 const AMOUNT_COLUMN: usize = 6;
 
-async fn export_file(school: &TestSchool, query: &str) -> Bytes {
+pub async fn export_file(school: &TestSchool, query: &str) -> Bytes {
     let response = school
         .admin
         .get(&format!("/exports/transactions?{query}"))
@@ -31,7 +32,7 @@ pub fn read_sheet(workbook: &[u8], name: &str) -> Range<Data> {
 }
 
 /// Returns the amounts of each summary row that is labelled `label`: its months, then its total.
-fn read_summary_rows(workbook: &[u8], label: &str) -> Vec<Vec<f64>> {
+pub fn read_summary_rows(workbook: &[u8], label: &str) -> Vec<Vec<f64>> {
     read_sheet(workbook, "Summary")
         .rows()
         .filter(|row| row[0] == label)
@@ -48,6 +49,10 @@ pub fn read_archive_entry(archive: &[u8], name: &str) -> Vec<u8> {
         .read_to_end(&mut content)
         .unwrap();
     content
+}
+
+fn read_xml_part(workbook: &[u8], path: &str) -> String {
+    String::from_utf8(read_archive_entry(workbook, path)).unwrap()
 }
 
 async fn create_approved_with_receipts(school: &TestSchool, receipts: &[&[u8]]) {
@@ -190,4 +195,50 @@ async fn the_archive_contains_the_workbook(pool: PgPool) {
 
     let workbook = read_archive_entry(&archive, "entries.xlsx");
     assert_eq!(read_summary_rows(&workbook, "Net"), [[-45.5, -45.5]]);
+}
+
+#[sqlx::test]
+async fn the_archive_links_each_transaction_to_its_receipts(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    create_approved_with_receipts(&school, &[JPEG]).await;
+    create_approved_with_receipts(&school, &[JPEG, PDF]).await;
+
+    let archive = export_file(&school, "format=zip").await;
+
+    let workbook = read_archive_entry(&archive, "entries.xlsx");
+    assert_eq!(
+        read_columns(&workbook, "Entries", ["Number", "Receipt 1", "Receipt 2"]),
+        [["2", "2-1.jpg", "2-2.pdf"], ["1", "1-1.jpg", ""]]
+    );
+    let relationships = read_xml_part(&workbook, "xl/worksheets/_rels/sheet1.xml.rels");
+    for path in ["receipts/1-1.jpg", "receipts/2-1.jpg", "receipts/2-2.pdf"] {
+        assert!(
+            relationships.contains(&format!("Target=\"{path}\"")),
+            "{relationships}"
+        );
+    }
+}
+
+#[sqlx::test]
+async fn every_sheet_prints_one_page_wide(pool: PgPool) {
+    let school = TestSchool::with_balances(pool).await;
+    school.create_pending(json!({})).await;
+
+    let workbook = export_file(&school, "format=xlsx").await;
+
+    for (number, name) in (1..).zip(list_sheet_names(&workbook)) {
+        let xml = read_xml_part(&workbook, &format!("xl/worksheets/sheet{number}.xml"));
+        assert!(xml.contains(r#"fitToPage="1""#), "{name}");
+        assert!(xml.contains(r#"fitToHeight="0""#), "{name}");
+    }
+}
+
+#[sqlx::test]
+async fn the_page_header_escapes_an_ampersand_in_the_school_name(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    school.update_settings(json!({"school_name": "R&B"})).await;
+
+    let workbook = export_file(&school, "format=xlsx").await;
+
+    assert!(read_xml_part(&workbook, "xl/worksheets/sheet1.xml").contains("R&amp;&amp;B"));
 }

@@ -219,3 +219,23 @@ async fn an_export_with_students_adds_nothing_to_its_own_school(pool: PgPool) {
         );
     }
 }
+
+#[sqlx::test]
+async fn an_export_with_audit_sheets_needs_no_answer(pool: PgPool) {
+    let school = create_school(pool).await;
+    school.set_up_balances().await;
+    school.create_approved(json!({})).await;
+    for amount_minor in [1, 2, 3] {
+        school
+            .create_pending(json!({"amount_minor": amount_minor}))
+            .await;
+    }
+    let export = school.admin.get("/exports/transactions?format=xlsx").await;
+
+    let preview = upload_entries(&school, export.body).await;
+
+    assert_fields(
+        &preview,
+        json!({"row_count": 0, "duplicate_count": 1, "questions": []}),
+    );
+}

@@ -199,3 +199,42 @@ async fn the_preview_totals_each_currency_with_the_schools_first(pool: PgPool) {
         [2, 0]
     );
 }
+
+#[sqlx::test]
+async fn the_preview_counts_the_rejected_transactions_and_drafts_of_its_dates(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    for date in ["2026-03-31", "2026-04-01"] {
+        let pending = school.create_pending(json!({"date": date})).await;
+        post_action(&school.admin, &pending, "reject")
+            .await
+            .assert_success();
+        school.create_draft().await;
+    }
+
+    let response = school
+        .admin
+        .get("/period-closings/preview?through=2026-03-31")
+        .await;
+
+    assert_fields(
+        &response.json(),
+        json!({"pending_count": 0, "rejected_count": 1, "draft_count": 2}),
+    );
+}
+
+#[sqlx::test]
+async fn a_reopening_keeps_the_max_closed_through_date(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    school
+        .update_settings(json!({"closed_through_date": "2026-03-31"}))
+        .await;
+
+    school
+        .update_settings(json!({"closed_through_date": null}))
+        .await;
+
+    assert_fields(
+        &school.admin.get("/settings").await.json(),
+        json!({"closed_through_date": null, "max_closed_through_date": "2026-03-31"}),
+    );
+}

@@ -7,6 +7,7 @@ mod currencies;
 mod dashboard;
 mod date_boundaries;
 mod duplicates;
+mod fiscal_year;
 pub mod fixtures;
 mod payment_methods;
 pub mod recurring;

@@ -11,6 +11,7 @@ async fn a_new_school_has_the_default_settings(pool: PgPool) {
         json!({
             "school_name": "Music School", "currency": "USD", "currency_exponent": 2,
             "time_zone": "UTC", "week_start": "mon", "closed_through_date": null,
+            "max_closed_through_date": null, "fiscal_year_start_month": 1,
             "setup_completed": false,
             "balances_start_date": null,
             "fee_free_months": [],

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {PendingSection} from '../../components/closing/PendingSection';
+import {UnresolvedSection} from '../../components/closing/UnresolvedSection';
+import type {UnresolvedStatus} from '../../domain/closing/closing';
 import type {TransactionFilters} from '../../domain/transactionList/transactionFilters';
 import {useTransactionList} from '../../hooks/transactionList/useTransactionList';
 import {useRowContext} from '../../hooks/transactions/useRowContext';
@@ -8,19 +9,28 @@ import type {AppNavigation} from '../../navigation/routes';
 import type {ClosingPreview} from '../../types/api.generated';
 import {useOpenTransaction} from '../../hooks/transactions/useOpenTransaction';
 
-export function PendingSectionContainer({preview}: {preview: ClosingPreview}) {
-  const {from, through, pending_count: pendingCount} = preview;
+interface UnresolvedSectionContainerProps {
+  preview: ClosingPreview;
+  status: UnresolvedStatus;
+}
+
+export function UnresolvedSectionContainer({
+  preview,
+  status,
+}: UnresolvedSectionContainerProps) {
+  const {from, through} = preview;
   const navigation = useNavigation<AppNavigation>();
   const filters = useMemo<TransactionFilters>(
-    () => ({status: 'pending', from: from ?? undefined, to: through}),
-    [from, through],
+    () => ({status, from: from ?? undefined, to: through}),
+    [status, from, through],
   );
   const query = useTransactionList(filters);
   const {categoriesById} = useRowContext();
   const openTransaction = useOpenTransaction();
   return (
-    <PendingSection
-      pendingCount={pendingCount}
+    <UnresolvedSection
+      status={status}
+      count={preview[`${status}_count`]}
       query={query}
       categoriesById={categoriesById}
       onOpenTransaction={openTransaction}

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {UnresolvedStatus} from '../../domain/closing/closing';
 import type {RowContext} from '../../domain/transactions/rowContext';
 import {
   getTransactionKey,
@@ -9,34 +10,34 @@ import {useFormatters} from '../../i18n/formatters';
 import {Section} from '../layout/Section';
 import {QueryPlaceholder} from '../feedback/QueryPlaceholder';
 import {TransactionRow} from '../transactions/TransactionRow';
-import {PendingNotice} from './PendingNotice';
 
-const MAX_ROW_COUNT = 5;
+export const MAX_ROW_COUNT = 5;
 
-interface PendingSectionProps {
-  pendingCount: number;
+interface UnresolvedSectionProps {
+  status: UnresolvedStatus;
+  count: number;
   query: QueryState<TransactionView[]>;
   categoriesById: RowContext['categoriesById'];
   onOpenTransaction: (transaction: TransactionView) => void;
   onOpenList: () => void;
 }
 
-/** The pending transactions of the period that is about to be closed. */
-export function PendingSection({
-  pendingCount,
+/** The transactions of one status in the period that is about to be closed. */
+export function UnresolvedSection({
+  status,
+  count,
   query,
   categoriesById,
   onOpenTransaction,
   onOpenList,
-}: PendingSectionProps) {
+}: UnresolvedSectionProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const listLink = {label: t('closing.seeAllPending'), onPress: onOpenList};
+  const listLink = {label: t('closing.seeAll', {count}), onPress: onOpenList};
   return (
     <Section
-      title={t('closing.pendingSection')}
-      link={pendingCount > MAX_ROW_COUNT ? listLink : undefined}>
-      <PendingNotice count={pendingCount} />
+      title={t(`closing.sections.${status}`)}
+      link={count > MAX_ROW_COUNT ? listLink : undefined}>
       {query.data?.slice(0, MAX_ROW_COUNT).map(transaction => (
         <TransactionRow
           key={getTransactionKey(transaction)}
@@ -50,7 +51,7 @@ export function PendingSection({
         <QueryPlaceholder
           query={query}
           offlineMessage={t('closing.offline')}
-          skeletonRowCount={Math.min(pendingCount, MAX_ROW_COUNT)}
+          skeletonRowCount={Math.min(count, MAX_ROW_COUNT)}
         />
       )}
     </Section>
