@@ -56,3 +56,32 @@ async fn a_new_method_selects_the_account_by_the_role_of_the_first_submission(po
     assert_eq!(school.load_balance(STAFF).await, 10000);
     assert_eq!(school.load_balance(BANK).await, 0);
 }
+
+#[sqlx::test]
+async fn a_students_balance_follows_the_corrected_amount(pool: PgPool) {
+    let school = TestSchool::with_date(pool, "2026-01-20").await;
+    let student = school.add_taught_student(12000, "2026-01").await;
+    let original = school.add_payment(&school.admin, &student, 12000).await;
+
+    correct_amount(&school.admin, &original, 7000)
+        .await
+        .assert_success();
+
+    assert_eq!(school.get_student_balance(&student).await, 5000);
+}
+
+#[sqlx::test]
+async fn a_correction_moves_a_payment_to_another_student(pool: PgPool) {
+    let school = TestSchool::with_date(pool, "2026-01-20").await;
+    let kim = school.add_taught_student(12000, "2026-01").await;
+    let leo = school.add_student("Leo Park", json!([])).await;
+    let original = school.add_payment(&school.admin, &kim, 12000).await;
+
+    let changes = school.build_payment(&[(&leo, 12000)]);
+    post_correction(&school.admin, &original, changes)
+        .await
+        .assert_success();
+
+    assert_eq!(school.get_student_balance(&kim).await, 12000);
+    assert_eq!(school.get_student_balance(&leo).await, -12000);
+}

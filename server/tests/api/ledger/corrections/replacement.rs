@@ -4,6 +4,7 @@ use sqlx::PgPool;
 use super::{correct_amount, create_reviewed, post_correction};
 use crate::files::fixtures::{JPEG, count_stored_files, get_media_path, upload_file};
 use crate::ledger::fixtures::{TestSchool, assert_fields, list_numbers, post_action};
+use crate::ledger::recurring::fixtures::{create_recurring, post_recurring};
 
 #[sqlx::test]
 async fn the_creators_list_has_only_the_replacement(pool: PgPool) {
@@ -114,4 +115,17 @@ async fn an_invalid_correction_changes_nothing(pool: PgPool) {
     }
 
     assert_eq!(school.reload_transaction(&original).await, original);
+}
+
+#[sqlx::test]
+async fn the_replacement_of_a_saved_occurrence_stays_in_its_schedule(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let original = school.create_approved(json!({})).await;
+    create_recurring(&school, json!({"source_transaction_id": original["id"]})).await;
+
+    let replacement = correct_amount(&school.admin, &original, 5450).await.json();
+
+    let response =
+        post_recurring(&school, json!({"source_transaction_id": replacement["id"]})).await;
+    response.assert_error(422, "already_recurring");
 }

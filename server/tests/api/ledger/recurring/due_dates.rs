@@ -2,9 +2,10 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::fixtures::{create_recurring, list_due_dates, post_recurring};
+use crate::ledger::fixtures::TestSchool;
 
 async fn list_schedule(pool: PgPool, frequency: &str, start_date: &str, today: &str) -> Vec<Value> {
-    let school = super::fixtures::create_school_on(pool, today).await;
+    let school = TestSchool::with_date(pool, today).await;
     let schedule = json!({"frequency": frequency, "start_date": start_date});
     create_recurring(&school, schedule).await;
     list_due_dates(&school).await
@@ -43,7 +44,7 @@ async fn a_yearly_schedule_returns_to_the_leap_day(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_fortnightly_schedule_has_two_due_dates_and_a_next_one(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-20").await;
+    let school = TestSchool::with_date(pool, "2027-01-20").await;
     let schedule = json!({"frequency": "fortnightly", "start_date": "2027-01-04"});
 
     let recurring = create_recurring(&school, schedule).await;
@@ -55,7 +56,7 @@ async fn a_fortnightly_schedule_has_two_due_dates_and_a_next_one(pool: PgPool) {
 
 #[sqlx::test]
 async fn the_end_date_is_the_last_possible_due_date(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-04-10").await;
+    let school = TestSchool::with_date(pool, "2027-04-10").await;
 
     let rent = create_recurring(&school, json!({"end_date": "2027-02-01"})).await;
 
@@ -65,7 +66,7 @@ async fn the_end_date_is_the_last_possible_due_date(pool: PgPool) {
 
 #[sqlx::test]
 async fn an_occurrence_is_due_from_the_schools_midnight(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2026-12-31").await;
+    let school = TestSchool::with_date(pool, "2026-12-31").await;
     create_recurring(&school, json!({})).await;
     assert!(list_due_dates(&school).await.is_empty());
 
@@ -78,7 +79,7 @@ async fn an_occurrence_is_due_from_the_schools_midnight(pool: PgPool) {
 
 #[sqlx::test]
 async fn the_source_transaction_is_the_first_saved_occurrence(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-02-10").await;
+    let school = TestSchool::with_date(pool, "2027-02-10").await;
     let source = school.create_approved(json!({"date": "2027-01-01"})).await;
 
     create_recurring(&school, json!({"source_transaction_id": source["id"]})).await;
@@ -88,7 +89,7 @@ async fn the_source_transaction_is_the_first_saved_occurrence(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_transaction_cannot_be_the_source_of_two_running_schedules(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-02-10").await;
+    let school = TestSchool::with_date(pool, "2027-02-10").await;
     let source = school.create_approved(json!({"date": "2027-01-01"})).await;
     let fields = json!({"source_transaction_id": source["id"]});
     create_recurring(&school, fields.clone()).await;
@@ -100,7 +101,7 @@ async fn a_transaction_cannot_be_the_source_of_two_running_schedules(pool: PgPoo
 
 #[sqlx::test]
 async fn a_pending_transaction_cannot_be_a_source(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-02-10").await;
+    let school = TestSchool::with_date(pool, "2027-02-10").await;
     let source = school.create_pending(json!({})).await;
 
     let response = post_recurring(&school, json!({"source_transaction_id": source["id"]})).await;
@@ -110,7 +111,7 @@ async fn a_pending_transaction_cannot_be_a_source(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_new_schedule_cannot_end_before_it_starts(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-02-10").await;
+    let school = TestSchool::with_date(pool, "2027-02-10").await;
 
     let response = post_recurring(&school, json!({"end_date": "2026-12-31"})).await;
 

@@ -10,7 +10,7 @@ use crate::ledger::fixtures::{TestSchool, collect_field};
 
 #[sqlx::test]
 async fn a_repeated_creation_returns_the_same_record(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let request = build_recurring_request(&school, json!({}));
     let send_request = || {
         school
@@ -26,7 +26,7 @@ async fn a_repeated_creation_returns_the_same_record(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_new_amount_affects_only_unsaved_occurrences(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-03-10").await;
+    let school = TestSchool::with_date(pool, "2027-03-10").await;
     let rent = create_recurring(&school, json!({})).await;
     for due_date in ["2027-01-01", "2027-02-01"] {
         save_occurrence(&school.admin, &rent, due_date)
@@ -49,7 +49,7 @@ async fn a_new_amount_affects_only_unsaved_occurrences(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_stale_edit_names_the_field_and_its_editor(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     let other_admin = school.app.create_user("Dana Lee", Role::Admin).await;
     patch_recurring(&other_admin, &rent, json!({"amount_minor": 95000}))
@@ -68,7 +68,7 @@ async fn a_stale_edit_names_the_field_and_its_editor(pool: PgPool) {
 
 #[sqlx::test]
 async fn the_frequency_and_the_start_date_never_change(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
 
     for changes in [
@@ -82,7 +82,7 @@ async fn the_frequency_and_the_start_date_never_change(pool: PgPool) {
 
 #[sqlx::test]
 async fn rescheduling_ends_the_predecessor_and_keeps_its_due_occurrences(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
 
     let successor = json!({"predecessor_id": rent["id"], "start_date": "2027-02-05"});
@@ -96,7 +96,7 @@ async fn rescheduling_ends_the_predecessor_and_keeps_its_due_occurrences(pool: P
 
 #[sqlx::test]
 async fn a_record_cannot_be_rescheduled_twice(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     let successor = json!({"predecessor_id": rent["id"], "start_date": "2027-02-05"});
     create_recurring(&school, successor.clone()).await;
@@ -130,7 +130,7 @@ async fn assert_blocked_until_edited(
 
 #[sqlx::test]
 async fn an_archived_category_blocks_saving(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     school.archive_category("Rent").await.assert_success();
 
@@ -140,7 +140,7 @@ async fn an_archived_category_blocks_saving(pool: PgPool) {
 
 #[sqlx::test]
 async fn an_archived_payment_method_blocks_saving(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     school.archive_payment_method("Cash").await.assert_success();
 
@@ -151,7 +151,7 @@ async fn an_archived_payment_method_blocks_saving(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_former_currency_blocks_saving(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     school.update_settings(json!({"currency": "JPY"})).await;
 

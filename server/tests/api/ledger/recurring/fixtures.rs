@@ -52,7 +52,3 @@ pub async fn list_due_dates(school: &TestSchool) -> Vec<Value> {
 pub async fn list_transactions(school: &TestSchool) -> Value {
     school.admin.get("/transactions").await.json()["items"].take()
 }
-
-pub async fn create_school_on(pool: sqlx::PgPool, today: &str) -> TestSchool {
-    TestSchool::with_time(pool, format!("{today}T12:00:00Z").parse().unwrap()).await
-}

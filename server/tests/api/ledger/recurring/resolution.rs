@@ -7,11 +7,11 @@ use super::fixtures::{
     build_item, create_recurring, list_due_dates, list_transactions, patch_recurring, post_items,
     save_occurrence,
 };
-use crate::ledger::fixtures::{assert_fields, get_path};
+use crate::ledger::fixtures::{TestSchool, assert_fields, get_path};
 
 #[sqlx::test]
 async fn saving_creates_the_callers_approved_transaction(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-02-10").await;
+    let school = TestSchool::with_date(pool, "2027-02-10").await;
     let rent = create_recurring(&school, json!({"description": " Studio rent "})).await;
     let other_admin = school.app.create_user("Dana Lee", Role::Admin).await;
 
@@ -31,7 +31,7 @@ async fn saving_creates_the_callers_approved_transaction(pool: PgPool) {
 
 #[sqlx::test]
 async fn the_amount_and_the_date_can_differ(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     let mut item = build_item(&rent, "2027-01-01", "save");
     item["amount_minor"] = json!(91250);
@@ -46,7 +46,7 @@ async fn the_amount_and_the_date_can_differ(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_skipped_occurrence_is_reported_and_stays_skipped(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     let other_admin = school.app.create_user("Dana Lee", Role::Admin).await;
     let skip = build_item(&rent, "2027-01-01", "skip");
@@ -63,7 +63,7 @@ async fn a_skipped_occurrence_is_reported_and_stays_skipped(pool: PgPool) {
 
 #[sqlx::test]
 async fn two_admins_saving_at_once_create_one_transaction(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-02-10").await;
+    let school = TestSchool::with_date(pool, "2027-02-10").await;
     let rent = create_recurring(&school, json!({})).await;
     let other_admin = school.app.create_user("Dana Lee", Role::Admin).await;
     let locks = school
@@ -92,7 +92,7 @@ async fn two_admins_saving_at_once_create_one_transaction(pool: PgPool) {
 
 #[sqlx::test]
 async fn an_occurrence_is_not_due_again_after_its_transaction_is_deleted(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-02-10").await;
+    let school = TestSchool::with_date(pool, "2027-02-10").await;
     let rent = create_recurring(&school, json!({"start_date": "2027-02-01"})).await;
     save_occurrence(&school.admin, &rent, "2027-02-01")
         .await
@@ -106,7 +106,7 @@ async fn an_occurrence_is_not_due_again_after_its_transaction_is_deleted(pool: P
 
 #[sqlx::test]
 async fn a_replay_returns_the_original_result(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     let send_request = || {
         let request = school.admin.request(Method::POST, "/occurrences");
@@ -122,7 +122,7 @@ async fn a_replay_returns_the_original_result(pool: PgPool) {
 
 #[sqlx::test]
 async fn an_item_in_a_closed_period_fails_the_whole_request(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-02-10").await;
+    let school = TestSchool::with_date(pool, "2027-02-10").await;
     let rent = create_recurring(&school, json!({})).await;
     school
         .update_settings(json!({"closed_through_date": "2027-01-31"}))
@@ -138,7 +138,7 @@ async fn an_item_in_a_closed_period_fails_the_whole_request(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_future_or_unscheduled_date_is_rejected(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-31").await;
+    let school = TestSchool::with_date(pool, "2027-01-31").await;
     let rent = create_recurring(&school, json!({})).await;
 
     for due_date in ["2027-02-01", "2027-01-02"] {
@@ -149,7 +149,7 @@ async fn a_future_or_unscheduled_date_is_rejected(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_stale_item_names_the_admin_who_changed_the_record(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     let other_admin = school.app.create_user("Dana Lee", Role::Admin).await;
     patch_recurring(&other_admin, &rent, json!({"amount_minor": 95000}))
@@ -169,7 +169,7 @@ async fn a_stale_item_names_the_admin_who_changed_the_record(pool: PgPool) {
 
 #[sqlx::test]
 async fn a_request_has_at_most_200_items(pool: PgPool) {
-    let school = super::fixtures::create_school_on(pool, "2027-01-10").await;
+    let school = TestSchool::with_date(pool, "2027-01-10").await;
     let rent = create_recurring(&school, json!({})).await;
     let items = vec![build_item(&rent, "2027-01-01", "save"); 201];
 
