@@ -163,6 +163,7 @@ async fn after_a_listener_reconnect_every_topic_is_sent_and_changes_resume(pool:
         "money_accounts",
         "users",
         "profile",
+        "recurring_transactions",
     ];
     assert_eq!(socket.receive_topics().await, all_topics);
     publish_change(&app, Change::Categories).await;
