@@ -1,7 +1,7 @@
 import {isRolePermitted, OFFLINE_QUERIES} from '../store/offlineQueries';
-import type {OfflineQueryName} from '../store/offlineQueries';
+import type {OfflineData, OfflineQueryName} from '../store/offlineQueries';
 import {useAppSelector} from './useAppStore';
-import {useQueryState} from './useQueryState';
+import {useQueryState, type QueryState} from './useQueryState';
 
 /** Returns the stored data of the query `name`, with the state of its last request. */
 export function useOfflineQuery<
@@ -13,6 +13,6 @@ export function useOfflineQuery<
   );
   return useQueryState(
     useQuery(undefined, {skip}),
-    useAppSelector(state => state.offlineCache[name] ?? undefined),
-  );
+    useAppSelector(state => state.offlineCache[name]),
+  ) as QueryState<NonNullable<OfflineData[Name]>>;
 }
