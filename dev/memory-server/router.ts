@@ -11,6 +11,7 @@ import {attachmentRoutes} from './routes/attachments';
 import {authRoutes} from './routes/auth';
 import {closingRoutes} from './routes/closings';
 import {recurringRoutes} from './routes/recurring';
+import {importRoutes} from './routes/imports';
 import {schoolRoutes} from './routes/school';
 import {studentRoutes} from './routes/students';
 import {timeZoneRoutes} from './routes/timeZones';
@@ -30,6 +31,7 @@ const routes = [
   ...closingRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...importRoutes,
   ...schoolRoutes,
   ...studentRoutes,
   ...timeZoneRoutes,

@@ -1,4 +1,5 @@
 import type {PasskeyResult} from '../../src/platform/credentials';
+import type {SpreadsheetPickResult} from '../../src/platform/imports';
 import type {AppPlatform} from '../../src/platform/platform';
 import type {FileLocation} from '../../src/platform/storage';
 import type {MemoryServer} from '../memory-server/createMemoryServer';
@@ -47,6 +48,15 @@ export function createTestPlatform(server: MemoryServer) {
       getCredential: createPasskeyPromptMock(),
     },
     attachmentPicker: createFakeAttachmentPicker(fileStore),
+    spreadsheetPicker: {
+      pickSpreadsheet: jest.fn<Promise<SpreadsheetPickResult>, []>(() =>
+        Promise.resolve({
+          status: 'picked',
+          name: 'Books.csv',
+          uri: fileStore.writeTemporaryFile(Uint8Array.of(1)),
+        }),
+      ),
+    },
     connectivityMonitor,
     shareSheet: {
       shareText: jest.fn<Promise<void>, [text: string]>(() =>

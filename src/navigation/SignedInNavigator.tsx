@@ -4,6 +4,7 @@ import {useRoleChangeToast} from '../hooks/users/useRoleChangeToast';
 import {useCurrentUser} from '../hooks/auth/useCurrentUser';
 import {LaunchScreen} from '../screens/auth/LaunchScreen';
 import {renderBalanceRoutes} from './balanceRoutes';
+import {importRoutes} from './importRoutes';
 import {MainTabs} from './MainTabs';
 import {accountRoutes, adminRoutes, renderSetupRoutes} from './settingsRoutes';
 import {AppStack, useStackNavigatorProps} from './stacks';
@@ -36,6 +37,7 @@ export function SignedInNavigator() {
           {isAdmin && adminStudentRoutes}
           {accountRoutes}
           {isAdmin && adminRoutes}
+          {isAdmin && importRoutes}
           {isAdmin && adminTransactionRoutes}
           <AppStack.Screen name="Legal" component={LegalContainer} />
         </>

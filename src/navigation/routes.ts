@@ -9,6 +9,7 @@ import type {
 } from '@react-navigation/stack';
 import type {TransactionFilters} from '../domain/transactionList/transactionFilters';
 import type {BalanceRouteParams} from './balanceRoutes';
+import type {ImportRouteParams} from './importRoutes';
 import type {SettingsRouteParams} from './settingsRoutes';
 import type {StudentRouteParams} from './studentRoutes';
 import type {TransactionRouteParams} from './transactionRoutes';
@@ -38,6 +39,7 @@ export type AppStackParams = LegalRouteParams &
   BalanceRouteParams &
   TransactionRouteParams &
   StudentRouteParams &
+  ImportRouteParams &
   SettingsRouteParams & {Tabs: NavigatorScreenParams<TabParams> | undefined};
 
 export type AuthRouteProps<Name extends keyof AuthStackParams> =

@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import type {AttachmentPicker} from './attachments';
 import type {CredentialStore, PasskeyClient} from './credentials';
 import type {ConnectivityMonitor, DeviceInfo, ShareSheet} from './device';
+import type {SpreadsheetPicker} from './imports';
 import type {Logger} from './logger';
 import type {FileStore, KeyValueStore} from './storage';
 import type {DatePickerProps, PdfViewerProps, WebPageProps} from './views';
@@ -19,6 +20,7 @@ export interface AppPlatform {
   credentialStore: CredentialStore;
   passkeyClient: PasskeyClient;
   attachmentPicker: AttachmentPicker;
+  spreadsheetPicker: SpreadsheetPicker;
   connectivityMonitor: ConnectivityMonitor;
   shareSheet: ShareSheet;
   DatePicker: ComponentType<DatePickerProps>;

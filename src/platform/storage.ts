@@ -41,7 +41,11 @@ export interface FileStore {
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   removePath(location: FileLocation): Promise<void>;
   /** Builds a multipart body whose `file` field is the file at `location`. */
-  createUploadBody(location: FileLocation, mime: string): Promise<FormData>;
+  createUploadBody(
+    location: FileLocation,
+    mime: string,
+    fileName?: string,
+  ): Promise<FormData>;
   /**
    * Streams a response to disk and resolves with its status and headers. `destination`
    * exists only after a complete 200 response. Rejects on a network error or abort.

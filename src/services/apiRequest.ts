@@ -36,7 +36,7 @@ type AnyOperationRequest = {
 }[keyof paths];
 
 export type ApiRequest = AnyOperationRequest &
-  Pick<AxiosRequestConfig, 'onUploadProgress'> & {
+  Pick<AxiosRequestConfig, 'onUploadProgress' | 'signal' | 'timeout'> & {
     headers?: Record<string, string>;
     /** From `useSubmission`. Equal requests with the same id send the same `Idempotency-Key`. */
     submissionId?: string;

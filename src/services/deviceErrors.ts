@@ -22,13 +22,14 @@ function wrapAdapter<Adapter extends Record<keyof Adapter, AsyncMethod>>(
   });
 }
 
-/** Makes the storage, keychain and share adapters of `platform` reject with a `DeviceError`. */
+/** Makes the storage, keychain, spreadsheet and share adapters of `platform` reject with a `DeviceError`. */
 export function wrapDeviceAdapters(platform: AppPlatform): AppPlatform {
   return {
     ...platform,
     keyValueStore: wrapAdapter(platform.keyValueStore),
     fileStore: wrapAdapter(platform.fileStore),
     credentialStore: wrapAdapter(platform.credentialStore),
+    spreadsheetPicker: wrapAdapter(platform.spreadsheetPicker),
     shareSheet: wrapAdapter(platform.shareSheet),
   };
 }

@@ -48,14 +48,22 @@ function toApiResult<Data>({
   };
 }
 
-/** An upload may take any time, and is aborted only when it stops making progress. */
+/**
+ * An upload may take any time, and times out only when it stops making progress.
+ * `config.timeout` limits the wait for the response after the last byte.
+ */
 async function sendUpload<Data>(
   client: AxiosInstance,
   config: AxiosRequestConfig,
 ) {
   const controller = new AbortController();
-  const startIdleTimer = () =>
-    setTimeout(() => controller.abort(), UPLOAD_IDLE_TIMEOUT_MS);
+  const abortUpload = () => controller.abort();
+  config.signal?.addEventListener?.('abort', abortUpload);
+  if (config.signal?.aborted) {
+    abortUpload();
+  }
+  const startIdleTimer = (timeoutMs = UPLOAD_IDLE_TIMEOUT_MS) =>
+    setTimeout(abortUpload, timeoutMs);
   let idleTimer = startIdleTimer();
   try {
     return await client.request<Data>({
@@ -64,7 +72,9 @@ async function sendUpload<Data>(
       signal: controller.signal,
       onUploadProgress(event) {
         clearTimeout(idleTimer);
-        idleTimer = startIdleTimer();
+        idleTimer = startIdleTimer(
+          event.progress === 1 ? config.timeout : undefined,
+        );
         config.onUploadProgress?.(event);
       },
     });

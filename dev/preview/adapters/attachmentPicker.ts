@@ -10,30 +10,16 @@ import {
 } from '../../../src/platform/attachments';
 import {logger} from '../../../src/platform/native/logger';
 import {getSettingStorageKey, readPreviewSetting} from '../previewSettings';
+import {openFileChooser} from './fileChooser';
 
 const JPEG_QUALITY = 0.8;
 
-/** Resolves with no files if the user cancels. */
-function openFileChooser(
-  source: AttachmentSource,
-  maxCount: number,
-): Promise<File[]> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.hidden = true;
-  input.accept = source === 'document' ? 'application/pdf' : 'image/*';
-  input.multiple = source !== 'camera' && maxCount > 1;
-  // A detached input can be garbage-collected while its chooser is open.
-  document.body.append(input);
-  return new Promise(resolve => {
-    const resolveFiles = () => {
-      input.remove();
-      resolve([...(input.files ?? [])].slice(0, maxCount));
-    };
-    input.addEventListener('change', resolveFiles);
-    input.addEventListener('cancel', resolveFiles);
-    input.click();
+async function chooseFiles(source: AttachmentSource, maxCount: number) {
+  const files = await openFileChooser({
+    accept: source === 'document' ? 'application/pdf' : 'image/*',
+    multiple: source !== 'camera' && maxCount > 1,
   });
+  return files.slice(0, maxCount);
 }
 
 async function describeBlob(
@@ -72,7 +58,7 @@ export const attachmentPicker: AttachmentPicker = {
     if (source === 'camera' && camera === 'unavailable') {
       return {status: 'unavailable'};
     }
-    const files = await openFileChooser(source, maxCount);
+    const files = await chooseFiles(source, maxCount);
     if (files.length === 0) {
       return {status: 'cancelled'};
     }

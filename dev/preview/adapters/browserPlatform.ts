@@ -11,6 +11,7 @@ import {fileStore} from './fileStore';
 import {keyValueStore} from './keyValueStore';
 import {passkeyClient} from './passkeyClient';
 import {shareSheet} from './shareSheet';
+import {spreadsheetPicker} from './spreadsheetPicker';
 
 export function createBrowserPlatform(): AppPlatform {
   // Each test points the same build at its own server.
@@ -31,6 +32,7 @@ export function createBrowserPlatform(): AppPlatform {
     credentialStore,
     passkeyClient,
     attachmentPicker,
+    spreadsheetPicker,
     connectivityMonitor: createConnectivityMonitor(serverUrl),
     shareSheet,
     DatePicker,

@@ -96,10 +96,9 @@ export const fileStore: FileStore = {
     await delMany([path, ...descendantPaths], STORES[area]);
   },
 
-  async createUploadBody(location, mime) {
+  async createUploadBody(location, mime, fileName = 'attachment') {
     const blob = await requireBlob(location);
     const body = new FormData();
-    const fileName = getFileName(location.path);
     body.append('file', new File([blob], fileName, {type: mime}));
     return body;
   },

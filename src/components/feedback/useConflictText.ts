@@ -1,14 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {conflicts} from '../../i18n/en/failures';
 import {useFormatters} from '../../i18n/formatters';
+import {hasKey} from '../../i18n/hasKey';
 import type {Conflict} from '../../types/api.generated';
-
-function hasKey<Texts extends object>(
-  texts: Texts,
-  key: string | null,
-): key is keyof Texts & string {
-  return key !== null && key in texts;
-}
 
 /** Says who changed what. */
 export function useConflictText(conflict: Conflict): string {

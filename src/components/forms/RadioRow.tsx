@@ -3,9 +3,9 @@ import {Icon, type IconName} from '../common/Icon';
 import {ListRow} from '../layout/ListRow';
 
 interface RadioRowProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
-  subtitle: string;
+  subtitle?: string;
   isSelected: boolean;
   onPress: () => void;
 }

@@ -22,6 +22,7 @@ interface SchoolSectionProps {
       | 'Categories'
       | 'PaymentMethods'
       | 'RecurringList'
+      | 'Imports'
       | 'School'
       | 'CloseBooks',
   ) => void;
@@ -99,6 +100,12 @@ export function SchoolSection({
           subtitle={t('school.rowHint')}
           value={settings?.currency}
           onPress={() => onOpen('School')}
+        />
+        <ListRow
+          icon="file-import-outline"
+          title={t('imports.title')}
+          subtitle={t('imports.settingsHint')}
+          onPress={() => onOpen('Imports')}
         />
         <ListRow
           icon="book-lock-outline"

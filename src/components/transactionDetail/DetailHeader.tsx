@@ -38,6 +38,9 @@ export function DetailHeader({
         </AppText>
         <View style={styles.badges}>
           <StatusBadge status={transaction.display_status} />
+          {transaction.import_id !== undefined && (
+            <Badge label={t('imports.badge')} tone="neutral" />
+          )}
           {isPeriodClosed && (
             <Badge
               label={t('transactionDetail.closedPeriodBadge')}

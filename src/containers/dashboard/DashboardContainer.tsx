@@ -7,6 +7,7 @@ import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import type {TabRouteProps} from '../../navigation/routes';
 import {DashboardScreen} from '../../screens/dashboard/DashboardScreen';
 import {BalancesTileContainer} from '../balances/BalancesTileContainer';
+import {GettingStartedContainer} from '../gettingStarted/GettingStartedContainer';
 import {OutboxNoticesContainer} from '../outbox/OutboxNoticesContainer';
 import {DueNoticeContainer} from '../recurring/DueNoticeContainer';
 import {FeesTileContainer} from '../students/FeesTileContainer';
@@ -54,6 +55,7 @@ export function DashboardContainer({navigation}: TabRouteProps<'Dashboard'>) {
       }
       dueNotice={<DueNoticeContainer />}
       outboxNotices={<OutboxNoticesContainer />}
+      checklist={user.role === 'admin' && <GettingStartedContainer />}
       addButton={<AddButtonContainer />}
       onOpenTransaction={openTransaction}
       onOpenList={openList}

@@ -5,10 +5,12 @@ import type {SchoolFormValues} from '../../components/school/SchoolFields';
 import {getPrefillValue} from '../../domain/school/pickerOptions';
 import {resolveTimeZoneAlias} from '../../domain/school/timeZones';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
+import {useAppDispatch} from '../../hooks/useAppStore';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import {SchoolSetupScreen} from '../../screens/school/SchoolSetupScreen';
 import type {Settings} from '../../types/api.generated';
+import {storeChecklistVisibility} from '../../store/gettingStarted/checklistVisibility';
 import {
   useListCurrenciesQuery,
   useListTimeZonesQuery,
@@ -18,6 +20,7 @@ import {useSchoolForm} from '../../hooks/school/useSchoolForm';
 
 export function SchoolSetupContainer({settings}: {settings: Settings}) {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const {device} = usePlatform();
   const currencyCodes = useListCurrenciesQuery().data?.map(({code}) => code);
@@ -33,8 +36,10 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
   async function completeSetup(values: SchoolFormValues, submissionId: string) {
+    // Stored first, because the Dashboard opens even if the response is lost.
+    await dispatch(storeChecklistVisibility(true));
     await saveSchool(values, submissionId);
-    showSuccessToast(t('schoolSetup.done'), t('schoolSetup.doneDetail'));
+    showSuccessToast(t('schoolSetup.done'));
   }
 
   return (

@@ -14,6 +14,8 @@ import * as students from './students';
 import * as users from './users';
 import * as approvals from './approvals';
 import * as attachments from './attachments';
+import * as gettingStarted from './gettingStarted';
+import * as imports from './imports';
 import * as outbox from './outbox';
 import * as transactionDetail from './transactionDetail';
 import * as transactionForm from './transactionForm';
@@ -29,6 +31,8 @@ export const en = {
   ...dashboard,
   ...failures,
   ...exporting,
+  ...imports,
+  ...gettingStarted,
   ...reports,
   ...closing,
   ...school,

@@ -28,7 +28,6 @@ export const schoolSetup = {
   message: 'Three details and your books are ready. You can change them later.',
   submit: 'Open the books',
   done: 'Your school is ready',
-  doneDetail: 'Invite your teachers from Users, in Settings.',
 };
 
 export const picker = {

@@ -8,6 +8,7 @@ import {passkeyClient} from './credentials/passkeyClient';
 import {createConnectivityMonitor} from './device/connectivityMonitor';
 import {getDeviceInfo} from './device/deviceInfo';
 import {shareSheet} from './device/shareSheet';
+import {spreadsheetPicker} from './imports/spreadsheetPicker';
 import {logger} from './logger';
 import {fileStore} from './storage/fileStore';
 import {AndroidDatePicker} from './views/AndroidDatePicker';
@@ -35,6 +36,7 @@ export function createNativePlatform(): AppPlatform {
     credentialStore: createCredentialStore(keyValueStore),
     passkeyClient,
     attachmentPicker,
+    spreadsheetPicker,
     connectivityMonitor: createConnectivityMonitor(serverUrl),
     shareSheet,
     DatePicker: isAndroid ? AndroidDatePicker : IosDatePicker,

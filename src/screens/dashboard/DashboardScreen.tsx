@@ -26,6 +26,7 @@ interface DashboardScreenProps extends Omit<DashboardListsProps, 'dashboard'> {
   tiles?: ReactNode;
   dueNotice: ReactNode;
   outboxNotices: ReactNode;
+  checklist: ReactNode;
   addButton: ReactNode;
   onOpenPending: () => void;
   onOpenRejected: () => void;
@@ -38,6 +39,7 @@ export function DashboardScreen({
   tiles,
   dueNotice,
   outboxNotices,
+  checklist,
   addButton,
   onOpenPending,
   onOpenRejected,
@@ -70,6 +72,7 @@ export function DashboardScreen({
             onPress={onOpenRejected}
           />
         )}
+        {checklist}
         {dashboard ? (
           <DashboardLists dashboard={dashboard} {...listProps} />
         ) : (

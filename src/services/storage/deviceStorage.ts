@@ -40,6 +40,10 @@ export function createDeviceStorage(platform: AppPlatform) {
         platform,
         getUserKey(userId, 'biometric-enabled'),
       ),
+      isChecklistShown: createStoredValue<boolean>(
+        platform,
+        getUserKey(userId, 'checklist-shown'),
+      ),
       formDefaults: createStoredValue<FormDefaults>(
         platform,
         getUserKey(userId, 'form-defaults'),

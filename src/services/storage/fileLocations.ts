@@ -13,6 +13,7 @@ export function joinPath(directory: FileLocation, name: string): FileLocation {
 }
 
 export const EXPORT_DIRECTORY = joinPath(DOWNLOAD_DIRECTORY, 'exports');
+export const IMPORT_DIRECTORY = joinPath(DOWNLOAD_DIRECTORY, 'imports');
 
 export function getOutboxDirectory(userId: string): FileLocation {
   return {area: 'documents', path: `outbox/${userId}`};

@@ -38,11 +38,11 @@ export const fileStore: FileStore = {
 
   removePath: location => removeIfExists(getAbsolutePath(location)),
 
-  createUploadBody(location, mime) {
+  createUploadBody(location, mime, fileName = 'attachment') {
     const body = new FormData();
     body.append('file', {
       uri: getFileUri(location),
-      name: 'attachment',
+      name: fileName,
       type: mime,
     });
     return Promise.resolve(body);
