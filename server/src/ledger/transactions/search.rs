@@ -73,10 +73,22 @@ impl SearchWord {
             query.push_bind(&self.category_ids).push(")");
         }
         if !self.student_ids.is_empty() {
-            query.push(" OR student_ids && (SELECT ");
-            query.push_bind(&self.student_ids).push(")");
+            query.push(" OR ");
+            self.push_student_condition(query);
         }
         query.push(")");
+    }
+
+    fn push_student_condition(&self, query: &mut QueryBuilder<Postgres>) {
+        // A short word reads every row and matches hundreds of students, whom `&&` would compare
+        // one by one. `IN` uses a hash table, and most rows have only one student.
+        if !has_trigram(&self.text) {
+            query.push("student_ids[1] IN (SELECT unnest(");
+            query.push_bind(&self.student_ids);
+            query.push(")) OR cardinality(student_ids) > 1 AND ");
+        }
+        query.push("student_ids && (SELECT ");
+        query.push_bind(&self.student_ids).push(")");
     }
 }
 

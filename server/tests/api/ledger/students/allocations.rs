@@ -114,6 +114,18 @@ async fn a_search_matches_student_names(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn a_two_letter_search_matches_any_allocated_student(pool: PgPool) {
+    let (school, ben, zoe) = create_school_with_siblings(pool).await;
+    school.add_payment(&school.admin, &ben, 300).await;
+    school.add_payment(&school.admin, &zoe, 300).await;
+    school
+        .create_approved(school.build_payment(&[(&ben, 300), (&zoe, 200)]))
+        .await;
+
+    assert_eq!(list_numbers(&school.admin, "q=zo").await, [3, 2]);
+}
+
+#[sqlx::test]
 async fn the_same_student_amount_and_date_is_a_possible_duplicate(pool: PgPool) {
     let (school, ben, _) = create_school_with_siblings(pool).await;
     let first = school.add_payment(&school.staff, &ben, 300).await;
