@@ -71,7 +71,7 @@ export function AttachmentViewerScreen({
           bounces={false}
           // A zoomed page takes the pan gestures, once a swipe towards it has ended.
           scrollEnabled={!(isSettled && zoomedPages[pageIndex])}
-          // On Android, detaching a PDF view closes the document that another thread may be rendering.
+          // On Android, a detached PDF view closes its document and has to reload it.
           removeClippedSubviews={false}
           showsHorizontalScrollIndicator={false}
           initialScrollIndex={initialIndex}
