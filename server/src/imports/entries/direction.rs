@@ -8,13 +8,17 @@ use crate::imports::answers::{DirectionCodeAction, ImportDirection, NegativeExpe
 use crate::imports::context::{Findings, ImportContext};
 use crate::imports::models::ImportField;
 use crate::imports::questions::{ImportQuestion, QuestionCode, QuestionOption};
-use crate::imports::reading::vocabulary::parse_direction_code;
+use crate::imports::reading::vocabulary::{
+    EXPENSE_HEADINGS, list_named_types, parse_direction_code,
+};
 use crate::imports::reading::words::{fold_words, truncate_line};
 use crate::imports::skipped_rows::{SkipCause, SkipReason, format_row};
 use crate::ledger::names::MAX_NAME_LENGTH;
 use crate::ledger::transactions::models::TransactionType::{self, Expense, Income};
 
 const MAX_CODE_QUESTION_COUNT: usize = 20;
+/// Rarer negative amounts may be refunds rather than expenses.
+const MAX_POSITIVE_ROWS_PER_NEGATIVE_ROW: usize = 4;
 
 /// Also returns the direction of the whole file, if no column states one.
 ///
@@ -26,7 +30,9 @@ pub fn assign_types(
     findings: &mut Findings,
 ) -> (Vec<Entry>, Option<ImportDirection>) {
     let mut direction = None;
-    if context.sheet.has_field(ImportField::Type) {
+    if context.sheet.has_field(ImportField::Type)
+        || rows.iter().any(|row| !row.direction_code.is_empty())
+    {
         findings
             .questions
             .extend(build_code_questions(context, rows));
@@ -79,14 +85,13 @@ fn read_stated_type(
         (_, Some(ImportDirection::Sign)) if row.amount_minor < 0 => Ok(Expense),
         (_, Some(ImportDirection::Sign | ImportDirection::Income)) => Ok(Income),
         (_, Some(ImportDirection::Expense)) => Ok(Expense),
-        (None, None) => resolve_code(context, &read_code(context, row))
+        (None, None) => resolve_code(context, &read_code(row))
             .map_err(|reason| reason.with_field(ImportField::Type)),
     }
 }
 
-fn read_code(context: &ImportContext, row: &ParsedRow) -> String {
-    let text = context.sheet.get_text(row.source, ImportField::Type);
-    truncate_line(&text.to_uppercase(), MAX_NAME_LENGTH)
+fn read_code(row: &ParsedRow) -> String {
+    truncate_line(&row.direction_code.to_uppercase(), MAX_NAME_LENGTH)
 }
 
 fn resolve_code(context: &ImportContext, code: &str) -> Result<TransactionType, SkipReason> {
@@ -101,10 +106,7 @@ fn resolve_code(context: &ImportContext, code: &str) -> Result<TransactionType, 
 fn build_code_questions(context: &ImportContext, rows: &[ParsedRow]) -> Vec<ImportQuestion> {
     let mut rows_by_code: BTreeMap<String, Vec<&ParsedRow>> = BTreeMap::new();
     for row in rows {
-        rows_by_code
-            .entry(read_code(context, row))
-            .or_default()
-            .push(row);
+        rows_by_code.entry(read_code(row)).or_default().push(row);
     }
     rows_by_code.retain(|code, _| parse_direction_code(code).is_none());
     if rows_by_code.len() > MAX_CODE_QUESTION_COUNT {
@@ -142,12 +144,19 @@ fn is_signed(
 ) -> bool {
     let (positive_rows, negative_rows): (Vec<_>, Vec<_>) =
         rows.iter().partition(|row| row.amount_minor > 0);
+    let names_expense_category = |row: &ParsedRow| {
+        [ImportField::Category, ImportField::Description]
+            .into_iter()
+            .any(|field| {
+                expense_category_names
+                    .contains(&fold_words(context.sheet.get_text(row.source, field)))
+            })
+    };
     let positive_expense_count = positive_rows
         .iter()
-        .map(|row| fold_words(context.sheet.get_text(row.source, ImportField::Category)))
-        .filter(|name| expense_category_names.contains(name))
+        .filter(|row| names_expense_category(row))
         .count();
-    !negative_rows.is_empty()
+    positive_rows.len() <= negative_rows.len() * MAX_POSITIVE_ROWS_PER_NEGATIVE_ROW
         && positive_expense_count * 2 <= positive_rows.len()
         && !is_titled_expenses(context)
 }
@@ -155,20 +164,18 @@ fn is_signed(
 fn is_titled_expenses(context: &ImportContext) -> bool {
     let sheet = &context.sheet;
     let sheet_name = sheet.file.sheet_names.get(sheet.file.sheet_index);
-    let mut titles = [
-        &context.file_name,
-        sheet.get_column_name(ImportField::Amount),
-    ]
-    .into_iter()
-    .chain(sheet_name.map(String::as_str))
-    .chain(sheet.list_title_rows().flat_map(|row| row.list_texts()));
-    titles.any(|title| {
-        let types: Vec<_> = fold_words(title)
-            .split(' ')
-            .filter_map(parse_direction_code)
-            .collect();
-        types.contains(&Expense) && !types.contains(&Income)
-    })
+    let heading_rows = sheet.list_title_rows().chain(sheet.get_header());
+    heading_rows
+        .flat_map(|row| row.list_texts())
+        .chain(sheet_name.map(String::as_str))
+        .chain([context.file_name.as_str()])
+        .any(is_expense_heading)
+}
+
+fn is_expense_heading(text: &str) -> bool {
+    let types = list_named_types(text);
+    (types.contains(&Expense) || EXPENSE_HEADINGS.matches_within(&fold_words(text)))
+        && !types.contains(&Income)
 }
 
 fn build_direction_question(context: &ImportContext, example: &ParsedRow) -> ImportQuestion {

@@ -1,5 +1,7 @@
 //! Reads each row's date and amount, or the reason to skip it.
 
+use std::collections::BTreeMap;
+
 use chrono::{Days, NaiveDate};
 use itertools::Itertools;
 
@@ -10,15 +12,16 @@ use crate::imports::questions::{Detection, ImportQuestion, QuestionCode, Questio
 use crate::imports::reading::currency::SchoolCurrency;
 use crate::imports::reading::dates::{detect_date_order, parse_date, parse_date_cell};
 use crate::imports::reading::header::count_column_names;
+use crate::imports::reading::sections::list_section_headings;
 use crate::imports::reading::sheet::Sheet;
 use crate::imports::reading::table::Row;
 use crate::imports::reading::total_rows::{is_total_label, mentions_total};
-use crate::imports::reading::vocabulary::APPROVED_STATUSES;
+use crate::imports::reading::vocabulary::is_approved_status;
 use crate::imports::reading::words::fold_words;
 use crate::imports::skipped_rows::{SkipCause, SkipReason};
 use crate::ledger::dates::EARLIEST_DATE;
 use crate::ledger::transactions::models::TransactionType;
-use crate::ledger::transactions::validation::parse_free_text;
+use crate::ledger::transactions::validation::{MAX_TEXT_LENGTH, parse_free_text};
 
 const AMOUNT_FIELDS: [ImportField; 3] = [
     ImportField::Amount,
@@ -33,6 +36,8 @@ pub struct ParsedRow<'a> {
     pub amount_minor: i64,
     /// Set if the amount is in an income or an expense column.
     pub column_type: Option<TransactionType>,
+    /// The heading of the row's section, or else its cell in the type column.
+    pub direction_code: &'a str,
 }
 
 pub fn parse_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Vec<ParsedRow<'a>> {
@@ -44,19 +49,25 @@ pub fn parse_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Ve
             .extend(missing_fields.into_iter().map(build_question));
         return Vec::new();
     }
-    let rows = select_rows(context, findings);
+    let section_headings = list_section_headings(&context.sheet);
+    let rows = select_rows(context, &section_headings, findings);
     let date_order = decide_date_order(context, &rows, findings);
     let amount_reader = AmountReader::new(context, &rows, findings);
     let parse_row = |row: Row<'a>| {
         let date = read_date(context, row, date_order)?;
         let (amount_minor, column_type) = read_amount(&amount_reader, row)?;
-        parse_free_text("description", Some(&build_description(&context.sheet, row)))
+        let description = context.sheet.get_text(row, ImportField::Description);
+        parse_free_text("description", Some(description))
             .map_err(|_| SkipReason::TextTooLong.with_field(ImportField::Description))?;
         Ok(ParsedRow {
             source: row,
             date,
             amount_minor,
             column_type,
+            direction_code: match section_headings.range(..row.index).next_back() {
+                Some((_, &heading)) => heading,
+                None => context.sheet.get_text(row, ImportField::Type),
+            },
         })
     };
     rows.into_iter()
@@ -64,8 +75,9 @@ pub fn parse_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Ve
         .collect()
 }
 
+/// Appends as much of the payee and the student as fits in `MAX_TEXT_LENGTH`.
 pub fn build_description(sheet: &Sheet, row: Row) -> String {
-    [
+    let text = [
         ImportField::Description,
         ImportField::Payee,
         ImportField::Student,
@@ -74,7 +86,8 @@ pub fn build_description(sheet: &Sheet, row: Row) -> String {
     .map(|field| sheet.get_text(row, field))
     .filter(|text| !text.is_empty())
     .dedup()
-    .join(", ")
+    .join(", ");
+    text.chars().take(MAX_TEXT_LENGTH).collect()
 }
 
 fn list_missing_fields(sheet: &Sheet) -> Vec<ImportField> {
@@ -87,7 +100,11 @@ fn list_missing_fields(sheet: &Sheet) -> Vec<ImportField> {
 }
 
 /// Returns the rows that are meant as entries, so that no other row decides a notation.
-fn select_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Vec<Row<'a>> {
+fn select_rows<'a>(
+    context: &'a ImportContext,
+    section_headings: &BTreeMap<usize, &str>,
+    findings: &mut Findings,
+) -> Vec<Row<'a>> {
     let ImportContext {
         sheet,
         settings,
@@ -96,6 +113,7 @@ fn select_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Vec<R
     } = context;
     let currency = SchoolCurrency::new(&settings.currency, settings.currency_exponent);
     let is_export = sheet.is_export();
+    let status_name = sheet.get_column_name(ImportField::Status);
     let mut is_in_second_table = false;
     let mut rows = Vec::new();
     for row in sheet.list_data_rows() {
@@ -104,14 +122,15 @@ fn select_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Vec<R
         {
             is_in_second_table = !rows.is_empty() && !repeats_header(sheet, row);
             SkipReason::Heading.into()
+        } else if section_headings.contains_key(&row.index) {
+            SkipReason::Heading.into()
         } else if is_in_second_table {
             SkipReason::SecondTable.into()
         } else if !is_export && is_total_row(sheet, row) && !answers.includes_row(row.number) {
             SkipReason::TotalRow.into()
         } else if sheet.has_shifted_cells(row) {
             SkipReason::ExtraCells.into()
-        } else if !APPROVED_STATUSES.contains(&fold_words(sheet.get_text(row, ImportField::Status)))
-        {
+        } else if !is_approved_status(sheet.get_text(row, ImportField::Status), status_name) {
             SkipReason::NotApproved.with_field(ImportField::Status)
         } else if !currency.accepts_mark(sheet.get_text(row, ImportField::Currency)) {
             SkipReason::OtherCurrency.with_field(ImportField::Currency)

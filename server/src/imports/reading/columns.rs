@@ -56,6 +56,15 @@ impl Column<'_> {
         self.has_mostly(is_amount) && !self.has_word(|word| NON_AMOUNT_WORDS.contains(word))
     }
 
+    /// Whether both names are equal, or differ only in a qualifier, as "Cash in" and "Bank in" do.
+    fn has_similar_name(&self, other: &Column) -> bool {
+        let [name, other_name] = [self.name, other.name].map(fold_column_name);
+        match (name.split_once(' '), other_name.split_once(' ')) {
+            (Some((_, suffix)), Some((_, other_suffix))) => suffix == other_suffix,
+            _ => name == other_name,
+        }
+    }
+
     /// Whether the values allow the field that the column's name suggests.
     fn can_hold(&self, field: ImportField) -> bool {
         match field {
@@ -66,6 +75,7 @@ impl Column<'_> {
                         .iter()
                         .any(|text| *text == "-" || is_amount(text))
             }
+            Status if !self.has_word(|word| word == "status") => self.is_text(),
             _ => !self.samples.is_empty(),
         }
     }
@@ -208,6 +218,7 @@ impl<'a> Proposal<'a> {
         self.assign_by_names(ImportKind::Transactions);
         self.assign_first(Date, |column| column.has_mostly(is_date));
         self.assign_amounts();
+        self.unassign_ambiguous_amounts();
         self.assign_type();
         self.assign_first(Currency, |column| {
             column.has_mostly(|text| iso_currency::Currency::from_code(text).is_some())
@@ -265,11 +276,27 @@ impl<'a> Proposal<'a> {
         }
     }
 
+    /// Reading only one of two similar columns would omit the other's amounts without a question.
+    fn unassign_ambiguous_amounts(&mut self) {
+        let unread_columns = self.list_unassigned(|column| column.may_hold_amounts());
+        let is_ambiguous = self.assigned.iter().any(|(field, column)| {
+            field.is_amount()
+                && unread_columns
+                    .iter()
+                    .any(|other| column.has_similar_name(other))
+        });
+        if is_ambiguous {
+            self.assigned.retain(|field, _| !field.is_amount());
+        }
+    }
+
     fn assign_type(&mut self) {
         let has_many_values =
             |column: &&Column| column.count_distinct_values() > MAX_DIRECTION_CODE_COUNT;
-        let amounts = self.assigned.get(&Amount).copied();
-        if amounts.is_none() || self.assigned.get(&Type).is_some_and(has_many_values) {
+        if self.has_field(Income)
+            || self.has_field(Expense)
+            || self.assigned.get(&Type).is_some_and(has_many_values)
+        {
             let column = self.assigned.remove(&Type);
             self.assign_column(
                 Category,
@@ -278,7 +305,9 @@ impl<'a> Proposal<'a> {
                 }),
             );
         }
-        let Some(amounts) = amounts else { return };
+        let Some(amounts) = self.assigned.get(&Amount).copied() else {
+            return;
+        };
         // Under a name, codes beside signed amounts more likely mean something else.
         let is_signed = amounts.samples.iter().any(|text| is_negative_amount(text));
         self.assign_first(Type, |column| {

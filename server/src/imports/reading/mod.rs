@@ -7,6 +7,7 @@ pub mod dates;
 mod delimited;
 pub mod file;
 pub mod header;
+pub mod sections;
 pub mod sheet;
 pub mod table;
 pub mod total_rows;

@@ -16,9 +16,14 @@ const EXPENSE_CODES: Terms = Terms(
     "expense|expenses|out|money out|debit|dr|expenditure|spent|spending|cost|costs|outflow|\
     ausgabe|ausgaben|gasto|gastos|depense|depenses|despesa|uscita|支出",
 );
-pub const APPROVED_STATUSES: Terms = Terms(
-    "|approved|paid|received|completed|complete|cleared|posted|booked|reconciled|settled|done|ok",
+/// Besides the direction codes, the terms that occur in the headings of a list of expenses.
+pub const EXPENSE_HEADINGS: Terms =
+    Terms("purchases|bills|outgoings|supplier|vendor|merchant|paid to");
+const APPROVED_STATUSES: Terms = Terms(
+    "approved|paid|received|completed|complete|cleared|posted|booked|reconciled|settled|done|ok|\
+    confirmed|success|successful|succeeded|yes|y|true",
 );
+const CHECK_MARKS: [char; 4] = ['✓', '✔', '✅', '☑'];
 /// Words in the name of a numeric column that does not hold an entry's amount.
 pub const NON_AMOUNT_WORDS: Terms = Terms(
     "balance|saldo|solde|kontostand|running|number|no|nr|id|ref|reference|account|phone|year|\
@@ -66,7 +71,8 @@ pub fn get_column_names(field: ImportField) -> Terms {
         }
         ImportField::Student => "student|students|student name|pupil|schuler|alumno|eleve",
         ImportField::Currency => "currency|ccy|wahrung|moneda|devise|waluta",
-        ImportField::Status => "status",
+        // "Change" is Deleted or Corrected in the workbook export's sheet of deletions.
+        ImportField::Status => "status|payment status|transaction status|state|paid|change",
         ImportField::Name => {
             "student name|student s name|name of student|student|students|pupil|pupil name|\
             full name|child|child s name|name|schuler|alumno|eleve|nombre|nom|nome|姓名"
@@ -122,6 +128,14 @@ pub fn find_named_field(name: &str) -> Option<ImportField> {
         .or_else(|| find_field_of_kind(name, ImportKind::Students))
 }
 
+/// An empty cell is approved, except in a column that marks the paid rows.
+pub fn is_approved_status(text: &str, column_name: &str) -> bool {
+    if text.is_empty() {
+        return fold_words(column_name) != "paid";
+    }
+    text.starts_with(CHECK_MARKS) || APPROVED_STATUSES.contains(&fold_words(text))
+}
+
 pub fn parse_direction_code(text: &str) -> Option<TransactionType> {
     let code = fold_words(text);
     if INCOME_CODES.contains(&code) {
@@ -131,4 +145,14 @@ pub fn parse_direction_code(text: &str) -> Option<TransactionType> {
             .contains(&code)
             .then_some(TransactionType::Expense)
     }
+}
+
+/// Lists the types that the words of `heading` name.
+pub fn list_named_types(heading: &str) -> Vec<TransactionType> {
+    // "in" is also a preposition, as in "Expenses in 2026".
+    fold_words(heading)
+        .split(' ')
+        .filter(|&word| word != "in")
+        .filter_map(parse_direction_code)
+        .collect()
 }

@@ -16,6 +16,21 @@ impl Terms {
     pub fn contains(self, term: &str) -> bool {
         self.find_index(term).is_some()
     }
+
+    /// Whether the first whole words of `folded_text` are a term.
+    pub fn matches_start(self, folded_text: &str) -> bool {
+        let terms = self.0.split('|');
+        terms
+            .filter_map(|term| folded_text.strip_prefix(term))
+            .any(|rest| rest.is_empty() || rest.starts_with(' '))
+    }
+
+    /// Whether any consecutive whole words of `folded_text` are a term.
+    pub fn matches_within(self, folded_text: &str) -> bool {
+        let mut spaces = folded_text.match_indices(' ');
+        self.matches_start(folded_text)
+            || spaces.any(|(index, _)| self.matches_start(&folded_text[index + 1..]))
+    }
 }
 
 /// Maps full-width and no-break characters to their plain forms, and removes invisible ones.

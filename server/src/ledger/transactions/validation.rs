@@ -14,7 +14,7 @@ use crate::ledger::settings::models::Settings;
 use crate::validation::parse_optional_text;
 
 pub const MAX_AMOUNT_MINOR: i64 = 100_000_000;
-const MAX_TEXT_LENGTH: usize = 500;
+pub const MAX_TEXT_LENGTH: usize = 500;
 
 pub(super) async fn validate_creation(
     connection: &mut PgConnection,

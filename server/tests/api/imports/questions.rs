@@ -128,14 +128,40 @@ async fn a_negative_amount_in_a_sheet_of_expenses_is_other_income(pool: PgPool) 
 }
 
 #[sqlx::test]
-async fn asks_for_the_direction_of_signed_amounts_under_an_expense_title(pool: PgPool) {
+async fn asks_for_the_direction_of_signed_amounts_under_an_expense_heading(pool: PgPool) {
     let school = create_school(pool).await;
 
-    let preview = upload_entries(
-        &school,
-        "Expenses 2026\nDate,Amount,Method\n2026-11-03,80,Cash\n2026-11-04,-30,Cash",
-    )
-    .await;
+    for heading in [
+        "Expenses 2026\nDate,Item,Amount,Method",
+        "Expenses in 2026\nDate,Item,Amount,Method",
+        "Date,Expense,Amount,Method",
+        "Date,Paid to,Amount,Method",
+    ] {
+        let file = format!("{heading}\n2026-11-03,Tuner,80,Cash\n2026-11-04,Tuner,-30,Cash");
+
+        let preview = upload_entries(&school, file).await;
+
+        assert_eq!(list_question_codes(&preview), ["direction"], "{heading}");
+    }
+}
+
+#[sqlx::test]
+async fn asks_for_the_direction_if_positive_rows_are_described_as_expenses(pool: PgPool) {
+    let school = create_school(pool).await;
+    let file = "Date,Details,Amount,Method\n2026-11-03,Rent,80,Cash\n2026-11-04,Refund,-30,Cash";
+
+    let preview = upload_entries(&school, file).await;
+
+    assert_eq!(list_question_codes(&preview), ["direction"]);
+}
+
+#[sqlx::test]
+async fn a_rare_negative_amount_does_not_settle_the_direction(pool: PgPool) {
+    let school = create_school(pool).await;
+    let rows = "2026-11-03,80,Cash\n".repeat(5);
+    let file = format!("Date,Amount,Method\n{rows}2026-11-04,-30,Cash");
+
+    let preview = upload_entries(&school, file).await;
 
     assert_eq!(list_question_codes(&preview), ["direction"]);
 }
@@ -184,4 +210,35 @@ async fn a_row_that_looks_like_a_total_can_be_included(pool: PgPool) {
     let preview = send_answers(&school, &preview, json!({"included_row_numbers": [2]})).await;
 
     assert_eq!(get_sums(&preview), [6000, 0]);
+}
+
+fn build_sections(first_heading: &str, second_heading: &str) -> String {
+    let header = "Date,Amount,Method";
+    format!(
+        "{first_heading}\n{header}\n2026-11-03,80,Cash\n\n{second_heading}\n{header}\n2026-11-04,30,Cash"
+    )
+}
+
+#[sqlx::test]
+async fn section_headings_settle_the_direction(pool: PgPool) {
+    let school = create_school(pool).await;
+
+    let preview = upload_entries(&school, build_sections("INCOME", "Expenses")).await;
+
+    assert_fields(
+        &preview,
+        json!({"questions": [], "income_minor": 8000, "expense_minor": 3000}),
+    );
+}
+
+#[sqlx::test]
+async fn asks_for_the_direction_of_an_unknown_section_heading(pool: PgPool) {
+    let school = create_school(pool).await;
+
+    let preview = upload_entries(&school, build_sections("Fees", "Expenses")).await;
+
+    assert_eq!(
+        collect_field(&preview["questions"], "direction_code"),
+        ["FEES"]
+    );
 }

@@ -150,3 +150,43 @@ async fn reads_every_row_of_the_example_files(pool: PgPool) {
         );
     }
 }
+
+#[sqlx::test]
+async fn skips_the_rows_that_are_marked_as_unpaid(pool: PgPool) {
+    let school = create_school(pool).await;
+
+    for (name, paid, unpaid) in [
+        ("Paid?", "Yes", "No"),
+        ("Paid", "✓", ""),
+        ("Paid", "✓", "✗"),
+        ("State", "COMPLETED", "REVERTED"),
+        ("Payment status", "Succeeded", "Failed"),
+    ] {
+        let file = format!("Date,Amount,{name}\n2026-11-03,30,{paid}\n2026-11-04,30,{unpaid}");
+
+        let preview = upload_entries(&school, file).await;
+
+        assert_eq!(list_skipped_rows(&preview), [(3, "not_approved")], "{name}");
+    }
+}
+
+#[sqlx::test]
+async fn skips_the_rows_of_an_exported_sheet_of_deletions(pool: PgPool) {
+    let school = create_school(pool).await;
+    let file = "Date,Type,Amount,Status before,Change\n2026-11-03,Income,30,Approved,Deleted";
+
+    let preview = upload_entries(&school, file).await;
+
+    assert_eq!(list_skipped_rows(&preview), [(2, "not_approved")]);
+}
+
+#[sqlx::test]
+async fn imports_a_row_whose_student_does_not_fit_in_its_description(pool: PgPool) {
+    let school = create_school(pool).await;
+    let description = "é".repeat(500);
+    let file = format!("Date,Details,Student,Income,Method\n2026-11-03,{description},Mia,30,Cash");
+
+    import_entries(&school, file).await;
+
+    assert_eq!(list_approved(&school).await[0]["description"], description);
+}

@@ -43,6 +43,13 @@ fn proposes_the_columns_of_entries() {
             "0:Date 1:Description 2:Amount 3:Type",
         ),
         ("3/11/26,5,900", "0:Date"),
+        (
+            "Date,Cash in,Cash out,Bank in,Bank out\n3/11/26,,5,5,",
+            "0:Date",
+        ),
+        ("Date,Amount,Date,Amount\n3/11/26,5,4/11/26,6", "0:Date"),
+        ("Date,Type,Net,Gross\n3/11/26,Expense,5,6", "0:Date 1:Type"),
+        ("Date,Amount,Change\n3/11/26,15,5", "0:Date 1:Amount"),
     ] {
         assert_eq!(
             describe_columns(text, ImportKind::Transactions, json!({})),
