@@ -5,6 +5,7 @@ import {useAppTheme} from '../../styles/theme';
 import type {ImportAnswers, ImportFile} from '../../types/api.generated';
 import {IconCircle} from '../common/IconCircle';
 import {TextLink} from '../common/TextLink';
+import {Notice} from '../feedback/Notice';
 import {ListGroup} from '../layout/ListGroup';
 import {LIST_ROW_ICON_SIZE, ListRow} from '../layout/ListRow';
 import {BottomSheet} from '../sheets/BottomSheet';
@@ -29,6 +30,7 @@ export function FileCard({file, onAnswer, onReplaceFile}: FileCardProps) {
   );
   const closeMenu = () => setOpenMenu(null);
   const sheetName = file.sheet_names[file.sheet_index];
+  const sheetCount = file.sheet_names.length;
   const headerRowNumber = file.header_row_number ?? 0;
   const rows = t('importFile.rowCount', {count: file.row_count, locale});
   const describeHeaderRow = (number: number) =>
@@ -64,10 +66,19 @@ export function FileCard({file, onAnswer, onReplaceFile}: FileCardProps) {
           }
         />
       </ListGroup>
+      {sheetCount > 1 && (
+        <Notice
+          tone="info"
+          icon="table-multiple"
+          title={t('importFile.oneOfSheets', {sheetCount})}
+          detail={t('importFile.oneOfSheetsDetail')}
+          onPress={() => setOpenMenu('sheet')}
+        />
+      )}
       {openMenu === 'file' && (
         <BottomSheet title={file.name} onDismiss={closeMenu}>
           <SheetRows>
-            {file.sheet_names.length > 1 && (
+            {sheetCount > 1 && (
               <ListRow
                 icon="table-multiple"
                 title={t('importFile.sheet')}

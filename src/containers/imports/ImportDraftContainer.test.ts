@@ -10,10 +10,11 @@ import {
 import {renderApp, signIn} from '../../../dev/testing/renderApp';
 import type {ImportPreview} from '../../types/api.generated';
 
-async function renderUploadedFile() {
+async function renderUploadedFile(preview = buildPreview()) {
   const server = createTestServer();
   const platform = createTestPlatform(server);
   const handleWrite = mockImportWrites(platform);
+  handleWrite.mockResolvedValueOnce({status: 200, data: preview});
   renderApp(platform);
   await signIn(server.admin);
   await pressControl('Settings');
@@ -75,4 +76,12 @@ test('closing the import erases the uploaded file', async () => {
     method: 'delete',
     url: '/imports/upload-1',
   });
+});
+
+test('a workbook with several sheets says that only one is read', async () => {
+  const file = {...buildPreview().file, sheet_names: ['2024', '2025', '2026']};
+
+  await renderUploadedFile(buildPreview({file}));
+
+  expect(screen.getByText('Reading 1 of 3 sheets')).toBeOnTheScreen();
 });

@@ -97,6 +97,8 @@ export const importFile = {
   rowCount_other: '{{count, number}} rows',
   sheetAndRows: 'Sheet “{{sheet}}” · {{rows}}',
   sheet: 'Sheet',
+  oneOfSheets: 'Reading 1 of {{sheetCount}} sheets',
+  oneOfSheetsDetail: 'Import the file again for each other sheet you need.',
   headerRow: 'Column names',
   noHeaderRow: 'None',
   row: 'Row {{number}}',
