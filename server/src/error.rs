@@ -45,6 +45,7 @@ pub enum ErrorCode {
     TooManyStudents,
     UnknownStudent,
     StudentArchived,
+    EnrollmentCurrencyOutdated,
     PeriodClosed,
     AlreadyRecurring,
     NameTaken,

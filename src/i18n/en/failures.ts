@@ -101,6 +101,8 @@ export const failures: Record<FailureCode, string> = {
   unknown_student: 'That student has been removed. Choose another.',
   student_archived:
     'This student is archived. Restore them to continue their lessons.',
+  enrollment_currency_outdated:
+    'These lessons have a fee in the school’s old currency. Add new lessons to continue them.',
   import_not_spreadsheet:
     'That isn’t a spreadsheet. Choose an Excel workbook (.xlsx) or a CSV file.',
   import_workbook_format:

@@ -4,8 +4,10 @@ use chrono::NaiveDate;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-/// Gives a correction's replacement the account of its original. If the payment method differs, it
-/// selects the account, by the role of the original's first submission.
+/// Gives a correction's replacement the account of its original.
+///
+/// The payment method selects the account instead, by the role of the original's first submission,
+/// if it differs or if the date moves into the range that `confirm_money_accounts` has covered.
 pub async fn inherit_money_account(
     connection: &mut PgConnection,
     original_id: Uuid,
@@ -14,11 +16,12 @@ pub async fn inherit_money_account(
     sqlx::query!(
         "UPDATE transactions AS replacement
         SET submitter_role = original.submitter_role,
-            money_account_id = CASE replacement.payment_method_id
-                WHEN original.payment_method_id THEN original.money_account_id
-                ELSE rule.money_account_id END
-        FROM transactions AS original, money_account_rules AS rule
-        WHERE original.id = $1 AND replacement.id = $2
+            money_account_id = CASE
+                WHEN replacement.payment_method_id <> original.payment_method_id
+                    OR accounts_confirmed_from BETWEEN original.date + 1 AND replacement.date
+                THEN rule.money_account_id ELSE original.money_account_id END
+        FROM transactions AS original, money_account_rules AS rule, currencies
+        WHERE original.id = $1 AND replacement.id = $2 AND code = original.currency
             AND (rule.payment_method_id, rule.created_by, rule.submitter_role)
                 = (replacement.payment_method_id, original.created_by, original.submitter_role)",
         original_id,

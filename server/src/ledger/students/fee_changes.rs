@@ -44,6 +44,10 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 
 /// Ends each selected enrollment and starts another with the new fee.
 ///
+/// An enrollment that an earlier change moved to `current_fee_minor` from `first_month` on is
+/// skipped, so that raising one fee after another raises nobody twice. If only such enrollments
+/// match, the request corrects that earlier change.
+///
 /// Returns 409 `stale_state` if no enrollment has that fee due in or after `first_month`.
 #[utoipa::path(
     post,
@@ -93,8 +97,15 @@ async fn split_enrollments(
     editor_id: Uuid,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        r#"WITH selected AS (
-            SELECT enrollments.*, next_due_month
+        r#"WITH matching AS (
+            SELECT enrollments.*, next_due_month, next_due_month = first_month AND EXISTS (
+                SELECT FROM enrollments AS previous
+                WHERE previous.student_id = enrollments.student_id
+                    AND previous.last_month = enrollments.first_month - interval '1 month'
+                    AND previous.subject IS NOT DISTINCT FROM enrollments.subject
+                    AND previous.fee_minor <> enrollments.fee_minor
+                    AND previous.currency = enrollments.currency
+            ) AS is_already_changed
             FROM enrollments
             JOIN students ON students.id = student_id,
             LATERAL (
@@ -108,6 +119,9 @@ async fn split_enrollments(
             WHERE fee_minor = $1 AND interval_months = $2 AND currency = $6 AND NOT archived
                 AND enrollments.id = coalesce($3, enrollments.id)
                 AND (last_month IS NULL OR last_month >= next_due_month)
+        ), selected AS (
+            SELECT * FROM matching
+            WHERE NOT is_already_changed OR (SELECT bool_and(is_already_changed) FROM matching)
         ), changed AS (
             UPDATE enrollments SET fee_minor = $4
             WHERE id IN (SELECT id FROM selected WHERE next_due_month = first_month)

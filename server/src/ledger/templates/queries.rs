@@ -7,6 +7,8 @@ const RECENT_TRANSACTION_COUNT: i64 = 200;
 const MAX_TEMPLATE_COUNT: i64 = 6;
 
 /// Groups the user's recent submissions, omitting values that a new transaction could not have.
+///
+/// Refunds are omitted too: a template has no student, and an expense's form cannot add one.
 pub async fn list_templates(
     pool: &PgPool,
     user_id: Uuid,
@@ -19,6 +21,7 @@ pub async fn list_templates(
             SELECT type, amount_minor, currency, category_id, payment_method_id, description, created_at
             FROM transactions
             WHERE created_by = $1 AND status IN ('pending', 'approved')
+                AND (type = 'income' OR student_ids IS NULL)
             ORDER BY created_at DESC
             LIMIT $2
         ) AS recent

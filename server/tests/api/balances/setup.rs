@@ -1,7 +1,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::fixtures::{BANK, CASH_BOX, STAFF};
+use super::fixtures::{BANK, CASH_BOX, STAFF, get_id};
 use crate::ledger::fixtures::{TestSchool, post_action};
 use crate::support::TestResponse;
 
@@ -150,4 +150,24 @@ async fn returning_to_a_currency_keeps_the_accounts_of_its_earlier_setup(pool: P
     school.set_up_balances().await;
 
     assert_eq!(school.load_balance(BANK).await, 100);
+}
+
+#[sqlx::test]
+async fn a_date_corrected_past_the_start_date_selects_the_confirmed_account(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let card_id = school.get_payment_method_id("Card");
+    let expense = json!({"date": "2025-12-31", "amount_minor": 100, "payment_method_id": card_id});
+    let original = school.create_approved(expense).await;
+    let rule = json!({"money_account_id": school.load_account_id(CASH_BOX).await});
+    school.patch_payment_method("Card", rule).await;
+    school.set_up_balances().await;
+
+    let path = format!("/transactions/{}/correct", get_id(&original));
+    let correction = json!({"date": "2026-01-01", "reason": "Wrong date", "expected_version": 1});
+    school
+        .post_creation(&path, correction)
+        .await
+        .assert_success();
+
+    assert_eq!(school.load_balance(CASH_BOX).await, -100);
 }

@@ -64,6 +64,15 @@ pub async fn find_enrollment_values(
     .await
 }
 
+pub async fn load_enrollment_currency(
+    connection: &mut PgConnection,
+    id: Uuid,
+) -> sqlx::Result<String> {
+    sqlx::query_scalar!("SELECT currency FROM enrollments WHERE id = $1", id)
+        .fetch_one(connection)
+        .await
+}
+
 /// Inserts each pair of a student's id and an enrollment.
 pub async fn insert_enrollments(
     connection: &mut PgConnection,

@@ -77,7 +77,13 @@ async fn update_enrollment(
             .ok_or(ApiError::NotFound)?;
         let edit = RecordEdit::new(&mut write.db_transaction, enrollment_id, admin.id);
         register_changes(edit, &current, &request).await?;
+        let previous_last_month = current.last_month;
         let values = parse_values(&mut write, request.into_values(current)).await?;
+        let is_extended = previous_last_month
+            .is_some_and(|previous| values.last_month.is_none_or(|month| month > previous));
+        if is_extended {
+            check_enrollment_currency(&mut write, enrollment_id).await?;
+        }
         queries::save_enrollment(&mut write.db_transaction, enrollment_id, &values).await?;
         publish_students(&mut write.db_transaction, &[id]).await?;
     }
@@ -118,6 +124,20 @@ async fn parse_values(
         ));
     }
     parse_enrollment(&mut write.db_transaction, values).await
+}
+
+/// No balance counts fees in a former currency.
+async fn check_enrollment_currency(write: &mut StudentWrite, id: Uuid) -> ApiResult<()> {
+    let currency = queries::load_enrollment_currency(&mut write.db_transaction, id).await?;
+    if currency == write.currency {
+        return Ok(());
+    }
+    let message = format!("last_month cannot be extended in the former currency {currency}");
+    Err(ApiError::validation(
+        ErrorCode::EnrollmentCurrencyOutdated,
+        "last_month",
+        message,
+    ))
 }
 
 async fn register_changes(

@@ -114,3 +114,34 @@ async fn a_fee_that_was_already_changed_is_a_conflict_that_names_the_editor(pool
         "Ada Admin"
     );
 }
+
+/// Raises 120.00 to 130.00, and then 130.00 to 140.00, both from October.
+async fn raise_two_fees(school: &TestSchool) {
+    change_fee(school, build_request("2026-10")).await;
+    let mut request = build_request("2026-10");
+    request["current_fee_minor"] = json!(13_000);
+    request["fee_minor"] = json!(14_000);
+    change_fee(school, request).await;
+}
+
+#[sqlx::test]
+async fn raising_one_fee_after_another_raises_nobody_twice(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let beginner = school.add_taught_student(12_000, "2026-09").await;
+    let advanced = school.add_taught_student(13_000, "2026-09").await;
+
+    raise_two_fees(&school).await;
+
+    assert_eq!(school.get_student_balance(&beginner).await, 12_000 + 13_000);
+    assert_eq!(school.get_student_balance(&advanced).await, 13_000 + 14_000);
+}
+
+#[sqlx::test]
+async fn a_mistaken_change_can_be_corrected_from_the_same_month(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let student = school.add_taught_student(12_000, "2026-09").await;
+
+    raise_two_fees(&school).await;
+
+    assert_eq!(school.get_student_balance(&student).await, 12_000 + 14_000);
+}

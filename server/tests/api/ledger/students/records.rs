@@ -194,3 +194,32 @@ async fn an_amount_entered_before_a_change_of_currency_is_a_conflict(pool: PgPoo
 
     response.assert_error(409, "stale_state");
 }
+
+#[sqlx::test]
+async fn an_enrollment_in_a_former_currency_cannot_be_extended(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let student = school.add_taught_student(12_000, "2026-09").await;
+    school.update_settings(json!({"currency": "EUR"})).await;
+
+    let response = school
+        .admin
+        .patch(&get_enrollment_path(&student), json!({"last_month": null}))
+        .await;
+
+    response.assert_error(422, "enrollment_currency_outdated");
+}
+
+#[sqlx::test]
+async fn a_refund_is_not_offered_as_a_template(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let student = school.add_student("Kim Park", json!([])).await;
+    school.add_payment(&school.admin, &student, 3_000).await;
+    let allocation = json!({"student_id": student["id"], "amount_minor": 3_000});
+    school
+        .create_approved(json!({"amount_minor": 3_000, "allocations": [allocation]}))
+        .await;
+
+    let templates = school.admin.get("/transaction-templates").await.json();
+
+    assert_eq!(collect_field(&templates, "type"), ["income"]);
+}
