@@ -48,6 +48,7 @@ export const balancesSetup = {
     'Leave it empty if they held nothing. Tap ± if the school owed them.',
   methods: 'Where each payment goes',
   methodsHint: 'Your existing entries are sorted the same way.',
+  archivedMethod: '{{name}} (archived)',
   ownMoney: 'Own money',
   addOwnMoney: 'Add “Own money”',
   addOwnMoneyHint: 'A payment method for what people pay for themselves',

@@ -47,6 +47,10 @@ export function BalancesSetupScreen({
   const {accounts, settings, paymentMethods} = balances;
   const format = getAmountFormat(settings);
   const isFirstSetup = settings.balances_start_date === null;
+  // The first set-up also assigns the existing transactions of an archived method.
+  const listedMethods = paymentMethods.filter(
+    ({archived}) => isFirstSetup || !archived,
+  );
   const offersOwnMoney = canAddOwnMoney(
     paymentMethods,
     t('balancesSetup.ownMoney'),
@@ -95,23 +99,23 @@ export function BalancesSetupScreen({
       <Section
         title={t('balancesSetup.methods')}
         link={{label: t('moneyAccounts.newTitle'), onPress: onAddAccount}}>
-        {paymentMethods
-          .filter(method => !method.archived)
-          .map(({id, name}) => (
-            <Controller
-              key={id}
-              control={control}
-              name={`rules.${id}`}
-              render={({field: {value, onChange}}) => (
-                <AccountRuleField
-                  label={name}
-                  accounts={currentAccounts}
-                  value={value}
-                  onChange={onChange}
-                />
-              )}
-            />
-          ))}
+        {listedMethods.map(({id, name, archived}) => (
+          <Controller
+            key={id}
+            control={control}
+            name={`rules.${id}`}
+            render={({field: {value, onChange}}) => (
+              <AccountRuleField
+                label={
+                  archived ? t('balancesSetup.archivedMethod', {name}) : name
+                }
+                accounts={currentAccounts}
+                value={value}
+                onChange={onChange}
+              />
+            )}
+          />
+        ))}
         <Footnote
           text={t(
             isFirstSetup
