@@ -6,6 +6,10 @@ export interface CurrencyUnit {
   currency_exponent: number;
 }
 
+export function sumAmounts(amounts: (number | null)[]): number {
+  return amounts.reduce<number>((sum, amount) => sum + (amount ?? 0), 0);
+}
+
 /** Zero in Arabic-Indic, Persian, Devanagari, Bengali, Thai, Tibetan, Myanmar and full-width digits. */
 const ZERO_CODE_POINTS = [
   0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xf20, 0x1040, 0xff10,

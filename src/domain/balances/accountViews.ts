@@ -5,6 +5,7 @@ import type {
   Settings,
 } from '../../types/api.generated';
 import type {AmountRange} from '../amountText';
+import {sumAmounts} from '../money';
 
 const MAX_BALANCE_MINOR = 1_000_000_000_000;
 
@@ -82,10 +83,6 @@ export function listOpenSchoolAccounts<Account extends MoneyAccount>(
   return accounts.filter(
     account => isSchoolAccount(account) && !account.archived,
   );
-}
-
-function sumAmounts(amounts: number[]): number {
-  return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 
 export function summarizeAccounts(accounts: AccountView[]) {

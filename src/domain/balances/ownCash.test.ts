@@ -74,6 +74,23 @@ describe('getUnsentEffectMinor', () => {
     ).toBe(expectedMinor);
   });
 
+  it.each<[string, Overrides, number]>([
+    ['a deletion', {status: 'deleted'}, -5000],
+    ['a new amount', {amount_minor: 6000}, 1000],
+  ])(
+    'counts only the difference of %s if the stored account is unknown',
+    (_name, overrides, expectedMinor) => {
+      expect(
+        getUnsentEffectMinor(
+          buildTransaction(overrides),
+          buildTransaction(),
+          account,
+          paymentMethods,
+        ),
+      ).toBe(expectedMinor);
+    },
+  );
+
   it('keeps the account of a resubmission whose method was remapped', () => {
     const synced = buildTransaction({
       status: 'rejected',

@@ -4,7 +4,6 @@ import type {
   PaymentMethod,
   Transaction,
 } from '../../types/api.generated';
-import type {OutboxItem} from '../outbox/outbox';
 
 export type CashTransaction = Pick<
   Transaction,
@@ -36,74 +35,40 @@ function getEffectMinor(
     : -transaction.amount_minor;
 }
 
-/** Returns whether the server will put `unsent` on `account`, which is its creator's. */
+/** Returns whether the server puts `transaction` on `account`, which is its creator's. */
 function isAssignedToCreator(
-  unsent: CashTransaction,
+  transaction: CashTransaction,
   synced: CashTransaction | undefined,
   account: MoneyAccount,
   paymentMethods: PaymentMethod[],
 ): boolean {
   if (
     synced?.money_account_id &&
-    synced.payment_method_id === unsent.payment_method_id
+    synced.payment_method_id === transaction.payment_method_id
   ) {
     return synced.money_account_id === account.id;
   }
   const kind = paymentMethods.find(
-    ({id}) => id === unsent.payment_method_id,
+    ({id}) => id === transaction.payment_method_id,
   )?.kind;
   // Only a submission by staff is pending.
   return (
-    kind === 'personal' || (kind === 'cash' && unsent.status === 'pending')
+    kind === 'personal' || (kind === 'cash' && transaction.status === 'pending')
   );
 }
 
+/** Returns what replacing `synced` with `unsent` will add to the user's own `account`. */
 export function getUnsentEffectMinor(
   unsent: CashTransaction,
   synced: CashTransaction | undefined,
   account: MoneyAccount,
   paymentMethods: PaymentMethod[],
 ): number {
-  const unsentMinor = isAssignedToCreator(
-    unsent,
-    synced,
-    account,
-    paymentMethods,
-  )
-    ? getEffectMinor({...unsent, money_account_id: account.id}, account)
-    : 0;
-  return unsentMinor - getEffectMinor(synced, account);
-}
-
-/**
- * Returns what sending `items` will add to the user's own `account`. A row in `cachedRows` also
- * reveals a write that the server applied although its response was lost.
- */
-export function sumQueuedMinor(
-  items: OutboxItem[],
-  cachedRows: Transaction[],
-  account: MoneyAccount,
-  paymentMethods: PaymentMethod[],
-): number {
-  return items.reduce((sum, {transaction, syncedStatus, syncedValues}) => {
-    const cachedRow = cachedRows.find(
-      row =>
-        row.created_by === transaction.created_by &&
-        row.client_id === transaction.client_id,
-    );
-    const lastSynced = syncedStatus
-      ? {...transaction, ...syncedValues, status: syncedStatus}
-      : undefined;
-    return (
-      sum +
-      getUnsentEffectMinor(
-        transaction,
-        cachedRow ?? lastSynced,
-        account,
-        paymentMethods,
-      )
-    );
-  }, 0);
+  const getAssignedMinor = (transaction: CashTransaction) =>
+    isAssignedToCreator(transaction, synced, account, paymentMethods)
+      ? getEffectMinor({...transaction, money_account_id: account.id}, account)
+      : 0;
+  return getAssignedMinor(unsent) - (synced ? getAssignedMinor(synced) : 0);
 }
 
 /** Applies a write's response to `account`, which stays right if the refetch after it fails. */

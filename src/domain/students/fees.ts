@@ -1,5 +1,6 @@
 import type {Enrollment, Student} from '../../types/api.generated';
-import {sumAmounts, type Share} from '../transactionForm/shares';
+import {sumAmounts} from '../money';
+import type {Share} from '../transactionForm/shares';
 import {getNextMonth} from './months';
 import {getOwedMinor, type StudentView} from './studentView';
 

@@ -1,11 +1,5 @@
-import type {
-  Settings,
-  Student,
-  Transaction,
-  TransactionStatus,
-} from '../../types/api.generated';
-import type {OutboxItem} from '../outbox/outbox';
-import type {TransactionValues} from '../transactions/transactionValues';
+import type {Settings, Student} from '../../types/api.generated';
+import type {TransactionState, UnsentChange} from '../outbox/unsentChanges';
 import type {Ambiguity} from './namesakes';
 
 /** A student with this phone's unsent changes applied. */
@@ -23,22 +17,14 @@ export interface Roster {
 
 export type PaymentStatus = 'owing' | 'waiting' | 'paid' | 'ahead';
 
-type StatusValues = TransactionValues & {status: TransactionStatus | null};
-
-/**
- * Returns, by student id, how much sending `items` would add to what they have paid.
- *
- * `findServerRow` returns a cached copy of an item's transaction. After a lost response it is newer
- * than the item's own record, and the balances already include it.
- */
+/** Returns, by student id, how much sending `changes` would add to what they have paid. */
 export function sumUnsentPayments(
-  items: OutboxItem[],
+  changes: UnsentChange[],
   currency: string | undefined,
-  findServerRow: (item: OutboxItem) => Transaction | undefined,
 ): Partial<Record<string, number>> {
   const sums: Partial<Record<string, number>> = {};
 
-  function addPayments(values: StatusValues | null, factor: 1 | -1) {
+  function addPayments(values: TransactionState | undefined, factor: 1 | -1) {
     const isCounted =
       values?.status === 'pending' || values?.status === 'approved';
     if (!isCounted || values.currency !== currency) {
@@ -55,11 +41,9 @@ export function sumUnsentPayments(
     }
   }
 
-  for (const item of items) {
-    const {attempt, syncedValues, syncedStatus: status} = item;
-    const serverRow = attempt && findServerRow(item);
-    addPayments(item.transaction, 1);
-    addPayments(serverRow ?? (syncedValues && {...syncedValues, status}), -1);
+  for (const {unsent, synced} of changes) {
+    addPayments(unsent, 1);
+    addPayments(synced, -1);
   }
   return sums;
 }

@@ -1,5 +1,6 @@
 import type {Allocation} from '../../types/api.generated';
 import {formatAmountInput, parseAmount, type AmountFormat} from '../amountText';
+import {sumAmounts} from '../money';
 
 export const MAX_SHARE_COUNT = 5;
 
@@ -33,10 +34,6 @@ export const BLANK_SHARE_FIELDS: Omit<ShareFields, 'amountText'> = {
 function readAmount(text: string, format: AmountFormat): number | null {
   const amount = parseAmount(text, format);
   return amount.isValid ? amount.amountMinor : null;
-}
-
-export function sumAmounts(amounts: (number | null)[]): number {
-  return amounts.reduce<number>((sum, amount) => sum + (amount ?? 0), 0);
 }
 
 /** The last share is derived, so that it follows a change of the amount. */

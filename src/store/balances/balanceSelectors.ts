@@ -1,36 +1,34 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {toAccountView, type Balances} from '../../domain/balances/accountViews';
-import {sumQueuedMinor} from '../../domain/balances/ownCash';
+import {getUnsentEffectMinor} from '../../domain/balances/ownCash';
+import {sumAmounts} from '../../domain/money';
 import type {RootState} from '../rootReducer';
+import {selectUnsentChanges} from '../transactions/transactionSelectors';
 
 export const selectBalances = createSelector(
   [
     (state: RootState) => state.offlineCache.moneyAccounts,
     (state: RootState) => state.offlineCache.settings,
     (state: RootState) => state.offlineCache.paymentMethods,
-    (state: RootState) => state.offlineCache.firstPage,
-    (state: RootState) => state.outbox.stored.entries,
+    selectUnsentChanges,
     (state: RootState) => state.session.user?.id,
   ],
   (
     moneyAccounts,
     settings,
     paymentMethods,
-    firstPage,
-    outboxItems,
+    unsentChanges,
     userId,
   ): Balances | undefined => {
     if (!moneyAccounts || !settings || !paymentMethods) {
       return undefined;
     }
     const accounts = moneyAccounts.map(account => {
-      const items =
-        account.user_id === userId ? Object.values(outboxItems) : [];
-      const queuedMinor = sumQueuedMinor(
-        items,
-        firstPage?.items ?? [],
-        account,
-        paymentMethods,
+      const changes = account.user_id === userId ? unsentChanges : [];
+      const queuedMinor = sumAmounts(
+        changes.map(({unsent, synced}) =>
+          getUnsentEffectMinor(unsent, synced, account, paymentMethods),
+        ),
       );
       return toAccountView(account, paymentMethods, queuedMinor);
     });

@@ -1,3 +1,7 @@
+import {
+  BALANCES_START_DATE,
+  buildMoneyAccount,
+} from '../../../dev/testing/balances';
 import {createTestServer} from '../../../dev/testing/createTestServer';
 import {
   startLiveLink,
@@ -15,6 +19,9 @@ const BEN_AFTER_PAYMENT = {...BEN, version: 2, pending_minor: 10_000};
 async function startPhone() {
   const server = createTestServer();
   server.state.students = [BEN];
+  // Balances adds a request to every write.
+  server.state.settings.balances_start_date = BALANCES_START_DATE;
+  server.state.moneyAccounts = [buildMoneyAccount({user_id: server.staff.id})];
   const {phone} = await startSignedInPhone('staff', server);
   const savePayment = (isDraft = false) =>
     phone.saveForm({

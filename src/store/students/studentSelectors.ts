@@ -6,8 +6,8 @@ import {
   sumUnsentPayments,
   toStudentView,
 } from '../../domain/students/studentView';
-import {getTransactionKey} from '../../domain/transactions/transactionView';
 import type {RootState} from '../rootReducer';
+import {selectUnsentChanges} from '../transactions/transactionSelectors';
 
 const selectStudents = (state: RootState) => state.offlineCache.students;
 
@@ -19,16 +19,10 @@ export const selectStudentNames = createSelector(
 
 const selectUnsentPayments = createSelector(
   [
-    (state: RootState) => state.outbox.stored.entries,
+    selectUnsentChanges,
     (state: RootState) => state.offlineCache.settings?.currency,
-    (state: RootState) => state.offlineCache.dashboard?.recent_transactions,
   ],
-  (entries, currency, recentRows = []) =>
-    sumUnsentPayments(Object.values(entries), currency, ({transaction}) =>
-      recentRows.find(
-        row => getTransactionKey(row) === getTransactionKey(transaction),
-      ),
-    ),
+  sumUnsentPayments,
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 

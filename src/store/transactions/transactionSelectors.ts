@@ -1,8 +1,10 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
+import {shallowEqual} from 'react-redux';
 import {advanceDashboard} from '../../domain/dashboard/advanceDashboard';
 import type {OutboxItem} from '../../domain/outbox/outbox';
 import {toUnsentView} from '../../domain/outbox/outboxViews';
+import {toUnsentChange} from '../../domain/outbox/unsentChanges';
 import {mergeUnsentIntoDashboard} from '../../domain/transactions/transactionLists';
 import {toTransactionView} from '../../domain/transactions/transactionView';
 import type {
@@ -41,6 +43,20 @@ const getRecentViews = createViewConverter();
 export const selectUnsentViews = createSelector(
   [(state: RootState) => state.outbox.stored.entries],
   entries => Object.values(entries).map(item => getUnsentView(item)),
+);
+
+export const selectUnsentChanges = createSelector(
+  [
+    (state: RootState) => state.outbox.stored.entries,
+    (state: RootState) => state.offlineCache.details,
+    (state: RootState) => state.offlineCache.firstPage?.items,
+    (state: RootState) => state.offlineCache.dashboard?.recent_transactions,
+  ],
+  (entries, details, firstRows = [], recentRows = []) => {
+    const cachedRows = [...details, ...firstRows, ...recentRows];
+    return Object.values(entries).map(item => toUnsentChange(item, cachedRows));
+  },
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
 export const selectSearchedRecords = createSelector(
