@@ -1,6 +1,7 @@
+use axum::body::Bytes;
 use chrono::{DateTime, Utc};
 use sqlx::types::Json;
-use sqlx::{PgConnection, PgExecutor, PgPool, PgTransaction, QueryBuilder};
+use sqlx::{Connection, PgConnection, PgExecutor, PgPool, PgTransaction, QueryBuilder};
 use uuid::Uuid;
 
 use super::answers::ImportAnswers;
@@ -19,7 +20,7 @@ pub struct Upload {
     pub id: Uuid,
     pub kind: ImportKind,
     pub file_name: String,
-    pub content: Vec<u8>,
+    pub content: Bytes,
     pub answers: Json<ImportAnswers>,
 }
 
@@ -40,21 +41,24 @@ pub async fn begin_exclusive(pool: &PgPool) -> sqlx::Result<PgTransaction<'stati
 
 pub async fn insert_upload(
     connection: &mut PgConnection,
-    upload: &Upload,
+    plan: &Plan,
+    content: &[u8],
     expires_at: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO import_uploads (id, kind, file_name, content, answers, expires_at)
         VALUES ($1, $2, $3, $4, $5, $6)",
-        upload.id,
-        upload.kind as _,
-        upload.file_name,
-        upload.content,
-        &upload.answers as _,
+        plan.id,
+        plan.kind as _,
+        plan.context.file_name,
+        content,
+        Json(&plan.context.answers) as _,
         expires_at,
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
+    // A pooled connection would otherwise keep a buffer of the file's size.
+    connection.shrink_buffers();
     Ok(())
 }
 
@@ -63,7 +67,7 @@ pub async fn load_upload(
     id: Uuid,
     now: DateTime<Utc>,
 ) -> ApiResult<Upload> {
-    sqlx::query_as!(
+    let upload = sqlx::query_as!(
         Upload,
         r#"SELECT id, kind AS "kind: _", file_name, content, answers AS "answers: _"
         FROM import_uploads
@@ -71,9 +75,10 @@ pub async fn load_upload(
         id,
         now,
     )
-    .fetch_optional(connection)
-    .await?
-    .ok_or(ApiError::NotFound)
+    .fetch_optional(&mut *connection)
+    .await?;
+    connection.shrink_buffers();
+    upload.ok_or(ApiError::NotFound)
 }
 
 pub async fn save_answers(

@@ -4,7 +4,7 @@ use axum::extract::{DefaultBodyLimit, Request, State};
 use axum::http::StatusCode;
 use chrono::TimeDelta;
 use percent_encoding::percent_decode_str;
-use sqlx::PgTransaction;
+use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
@@ -54,14 +54,13 @@ async fn upload_import(
     let upload = task.await.map_err(ApiError::internal)??;
 
     let mut db_transaction = queries::begin_exclusive(&state.pool).await?;
-    queries::insert_upload(
-        &mut db_transaction,
-        &upload,
-        state.clock.now() + UPLOAD_LIFETIME,
-    )
-    .await?;
-    let preview = save_and_preview(&state, db_transaction, upload).await?;
-    Ok((StatusCode::CREATED, preview))
+    let content = upload.content.clone();
+    let plan = build_plan(&state, &mut db_transaction, upload).await?;
+    let expires_at = state.clock.now() + UPLOAD_LIFETIME;
+    queries::insert_upload(&mut db_transaction, &plan, &content, expires_at).await?;
+    let preview = preview::build_preview(plan);
+    db_transaction.commit().await?;
+    Ok((StatusCode::CREATED, Json(preview)))
 }
 
 /// Adds answers and previews the import again. An empty object only refreshes the preview.
@@ -83,7 +82,11 @@ async fn answer_import(
     let mut db_transaction = queries::begin_exclusive(&state.pool).await?;
     let mut upload = queries::load_upload(&mut db_transaction, id, state.clock.now()).await?;
     upload.answers.0 = upload.answers.0.merge(answers);
-    save_and_preview(&state, db_transaction, upload).await
+    let plan = build_plan(&state, &mut db_transaction, upload).await?;
+    queries::save_answers(&mut db_transaction, id, &plan.context.answers).await?;
+    let preview = preview::build_preview(plan);
+    db_transaction.commit().await?;
+    Ok(Json(preview))
 }
 
 /// Erases an uploaded file. A committed import is not affected.
@@ -118,11 +121,9 @@ async fn list_skipped_rows(
     Path(id): Path<Uuid>,
     Query(parameters): Query<SkippedRowParameters>,
 ) -> ApiResult<Json<Vec<SkippedRow>>> {
-    let now = state.clock.now();
     let mut db_transaction = queries::begin_exclusive(&state.pool).await?;
-    let upload = queries::load_upload(&mut db_transaction, id, now).await?;
-    let settings = load_settings(&mut *db_transaction).await?;
-    let plan = Plan::build(&mut db_transaction, upload, settings, now).await?;
+    let upload = queries::load_upload(&mut db_transaction, id, state.clock.now()).await?;
+    let plan = build_plan(&state, &mut db_transaction, upload).await?;
     let rows = preview::list_skipped_rows(
         &plan,
         parameters.reason,
@@ -149,15 +150,11 @@ async fn receive_upload(request: Request, kind: ImportKind) -> ApiResult<Upload>
     })
 }
 
-async fn save_and_preview(
+async fn build_plan(
     state: &AppState,
-    mut db_transaction: PgTransaction<'_>,
+    connection: &mut PgConnection,
     upload: Upload,
-) -> ApiResult<Json<ImportPreview>> {
-    let settings = load_settings(&mut *db_transaction).await?;
-    let plan = Plan::build(&mut db_transaction, upload, settings, state.clock.now()).await?;
-    queries::save_answers(&mut db_transaction, plan.id, &plan.context.answers).await?;
-    let preview = preview::build_preview(plan);
-    db_transaction.commit().await?;
-    Ok(Json(preview))
+) -> ApiResult<Plan> {
+    let settings = load_settings(&mut *connection).await?;
+    Plan::build(connection, upload, settings, state.clock.now()).await
 }

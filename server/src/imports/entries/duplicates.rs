@@ -1,6 +1,7 @@
 //! Counts a file's entries against the ledger's: each existing entry accounts for one row.
 
-use std::collections::{BTreeMap, HashMap};
+use std::collections::{HashMap, HashSet};
+use std::hash::Hash;
 
 use chrono::NaiveDate;
 use itertools::Itertools;
@@ -8,7 +9,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::rows::build_description;
-use super::{BATCH_ROW_COUNT, Entry, queries};
+use super::{BATCH_ROW_COUNT, Entry, EntryKey, queries};
 use crate::imports::answers::SimilarEntriesAction;
 use crate::imports::context::{Findings, ImportContext};
 use crate::imports::models::ImportField;
@@ -24,8 +25,14 @@ pub struct ExistingEntry {
     pub is_imported: bool,
 }
 
-/// The existing entries that no row has matched yet, by date, type and amount.
-type Candidates = BTreeMap<(NaiveDate, TransactionType, i64), Vec<ExistingEntry>>;
+impl ExistingEntry {
+    fn get_key(&self) -> EntryKey {
+        (self.date, self.r#type, self.amount_minor)
+    }
+}
+
+/// The existing entries that no row has matched yet, by key and description hash.
+type Candidates = HashMap<(EntryKey, Uuid), Vec<ExistingEntry>>;
 
 pub async fn remove_duplicates(
     connection: &mut PgConnection,
@@ -34,15 +41,11 @@ pub async fn remove_duplicates(
     findings: &mut Findings,
 ) -> sqlx::Result<()> {
     let sheet = &context.sheet;
-    let mut candidates = Candidates::new();
-    for existing in
-        queries::list_existing_entries(connection, &context.settings.currency, entries).await?
-    {
-        candidates
-            .entry((existing.date, existing.r#type, existing.amount_minor))
-            .or_default()
-            .push(existing);
-    }
+    let existing_entries =
+        queries::list_existing_entries(connection, &context.settings.currency, entries).await?;
+    let mut candidates: Candidates = existing_entries
+        .into_iter()
+        .into_group_map_by(|existing| (existing.get_key(), existing.description_hash));
 
     let describe = |entry: &Entry| build_description(sheet, entry.get_row(sheet));
     let mut duplicates =
@@ -60,8 +63,13 @@ pub async fn remove_duplicates(
 
     let answer = context.answers.similar_entries;
     let mut distinct_entries = entries.clone();
-    let similar_entries = extract_matches(&mut distinct_entries, &mut candidates, |_, existing| {
-        !existing.is_imported
+    let mut app_entries = candidates
+        .into_values()
+        .flatten()
+        .filter(|existing| !existing.is_imported)
+        .into_group_map_by(ExistingEntry::get_key);
+    let similar_entries = extract_matches(&mut distinct_entries, &mut app_entries, |entry| {
+        Some(entry.get_key())
     });
     if let Some(example) = similar_entries.first().map(|entry| entry.get_row(sheet)) {
         let question = ImportQuestion::new(QuestionCode::SimilarEntries, answer)
@@ -88,9 +96,10 @@ async fn extract_by_description(
     candidates: &mut Candidates,
     describe: impl Fn(&Entry) -> String,
 ) -> sqlx::Result<Vec<Entry>> {
+    let keys: HashSet<EntryKey> = candidates.keys().map(|&(key, _)| key).collect();
     let compared = entries
         .iter()
-        .filter(|entry| candidates.contains_key(&entry.get_key()))
+        .filter(|entry| keys.contains(&entry.get_key()))
         .copied()
         .collect_vec();
     let mut hashes_by_row_index = HashMap::new();
@@ -99,25 +108,19 @@ async fn extract_by_description(
         let hashes = queries::hash_descriptions(connection, &descriptions).await?;
         hashes_by_row_index.extend(batch.iter().map(|entry| entry.row_index).zip(hashes));
     }
-    Ok(extract_matches(entries, candidates, |entry, existing| {
-        hashes_by_row_index[&entry.row_index] == existing.description_hash
+    Ok(extract_matches(entries, candidates, |entry| {
+        Some((entry.get_key(), *hashes_by_row_index.get(&entry.row_index)?))
     }))
 }
 
-/// Removes each matching pair from `entries` and `candidates`, and returns the removed entries.
-fn extract_matches(
+/// Removes each matching pair from `entries` and `groups`, and returns the removed entries.
+fn extract_matches<Key: Eq + Hash>(
     entries: &mut Vec<Entry>,
-    candidates: &mut Candidates,
-    is_match: impl Fn(&Entry, &ExistingEntry) -> bool,
+    groups: &mut HashMap<Key, Vec<ExistingEntry>>,
+    find_key: impl Fn(&Entry) -> Option<Key>,
 ) -> Vec<Entry> {
-    let mut take_candidate = |entry: &Entry| {
-        let group = candidates.get_mut(&entry.get_key())?;
-        let index = group
-            .iter()
-            .position(|existing| is_match(entry, existing))?;
-        Some(group.swap_remove(index))
-    };
+    let mut take_match = |entry: &Entry| groups.get_mut(&find_key(entry)?)?.pop();
     entries
-        .extract_if(.., |entry| take_candidate(entry).is_some())
+        .extract_if(.., |entry| take_match(entry).is_some())
         .collect()
 }

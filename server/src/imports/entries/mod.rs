@@ -29,6 +29,9 @@ use crate::ledger::transactions::models::TransactionType;
 /// Bounds the descriptions that one statement carries.
 const BATCH_ROW_COUNT: usize = 5000;
 
+/// The date, type and amount by which duplicates are found.
+type EntryKey = (NaiveDate, TransactionType, i64);
+
 /// An entry's texts stay in its row of the sheet.
 #[derive(Clone, Copy, Hash)]
 struct Entry {
@@ -46,7 +49,7 @@ impl Entry {
         sheet.file.table.get_row(self.row_index)
     }
 
-    fn get_key(&self) -> (NaiveDate, TransactionType, i64) {
+    fn get_key(&self) -> EntryKey {
         (self.date, self.r#type, self.amount_minor)
     }
 

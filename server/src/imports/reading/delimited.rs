@@ -1,5 +1,7 @@
 //! Text that is separated by commas, semicolons or tabs.
 
+use std::io::{Read, Take};
+
 use csv::{Reader, ReaderBuilder, StringRecord};
 use itertools::Itertools;
 
@@ -12,8 +14,8 @@ use crate::imports::file_error::FileError;
 /// The last one wins a tie, because commas also occur in text and in amounts.
 const DELIMITERS: [u8; 3] = *b",;\t";
 const SAMPLE_BYTES: usize = 32 * 1024;
-/// A spreadsheet may pad a line with empty fields up to its own width.
-const MAX_PADDED_WIDTH: usize = 16_384;
+/// The reader buffers a whole record, with eight bytes for each field.
+const MAX_RECORD_BYTES: u64 = 256 * 1024;
 
 pub fn read_delimited(content: &[u8]) -> Result<Table, FileError> {
     let (text, _, has_errors) = encoding_rs::UTF_8.decode(content);
@@ -21,16 +23,8 @@ pub fn read_delimited(content: &[u8]) -> Result<Table, FileError> {
         return Err(FileError::Encoding);
     }
     let text = text.replace("\r\n", "\n").replace('\r', "\n");
-    let delimiter = detect_delimiter(&text);
-    if text
-        .lines()
-        .any(|line| line.matches(char::from(delimiter)).count() > MAX_PADDED_WIDTH)
-    {
-        return Err(FileError::TooManyColumns);
-    }
-
     let mut table = Table::new(TableFormat::Delimited);
-    let mut reader = build_reader(&text, delimiter);
+    let mut reader = build_reader(&text, detect_delimiter(&text));
     let mut record = StringRecord::new();
     let (mut row_number, mut start) = (0, 0);
     while reader
@@ -48,16 +42,21 @@ pub fn read_delimited(content: &[u8]) -> Result<Table, FileError> {
             }
             table.push_cell(row_number, column_index, remove_formula_guard(field).into())?;
         }
+        match reader.get_ref().limit() {
+            0 if record.len() > MAX_COLUMN_COUNT => return Err(FileError::TooManyColumns),
+            0 => return Err(FileError::NotSpreadsheet),
+            _ => reader.get_mut().set_limit(MAX_RECORD_BYTES),
+        }
     }
     Ok(table)
 }
 
-fn build_reader(text: &str, delimiter: u8) -> Reader<&[u8]> {
+fn build_reader(text: &str, delimiter: u8) -> Reader<Take<&[u8]>> {
     ReaderBuilder::new()
         .delimiter(delimiter)
         .has_headers(false)
         .flexible(true)
-        .from_reader(text.as_bytes())
+        .from_reader(text.as_bytes().take(MAX_RECORD_BYTES))
 }
 
 fn detect_delimiter(text: &str) -> u8 {
@@ -135,6 +134,17 @@ mod tests {
             table.list_rows().map(|row| row.number).collect_vec(),
             [2, 5, 6]
         );
+    }
+
+    #[test]
+    fn rejects_an_oversized_record_instead_of_truncating_it() {
+        for (character, expected) in [
+            (b',', FileError::TooManyColumns),
+            (b'a', FileError::NotSpreadsheet),
+        ] {
+            let content = vec![character; MAX_RECORD_BYTES as usize + 1];
+            assert_eq!(read_delimited(&content).err(), Some(expected));
+        }
     }
 
     #[test]
