@@ -1,6 +1,6 @@
 //! Bounds what a workbook unpacks to, before calamine loads any of it.
 
-use std::io::{self, BufReader, Cursor, Read};
+use std::io::{BufReader, Cursor, Read};
 
 use quick_xml::events::Event;
 use zip::ZipArchive;
