@@ -17,6 +17,7 @@ async fn start_tls_server() -> (SmtpServer, NamedTempFile) {
     let key = rcgen::generate_simple_self_signed(["127.0.0.1".to_owned()]).unwrap();
     let certificate_file = NamedTempFile::new().unwrap();
     std::fs::write(&certificate_file, key.cert.pem()).unwrap();
+    #[expect(deprecated, reason = "every constructor that uses ring is deprecated")]
     let config = ServerConfig::builder()
         .with_no_client_auth()
         .with_single_cert(

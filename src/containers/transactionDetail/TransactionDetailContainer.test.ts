@@ -82,6 +82,7 @@ test('the review sheet ignores a dismissal while its request runs', async () => 
     'POST /transactions/{id}/reject',
   );
   await pressButton('Reject');
+  await screen.findByRole('button', {name: 'Cancel', disabled: true});
   await pressButton('Dismiss');
 
   expect(screen.getByDisplayValue('Wrong amount')).toBeOnTheScreen();
