@@ -1,7 +1,9 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '../../components/feedback/toast';
 import {requireAmountMinor} from '../../domain/amountText';
 import {FEE_RANGE} from '../../domain/students/enrollmentFields';
+import {countAffectedStudents} from '../../domain/students/feeChange';
 import {useFormRoute} from '../../hooks/settings/useFormRoute';
 import {useFormCurrency} from '../../hooks/students/useFormCurrency';
 import {
@@ -18,6 +20,8 @@ export function FeeChangeContainer({
   const {groups, enrollmentId, studentName} = route.params;
   const {t} = useTranslation();
   const {currencyUnit, format} = useFormCurrency(roster.settings);
+  // Like `groups`, the counts describe the roster from before the change.
+  const [students] = useState(roster.students);
   const [changeFee] = useChangeFeeMutation();
 
   async function saveFee(
@@ -42,6 +46,13 @@ export function FeeChangeContainer({
       groups={groups}
       studentName={studentName}
       currencyUnit={currencyUnit}
+      countStudents={(group, firstMonth) =>
+        countAffectedStudents(students, {
+          ...group,
+          currency: currencyUnit.currency,
+          firstMonth,
+        })
+      }
     />
   );
 }

@@ -9,6 +9,11 @@ export function getNextMonth(date: string): string {
   return getMonth(shiftPeriod('month', date, 1));
 }
 
+/** Counts the months since January of year 0. */
+export function getMonthIndex(month: string): number {
+  return Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
+}
+
 export function getFirstDate(month: string): string {
   return `${month}-01`;
 }

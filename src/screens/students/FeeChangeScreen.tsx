@@ -15,7 +15,7 @@ import {useStudentTexts} from '../../components/students/studentTexts';
 import type {CurrencyUnit} from '../../domain/money';
 import {FEE_RANGE} from '../../domain/students/enrollmentFields';
 import {getFeeKey, type FeeGroup} from '../../domain/students/fees';
-import {getNextMonth} from '../../domain/students/months';
+import {getMonth, getNextMonth} from '../../domain/students/months';
 import {useToday} from '../../i18n/useToday';
 
 export interface FeeChangeFields {
@@ -30,12 +30,14 @@ interface FeeChangeScreenProps extends FormRouteProps<FeeChangeFields> {
   /** Set if the change is limited to one enrollment. */
   studentName: string | undefined;
   currencyUnit: CurrencyUnit;
+  countStudents: (group: FeeGroup, firstMonth: string) => number;
 }
 
 export function FeeChangeScreen({
   groups,
   studentName,
   currencyUnit,
+  countStudents,
   ...formProps
 }: FeeChangeScreenProps) {
   const {t} = useTranslation();
@@ -59,10 +61,14 @@ export function FeeChangeScreen({
     name: 'firstMonth',
   }).field;
 
+  // The roster omits ended enrollments, which the count for this month or an earlier one needs.
+  const formatStudentCount = (group: FeeGroup) =>
+    firstMonth > getMonth(today)
+      ? t('students.studentCount', {count: countStudents(group, firstMonth)})
+      : undefined;
   const describeGroup = (group: FeeGroup) => ({
     title: formatFee(group.feeMinor, group.intervalMonths, currencyUnit),
-    subtitle:
-      studentName ?? t('students.studentCount', {count: group.studentCount}),
+    subtitle: studentName ?? formatStudentCount(group),
   });
 
   return (
