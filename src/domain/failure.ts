@@ -12,6 +12,10 @@ type LocalFailureCode =
   | 'file_missing'
   /** The changes that the user tried to discard have reached the server. */
   | 'already_sent'
+  /** An earlier attempt created the record, so the server ignored the edited retry. */
+  | 'earlier_values_saved'
+  /** One of several attempts with different values created the record. */
+  | 'saved_values_unknown'
   /** The device's storage, keychain or another adapter threw an exception. */
   | 'device_error'
   /** The app's own code threw an exception. */
@@ -35,6 +39,14 @@ export type ApiResult<Data> =
 
 export function createLocalFailure(code: FailureCode): ApiFailure {
   return {code, status: null};
+}
+
+/** Whether the record exists, although possibly without the latest edits. */
+export function isReplayFailure(failure: ApiFailure | null): boolean {
+  return (
+    failure?.code === 'earlier_values_saved' ||
+    failure?.code === 'saved_values_unknown'
+  );
 }
 
 /** The rejection of a platform adapter. */

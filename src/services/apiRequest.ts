@@ -68,10 +68,10 @@ export type Creation<Request> = Omit<Request, 'client_id'> & {
   submissionId: string;
 };
 
-/** Equal inputs with the same `submissionId` get the same `client_id`. */
+/** An edited retry keeps its `client_id`, so it cannot create a second record. */
 export function addClientId<Input extends {submissionId: string}>({
   submissionId,
   ...input
 }: Input) {
-  return {...input, client_id: deriveUuid(JSON.stringify(input), submissionId)};
+  return {...input, client_id: submissionId};
 }

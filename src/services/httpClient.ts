@@ -5,6 +5,7 @@ import type {ApiResult} from '../domain/failure';
 import type {AppPlatform} from '../platform/platform';
 import {buildHeaders, expandPath} from './apiRequest';
 import type {ApiRequest} from './apiRequest';
+import {ReplayDetector} from './replayDetector';
 import type {ErrorBody} from '../types/api.generated';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -26,6 +27,10 @@ function isErrorBody(body: unknown): body is ErrorBody {
     'code' in body &&
     typeof body.code === 'string'
   );
+}
+
+function isClientError(status: number): boolean {
+  return status >= 400 && status < 500;
 }
 
 function toApiResult<Data>({
@@ -90,6 +95,7 @@ export function createHttpClient(platform: AppPlatform): SendRequest {
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: () => true,
   });
+  const replayDetector = new ReplayDetector();
   return async <Data>(request: ApiRequest) => {
     const config = {
       ...request,
@@ -97,13 +103,21 @@ export function createHttpClient(platform: AppPlatform): SendRequest {
       headers: buildHeaders(request),
     };
     try {
-      return toApiResult(
-        await (request.data instanceof FormData
-          ? sendUpload<Data>(client, config)
-          : client.request<Data>(config)),
-      );
+      const response = await (request.data instanceof FormData
+        ? sendUpload<Data>(client, config)
+        : client.request<Data>(config));
+      const result = toApiResult(response);
+      if (!result.error) {
+        const error = replayDetector.findFailure(request, response.status);
+        return error ? {error} : result;
+      }
+      if (!isClientError(response.status)) {
+        replayDetector.recordUnconfirmedRequest(request);
+      }
+      return result;
     } catch (error) {
       if (axios.isAxiosError(error)) {
+        replayDetector.recordUnconfirmedRequest(request);
         return {error: createLocalFailure('network_error')};
       }
       throw error;

@@ -7,7 +7,7 @@ import {
   toChangedFields,
   type CorrectionOriginal,
 } from '../../domain/corrections/correction';
-import {createLocalFailure} from '../../domain/failure';
+import {createLocalFailure, isReplayFailure} from '../../domain/failure';
 import type {AppNavigation} from '../../navigation/routes';
 import {useCorrectTransactionMutation} from '../../store/corrections/correctionsApi';
 import type {FieldChange} from '../../types/api.generated';
@@ -29,8 +29,14 @@ export function useCorrectionSubmission(
   const {data: latestOriginal = original} = useTransactionDetail(original);
   // After a lost response, the original's link shows that the correction was saved.
   const replacement = response ?? latestOriginal.replaced_by;
-  const savedId = replacement?.client_id === clientId ? replacement.id : null;
-  const conflict = savedId ? null : findCorrectionConflict(latestOriginal);
+  const isOwnReplacement = replacement?.client_id === clientId;
+  // The form stays open to report that the replacement may lack the latest edits.
+  const replayFailure = isReplayFailure(failure) ? failure : null;
+  const savedId =
+    isOwnReplacement && !isSubmitting && !replayFailure ? replacement.id : null;
+  const conflict = isOwnReplacement
+    ? replayFailure
+    : findCorrectionConflict(latestOriginal);
 
   // An effect runs after the render that disables `DiscardGuard`.
   useEffect(() => {

@@ -65,6 +65,10 @@ export const failures: Record<FailureCode, string> = {
   file_missing:
     'This receipt is no longer on the phone. Remove it and add it again.',
   already_sent: 'These changes have already been sent.',
+  earlier_values_saved:
+    'Your earlier attempt was already saved, without the changes you made since. Close this form to check it.',
+  saved_values_unknown:
+    'This was saved once, but maybe without your latest changes. Close this form to check it.',
   malformed_request: UPDATE_APP,
   method_not_allowed: UPDATE_APP,
   unauthorized: SIGN_IN_AGAIN,
