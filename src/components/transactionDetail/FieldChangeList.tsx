@@ -42,6 +42,15 @@ export function FieldChangeList({
   const {t} = useTranslation();
   const {formatMoney, formatDate} = useFormatters();
   const studentNames = useContext(StudentNamesContext);
+  const labels: Record<EditableField, string> = {
+    type: t('transactionForm.type'),
+    amount_minor: t('transactionForm.amount'),
+    date: t('transactionForm.date'),
+    category_id: t('transactionForm.category'),
+    payment_method_id: t('transactionForm.paymentMethod'),
+    description: t('transactionForm.description'),
+    allocations: t('students.title'),
+  };
   const valueFormatters: ValueFormatters = {
     type: type => t(`types.${type}`),
     amount_minor: amountMinor => formatMoney(amountMinor, currencyUnit),
@@ -71,7 +80,8 @@ export function FieldChangeList({
     .filter(({field}) => field in valueFormatters)
     .map(change => {
       const {field, from, to} = change as ValueChange;
-      return t(`transactionDetail.changes.${field}`, {
+      return t('transactionDetail.changes.line', {
+        label: labels[field],
         change: `${formatValue(field, from)} → ${formatValue(field, to)}`,
       });
     });

@@ -3,14 +3,16 @@ import type {
   FieldChange,
 } from '../../types/api.generated';
 import type {ApiFailure} from '../failure';
+import type {EditableField} from '../transactions/transactionValues';
 import type {TransactionDetailView} from '../transactions/transactionView';
 
 /** An approved transaction that the server has. */
 export type CorrectionOriginal = TransactionDetailView & {id: string};
 
+/** The `Pick` fails to compile if the correction request lacks a field of the form. */
 export function toChangedFields(
   changes: FieldChange[],
-): Partial<CorrectTransactionRequest> {
+): Pick<CorrectTransactionRequest, EditableField> {
   return Object.fromEntries(changes.map(({field, to}) => [field, to]));
 }
 

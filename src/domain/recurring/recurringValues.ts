@@ -1,11 +1,20 @@
 import type {
+  CreateRecurringTransactionRequest,
   Occurrence,
   RecurringTransaction,
   RecurringValues,
+  UpdateRecurringTransactionRequest,
 } from '../../types/api.generated';
+import type {RecurringField} from '../transactions/transactionValues';
+
+/** A `Pick` fails to compile if its request lacks a form field that `RecurringField` includes. */
+type RequestValues = Required<
+  Pick<CreateRecurringTransactionRequest, RecurringField | 'currency'> &
+    Pick<UpdateRecurringTransactionRequest, RecurringField>
+>;
 
 /** Copies the values that a request accepts out of a larger record, such as a transaction. */
-export function getRecurringValues(record: RecurringValues) {
+export function getRecurringValues(record: RecurringValues): RequestValues {
   return {
     type: record.type,
     amount_minor: record.amount_minor,

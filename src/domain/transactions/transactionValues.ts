@@ -21,6 +21,9 @@ export type EditableField = Exclude<
   keyof CurrencyUnit
 >;
 
+/** The fields that a recurring transaction stores. Its form must hide the excluded ones. */
+export type RecurringField = Exclude<EditableField, 'date' | 'allocations'>;
+
 /** Copies the values out of a larger record, such as a transaction or a view. */
 export function getTransactionValues(
   record: TransactionValues,
