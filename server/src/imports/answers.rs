@@ -71,6 +71,22 @@ pub enum FeeStart {
     NextMonth,
 }
 
+/// What a negative value in a roster's balance column is. A positive value is the opposite.
+#[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum NegativeBalances {
+    Owed,
+    Credit,
+}
+
+/// What a roster's rows with one name and different subjects are.
+#[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum RepeatedNames {
+    SameStudent,
+    DifferentStudents,
+}
+
 #[derive(Clone, Copy, PartialEq, Hash, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum NameAction {
@@ -134,6 +150,10 @@ pub struct ImportAnswers {
     pub included_row_numbers: Option<Vec<u32>>,
     #[schema(nullable = false)]
     pub fee_start: Option<FeeStart>,
+    #[schema(nullable = false)]
+    pub negative_balances: Option<NegativeBalances>,
+    #[schema(nullable = false)]
+    pub repeated_names: Option<RepeatedNames>,
 }
 
 impl ImportAnswers {
@@ -188,6 +208,8 @@ impl ImportAnswers {
             payment_methods: merge_choices(self.payment_methods, new.payment_methods),
             included_row_numbers: new.included_row_numbers.or(self.included_row_numbers),
             fee_start: new.fee_start.or(self.fee_start),
+            negative_balances: new.negative_balances.or(self.negative_balances),
+            repeated_names: new.repeated_names.or(self.repeated_names),
         }
     }
 
@@ -206,6 +228,7 @@ impl ImportAnswers {
             self.decimal_separator = None;
             self.direction = None;
             self.negative_expenses = None;
+            self.negative_balances = None;
         }
     }
 }

@@ -23,6 +23,8 @@ pub enum QuestionCode {
     TooManyNames,
     SimilarEntries,
     DefaultPaymentMethodId,
+    NegativeBalances,
+    RepeatedNames,
     FeeStart,
 }
 

@@ -54,6 +54,13 @@ export function describeQuestion(
         title: t('importQuestions.paymentMethod', {count}),
         hint: t('importQuestions.paymentMethodHint', {count, locale}),
       };
+    case 'negative_balances':
+      return {title: t('importQuestions.negativeBalances'), hint: example};
+    case 'repeated_names':
+      return {
+        title: t('importQuestions.repeatedNames'),
+        hint: t('importQuestions.repeatedNamesHint', {example}),
+      };
     case 'fee_start':
       return {
         title: t('importQuestions.feeStart'),

@@ -16,7 +16,9 @@ const QUESTION_RANKS: Record<QuestionCode, number> = {
   too_many_names: 6,
   similar_entries: 7,
   default_payment_method_id: 8,
-  fee_start: 9,
+  negative_balances: 9,
+  repeated_names: 10,
+  fee_start: 11,
 };
 
 export function getQuestionKey(question: ImportQuestion): string {

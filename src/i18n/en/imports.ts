@@ -164,6 +164,10 @@ export const importQuestions = {
   paymentMethodHint_one: 'For the row that names no payment method.',
   paymentMethodHint_other:
     'For the {{count, number}} rows that name no payment method.',
+  negativeBalances: 'What does a minus on a balance mean?',
+  repeatedNames: 'Is a repeated name one student?',
+  repeatedNamesHint:
+    'For every name listed with different subjects. One student gets each subject and fee, and the amounts owed are added up. {{example}}',
   feeStart: 'When do monthly fees start?',
   feeStartHint:
     'Either way, amounts owed in the file are taken as today’s balances.',
@@ -182,6 +186,10 @@ export const importQuestions = {
     import: 'Import as new entries',
     this_month: 'This month',
     next_month: 'Next month',
+    owed: 'The student owes it',
+    credit: 'The student has paid ahead',
+    same_student: 'One student, several subjects',
+    different_students: 'Different students',
   },
 };
 

@@ -2,6 +2,7 @@
 
 mod queries;
 mod rows;
+mod students;
 
 use std::collections::BTreeMap;
 use std::sync::Arc;
@@ -11,6 +12,7 @@ use itertools::Itertools;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use self::students::{RosterStudent, group_rows};
 use super::answers::FeeStart;
 use super::context::{Findings, ImportContext};
 use super::models::{ImportStudent, ImportTeacher, RosterSummary};
@@ -20,6 +22,7 @@ use super::questions::{ImportQuestion, QuestionCode, QuestionOption};
 use super::skipped_rows::SkipReason;
 use crate::error::{ApiError, ApiResult};
 use crate::ledger::month::Month;
+use crate::ledger::settings::queries::lock_settings_for_update;
 use crate::ledger::students::adjustments::models::AdjustmentValues;
 use crate::ledger::students::creation::{NewStudent, check_student_limit, create_students};
 use crate::ledger::students::enrollments::models::EnrollmentValues;
@@ -29,7 +32,7 @@ const ADJUSTMENT_REASON: &str = "Opening balance";
 
 #[derive(Hash)]
 pub struct RosterPlan {
-    students: Vec<ImportStudent>,
+    students: Vec<RosterStudent>,
     teacher_ids_by_name: BTreeMap<String, Option<Uuid>>,
     first_due_date: NaiveDate,
 }
@@ -44,7 +47,10 @@ impl RosterPlan {
             let mut findings = Findings::default();
             (rows::parse_students(&task_context, &mut findings), findings)
         });
-        let (students, mut findings) = task.await.map_err(ApiError::internal)?;
+        let (rows, mut findings) = task.await.map_err(ApiError::internal)?;
+        let names = rows.iter().map(|row| row.name.as_str()).collect_vec();
+        let normalized_names = normalize_texts(connection, &names).await?;
+        let students = group_rows(context, rows, normalized_names, &mut findings);
         let students = select_new_students(connection, students, &mut findings).await?;
         findings
             .questions
@@ -52,7 +58,8 @@ impl RosterPlan {
 
         let teacher_names = students
             .iter()
-            .filter_map(|student| student.teacher_name.clone())
+            .flat_map(|student| &student.rows)
+            .filter_map(|row| row.teacher_name.clone())
             .unique()
             .collect_vec();
         let teacher_ids = queries::find_teacher_ids(connection, &teacher_names).await?;
@@ -73,7 +80,8 @@ impl RosterPlan {
         let row_counts = self
             .students
             .iter()
-            .filter_map(|student| student.teacher_name.as_ref())
+            .flat_map(|student| &student.rows)
+            .filter_map(|row| row.teacher_name.as_ref())
             .counts();
         let teachers = self
             .teacher_ids_by_name
@@ -88,11 +96,15 @@ impl RosterPlan {
                 .owed_minor
                 .unwrap_or(self.get_due_fee(context, student))
         };
+        let students = self
+            .students
+            .iter()
+            .map(RosterStudent::merge_rows)
+            .collect_vec();
         RosterSummary {
             first_month: Month::from_date(self.first_due_date),
-            fee_minor: self.students.iter().map(|student| student.fee_minor).sum(),
-            owed_minor: self
-                .students
+            fee_minor: students.iter().map(|student| student.fee_minor).sum(),
+            owed_minor: students
                 .iter()
                 .map(|student| get_balance(student).max(0))
                 .sum(),
@@ -100,12 +112,7 @@ impl RosterPlan {
                 .sorted_by_key(|teacher| teacher.user_id.is_some())
                 .take(MAX_LISTED_COUNT)
                 .collect(),
-            students: self
-                .students
-                .iter()
-                .take(MAX_LISTED_COUNT)
-                .cloned()
-                .collect(),
+            students: students.into_iter().take(MAX_LISTED_COUNT).collect(),
         }
     }
 
@@ -137,25 +144,32 @@ impl RosterPlan {
         }
     }
 
-    fn build_student(&self, context: &ImportContext, student: &ImportStudent) -> NewStudent {
-        let teacher_id = student
+    fn build_enrollment(&self, row: &ImportStudent) -> Option<EnrollmentValues> {
+        let teacher_id = row
             .teacher_name
             .as_ref()
             .and_then(|name| self.teacher_ids_by_name[name]);
-        let is_enrolled =
-            student.fee_minor > 0 || student.subject.is_some() || teacher_id.is_some();
-        let enrollment = is_enrolled.then(|| EnrollmentValues {
-            subject: student.subject.clone(),
+        let is_enrolled = row.fee_minor > 0 || row.subject.is_some() || teacher_id.is_some();
+        is_enrolled.then(|| EnrollmentValues {
+            subject: row.subject.clone(),
             teacher_id,
-            fee_minor: student.fee_minor,
+            fee_minor: row.fee_minor,
             interval_months: 1,
             first_month: Month::from_date(self.first_due_date),
             last_month: None,
-        });
+        })
+    }
+
+    fn build_student(&self, context: &ImportContext, student: &RosterStudent) -> NewStudent {
+        let enrollments = student
+            .rows
+            .iter()
+            .filter_map(|row| self.build_enrollment(row));
+        let merged_row = student.merge_rows();
         // The amount owed is today's balance, which includes a fee that is already due.
-        let adjustment = student
+        let adjustment = merged_row
             .owed_minor
-            .map(|owed_minor| owed_minor - self.get_due_fee(context, student))
+            .map(|owed_minor| owed_minor - self.get_due_fee(context, &merged_row))
             .filter(|&amount_minor| amount_minor != 0)
             .map(|amount_minor| AdjustmentValues {
                 date: context.today,
@@ -164,9 +178,9 @@ impl RosterPlan {
             });
         NewStudent {
             id: Uuid::new_v4(),
-            name: student.name.clone(),
-            note: student.note.clone(),
-            enrollments: Vec::from_iter(enrollment),
+            name: merged_row.name,
+            note: merged_row.note,
+            enrollments: enrollments.collect(),
             adjustments: Vec::from_iter(adjustment),
         }
     }
@@ -174,6 +188,9 @@ impl RosterPlan {
 
 /// Removes the import's students who have no payments, and returns their number.
 pub async fn undo_students(connection: &mut PgConnection, import_id: Uuid) -> sqlx::Result<usize> {
+    // A payment's foreign keys lock its students in allocation order, not in id order. This lock
+    // waits for every payment in progress, so that the two cannot deadlock.
+    lock_settings_for_update(connection).await?;
     let removed_count = queries::delete_students(connection, import_id).await?;
     live::notify(
         connection,
@@ -183,25 +200,22 @@ pub async fn undo_students(connection: &mut PgConnection, import_id: Uuid) -> sq
     Ok(removed_count)
 }
 
-/// Each existing student accounts for one row with their name.
+/// Each existing student accounts for one of `students` with their name.
 async fn select_new_students(
     connection: &mut PgConnection,
-    students: Vec<ImportStudent>,
+    students: Vec<RosterStudent>,
     findings: &mut Findings,
-) -> ApiResult<Vec<ImportStudent>> {
+) -> ApiResult<Vec<RosterStudent>> {
     let existing_names = queries::list_normalized_names(connection).await?;
-    let names = students
-        .iter()
-        .map(|student| student.name.as_str())
-        .collect_vec();
-    let normalized_names = normalize_texts(connection, &names).await?;
     let mut unmatched_counts = existing_names.iter().counts();
     let mut new_students = Vec::new();
-    for (student, name) in students.into_iter().zip(&normalized_names) {
-        match unmatched_counts.get_mut(name) {
+    for student in students {
+        match unmatched_counts.get_mut(&student.normalized_name) {
             Some(count @ 1..) => {
                 *count -= 1;
-                findings.skip_row(student.row_index, SkipReason::Duplicate);
+                for row in &student.rows {
+                    findings.skip_row(row.row_index, SkipReason::Duplicate);
+                }
             }
             _ => new_students.push(student),
         }
@@ -212,11 +226,12 @@ async fn select_new_students(
 
 fn build_fee_start_question(
     context: &ImportContext,
-    students: &[ImportStudent],
+    students: &[RosterStudent],
 ) -> Option<ImportQuestion> {
     let row_count = students
         .iter()
-        .filter(|student| student.fee_minor > 0)
+        .flat_map(|student| &student.rows)
+        .filter(|row| row.fee_minor > 0)
         .count();
     let options = [FeeStart::ThisMonth, FeeStart::NextMonth].map(|start| QuestionOption {
         date: Some(get_first_due_date(context.today, start)),

@@ -46,11 +46,13 @@ pub async fn mark_students(
 }
 
 /// Deletes the import's students to whom no transaction is allocated, and returns their number.
+///
+/// The caller holds `lock_settings_for_update`.
 pub async fn delete_students(
     connection: &mut PgConnection,
     import_id: Uuid,
 ) -> sqlx::Result<usize> {
-    // Waits for payments in progress, so that the next statement sees their allocations.
+    // `DELETE` alone would lock the rows in scan order, whereas updates lock them in id order.
     sqlx::query!(
         "SELECT FROM students WHERE import_id = $1 ORDER BY id FOR UPDATE",
         import_id

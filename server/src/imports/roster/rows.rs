@@ -1,19 +1,22 @@
 //! Reads each row's student, or the reason to skip it.
 
+use crate::imports::answers::NegativeBalances;
 use crate::imports::context::{AmountReader, Findings, ImportContext};
 use crate::imports::models::ImportField::{self, *};
 use crate::imports::models::{ImportKind, ImportStudent};
-use crate::imports::questions::{ImportQuestion, QuestionCode};
+use crate::imports::questions::{ImportQuestion, QuestionCode, QuestionOption};
 use crate::imports::reading::sheet::Sheet;
 use crate::imports::reading::table::Row;
 use crate::imports::reading::total_rows::is_total_label;
 use crate::imports::reading::vocabulary::find_field_of_kind;
-use crate::imports::reading::words::fold_words;
+use crate::imports::reading::words::{Terms, fold_words};
 use crate::imports::skipped_rows::{SkipCause, SkipReason, format_excerpt};
 use crate::ledger::students::creation::{parse_student_name, parse_student_note};
 use crate::ledger::students::enrollments::validation::parse_subject;
 
 const NAME_FIELDS: [ImportField; 3] = [Name, FirstName, LastName];
+/// Words in the name of a column whose positive values are debts.
+const DEBT_WORDS: Terms = Terms("owe|owed|owes|owing|due|overdue|outstanding|arrears|debt|unpaid");
 
 pub fn parse_students(context: &ImportContext, findings: &mut Findings) -> Vec<ImportStudent> {
     let sheet = &context.sheet;
@@ -34,12 +37,45 @@ pub fn parse_students(context: &ImportContext, findings: &mut Findings) -> Vec<I
         })
         .unzip();
     let amount_reader = AmountReader::new(context, &rows, findings);
-    rows.into_iter()
+    let mut students: Vec<ImportStudent> = rows
+        .into_iter()
         .zip(names)
         .filter_map(|(row, name)| {
             findings.accept_or_skip(row.index, read_student(sheet, &amount_reader, row, name))
         })
-        .collect()
+        .collect();
+    if decide_negative_balances(context, &students, findings) == NegativeBalances::Owed {
+        for student in &mut students {
+            student.owed_minor = student.owed_minor.map(|amount_minor| -amount_minor);
+        }
+    }
+    students
+}
+
+/// Adds a question if a balance is negative and the column's name does not define the sign.
+fn decide_negative_balances(
+    context: &ImportContext,
+    students: &[ImportStudent],
+    findings: &mut Findings,
+) -> NegativeBalances {
+    let sheet = &context.sheet;
+    if DEBT_WORDS.matches_within(&fold_words(sheet.get_column_name(AmountOwed))) {
+        return NegativeBalances::Credit;
+    }
+    let Some(example) = students
+        .iter()
+        .find(|student| student.owed_minor.is_some_and(i64::is_negative))
+    else {
+        return NegativeBalances::Credit;
+    };
+    let answer = context.answers.negative_balances;
+    let row = sheet.file.table.get_row(example.row_index);
+    let text = format!("{}, {}", example.name, sheet.get_text(row, AmountOwed));
+    let question = ImportQuestion::new(QuestionCode::NegativeBalances, answer)
+        .with_example(row, &text)
+        .with_options([NegativeBalances::Owed, NegativeBalances::Credit].map(QuestionOption::new));
+    findings.questions.push(question);
+    answer.unwrap_or(NegativeBalances::Credit)
 }
 
 fn read_name(context: &ImportContext, row: Row) -> Result<String, SkipCause> {

@@ -3,6 +3,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::fixtures::{BANK, CASH_BOX, get_id};
+use crate::files::audit_sheets::{correct_amount, delete_transaction};
 use crate::ledger::fixtures::{TestSchool, assert_fields, collect_field};
 use crate::support::TestResponse;
 
@@ -23,6 +24,23 @@ async fn record_shortage(school: &TestSchool, check: &Value) -> TestResponse {
     });
     let path = format!("/balance-checks/{}/transaction", get_id(check));
     school.admin.post(&path, request).await
+}
+
+async fn reload_check(school: &TestSchool, check: &Value) -> Value {
+    let path = format!("/balance-checks/{}", get_id(check));
+    school.admin.get(&path).await.json()
+}
+
+async fn load_approved_transaction(school: &TestSchool) -> Value {
+    let response = school.admin.get("/transactions?status=approved").await;
+    response.json()["items"][0].take()
+}
+
+/// Returns a check of the cash box whose shortage of 700 is recorded.
+async fn create_recorded_check(school: &TestSchool) -> Value {
+    let check = create_check(school, CASH_BOX, -700).await;
+    record_shortage(school, &check).await.assert_success();
+    check
 }
 
 #[sqlx::test]
@@ -130,4 +148,50 @@ async fn a_difference_in_a_closed_period_cannot_be_recorded(pool: PgPool) {
     record_shortage(&school, &check)
         .await
         .assert_error(422, "period_closed");
+}
+
+#[sqlx::test]
+async fn a_deleted_transaction_no_longer_records_the_difference(pool: PgPool) {
+    let school = TestSchool::with_balances(pool).await;
+    let check = create_recorded_check(&school).await;
+
+    delete_transaction(&school, &load_approved_transaction(&school).await).await;
+
+    assert_fields(
+        &reload_check(&school, &check).await,
+        json!({"difference_status": "recordable", "transaction_id": null}),
+    );
+}
+
+#[sqlx::test]
+async fn the_difference_can_be_recorded_again_after_its_replacement_is_deleted(pool: PgPool) {
+    let school = TestSchool::with_balances(pool).await;
+    let check = create_recorded_check(&school).await;
+    correct_amount(&school, &load_approved_transaction(&school).await, 600).await;
+    delete_transaction(&school, &load_approved_transaction(&school).await).await;
+
+    record_shortage(&school, &check).await.assert_success();
+
+    assert_eq!(school.load_balance(CASH_BOX).await, -700);
+}
+
+#[sqlx::test]
+async fn the_latest_replacement_records_the_difference(pool: PgPool) {
+    let school = TestSchool::with_balances(pool).await;
+    let check = create_recorded_check(&school).await;
+
+    for amount_minor in [600, 500] {
+        correct_amount(
+            &school,
+            &load_approved_transaction(&school).await,
+            amount_minor,
+        )
+        .await;
+    }
+
+    let replacement = load_approved_transaction(&school).await;
+    assert_fields(
+        &reload_check(&school, &check).await,
+        json!({"difference_status": "recorded", "transaction_id": replacement["id"]}),
+    );
 }

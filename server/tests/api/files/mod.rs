@@ -1,5 +1,5 @@
 mod attachment_removal;
-mod audit_sheets;
+pub mod audit_sheets;
 mod balance_sheets;
 mod csv_export;
 pub mod fixtures;

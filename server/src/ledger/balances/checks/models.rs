@@ -18,7 +18,7 @@ pub struct BalanceCheck {
     pub difference_minor: i64,
     pub currency: String,
     pub currency_exponent: i16,
-    /// The transaction that recorded the difference.
+    /// The transaction that recorded the difference, or its latest replacement. `null` if deleted.
     #[schema(required)]
     pub transaction_id: Option<Uuid>,
     pub created_by_name: String,
@@ -28,7 +28,7 @@ pub struct BalanceCheck {
 #[derive(Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum DifferenceStatus {
-    /// A transaction was created for the difference.
+    /// An approved transaction records the difference.
     Recorded,
     /// The current balance at the end of the check's date equals `actual_minor`.
     Matched,

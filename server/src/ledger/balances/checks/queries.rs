@@ -17,10 +17,20 @@ pub async fn list_checks(
 ) -> sqlx::Result<Vec<BalanceCheck>> {
     sqlx::query_as!(
         BalanceCheck,
-        r#"SELECT id, money_account_id, date, actual_minor, expected_minor, currency, transaction_id,
+        r#"SELECT id, money_account_id, date, actual_minor, expected_minor, currency,
             created_at, actual_minor - expected_minor AS "difference_minor!",
             (SELECT exponent FROM currencies WHERE code = currency) AS "currency_exponent!",
-            (SELECT display_name FROM users WHERE id = created_by) AS "created_by_name!"
+            (SELECT display_name FROM users WHERE id = created_by) AS "created_by_name!",
+            (
+                WITH RECURSIVE correction_chain (id) AS (
+                    SELECT balance_checks.transaction_id
+                    UNION ALL
+                    SELECT replacement_id
+                    FROM corrections JOIN correction_chain ON original_id = correction_chain.id
+                )
+                SELECT id FROM correction_chain JOIN transactions USING (id)
+                WHERE status = 'approved'
+            ) AS "transaction_id?"
         FROM balance_checks
         WHERE id = ANY($1)"#,
         ids,
