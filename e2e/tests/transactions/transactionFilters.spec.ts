@@ -68,7 +68,7 @@ test.describe('the end date from "See all" on Close the books', () => {
     await staff.createTransaction({description: 'New'});
     await signIn(page, admin);
     await openCloseBooks(page);
-    await getButton(page, 'See all').click();
+    await getButton(page, 'See all 6').click();
     await expectListRows(page, oldDescriptions);
   });
 
