@@ -1,4 +1,4 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {createContext, useContext, useEffect, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 
@@ -15,7 +15,7 @@ export const ToastClearanceContext = createContext<ReserveClearance | null>(
  */
 export function useToastClearance(isActive: boolean, bottomOffset = 0) {
   const reserveClearance = useContext(ToastClearanceContext);
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height ?? 0;
   const [viewHeight, setViewHeight] = useState(0);
   const clearance = tabBarHeight + bottomOffset + viewHeight;
   useEffect(
