@@ -67,21 +67,15 @@ async function createWithAttachment(
   return request.is_draft ? draft : creator.submitTransaction(draft.id);
 }
 
-async function seedTransaction(
+async function applyOutcome(
   clients: DemoClients,
   transaction: DemoTransaction,
-  request: CreateTransactionRequest,
+  {id, status}: TransactionDetail,
 ): Promise<void> {
   const {outcome, note} = transaction;
   const creator = clients[transaction.creator];
   const reviewer = clients.elena;
-  const attachment = drawAttachment(transaction);
   const isResubmitted = outcome === 'resubmitted';
-  const {id, status} = await createWithAttachment(
-    creator,
-    request,
-    isResubmitted ? null : attachment,
-  );
 
   if (
     status === 'pending' &&
@@ -98,7 +92,8 @@ async function seedTransaction(
   if (outcome === 'rejected' || isResubmitted) {
     await reviewer.rejectTransaction(id, note);
   }
-  if (isResubmitted && attachment) {
+  const attachment = isResubmitted ? drawAttachment(transaction) : null;
+  if (attachment) {
     await creator.uploadAttachment(id, attachment);
     await creator.submitTransaction(id);
   }
@@ -119,6 +114,8 @@ export async function seedDemoSchool(
   const today = new Date();
   const studentIds = await seedStudents(clients, formatCalendarDate(today));
   const schoolData = await admin.getSchoolData();
+  // Creations run in order, which fixes the numbers. Each overlaps the previous review.
+  let previousReview = Promise.resolve();
   for (const transaction of planTransactions(today)) {
     const request = buildTransactionRequest(schoolData, {
       date: transaction.date,
@@ -132,8 +129,17 @@ export async function seedDemoSchool(
         amount_minor: transaction.amountMinor / length,
       })),
     });
-    await seedTransaction(clients, transaction, request);
+    const attachment =
+      transaction.outcome === 'resubmitted'
+        ? null
+        : drawAttachment(transaction);
+    const [created] = await Promise.all([
+      createWithAttachment(clients[transaction.creator], request, attachment),
+      previousReview,
+    ]);
+    previousReview = applyOutcome(clients, transaction, created);
   }
+  await previousReview;
 
   await seedRoutine(admin);
   await seedBalances(admin, clients.tom, formatCalendarDate(today));

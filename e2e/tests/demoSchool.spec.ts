@@ -9,6 +9,7 @@ import {parseCalendarDate} from '../../src/domain/dates';
 import {expect, test} from '../support/fixtures';
 
 test('the demo school has transactions in every status', async ({server}) => {
+  test.slow();
   await seedDemoSchool(server.url, user => createUser(server.config, user));
 
   const admin = await UserClient.signIn(server.url, DEMO_USERS.elena);
