@@ -32,9 +32,12 @@ struct SearchWord {
 }
 
 impl SearchTerm {
-    pub fn can_match_amount_or_category(&self) -> bool {
+    /// An amount or a category typically matches a few percent of the rows of every year, and a
+    /// term without a trigram reads every row.
+    pub fn is_costly_to_match_fully(&self) -> bool {
         self.amount_hundredths.is_some()
             || self.words.iter().any(|word| !word.category_ids.is_empty())
+            || !self.words.iter().any(|word| has_trigram(&word.text))
     }
 
     /// Appends a parenthesized condition on the columns of `transactions`.

@@ -9,7 +9,6 @@ use crate::ledger::transactions::search::SearchTerm;
 const LIST_ORDER: &str = " ORDER BY date DESC, created_at DESC, id DESC";
 /// A search scans this many times its page size in list order before it uses the search index.
 const SCANNED_PAGE_COUNT: u32 = 20;
-/// An amount or a category typically matches a few percent of the rows of every year.
 const EXTENDED_SCANNED_PAGE_COUNT: u32 = 60;
 
 /// Returns one page of the transactions that match `filter`, latest date first.
@@ -46,7 +45,7 @@ fn build_search_query(
     query.push(" FROM (WITH latest_matches AS (SELECT * FROM (SELECT * FROM transactions");
     filter.push_where_clause_without_search(&mut query);
     push_cursor_condition(&mut query, page);
-    let scanned_page_count = if search_term.can_match_amount_or_category() {
+    let scanned_page_count = if search_term.is_costly_to_match_fully() {
         EXTENDED_SCANNED_PAGE_COUNT
     } else {
         SCANNED_PAGE_COUNT
