@@ -145,7 +145,7 @@ async fn receive_upload(request: Request, kind: ImportKind) -> ApiResult<Upload>
         id: Uuid::new_v4(),
         kind,
         file_name,
-        content: content.into(),
+        content,
         answers: Default::default(),
     })
 }
