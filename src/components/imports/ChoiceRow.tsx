@@ -46,7 +46,7 @@ export function ChoiceRow<Value extends string | undefined>({
         accessibilityHint={rowProps.subtitle}
         trailing={
           <View style={[styles.value, isCompact && styles.compactValue]}>
-            <AppText variant="control" numberOfLines={2} style={styles.label}>
+            <AppText variant="control" numberOfLines={1} style={styles.label}>
               {valueLabel}
             </AppText>
             <Icon name="chevron-down" color={colors.onSurface} size={16} />

@@ -1,6 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {showSuccessToast} from '../../components/feedback/toast';
 import type {SchoolFormValues} from '../../components/school/SchoolFields';
 import {getPrefillValue} from '../../domain/school/pickerOptions';
 import {resolveTimeZoneAlias} from '../../domain/school/timeZones';
@@ -19,7 +17,6 @@ import {SignOutSheet} from '../settings/accountSheets';
 import {useSchoolForm} from '../../hooks/school/useSchoolForm';
 
 export function SchoolSetupContainer({settings}: {settings: Settings}) {
-  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const {device} = usePlatform();
@@ -39,7 +36,6 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
     // Stored first, because the Dashboard opens even if the response is lost.
     await dispatch(storeChecklistVisibility(true));
     await saveSchool(values, submissionId);
-    showSuccessToast(t('schoolSetup.done'));
   }
 
   return (

@@ -27,7 +27,6 @@ export const schoolSetup = {
   title: 'Set up your school',
   message: 'Three details and your books are ready. You can change them later.',
   submit: 'Open the books',
-  done: 'Your school is ready',
 };
 
 export const picker = {
