@@ -15,6 +15,7 @@ import {pickFiles} from '../support/device';
 import {createPdfFile, createPhotoFile} from '../support/files';
 import {
   failRequests,
+  rejectUploads,
   restoreRequests,
   setOffline,
   stallRequests,
@@ -106,10 +107,8 @@ test('transaction detail of a duplicate in a closed period', async ({
 test('transaction detail of an unsent transaction', async ({page}) => {
   await signIn(page, DEMO_USERS.priya);
   await startTransaction(page, {description: 'Rehearsal hall, 2 hours'});
-  await pickFiles(getButton(page, 'PDF'), {
-    ...createPdfFile(),
-    buffer: Buffer.from('plain text'),
-  });
+  await rejectUploads(page);
+  await pickFiles(getButton(page, 'PDF'), createPdfFile());
   await pickFiles(getButton(page, 'Camera'), createPhotoFile());
   await expect(getButton(page, 'Receipt 2')).toBeVisible();
   await setOffline(page, true);
@@ -125,6 +124,7 @@ test('transaction detail of an unsent transaction', async ({page}) => {
   await getButton(page, 'Edit entry').click();
   await getButton(page, 'Remove receipt 1').click();
   await getSheetButton(page, 'Remove').click();
+  await restoreRequests(page);
   await throttleUploads(page);
   await getButton(page, 'Submit').click();
   await expect(

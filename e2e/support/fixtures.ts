@@ -40,7 +40,7 @@ export async function configurePreview(
   await context.addInitScript(
     ({items, previewOrigin}) => {
       // The script also runs in frames that have no access to localStorage.
-      if (window.origin === previewOrigin) {
+      if (window === window.top && window.origin === previewOrigin) {
         Object.assign(localStorage, items);
       }
     },

@@ -66,3 +66,13 @@ export async function setOffline(
   }
   await context.setOffline(isOffline);
 }
+
+/** The picker refuses a file of another type, so the server's rejection needs a stub. */
+export async function rejectUploads(page: Page): Promise<void> {
+  await page.route(/\/attachments\?/, route =>
+    route.fulfill({
+      status: 415,
+      json: {code: 'unsupported_media_type', message: 'Simulated rejection'},
+    }),
+  );
+}

@@ -15,7 +15,7 @@ import {
 import {pickFiles} from '../../support/device';
 import {createPdfFile, createPhotoFile} from '../../support/files';
 import {expect, test} from '../../support/fixtures';
-import {setOffline} from '../../support/network';
+import {rejectUploads, setOffline} from '../../support/network';
 
 const EMPTY_DASHBOARD_TEXT = 'No entries yet — tap + to add one';
 
@@ -81,13 +81,7 @@ test('a rejected upload shows its error and delays the submission until it is re
   page,
   staff,
 }) => {
-  // The picker refuses a file of another type, so the server's rejection is stubbed.
-  await page.route(/\/attachments\?/, route =>
-    route.fulfill({
-      status: 415,
-      json: {code: 'unsupported_media_type', message: 'Simulated rejection'},
-    }),
-  );
+  await rejectUploads(page);
   await pickFiles(getButton(page, 'PDF'), createPdfFile());
   await expect(getButton(page, 'Receipt 1')).toBeVisible();
   await getButton(page, 'Submit').click();
