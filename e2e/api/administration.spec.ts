@@ -10,7 +10,10 @@ test('a new school has the seeded categories and payment methods', async ({
 
   expect(await staff.get('/categories')).toEqual(categories.map(ignoreId));
   expect(await staff.get('/payment-methods')).toEqual(
-    paymentMethods.map(ignoreId),
+    paymentMethods.map(method => ({
+      ...ignoreId(method),
+      money_account_id: expect.any(String),
+    })),
   );
 });
 
