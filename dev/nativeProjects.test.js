@@ -53,3 +53,21 @@ describe('the Android activity', () => {
     );
   });
 });
+
+describe('the Android PDF view', () => {
+  test('replaces the autolinked package', () => {
+    expect(
+      readSource(
+        'android/app/src/main/java/com/ledgerline/app/MainApplication.kt',
+      ),
+    ).toContain('if (it is RNPDFPackage) SynchronizedPdfPackage()');
+  });
+
+  test("compiles against react-native-pdf's version of AndroidPdfViewer", () => {
+    const [dependency] = /AndroidPdfViewer:[\d.]+/.exec(
+      readSource('node_modules/react-native-pdf/android/build.gradle'),
+    );
+
+    expect(readSource('android/app/build.gradle')).toContain(`${dependency}"`);
+  });
+});
