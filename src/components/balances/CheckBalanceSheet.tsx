@@ -11,7 +11,7 @@ import type {DatePickerProps} from '../../platform/views';
 import type {CreateBalanceCheckRequest} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
 import {FormAmountInput} from '../forms/FormAmountInput';
-import {FormSheet, type SheetSubmissionProps} from './FormSheet';
+import {FormSheet, type SheetSubmissionProps} from '../sheets/FormSheet';
 import {BoundedDateField} from './pickerFields';
 
 export type CheckInput = Omit<CreateBalanceCheckRequest, 'client_id'>;

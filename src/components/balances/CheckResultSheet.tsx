@@ -15,7 +15,7 @@ import {LIST_ROW_ICON_SIZE} from '../layout/ListRow';
 import {CategoryAvatar} from '../transactions/CategoryAvatar';
 import {useBalanceTexts} from './balanceTexts';
 import {CheckOutcome} from './CheckOutcome';
-import {FormSheet, type SheetSubmissionProps} from './FormSheet';
+import {FormSheet, type SheetSubmissionProps} from '../sheets/FormSheet';
 import {OptionField} from './pickerFields';
 import type {TransactionLinkProps} from './SheetTransactions';
 import {SummaryTable} from './SummaryTable';

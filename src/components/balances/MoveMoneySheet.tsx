@@ -19,7 +19,7 @@ import {FormTextField} from '../forms/FormTextField';
 import {ButtonRow} from '../layout/ButtonRow';
 import {AccountAvatar} from './accountRows';
 import {useBalanceTexts} from './balanceTexts';
-import {FormSheet, type SheetSubmissionProps} from './FormSheet';
+import {FormSheet, type SheetSubmissionProps} from '../sheets/FormSheet';
 import {BoundedDateField, OptionField} from './pickerFields';
 
 const MAX_NOTE_LENGTH = 500;

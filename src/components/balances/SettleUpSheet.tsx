@@ -24,7 +24,7 @@ import {
   FormSheet,
   useDiscardConfirmation,
   type SheetSubmissionProps,
-} from './FormSheet';
+} from '../sheets/FormSheet';
 import {SettlementFields, type SettlementFormValues} from './SettlementFields';
 import {SettlementSummary} from './SettlementSummary';
 import {

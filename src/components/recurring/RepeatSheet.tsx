@@ -9,11 +9,8 @@ import {
 import {useFormatters} from '../../i18n/formatters';
 import type {Frequency} from '../../types/api.generated';
 import {AppText} from '../common/AppText';
-import {Button} from '../common/Button';
-import {FailureNotice} from '../feedback/Notice';
 import {RadioRow} from '../forms/RadioRow';
-import {ButtonRow} from '../layout/ButtonRow';
-import {BottomSheet} from '../sheets/BottomSheet';
+import {FormSheet} from '../sheets/FormSheet';
 import {SheetRows} from '../sheets/OptionSheet';
 import {FREQUENCY_ICONS} from './frequencyIcons';
 
@@ -27,43 +24,21 @@ interface RepeatSheetProps {
 
 export function RepeatSheet({
   startDate,
-  failure,
-  isSubmitting,
   onConfirm,
-  onDismiss,
+  ...sheetProps
 }: RepeatSheetProps) {
   const {t} = useTranslation();
   const {formatShortDate, today} = useFormatters();
   const [frequency, setFrequency] = useState<Frequency>('monthly');
 
-  function dismissWhenIdle() {
-    if (!isSubmitting) {
-      onDismiss();
-    }
-  }
-
   return (
-    <BottomSheet
+    <FormSheet
+      {...sheetProps}
       title={t('repeat.title')}
-      onDismiss={dismissWhenIdle}
-      footer={
-        <>
-          <FailureNotice failure={failure} />
-          <ButtonRow>
-            <Button
-              label={t('common.cancel')}
-              variant="outlined"
-              isDisabled={isSubmitting}
-              onPress={onDismiss}
-            />
-            <Button
-              label={t('repeat.confirm')}
-              isLoading={isSubmitting}
-              onPress={() => onConfirm(frequency)}
-            />
-          </ButtonRow>
-        </>
-      }>
+      action={{
+        label: t('repeat.confirm'),
+        onPress: () => onConfirm(frequency),
+      }}>
       <AppText color="onSurfaceVariant">
         {t('repeat.hint', {
           count: countElapsedDueDates(frequency, startDate, today),
@@ -83,6 +58,6 @@ export function RepeatSheet({
           />
         ))}
       </SheetRows>
-    </BottomSheet>
+    </FormSheet>
   );
 }

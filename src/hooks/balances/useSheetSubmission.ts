@@ -1,4 +1,4 @@
-import type {SheetSubmissionProps} from '../../components/balances/FormSheet';
+import type {SheetSubmissionProps} from '../../components/sheets/FormSheet';
 import {createLocalFailure} from '../../domain/failure';
 import {useIsOnline} from '../useIsOnline';
 import {useSubmission} from '../useSubmission';

@@ -4,8 +4,8 @@ import type {ApiFailure} from '../../domain/failure';
 import {Button} from '../common/Button';
 import {FailureNotice} from '../feedback/Notice';
 import {ButtonRow} from '../layout/ButtonRow';
-import {BottomSheet} from '../sheets/BottomSheet';
-import {DiscardSheet} from '../sheets/DiscardSheet';
+import {BottomSheet} from './BottomSheet';
+import {DiscardSheet} from './DiscardSheet';
 
 export interface SheetSubmissionProps<Values> {
   failure: ApiFailure | null;
