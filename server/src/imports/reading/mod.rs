@@ -1,6 +1,7 @@
 //! Pure functions from a file's bytes to cells, columns, dates and amounts.
 
 pub mod amounts;
+mod column_proposal;
 pub mod columns;
 pub mod currency;
 pub mod dates;

@@ -2,7 +2,8 @@
 
 use itertools::Itertools;
 
-use super::columns::{Column, ColumnMap, apply_choices, list_columns, propose_columns};
+use super::column_proposal::propose_columns;
+use super::columns::{Column, ColumnMap, apply_choices, list_columns};
 use super::file::FileContent;
 use super::header::find_header;
 use super::table::{Cell, MAX_ROW_COUNT, Row, TableFormat};
