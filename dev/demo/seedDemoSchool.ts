@@ -108,6 +108,7 @@ export async function seedDemoSchool(
   const admin = clients.elena;
   await admin.updateSettings({
     school_name: SCHOOL_NAME,
+    shows_getting_started: false,
     time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
 

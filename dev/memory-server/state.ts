@@ -95,6 +95,7 @@ export function createInitialState(): ServerState {
       closed_through_date: null,
       max_closed_through_date: null,
       setup_completed: true,
+      shows_getting_started: false,
       balances_start_date: null,
       fee_free_months: [],
     },

@@ -10,7 +10,8 @@ test('the checklist after the first-run set-up', async ({page, server}) => {
   await runQuery(
     server.config.databaseUrl,
     `TRUNCATE transactions, recurring_transactions, students CASCADE;
-    UPDATE settings SET setup_completed = false, balances_start_date = NULL`,
+    UPDATE settings
+    SET setup_completed = false, shows_getting_started = true, balances_start_date = NULL`,
   );
   await page.goto('/');
   await submitSignInForm(page, DEMO_USERS.elena);

@@ -101,7 +101,10 @@ export const previewTest = serverTest.extend<PreviewFixtures>({
 export const test = previewTest.extend<UserFixtures>({
   admin: async ({server}, provide) => {
     const admin = await server.addUser(DEMO_USERS.elena.display_name, 'admin');
-    await admin.updateSettings({school_name: SCHOOL_NAME});
+    await admin.updateSettings({
+      school_name: SCHOOL_NAME,
+      shows_getting_started: false,
+    });
     await provide(admin);
   },
 

@@ -38,6 +38,7 @@ const settingsSchema = z
     time_zone: z.string(),
     fiscal_year_start_month: z.int().min(1).max(12),
     closed_through_date: dateSchema.nullable(),
+    shows_getting_started: z.boolean(),
   })
   .partial();
 

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {pressButton} from '../../../dev/testing/controls';
 import {createTestPlatform} from '../../../dev/testing/createTestPlatform';
 import {createTestServer} from '../../../dev/testing/createTestServer';
@@ -12,6 +12,7 @@ import {
 async function completeSetup() {
   const server = createTestServer();
   server.state.settings.setup_completed = false;
+  server.state.settings.shows_getting_started = true;
   const platform = createTestPlatform(server);
   renderApp(platform);
   await submitSignInForm(server.admin);
@@ -21,7 +22,7 @@ async function completeSetup() {
   );
   await pressButton('Open the books');
   await screen.findByText('Getting started');
-  return platform;
+  return {server, platform};
 }
 
 /** Also waits for the reads and requests that the Dashboard starts. */
@@ -31,15 +32,39 @@ async function waitForDashboard() {
 }
 
 test('the checklist remains after a restart', async () => {
-  restartApp(await completeSetup());
+  const {platform} = await completeSetup();
+
+  restartApp(platform);
 
   expect(await screen.findByText('Getting started')).toBeOnTheScreen();
 });
 
-test('a dismissed checklist stays hidden after a restart', async () => {
-  const platform = await completeSetup();
+test('the checklist appears on another phone', async () => {
+  const {server} = await completeSetup();
+  screen.unmount();
+
+  await renderSignedInApp('admin', server);
+
+  expect(await screen.findByText('Getting started')).toBeOnTheScreen();
+});
+
+test('dismissing the checklist hides it for the school', async () => {
+  const {server} = await completeSetup();
 
   await pressButton('Hide Getting started');
+
+  await waitFor(() =>
+    expect(server.state.settings.shows_getting_started).toBe(false),
+  );
+});
+
+test('a checklist that is dismissed offline stays hidden after a restart', async () => {
+  const {platform} = await completeSetup();
+  act(() => platform.connectivityMonitor.setOnline(false));
+
+  await pressButton('Hide Getting started');
+  await waitForDashboard();
+  act(() => platform.connectivityMonitor.setOnline(true));
   restartApp(platform);
   await waitForDashboard();
 

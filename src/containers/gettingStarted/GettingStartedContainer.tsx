@@ -8,8 +8,8 @@ import {useOfflineQuery} from '../../hooks/useOfflineQuery';
 import {useRefetchWhileFocused} from '../../hooks/useRefetchWhileFocused';
 import type {AppNavigation} from '../../navigation/routes';
 import {
-  readChecklistVisibility,
-  storeChecklistVisibility,
+  dismissChecklist,
+  readChecklistPreference,
 } from '../../store/gettingStarted/checklistVisibility';
 import {useListImportsQuery} from '../../store/imports/importsApi';
 import {useListUsersQuery} from '../../store/users/usersApi';
@@ -17,15 +17,19 @@ import {useListUsersQuery} from '../../store/users/usersApi';
 /** For admins only. Sends no request unless the checklist is shown. */
 export function GettingStartedContainer() {
   const dispatch = useAppDispatch();
+  const {data: settings} = useOfflineQuery('settings');
+  const showsGettingStarted = settings?.shows_getting_started ?? false;
   const [isShown, setIsShown] = useState(false);
 
   useEffect(() => {
-    void dispatch(readChecklistVisibility()).then(setIsShown);
-  }, [dispatch]);
+    void dispatch(readChecklistPreference()).then(preference =>
+      setIsShown(preference ?? showsGettingStarted),
+    );
+  }, [dispatch, showsGettingStarted]);
 
   function hideChecklist() {
     setIsShown(false);
-    void dispatch(storeChecklistVisibility(false));
+    void dispatch(dismissChecklist());
   }
 
   return isShown && <ChecklistContainer onDismiss={hideChecklist} />;

@@ -1,14 +1,11 @@
 import {useState} from 'react';
-import type {SchoolFormValues} from '../../components/school/SchoolFields';
 import {getPrefillValue} from '../../domain/school/pickerOptions';
 import {resolveTimeZoneAlias} from '../../domain/school/timeZones';
 import {useCurrentUser} from '../../hooks/auth/useCurrentUser';
-import {useAppDispatch} from '../../hooks/useAppStore';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSubmission} from '../../hooks/useSubmission';
 import {SchoolSetupScreen} from '../../screens/school/SchoolSetupScreen';
 import type {Settings} from '../../types/api.generated';
-import {storeChecklistVisibility} from '../../store/gettingStarted/checklistVisibility';
 import {
   useListCurrenciesQuery,
   useListTimeZonesQuery,
@@ -17,7 +14,6 @@ import {SignOutSheet} from '../settings/accountSheets';
 import {useSchoolForm} from '../../hooks/school/useSchoolForm';
 
 export function SchoolSetupContainer({settings}: {settings: Settings}) {
-  const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const {device} = usePlatform();
   const currencyCodes = useListCurrenciesQuery().data?.map(({code}) => code);
@@ -32,12 +28,6 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
   const {submitRequest, ...submission} = useSubmission();
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
-  async function completeSetup(values: SchoolFormValues, submissionId: string) {
-    // Stored first, because the Dashboard opens even if the response is lost.
-    await dispatch(storeChecklistVisibility(true));
-    await saveSchool(values, submissionId);
-  }
-
   return (
     <>
       <SchoolSetupScreen
@@ -45,7 +35,7 @@ export function SchoolSetupContainer({settings}: {settings: Settings}) {
         {...pickerFields}
         displayName={user.display_name}
         onSubmit={values =>
-          submitRequest(submissionId => completeSetup(values, submissionId))
+          submitRequest(submissionId => saveSchool(values, submissionId))
         }
         onSignOut={() => setIsSignOutSheetOpen(true)}
       />

@@ -78,9 +78,14 @@ function addFiscalYearFields<Cache>(cache: Cache) {
   });
 }
 
+function addGettingStartedField<Cache>(cache: Cache) {
+  return addDefaults(cache, ['school_name'], {shows_getting_started: false});
+}
+
 /** Keyed by the version that each migration produces, starting at 2. */
 export const CACHE_MIGRATIONS: MigrationManifest = {
   2: addStudentFields,
   3: addBalanceFields,
   4: addFiscalYearFields,
+  5: addGettingStartedField,
 };

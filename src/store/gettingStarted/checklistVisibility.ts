@@ -1,19 +1,27 @@
-// Only the first-run set-up shows the checklist, so an established school never loads its data.
+import {v4 as generateUuid} from 'uuid';
 import {logRejections} from '../../services/errorReporting';
 import {requireActiveSession} from '../appServices';
 import type {AppThunk} from '../rootReducer';
+import {schoolApi} from '../school/schoolApi';
 
-export function readChecklistVisibility(): AppThunk<Promise<boolean>> {
+/** This phone's preference overrides `settings.shows_getting_started`, unless it is null. */
+export function readChecklistPreference(): AppThunk<Promise<boolean | null>> {
   return async (_dispatch, _getState, {activeSession}) =>
-    (await activeSession?.userStorage.isChecklistShown.read()) ?? false;
+    (await activeSession?.userStorage.isChecklistShown.read()) ?? null;
 }
 
-/** A storage failure is only logged. */
-export function storeChecklistVisibility(isShown: boolean): AppThunk {
-  return async (_dispatch, _getState, services) => {
+/** Hides the checklist on this phone and, if the request succeeds, on the others. */
+export function dismissChecklist(): AppThunk {
+  return async (dispatch, _getState, services) => {
     const {userStorage} = requireActiveSession(services);
-    await logRejections(services.logger, 'storeChecklistVisibility', [
-      userStorage.isChecklistShown.write(isShown),
+    await logRejections(services.logger, 'dismissChecklist', [
+      userStorage.isChecklistShown.write(false),
     ]);
+    await dispatch(
+      schoolApi.endpoints.updateSettings.initiate({
+        shows_getting_started: false,
+        submissionId: generateUuid(),
+      }),
+    );
   };
 }

@@ -32,6 +32,8 @@ pub struct Settings {
     #[schema(required)]
     pub max_closed_through_date: Option<NaiveDate>,
     pub setup_completed: bool,
+    /// Whether admins see the Getting started checklist. Initially `true`.
+    pub shows_getting_started: bool,
     /// The date of the accounts' opening amounts. `null` until Balances is set up.
     #[schema(required)]
     pub balances_start_date: Option<NaiveDate>,
@@ -85,6 +87,8 @@ pub struct UpdateSettingsRequest {
     pub balances_start_date: Option<NaiveDate>,
     #[schema(nullable = false)]
     pub fee_free_months: Option<Vec<Month>>,
+    #[schema(nullable = false)]
+    pub shows_getting_started: Option<bool>,
     #[schema(nullable = false)]
     pub expected_fee_free_months: Option<Vec<Month>>,
     #[schema(nullable = false)]

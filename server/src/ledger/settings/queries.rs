@@ -8,7 +8,7 @@ pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settin
     let row = sqlx::query!(
         r#"SELECT school_name, currency, currency_exponent, time_zone, closed_through_date,
             setup_completed, balances_start_date, fee_free_months AS "fee_free_months: Vec<Month>",
-            fiscal_year_start_month, max_closed_through_date
+            fiscal_year_start_month, max_closed_through_date, shows_getting_started
         FROM settings"#
     )
     .fetch_one(executor)
@@ -24,6 +24,7 @@ pub async fn load_settings(executor: impl PgExecutor<'_>) -> sqlx::Result<Settin
         closed_through_date: row.closed_through_date,
         max_closed_through_date: row.max_closed_through_date,
         setup_completed: row.setup_completed,
+        shows_getting_started: row.shows_getting_started,
         balances_start_date: row.balances_start_date,
         fee_free_months: row.fee_free_months,
     })
@@ -54,8 +55,8 @@ pub async fn save_settings(connection: &mut PgConnection, settings: &Settings) -
         "UPDATE settings
         SET school_name = $1, currency = $2, currency_exponent = $3, time_zone = $4,
             closed_through_date = $5, setup_completed = $6, fee_free_months = $7,
-            balances_start_date = $8,
-            fiscal_year_start_month = $9, max_closed_through_date = $10",
+            balances_start_date = $8, fiscal_year_start_month = $9, max_closed_through_date = $10,
+            shows_getting_started = $11",
         settings.school_name,
         settings.currency,
         settings.currency_exponent,
@@ -66,6 +67,7 @@ pub async fn save_settings(connection: &mut PgConnection, settings: &Settings) -
         settings.balances_start_date,
         i16::from(settings.fiscal_year_start_month),
         settings.max_closed_through_date,
+        settings.shows_getting_started,
     )
     .execute(connection)
     .await?;

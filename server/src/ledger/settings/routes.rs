@@ -59,7 +59,7 @@ async fn get_settings(
     State(state): State<AppState>,
     _user: CurrentUser,
 ) -> ApiResult<Json<Settings>> {
-    Ok(Json(queries::load_settings(&state.pool).await?))
+    Ok(Json(queries::load_settings(&state.get_pool()).await?))
 }
 
 /// Changes the school's settings, or closes or reopens a period.
@@ -77,7 +77,7 @@ async fn update_settings(
     idempotency_key: IdempotencyKey,
     Json(request): Json<UpdateSettingsRequest>,
 ) -> ApiResult<Json<Settings>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let current_settings = queries::lock_settings_for_update(&mut db_transaction).await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
         return Ok(Json(current_settings));
@@ -189,6 +189,9 @@ async fn apply_update(
         months.dedup();
         settings.fee_free_months = months;
     }
+    if let Some(shows_getting_started) = request.shows_getting_started {
+        settings.shows_getting_started = shows_getting_started;
+    }
     if let Some(time_zone) = request.time_zone {
         settings.time_zone = time_zone;
     }
@@ -221,7 +224,7 @@ async fn list_currencies(
     State(state): State<AppState>,
     _user: CurrentUser,
 ) -> ApiResult<Json<Vec<Currency>>> {
-    Ok(Json(list_current_currencies(&state.pool).await?))
+    Ok(Json(list_current_currencies(&state.get_pool()).await?))
 }
 
 /// Lists the time zones that a school can choose.

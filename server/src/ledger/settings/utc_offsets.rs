@@ -49,7 +49,7 @@ async fn get_utc_offset_schedule(
     State(state): State<AppState>,
     _user: CurrentUser,
 ) -> ApiResult<Json<UtcOffsetSchedule>> {
-    let time_zone = load_settings(&state.pool).await?.time_zone;
+    let time_zone = load_settings(&state.get_pool()).await?.time_zone;
     let now = state.clock.now().trunc_subsecs(0);
     Ok(Json(UtcOffsetSchedule {
         offset_seconds: get_offset_seconds(time_zone, now),

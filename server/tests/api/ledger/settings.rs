@@ -12,7 +12,7 @@ async fn a_new_school_has_the_default_settings(pool: PgPool) {
             "school_name": "Music School", "currency": "USD", "currency_exponent": 2,
             "time_zone": "UTC", "week_start": "mon", "closed_through_date": null,
             "max_closed_through_date": null, "fiscal_year_start_month": 1,
-            "setup_completed": false,
+            "setup_completed": false, "shows_getting_started": true,
             "balances_start_date": null,
             "fee_free_months": [],
         }),
@@ -31,6 +31,16 @@ async fn saving_the_name_completes_the_set_up(pool: PgPool) {
         &school.staff.get("/settings").await.json(),
         json!({"school_name": "École Ravel", "setup_completed": true}),
     );
+}
+
+#[sqlx::test]
+async fn an_admin_can_hide_the_getting_started_checklist(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let changes = json!({"shows_getting_started": false});
+
+    school.update_settings(changes.clone()).await;
+
+    assert_fields(&school.admin.get("/settings").await.json(), changes);
 }
 
 #[sqlx::test]
