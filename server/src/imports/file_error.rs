@@ -18,7 +18,7 @@ pub enum FileError {
     UnclosedQuote { row_number: u32 },
     #[error("the file has no rows")]
     Empty,
-    #[error("the workbook is too large when unpacked; split it or save the sheet as CSV UTF-8")]
+    #[error("the file's content is too large; save fewer rows and columns as CSV UTF-8")]
     UnpackedTooLarge,
     #[error("the sheet has more than {MAX_ROW_COUNT} rows")]
     TooManyRows,

@@ -29,6 +29,10 @@ pub struct Upload {
 pub async fn begin_exclusive(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
     let mut db_transaction = pool.begin().await?;
     raise_timeouts(&mut db_transaction, TRANSFER_TIMEOUT).await?;
+    // Larger batches of trigrams are cheaper to merge into the search index.
+    sqlx::query!("SET LOCAL gin_pending_list_limit = '4MB'")
+        .execute(&mut *db_transaction)
+        .await?;
     sqlx::query!("SELECT FROM pg_advisory_xact_lock('imports'::regclass::bigint)")
         .execute(&mut *db_transaction)
         .await?;

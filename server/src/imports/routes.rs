@@ -35,7 +35,7 @@ async fn list_imports(
     State(state): State<AppState>,
     _admin: AdminUser,
 ) -> ApiResult<Json<Vec<ImportRecord>>> {
-    Ok(Json(queries::list_imports(&state.pool).await?))
+    Ok(Json(queries::list_imports(&state.get_pool()).await?))
 }
 
 /// Downloads a CSV file that shows the columns of an import of `kind`.
@@ -84,7 +84,7 @@ async fn commit_import(
     request: Option<Json<CommitImportRequest>>,
 ) -> ApiResult<Json<ImportRecord>> {
     let now = state.clock.now();
-    let mut db_transaction = queries::begin_exclusive(&state.pool).await?;
+    let mut db_transaction = queries::begin_exclusive(&state.get_pool()).await?;
     if queries::find_import(&mut db_transaction, id)
         .await?
         .is_none()
@@ -117,7 +117,7 @@ async fn undo_import(
     AdminUser(admin): AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<ImportRecord>> {
-    let mut db_transaction = queries::begin_exclusive(&state.pool).await?;
+    let mut db_transaction = queries::begin_exclusive(&state.get_pool()).await?;
     let import = queries::load_import(&mut db_transaction, id).await?;
     if import.undone_at.is_none() {
         let removed_count = match import.kind {

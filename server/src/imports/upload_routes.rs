@@ -53,7 +53,7 @@ async fn upload_import(
     let task = tokio::task::spawn_blocking(move || check_file(&upload.content).map(|()| upload));
     let upload = task.await.map_err(ApiError::internal)??;
 
-    let mut db_transaction = queries::begin_exclusive(&state.pool).await?;
+    let mut db_transaction = queries::begin_exclusive(&state.get_pool()).await?;
     let content = upload.content.clone();
     let plan = build_plan(&state, &mut db_transaction, upload).await?;
     let expires_at = state.clock.now() + UPLOAD_LIFETIME;
@@ -79,7 +79,7 @@ async fn answer_import(
     Json(answers): Json<ImportAnswers>,
 ) -> ApiResult<Json<ImportPreview>> {
     answers.check_values()?;
-    let mut db_transaction = queries::begin_exclusive(&state.pool).await?;
+    let mut db_transaction = queries::begin_exclusive(&state.get_pool()).await?;
     let mut upload = queries::load_upload(&mut db_transaction, id, state.clock.now()).await?;
     upload.answers.0 = upload.answers.0.merge(answers);
     let plan = build_plan(&state, &mut db_transaction, upload).await?;
@@ -102,7 +102,7 @@ async fn discard_import(
     _admin: AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
-    queries::delete_upload(&state.pool, id).await?;
+    queries::delete_upload(&state.get_pool(), id).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -121,7 +121,7 @@ async fn list_skipped_rows(
     Path(id): Path<Uuid>,
     Query(parameters): Query<SkippedRowParameters>,
 ) -> ApiResult<Json<Vec<SkippedRow>>> {
-    let mut db_transaction = queries::begin_exclusive(&state.pool).await?;
+    let mut db_transaction = queries::begin_exclusive(&state.get_pool()).await?;
     let upload = queries::load_upload(&mut db_transaction, id, state.clock.now()).await?;
     let plan = build_plan(&state, &mut db_transaction, upload).await?;
     let rows = preview::list_skipped_rows(

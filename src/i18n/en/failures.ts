@@ -121,7 +121,7 @@ export const failures: Record<FailureCode, string> = {
     'A quotation mark in this file is never closed, so its rows run together. Remove it, or save the file as an Excel workbook.',
   import_empty: 'This file has no rows.',
   import_unpacked_too_large:
-    'This workbook holds too much to open. Save the sheet you need as CSV UTF-8.',
+    'This file holds too much to open. Save only the rows and columns you need, as CSV UTF-8.',
   import_too_many_rows:
     'A sheet can have at most 100,000 rows. Copy the rows you need into smaller files.',
   import_too_many_columns:

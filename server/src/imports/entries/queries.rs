@@ -76,6 +76,7 @@ pub async fn hash_descriptions(
 /// The columns of consecutive entries.
 pub struct EntryBatch<'a> {
     pub entries: &'a [Entry],
+    pub ids: &'a [Uuid],
     pub category_ids: Vec<Uuid>,
     pub payment_method_ids: Vec<Uuid>,
     pub descriptions: Vec<String>,
@@ -84,7 +85,8 @@ pub struct EntryBatch<'a> {
 /// Inserts approved transactions of the import's admin, with the next numbers and their events.
 ///
 /// `created_at` increases from row to row, so that a day's entries keep the file's order. One
-/// join assigns the money accounts, which the trigger would look up row by row.
+/// join assigns the money accounts, which the trigger would look up row by row. A transaction's id
+/// is also its `client_id` and the id of its first event.
 pub async fn insert_entries(
     connection: &mut PgConnection,
     import_id: Uuid,
@@ -97,24 +99,26 @@ pub async fn insert_entries(
             RETURNING last_number - cardinality($2::date[]) AS previous_number
         ), inserted AS (
             INSERT INTO transactions (
-                import_id, client_id, created_by, number, status, submitted_at, created_at, currency,
-                currency_exponent, date, type, amount_minor, category_id, payment_method_id,
-                description, submitter_role, money_account_id
+                id, client_id, import_id, created_by, number, status, submitted_at, created_at,
+                currency, currency_exponent, date, type, amount_minor, category_id,
+                payment_method_id, description, submitter_role, money_account_id
             )
-            SELECT imports.id, gen_random_uuid(), committed_by, previous_number + ordinality,
+            SELECT entry.id, entry.id, imports.id, committed_by, previous_number + ordinality,
                 'approved', now(), clock_timestamp(), code, exponent, date, type, amount_minor,
                 category_id, payment_method_id, nullif(description, ''), submitter_role,
                 money_account_id
-            FROM unnest($2, $3::transaction_type[], $4::bigint[], $5::uuid[], $6::uuid[], $7::text[])
-                    WITH ORDINALITY
-                    AS entry (date, type, amount_minor, category_id, payment_method_id, description)
+            FROM unnest(
+                    $2, $3::transaction_type[], $4::bigint[], $5::uuid[], $6::uuid[], $7::text[], $8::uuid[]
+                ) WITH ORDINALITY
+                    AS entry (date, type, amount_minor, category_id, payment_method_id, description, id)
                 JOIN money_account_rules AS rule USING (payment_method_id),
                 counter, imports JOIN currencies ON code = imports.currency
             WHERE imports.id = $1 AND rule.created_by = committed_by AND submitter_role = 'admin'
             ORDER BY ordinality
             RETURNING id, status, created_by
         )
-        INSERT INTO status_events (transaction_id, to_status, actor_id) SELECT * FROM inserted",
+        INSERT INTO status_events (id, transaction_id, to_status, actor_id)
+        SELECT id, id, status, created_by FROM inserted",
         import_id,
         &dates,
         types as _,
@@ -122,6 +126,7 @@ pub async fn insert_entries(
         &batch.category_ids,
         &batch.payment_method_ids,
         &batch.descriptions,
+        batch.ids,
     )
     .execute(connection)
     .await?;

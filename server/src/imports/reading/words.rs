@@ -9,20 +9,19 @@ use unicode_normalization::char::is_combining_mark;
 pub struct Terms(pub &'static str);
 
 impl Terms {
-    pub fn find_index(self, term: &str) -> Option<usize> {
-        self.0.split('|').position(|candidate| candidate == term)
-    }
-
     pub fn contains(self, term: &str) -> bool {
-        self.find_index(term).is_some()
+        // The substring search rejects most words much faster than splitting does.
+        self.0.contains(term) && self.0.split('|').contains(&term)
     }
 
     /// Whether the first whole words of `folded_text` are a term.
     pub fn matches_start(self, folded_text: &str) -> bool {
-        let terms = self.0.split('|');
-        terms
-            .filter_map(|term| folded_text.strip_prefix(term))
-            .any(|rest| rest.is_empty() || rest.starts_with(' '))
+        folded_text
+            .match_indices(' ')
+            .map(|(index, _)| &folded_text[..index])
+            .chain([folded_text])
+            .take_while(|prefix| self.0.contains(prefix))
+            .any(|prefix| self.contains(prefix))
     }
 
     /// Whether any consecutive whole words of `folded_text` are a term.
@@ -43,13 +42,18 @@ pub fn normalize_width(text: &str) -> String {
         .collect()
 }
 
+fn remove_accents(text: &str) -> String {
+    if text.is_ascii() {
+        return text.to_owned();
+    }
+    text.nfkd()
+        .filter(|&character| !is_combining_mark(character))
+        .collect()
+}
+
 /// Returns the words of `text` in lower case, without accents, and separated by single spaces.
 pub fn fold_words(text: &str) -> String {
-    let letters: String = text
-        .nfkd()
-        .filter(|&character| !is_combining_mark(character))
-        .collect();
-    letters
+    remove_accents(text)
         .to_lowercase()
         .split(|character: char| !character.is_alphanumeric())
         .filter(|word| !word.is_empty())

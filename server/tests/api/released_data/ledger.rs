@@ -22,6 +22,15 @@ async fn every_record_has_the_values_that_the_release_returned(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn an_established_school_has_no_getting_started_checklist(pool: PgPool) {
+    let school = ReleasedSchool::new(pool).await;
+
+    let settings = school.get_client("admin").get("/settings").await.json();
+
+    assert_eq!(settings["shows_getting_started"], false);
+}
+
+#[sqlx::test(migrations = false)]
 async fn usd_totals_are_unchanged(pool: PgPool) {
     let school = ReleasedSchool::new(pool).await;
     let path = "/reports?period=year&start=2026-01-01&currency=USD";
@@ -55,6 +64,22 @@ async fn a_search_matches_descriptions_amounts_and_numbers(pool: PgPool) {
     for query in ["q=etude", "q=45.50", "q=%239"] {
         assert_eq!(list_numbers(&staff, query).await, [9], "{query}");
     }
+}
+
+#[sqlx::test]
+async fn search_text_is_normalized_as_the_release_stored_it(pool: PgPool) {
+    let changed_texts: Vec<String> = sqlx::query_scalar(
+        r"SELECT text
+        FROM generate_series(1, 255) AS first, generate_series(1, 255) AS second,
+            concat(chr(first), chr(second)) AS text
+        WHERE normalize_search_text(text)
+            <> fold_case(regexp_replace(unaccent(remove_combining_marks(text)), '\s+', ' ', 'g'))",
+    )
+    .fetch_all(&pool)
+    .await
+    .unwrap();
+
+    assert_eq!(changed_texts, Vec::<String>::new());
 }
 
 #[sqlx::test(migrations = false)]
