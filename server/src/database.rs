@@ -18,11 +18,13 @@ const LISTENER_CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 /// timeout, so that reads queued behind several rounds of such writes still succeed.
 const LOCK_TIMEOUT_DIVISOR: u32 = 5;
 
-const PLANNER_SETTINGS: [(&str, &str); 2] = [
+const PERFORMANCE_SETTINGS: [(&str, &str); 3] = [
     // JIT compilation takes longer than any of this server's queries.
     ("jit", "off"),
     // The default, 4, models a spinning disk and makes a filtered list avoid its own index.
     ("random_page_cost", "1.1"),
+    // Every search scans the trigram index's pending insertions. This is the smallest limit.
+    ("gin_pending_list_limit", "64kB"),
 ];
 
 /// Connects to `DATABASE_URL` and applies pending migrations, which have no timeout.
@@ -63,11 +65,15 @@ pub fn build_pool(options: PgConnectOptions, request_timeout: Duration) -> PgPoo
             })
         })
         // SQLx's own ping on release has no timeout, so a silent connection would keep its slot.
-        // It still does if it goes silent between this ping and that one.
+        // `pool_watchdog` covers a connection that goes silent between this ping and that one.
         .after_release(|connection, _| {
             Box::pin(async move { ping_with_timeout(connection).await.map(|()| true) })
         })
-        .connect_lazy_with(options.options(PLANNER_SETTINGS).options(timeout_settings))
+        .connect_lazy_with(
+            options
+                .options(PERFORMANCE_SETTINGS)
+                .options(timeout_settings),
+        )
 }
 
 /// Returns a separate pool for one `PgListener`. A dropped listener sends UNLISTEN without a
@@ -80,7 +86,15 @@ pub fn build_listener_pool(pool: &PgPool) -> PgPool {
 }
 
 async fn ping_with_timeout(connection: &mut PgConnection) -> sqlx::Result<()> {
-    tokio::time::timeout(PING_TIMEOUT, connection.ping())
+    run_with_timeout(PING_TIMEOUT, connection.ping()).await
+}
+
+/// Bounds `operation` outside a request. On a silent connection it would never complete.
+pub async fn run_with_timeout<T>(
+    timeout: Duration,
+    operation: impl Future<Output = sqlx::Result<T>>,
+) -> sqlx::Result<T> {
+    tokio::time::timeout(timeout, operation)
         .await
         .map_err(io::Error::from)?
 }

@@ -19,6 +19,6 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     responses((status = NO_CONTENT)),
 )]
 async fn check_health(State(state): State<AppState>) -> ApiResult<NoContent> {
-    state.pool.acquire().await?.ping().await?;
+    state.get_pool().acquire().await?.ping().await?;
     Ok(NoContent)
 }

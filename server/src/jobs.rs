@@ -33,10 +33,11 @@ async fn retry_mail(state: AppState) {
 }
 
 async fn delete_expired_rows(state: AppState) {
-    if let Err(error) = identity::delete_expired_rows(&state.pool, state.clock.now()).await {
+    if let Err(error) = identity::delete_expired_rows(&state.get_pool(), state.clock.now()).await {
         tracing::error!(%error, "cannot delete expired rows");
     }
-    if let Err(error) = imports::delete_expired_uploads(&state.pool, state.clock.now()).await {
+    if let Err(error) = imports::delete_expired_uploads(&state.get_pool(), state.clock.now()).await
+    {
         tracing::error!(%error, "cannot delete expired import uploads");
     }
 }
@@ -54,4 +55,23 @@ fn bind_state<F: Future<Output = ()> + Send + 'static>(
 ) -> impl Fn(Uuid, JobScheduler) -> BoxFuture<'static, ()> + use<F> {
     let state = state.clone();
     move |_, _| Box::pin(run_job(state.clone()))
+}
+
+#[cfg(test)]
+mod tests {
+    use chrono::{TimeDelta, Utc};
+
+    use super::*;
+
+    #[tokio::test]
+    async fn the_sweep_is_scheduled_for_the_next_0330_utc() {
+        let mut scheduler = JobScheduler::new().await.unwrap();
+        let job = Job::new(SWEEP_SCHEDULE, |_, _| {}).unwrap();
+
+        let job_id = scheduler.add(job).await.unwrap();
+
+        let start = scheduler.next_tick_for_job(job_id).await.unwrap().unwrap();
+        assert_eq!(start.time().to_string(), "03:30:00");
+        assert!(start - Utc::now() <= TimeDelta::days(1));
+    }
 }

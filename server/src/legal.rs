@@ -94,7 +94,7 @@ async fn load_page_context(
 ) -> ApiResult<PageContext> {
     Ok(PageContext {
         title,
-        school_name: load_settings(&state.pool).await?.school_name,
+        school_name: load_settings(&state.get_pool()).await?.school_name,
         support_email: state.config.support_email.email.to_string(),
         theme_class: match query.theme {
             Some(Theme::Light) | None => "light",

@@ -19,6 +19,7 @@ pub mod live;
 pub mod mail;
 pub mod middleware;
 pub mod openapi;
+mod pool_watchdog;
 pub mod router;
 pub mod server;
 pub mod stale_state;

@@ -8,13 +8,14 @@ use tokio::net::TcpListener;
 use crate::connection::serve_connection;
 use crate::router::build_router;
 use crate::state::AppState;
-use crate::{jobs, live, mail};
+use crate::{jobs, live, mail, pool_watchdog};
 
 const SHUTDOWN_GRACE_PERIOD: Duration = Duration::from_secs(20);
 
 /// Serves until `state.shutdown` is cancelled, then lets the work in progress finish.
 pub async fn serve(state: AppState, listener: TcpListener) -> anyhow::Result<()> {
     live::start_listener(&state).await?;
+    pool_watchdog::start_watchdog(&state);
     state.tasks.spawn(mail::run_worker(state.clone()));
     let mut scheduler = jobs::start_scheduler(&state).await?;
 

@@ -1,5 +1,5 @@
 use std::ops::Deref;
-use std::sync::Arc;
+use std::sync::{Arc, PoisonError, RwLock};
 
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
@@ -17,7 +17,7 @@ use crate::mail::Mailer;
 pub struct AppState(Arc<SharedState>);
 
 pub struct SharedState {
-    pub pool: PgPool,
+    pool: RwLock<PgPool>,
     pub config: Config,
     pub clock: Arc<dyn Clock>,
     pub signing_keys: SigningKeys,
@@ -44,10 +44,20 @@ impl AppState {
             socket_limits: SocketLimits::default(),
             tasks: TaskTracker::new(),
             shutdown: CancellationToken::new(),
-            pool,
+            pool: RwLock::new(pool),
             config,
             clock,
         })))
+    }
+
+    /// Do not store the result, because the pool watchdog can replace and close the pool.
+    pub fn get_pool(&self) -> PgPool {
+        let pool = self.pool.read().unwrap_or_else(PoisonError::into_inner);
+        pool.clone()
+    }
+
+    pub fn set_pool(&self, pool: PgPool) {
+        *self.pool.write().unwrap_or_else(PoisonError::into_inner) = pool;
     }
 }
 

@@ -3,10 +3,10 @@
 use axum::extract::FromRequestParts;
 use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
-use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::Role;
+use crate::database::run_with_timeout;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
@@ -46,11 +46,11 @@ impl CurrentUser {
             state.clock.now(),
         );
         // File transfers and WebSockets are outside the timeout that covers other requests.
-        let session = timeout(
+        let session = run_with_timeout(
             state.config.request_timeout,
-            query.fetch_optional(&state.pool),
+            query.fetch_optional(&state.get_pool()),
         )
-        .await??
+        .await?
         .ok_or(ApiError::SessionExpired)?;
 
         if !session.active {

@@ -64,7 +64,7 @@ async fn invite_user(
     Json(request): Json<InviteUserRequest>,
 ) -> ApiResult<Json<User>> {
     let new_user = NewUser::parse(&request.display_name, &request.email, request.role)?;
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
         let user_id = key.load_result(&mut db_transaction, admin.id).await?;
         return commit_invitation(&state, db_transaction, user_id).await;
@@ -92,7 +92,7 @@ async fn resend_invitation(
     key: IdempotencyKey,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<User>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
         issue_invitation(&state, &mut db_transaction, id).await?;
     }
@@ -115,7 +115,7 @@ async fn update_invitation(
 ) -> ApiResult<Json<User>> {
     let email = request.email.as_deref().map(parse_email).transpose()?;
 
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let mut user = lock_invited_user(&state, &mut db_transaction, id).await?;
     queries::rename_user(&mut db_transaction, &mut user, admin.id, request.profile).await?;
     RecordEdit::new(&mut db_transaction, id, admin.id)
@@ -143,7 +143,7 @@ async fn withdraw_invitation(
     _admin: AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<NoContent> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if !deletion::queries::is_anonymized(&mut db_transaction, id).await? {
         lock_invited_user(&state, &mut db_transaction, id).await?;
         deletion::queries::anonymize_user(&mut db_transaction, id).await?;

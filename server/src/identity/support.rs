@@ -58,7 +58,7 @@ async fn send_support_message(
     let subject = parse_name("subject", &request.subject, MAX_SUBJECT_LENGTH)?;
     let message = parse_text("message", &request.message, MAX_MESSAGE_LENGTH)?;
 
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let profile = lock_user(&mut db_transaction, user.id, now).await?;
     if key.claim(&mut db_transaction, user.id).await? == KeyUse::Replay {
         return Ok(NoContent);

@@ -122,7 +122,7 @@ impl LiveHub {
 
 /// Returns once the listener is subscribed. It then runs, and reconnects, until shutdown.
 pub async fn start_listener(state: &AppState) -> sqlx::Result<()> {
-    let listener = connect_listener(&state.pool).await?;
+    let listener = connect_listener(&state.get_pool()).await?;
     // Changes before this point are unknown to the history.
     state.live_hub.publish_event(LiveEvent::Gap);
     let task = run_listener(state.clone(), listener);
@@ -139,7 +139,7 @@ async fn run_listener(state: AppState, mut listener: PgListener) {
             Err(error) => {
                 tracing::warn!(%error, "the notification listener failed");
                 drop(listener);
-                listener = reconnect_listener(&state.pool).await;
+                listener = reconnect_listener(&state.get_pool()).await;
                 state.live_hub.publish_event(LiveEvent::Gap);
             }
         }

@@ -1,3 +1,4 @@
+use std::error::Error;
 use std::time::Duration;
 
 use anyhow::{Context, anyhow};
@@ -10,6 +11,7 @@ use tokio::task::JoinSet;
 
 use super::queue::{self, DeliveryOutcome, QueuedMail};
 use crate::config::Config;
+use crate::database::run_with_timeout;
 use crate::state::AppState;
 
 const SEND_TIMEOUT: Duration = Duration::from_mins(1);
@@ -20,7 +22,9 @@ const MAX_RETRY_DELAY: Duration = Duration::from_mins(15);
 const MAX_CONCURRENT_DELIVERIES: usize = 8;
 /// The SMTP reply codes that reject an address. Other 5xx codes, such as 535 for an incorrect
 /// password, concern the configuration, and their mail is retried.
-const REJECTED_RECIPIENT_CODES: [u16; 4] = [550, 551, 553, 556];
+const REJECTED_ADDRESS_CODES: [u16; 4] = [550, 551, 553, 556];
+/// The enhanced status codes (RFC 3463) for the sender's address, quota and authorization.
+const SENDER_STATUS_PREFIXES: [&str; 4] = ["5.1.7", "5.1.8", "5.4.5", "5.7."];
 
 pub struct Mailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
@@ -78,7 +82,11 @@ impl Mailer {
 
 fn is_recipient_rejected(error: &smtp::Error) -> bool {
     let code = error.status().map(u16::from);
-    code.is_some_and(|code| REJECTED_RECIPIENT_CODES.contains(&code))
+    let reply_text = error.source().map(ToString::to_string).unwrap_or_default();
+    code.is_some_and(|code| REJECTED_ADDRESS_CODES.contains(&code))
+        && !SENDER_STATUS_PREFIXES
+            .iter()
+            .any(|prefix| reply_text.starts_with(prefix))
 }
 
 /// Sends due mail at start-up and after each [`Mailer::wake_worker`], until shutdown.
@@ -115,7 +123,7 @@ async fn run_deliveries(
     loop {
         while !state.shutdown.is_cancelled()
             && deliveries.len() < MAX_CONCURRENT_DELIVERIES
-            && let Some(mail) = claim_mail_with_timeout(state, &busy_recipients).await?
+            && let Some(mail) = claim_mail(state, &busy_recipients).await?
         {
             busy_recipients.push(mail.recipient.clone());
             deliveries.spawn(state.tasks.track_future(deliver_mail(state.clone(), mail)));
@@ -131,25 +139,34 @@ async fn run_deliveries(
     }
 }
 
-/// Without a timeout, a silent database connection would block the worker permanently.
-async fn claim_mail_with_timeout(
+async fn claim_mail(
     state: &AppState,
     busy_recipients: &[String],
-) -> anyhow::Result<Option<QueuedMail>> {
-    let claim =
-        queue::claim_next_mail(&state.pool, CLAIM_LEASE, busy_recipients, state.clock.now());
-    Ok(tokio::time::timeout(state.config.request_timeout, claim).await??)
+) -> sqlx::Result<Option<QueuedMail>> {
+    let pool = state.get_pool();
+    let claim = queue::claim_next_mail(&pool, CLAIM_LEASE, busy_recipients, state.clock.now());
+    run_with_timeout(state.config.request_timeout, claim).await
 }
 
 async fn deliver_mail(state: AppState, mail: QueuedMail) -> sqlx::Result<String> {
-    match state.mailer.send_mail(&mail).await {
-        Ok(outcome) => queue::dequeue_mail(&state.pool, mail.id, outcome).await?,
+    let result = state.mailer.send_mail(&mail).await;
+    let update = record_attempt(&state, &mail, result);
+    run_with_timeout(state.config.request_timeout, update).await?;
+    Ok(mail.recipient)
+}
+
+async fn record_attempt(
+    state: &AppState,
+    mail: &QueuedMail,
+    result: anyhow::Result<DeliveryOutcome>,
+) -> sqlx::Result<()> {
+    match result {
+        Ok(outcome) => queue::dequeue_mail(&state.get_pool(), mail.id, outcome).await,
         Err(error) => {
             tracing::warn!(%mail.id, mail.attempt_count, %error, "cannot send mail");
             let delay = RETRY_DELAY_PER_ATTEMPT * mail.attempt_count.unsigned_abs();
             let next_attempt_at = state.clock.now() + delay.min(MAX_RETRY_DELAY);
-            queue::reschedule_mail(&state.pool, mail.id, next_attempt_at).await?;
+            queue::reschedule_mail(&state.get_pool(), mail.id, next_attempt_at).await
         }
     }
-    Ok(mail.recipient)
 }

@@ -8,7 +8,7 @@ use sqlx::PgPool;
 use crate::identity::{create_app_with_smtp, request_reset};
 use crate::support::{SmtpFault, SmtpServer, TestApp, TestResponse, TestUser};
 
-async fn send_support_message(user: &TestUser, subject: &str) -> TestResponse {
+pub async fn send_support_message(user: &TestUser, subject: &str) -> TestResponse {
     let body = json!({"subject": subject, "message": "My receipt won’t upload."});
     user.post("/support-messages", body).await
 }
@@ -137,6 +137,9 @@ async fn a_message_is_sent_once_if_the_server_stalls_on_quit(pool: PgPool) {
 async fn only_a_permanently_rejected_recipient_is_not_retried(pool: PgPool) {
     for (reply, expected_row_count) in [
         ("550 no such user", 0),
+        ("550 5.1.1 no such user", 0),
+        ("550 5.4.5 daily sending limit exceeded", 1),
+        ("553 5.7.1 the sender's address is not verified", 1),
         ("450 try again later", 1),
         ("530 authentication required", 1),
     ] {

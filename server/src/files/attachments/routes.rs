@@ -63,7 +63,7 @@ async fn upload_attachment(
         expected_status,
         ..WriteRequest::new(id, Action::Edit)
     };
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let WriteStart::Permitted(transition) = begin_write(&mut db_transaction, &user, write).await?
     else {
         let attachment = idempotency_key
@@ -110,7 +110,7 @@ async fn delete_attachment(
         expected_status,
         ..WriteRequest::new(id, Action::Edit)
     };
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     // Checked first, because the device that removed the attachment may also have submitted.
     if queries::has_attachment(&mut db_transaction, id, attachment_id).await?
         && let WriteStart::Permitted(transition) =

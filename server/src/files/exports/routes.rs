@@ -66,7 +66,7 @@ async fn export_transactions(
     let request = ExportRequest {
         user,
         options,
-        filter: TransactionFilter::parse(&state.pool, &user, parameters.clone()).await?,
+        filter: TransactionFilter::parse(&state.get_pool(), &user, parameters.clone()).await?,
         filter_parameters: parameters,
         now: state.clock.now(),
     };
@@ -85,7 +85,7 @@ async fn export_transactions(
 async fn create_export_file(state: &AppState, request: &ExportRequest) -> ApiResult<ExportFile> {
     let permit = EXPORT_PERMITS.acquire().await.map_err(ApiError::internal)?;
     let storage = MediaStorage::new(&state.config.media_directory);
-    let mut reader = SnapshotReader::begin(&state.pool).await?;
+    let mut reader = SnapshotReader::begin(&state.get_pool()).await?;
     let context = reader.load_context(request).await?;
     let (options, has_audit_sheets) = (request.options, context.audit.is_some());
 

@@ -53,7 +53,7 @@ async fn export_students(
     State(state): State<AppState>,
     AdminUser(admin): AdminUser,
 ) -> ApiResult<Response> {
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let settings = load_settings(&mut *connection).await?;
     let students = list_students(&mut connection, &admin, None, state.clock.now()).await?;
     let today = settings.get_today(state.clock.now());

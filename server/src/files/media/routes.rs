@@ -38,7 +38,7 @@ async fn download_media(
     Path(media_public_id): Path<Uuid>,
     Query(query): Query<MediaQuery>,
 ) -> ApiResult<Response> {
-    let media = queries::find_media(&state.pool, &user, media_public_id)
+    let media = queries::find_media(&state.get_pool(), &user, media_public_id)
         .await?
         .ok_or(ApiError::NotFound)?;
     let storage = MediaStorage::new(&state.config.media_directory);

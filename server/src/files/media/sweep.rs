@@ -25,7 +25,7 @@ pub async fn sweep_media(state: &AppState) -> ApiResult<()> {
     .await?;
 
     let now = state.clock.now();
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     raise_timeouts(&mut db_transaction, TRANSFER_TIMEOUT).await?;
     queries::update_unreferenced_media(&mut db_transaction, &stored_ids, now).await?;
     let expired_ids =

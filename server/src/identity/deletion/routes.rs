@@ -47,7 +47,7 @@ async fn request_deletion(
     user: CurrentUser,
 ) -> ApiResult<Json<DeletionRequest>> {
     let now = state.clock.now();
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let profile = lock_user(&mut db_transaction, user.id, now).await?;
     if profile.deletion_requested_at.is_none() {
         mail_other_admins(&mut db_transaction, &profile, now).await?;
@@ -93,7 +93,7 @@ async fn cancel_deletion_request(
     user: CurrentUser,
 ) -> ApiResult<NoContent> {
     let now = state.clock.now();
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     lock_user(&mut db_transaction, user.id, now).await?;
     queries::delete_open_request(&mut db_transaction, user.id).await?;
     queries::notify_request_change(&mut db_transaction, user.id).await?;
@@ -113,7 +113,7 @@ async fn list_deletion_requests(
     State(state): State<AppState>,
     _admin: AdminUser,
 ) -> ApiResult<Json<Vec<DeletionRequest>>> {
-    Ok(Json(queries::list_requests(&state.pool, None).await?))
+    Ok(Json(queries::list_requests(&state.get_pool(), None).await?))
 }
 
 /// Anonymizes the requesting user and keeps their transactions. A repeat changes nothing.
@@ -130,7 +130,7 @@ async fn complete_deletion_request(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<DeletionRequest>> {
     let now = state.clock.now();
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let request = queries::load_request(&mut db_transaction, id).await?;
     if matches!(request.state, DeletionState::Done) {
         return Ok(Json(request));
@@ -159,7 +159,7 @@ async fn erase_user(
     _admin: AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<NoContent> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if queries::is_anonymized(&mut db_transaction, id).await? {
         return Ok(NoContent);
     }
@@ -188,6 +188,7 @@ async fn list_deletion_states(
 ) -> ApiResult<Json<Vec<UserDeletionState>>> {
     let device_id = parse_device_id(request.device_id.as_deref())?;
     let states =
-        queries::list_deletion_states(&state.pool, &request.user_ids, device_id.as_deref()).await?;
+        queries::list_deletion_states(&state.get_pool(), &request.user_ids, device_id.as_deref())
+            .await?;
     Ok(Json(states))
 }

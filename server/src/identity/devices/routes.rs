@@ -30,7 +30,7 @@ async fn list_sessions(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<Vec<DeviceSession>>> {
-    let sessions = list_device_sessions(&state.pool, user, state.clock.now()).await?;
+    let sessions = list_device_sessions(&state.get_pool(), user, state.clock.now()).await?;
     Ok(Json(sessions))
 }
 
@@ -46,7 +46,7 @@ async fn revoke_session(
     user: CurrentUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<NoContent> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     lock_user(&mut db_transaction, user.id, state.clock.now()).await?;
     let session = load_session_device(&mut db_transaction, user.id, id).await?;
     sign_out_device(&mut db_transaction, user.id, &session.device_id).await?;
@@ -65,7 +65,7 @@ async fn revoke_other_sessions(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<NoContent> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     lock_user(&mut db_transaction, user.id, state.clock.now()).await?;
     sign_out_all_devices(&mut db_transaction, user.id, Some(user.session_id)).await?;
     db_transaction.commit().await?;

@@ -29,7 +29,7 @@ struct PasskeyAddedMail<'a> {
 
 pub async fn start_registration(state: &AppState, user_id: Uuid) -> ApiResult<PasskeyChallenge> {
     let now = state.clock.now();
-    let pool = &state.pool;
+    let pool = &state.get_pool();
     let user = load_user(pool, user_id, now).await?;
     let auth_subject = queries::load_auth_subject(pool, user_id).await?;
     let registered_ids = queries::list_credential_ids(pool, user_id).await?;
@@ -59,13 +59,13 @@ pub async fn finish_registration(
     let now = state.clock.now();
     let user_id = caller.id;
     if let Some(passkey) =
-        queries::find_passkey(&state.pool, user_id, &request.credential.raw_id).await?
+        queries::find_passkey(&state.get_pool(), user_id, &request.credential.raw_id).await?
     {
         return Ok(passkey);
     }
     let name = parse_name("name", &request.name, MAX_PASSKEY_NAME_LENGTH)?;
     let ceremony_state =
-        queries::take_challenge(&state.pool, request.challenge_id, Some(user_id), now)
+        queries::take_challenge(&state.get_pool(), request.challenge_id, Some(user_id), now)
             .await?
             .ok_or_else(|| {
                 build_passkey_error("the challenge is unknown, expired or already used")
@@ -74,7 +74,7 @@ pub async fn finish_registration(
         .finish_passkey_registration(&request.credential, &ceremony_state)
         .map_err(|error| build_passkey_error(&error.to_string()))?;
 
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let user = lock_user(&mut db_transaction, user_id, now).await?;
     let session = load_session_device(&mut db_transaction, user_id, caller.session_id).await?;
     // The passkey must not outlive a sign-out that committed before the lock was acquired.
@@ -108,8 +108,13 @@ pub async fn start_authentication(state: &AppState) -> ApiResult<PasskeyChalleng
         .start_discoverable_authentication()
         .map_err(ApiError::internal)?;
     Ok(PasskeyChallenge {
-        challenge_id: queries::insert_challenge(&state.pool, None, json!(ceremony_state), now)
-            .await?,
+        challenge_id: queries::insert_challenge(
+            &state.get_pool(),
+            None,
+            json!(ceremony_state),
+            now,
+        )
+        .await?,
         options: json!(challenge.public_key),
     })
 }
@@ -123,17 +128,17 @@ pub async fn finish_authentication(
 ) -> ApiResult<(User, Credential, PgTransaction<'static>)> {
     let now = state.clock.now();
     let relying_party = get_relying_party(state)?;
-    let ceremony_state = queries::take_challenge(&state.pool, challenge_id, None, now)
+    let ceremony_state = queries::take_challenge(&state.get_pool(), challenge_id, None, now)
         .await?
         .ok_or(ApiError::InvalidCredentials)?;
     let (auth_subject, credential_id) = relying_party
         .identify_discoverable_authentication(assertion)
         .map_err(reject_assertion)?;
-    let user_id = queries::find_user_id(&state.pool, auth_subject)
+    let user_id = queries::find_user_id(&state.get_pool(), auth_subject)
         .await?
         .ok_or(ApiError::InvalidCredentials)?;
 
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let user = lock_user(&mut db_transaction, user_id, now).await?;
     let mut credential = queries::find_credential(&mut db_transaction, user_id, credential_id)
         .await?

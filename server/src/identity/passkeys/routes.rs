@@ -82,7 +82,7 @@ async fn list_passkeys(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<Vec<Passkey>>> {
-    let passkeys = queries::list_passkeys(&state.pool, user.id).await?;
+    let passkeys = queries::list_passkeys(&state.get_pool(), user.id).await?;
     Ok(Json(passkeys))
 }
 
@@ -100,7 +100,7 @@ async fn delete_passkey(
     key: IdempotencyKey,
     Path(id): Path<Uuid>,
 ) -> ApiResult<NoContent> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if key.claim(&mut db_transaction, user.id).await? == KeyUse::First
         && !queries::delete_passkey(&mut db_transaction, user.id, id).await?
     {

@@ -65,7 +65,7 @@ async fn request_password_reset(
     let response_time = Instant::now() + RESET_RESPONSE_DELAY;
     let now = state.clock.now();
     let email = parse_email(&request.email)?;
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     PASSWORD_RESET_LIMIT
         .record_attempt(&mut *db_transaction, &Counter::for_email(&email), now)
         .await?;
@@ -110,7 +110,7 @@ async fn set_password(
         .hash_new_password("password", request.password)
         .await?;
 
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if let Some(user) = lock_user_by_email(&mut db_transaction, &email, now).await? {
         if key.is_committed(&mut *db_transaction, user.id).await? {
             return Ok(NoContent);
@@ -152,7 +152,7 @@ async fn change_password(
         .hash_new_password("new_password", request.new_password)
         .await?;
     // The current_password of a replay is no longer current.
-    if key.is_committed(&state.pool, user.id).await? {
+    if key.is_committed(&state.get_pool(), user.id).await? {
         return Ok(NoContent);
     }
 

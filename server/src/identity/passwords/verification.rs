@@ -20,23 +20,23 @@ pub async fn verify_and_lock_user(
     let now = state.clock.now();
     let email = counter.email;
     SIGN_IN_LIMIT
-        .check_not_reached(&state.pool, counter, now)
+        .check_not_reached(&state.get_pool(), counter, now)
         .await?;
-    let stored_hash = find_password_hash(&state.pool, email).await?;
+    let stored_hash = find_password_hash(&state.get_pool(), email).await?;
     let hasher = &state.password_hasher;
     if !hasher
         .verify_password(password, stored_hash.clone())
         .await?
     {
         SIGN_IN_LIMIT
-            .record_attempt(&state.pool, counter, now)
+            .record_attempt(&state.get_pool(), counter, now)
             .await?;
         return Ok(None);
     }
 
     // While the hash was being computed, concurrent guesses may have reached the limit,
     // or a reset may have replaced the password.
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let user = lock_user_by_email(&mut db_transaction, email, now).await?;
     SIGN_IN_LIMIT
         .check_not_reached(&mut *db_transaction, counter, now)
@@ -56,7 +56,7 @@ pub async fn verify_current_password(
     user: CurrentUser,
     current_password: String,
 ) -> ApiResult<(User, PgTransaction<'static>)> {
-    let profile = load_user(&state.pool, user.id, state.clock.now()).await?;
+    let profile = load_user(&state.get_pool(), user.id, state.clock.now()).await?;
     let counter = Counter::for_session(&profile.email, user.session_id);
     verify_and_lock_user(state, &counter, current_password)
         .await?

@@ -20,7 +20,7 @@ pub async fn log_in_with_password(
     let email = parse_email(&login.email)?;
     let session = NewSession::new(&login.options, now)?;
     let counter = if let Some(device_id) = &session.device_id
-        && devices::queries::is_known_device(&state.pool, &email, device_id).await?
+        && devices::queries::is_known_device(&state.get_pool(), &email, device_id).await?
     {
         Counter::for_known_device(&email, device_id)
     } else {

@@ -48,7 +48,7 @@ async fn refresh_session(
     Json(request): Json<RefreshTokenRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
     let now = state.clock.now();
-    let session_id = queries::touch_session(&state.pool, &request.refresh_token)
+    let session_id = queries::touch_session(&state.get_pool(), &request.refresh_token)
         .await?
         .ok_or(ApiError::SessionExpired)?;
     let user = CurrentUser::from_session(&state, session_id).await?;
@@ -56,7 +56,7 @@ async fn refresh_session(
         access_token: state.signing_keys.sign_access_token(session_id, now)?,
         refresh_token: request.refresh_token,
         session_id,
-        user: users::queries::load_user(&state.pool, user.id, now).await?,
+        user: users::queries::load_user(&state.get_pool(), user.id, now).await?,
     }))
 }
 
@@ -74,12 +74,12 @@ async fn log_out(
 ) -> ApiResult<NoContent> {
     let session_id = match request {
         LogoutRequest::RefreshToken { refresh_token } => {
-            queries::touch_session(&state.pool, &refresh_token).await?
+            queries::touch_session(&state.get_pool(), &refresh_token).await?
         }
         LogoutRequest::SessionId { session_id } => Some(session_id),
     };
     if let Some(session_id) = session_id {
-        queries::revoke_session(&state.pool, session_id).await?;
+        queries::revoke_session(&state.get_pool(), session_id).await?;
     }
     Ok(NoContent)
 }

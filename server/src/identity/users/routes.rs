@@ -26,7 +26,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 )]
 async fn get_profile(State(state): State<AppState>, user: CurrentUser) -> ApiResult<Json<User>> {
     Ok(Json(
-        queries::load_user(&state.pool, user.id, state.clock.now()).await?,
+        queries::load_user(&state.get_pool(), user.id, state.clock.now()).await?,
     ))
 }
 
@@ -43,7 +43,7 @@ async fn update_profile(
     Json(request): Json<UpdateProfileRequest>,
 ) -> ApiResult<Json<User>> {
     let now = state.clock.now();
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let mut profile = queries::lock_user(&mut db_transaction, user.id, now).await?;
     queries::rename_user(&mut db_transaction, &mut profile, user.id, request).await?;
     // Transactions carry their creator's name.
@@ -66,7 +66,7 @@ async fn list_users(
     _admin: AdminUser,
 ) -> ApiResult<Json<Vec<User>>> {
     Ok(Json(
-        queries::list_users(&state.pool, None, state.clock.now()).await?,
+        queries::list_users(&state.get_pool(), None, state.clock.now()).await?,
     ))
 }
 
@@ -85,7 +85,7 @@ async fn update_user(
     Json(request): Json<UpdateUserRequest>,
 ) -> ApiResult<Json<User>> {
     let now = state.clock.now();
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if request.role == Some(Role::Staff) {
         queries::check_not_last_admin(&mut db_transaction, id, "role").await?;
     }

@@ -35,7 +35,7 @@ async fn list_approvals(
     Query(page_parameters): Query<PageParameters>,
 ) -> ApiResult<Json<ApprovalPage>> {
     let page_request = page_parameters.parse()?;
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let page =
         queries::list_queue(&mut connection, &admin, parameters.created_by, page_request).await?;
     let creators = queries::list_pending_creators(&mut connection, &admin).await?;
@@ -63,7 +63,7 @@ async fn review_transactions(
     idempotency_key: IdempotencyKey,
     Json(request): Json<BulkReviewRequest>,
 ) -> ApiResult<Json<BulkReviewResult>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
         let result = idempotency_key
             .load_result(&mut db_transaction, admin.id)

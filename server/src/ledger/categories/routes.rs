@@ -36,7 +36,7 @@ async fn list_categories(
     State(state): State<AppState>,
     _user: CurrentUser,
 ) -> ApiResult<Json<Vec<Category>>> {
-    Ok(Json(queries::list_categories(&state.pool).await?))
+    Ok(Json(queries::list_categories(&state.get_pool()).await?))
 }
 
 /// Adds a category after the others of its type.
@@ -57,7 +57,7 @@ async fn create_category(
     idempotency_key: IdempotencyKey,
     Json(request): Json<CreateCategoryRequest>,
 ) -> ApiResult<(StatusCode, Json<Category>)> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
         let id = idempotency_key
             .load_result(&mut db_transaction, admin.id)
@@ -98,7 +98,7 @@ async fn update_category(
     idempotency_key: IdempotencyKey,
     Json(request): Json<UpdateCategoryRequest>,
 ) -> ApiResult<Json<Category>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
         apply_update(&mut db_transaction, &admin, id, request).await?;
     }
@@ -165,7 +165,7 @@ async fn reorder_categories(
     idempotency_key: IdempotencyKey,
     Json(request): Json<ReorderCategoriesRequest>,
 ) -> ApiResult<Json<Vec<Category>>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
         apply_order(&mut db_transaction, &request.category_ids).await?;
     }

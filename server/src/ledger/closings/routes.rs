@@ -33,7 +33,7 @@ async fn list_closing_events(
     State(state): State<AppState>,
     _admin: AdminUser,
 ) -> ApiResult<Json<Vec<ClosingEvent>>> {
-    Ok(Json(queries::list_closing_events(&state.pool).await?))
+    Ok(Json(queries::list_closing_events(&state.get_pool()).await?))
 }
 
 /// Returns the totals of the open dates that closing through a date would lock.
@@ -52,7 +52,7 @@ async fn preview_closing(
 ) -> ApiResult<Json<ClosingPreview>> {
     let through = parameters.through;
     check_query_date("through", through)?;
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let settings = load_settings(&mut *connection).await?;
     let from = settings
         .closed_through_date

@@ -50,7 +50,7 @@ async fn correct_transaction(
         ..WriteRequest::new(id, Action::Delete)
     };
 
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let connection = &mut *db_transaction;
     let (status_code, replacement_id) = match begin_write(connection, &admin, write).await? {
         WriteStart::Permitted(deletion) => {

@@ -34,7 +34,8 @@ async fn get_dashboard(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<Dashboard>> {
-    let settings = load_settings(&state.pool).await?;
+    let pool = state.get_pool();
+    let settings = load_settings(&pool).await?;
     let today = settings.get_today(state.clock.now());
     let build_filter = |period: ReportPeriod| {
         let range = period.get_range(today, settings.fiscal_year_start_month);
@@ -44,11 +45,11 @@ async fn get_dashboard(
     let today_filter = build_filter(ReportPeriod::Day);
 
     let (totals, exclusions, counts, today_page, recent_transactions) = tokio::try_join!(
-        sum_totals(&state.pool, &month_filter, &settings.currency),
-        find_exclusions(&state.pool, &month_filter, &settings.currency),
-        queries::count_transactions(&state.pool, &user, &today_filter),
-        list_transactions(&state.pool, &today_filter, TODAY_PAGE),
-        queries::list_recent_transactions(&state.pool, &user),
+        sum_totals(&pool, &month_filter, &settings.currency),
+        find_exclusions(&pool, &month_filter, &settings.currency),
+        queries::count_transactions(&pool, &user, &today_filter),
+        list_transactions(&pool, &today_filter, TODAY_PAGE),
+        queries::list_recent_transactions(&pool, &user),
     )?;
 
     Ok(Json(Dashboard {

@@ -40,7 +40,9 @@ async fn list_payment_methods(
     State(state): State<AppState>,
     _user: CurrentUser,
 ) -> ApiResult<Json<Vec<PaymentMethod>>> {
-    Ok(Json(queries::list_payment_methods(&state.pool).await?))
+    Ok(Json(
+        queries::list_payment_methods(&state.get_pool()).await?,
+    ))
 }
 
 /// Adds a payment method.
@@ -61,7 +63,7 @@ async fn create_payment_method(
     idempotency_key: IdempotencyKey,
     Json(request): Json<CreatePaymentMethodRequest>,
 ) -> ApiResult<(StatusCode, Json<PaymentMethod>)> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
         let id = idempotency_key
             .load_result(&mut db_transaction, admin.id)
@@ -106,7 +108,7 @@ async fn update_payment_method(
     idempotency_key: IdempotencyKey,
     Json(request): Json<UpdatePaymentMethodRequest>,
 ) -> ApiResult<Json<PaymentMethod>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
         apply_update(&mut db_transaction, &admin, id, request).await?;
     }
@@ -196,7 +198,7 @@ async fn reorder_payment_methods(
     idempotency_key: IdempotencyKey,
     Json(request): Json<ReorderPaymentMethodsRequest>,
 ) -> ApiResult<Json<Vec<PaymentMethod>>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
         apply_order(&mut db_transaction, &request.payment_method_ids).await?;
     }

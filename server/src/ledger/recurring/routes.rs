@@ -40,7 +40,7 @@ async fn list_recurring_transactions(
     State(state): State<AppState>,
     _admin: AdminUser,
 ) -> ApiResult<Json<Vec<RecurringTransaction>>> {
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let today = load_today(&mut connection, &state).await?;
     let records = queries::list_records(&mut connection, None).await?;
     let responses = records
@@ -66,7 +66,7 @@ async fn create_recurring_transaction(
     Json(request): Json<CreateRecurringTransactionRequest>,
 ) -> ApiResult<(StatusCode, Json<RecurringTransaction>)> {
     let key = IdempotencyKey::from_client_id("recurring-transactions", request.client_id);
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let key_use = key.claim(&mut db_transaction, admin.id).await?;
     let id = if key_use == KeyUse::First {
         let now = state.clock.now();
@@ -99,7 +99,7 @@ async fn update_recurring_transaction(
     idempotency_key: IdempotencyKey,
     Json(request): Json<UpdateRecurringTransactionRequest>,
 ) -> ApiResult<Json<RecurringTransaction>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
         writes::update_record(&mut db_transaction, &admin, id, request).await?;
     }
@@ -120,7 +120,7 @@ async fn list_occurrences(
     State(state): State<AppState>,
     _admin: AdminUser,
 ) -> ApiResult<Json<Vec<Occurrence>>> {
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let today = load_today(&mut connection, &state).await?;
     Ok(Json(list_due_occurrences(&mut connection, today).await?))
 }
@@ -142,7 +142,7 @@ async fn resolve_occurrences(
     idempotency_key: IdempotencyKey,
     Json(request): Json<ResolveOccurrencesRequest>,
 ) -> ApiResult<Json<ResolveOccurrencesResult>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {
         let result = idempotency_key.load_result(&mut db_transaction, admin.id);
         return Ok(Json(result.await?));

@@ -34,12 +34,13 @@ async fn get_report(
     user: CurrentUser,
     Query(parameters): Query<ReportParameters>,
 ) -> ApiResult<Json<Report>> {
-    let settings = load_settings(&state.pool).await?;
+    let pool = state.get_pool();
+    let settings = load_settings(&pool).await?;
     let today = settings.get_today(state.clock.now());
     let start = parameters.start.unwrap_or(today);
     check_query_date("start", start)?;
     let (currency, currency_exponent) = match &parameters.currency {
-        Some(code) => (code, load_exponent(&state.pool, code).await?),
+        Some(code) => (code, load_exponent(&pool, code).await?),
         None => (&settings.currency, settings.currency_exponent),
     };
     let period = parameters.period;
@@ -49,9 +50,9 @@ async fn get_report(
     let previous_range = period.get_comparison_range(start, today, year_start);
 
     let (sums, previous, exclusions) = tokio::try_join!(
-        queries::sum_by_group(&state.pool, &filter, currency),
-        queries::find_comparison_totals(&state.pool, &user, previous_range, currency),
-        find_exclusions(&state.pool, &filter, currency),
+        queries::sum_by_group(&pool, &filter, currency),
+        queries::find_comparison_totals(&pool, &user, previous_range, currency),
+        find_exclusions(&pool, &filter, currency),
     )?;
     let buckets = build_buckets(&sums, range, period.get_bucket_period(), year_start);
     let people = if user.is_admin() {

@@ -62,7 +62,7 @@ async fn change_fee(
     Json(request): Json<FeeChangeRequest>,
 ) -> ApiResult<Json<FeeChangeResult>> {
     let key = IdempotencyKey::from_client_id("fee_change", request.client_id);
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     // Every other write to an enrollment holds the shared lock.
     let settings = lock_settings_for_update(&mut db_transaction).await?;
     if key.claim(&mut db_transaction, admin.id).await? == KeyUse::Replay {

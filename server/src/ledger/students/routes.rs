@@ -38,7 +38,7 @@ async fn list_students(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<Vec<Student>>> {
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let students = queries::list_students(&mut connection, &user, None, state.clock.now()).await?;
     Ok(Json(students))
 }
@@ -57,7 +57,7 @@ async fn look_up_students(
     Query(parameters): Query<LookupParameters>,
 ) -> ApiResult<Json<Vec<Student>>> {
     let ids = parameters.parse_ids()?;
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let now = state.clock.now();
     let students = queries::list_students(&mut connection, &user, Some(&ids), now).await?;
     Ok(Json(students))
@@ -80,7 +80,7 @@ async fn create_student(
     Json(request): Json<CreateStudentRequest>,
 ) -> ApiResult<(StatusCode, Json<Student>)> {
     let key = IdempotencyKey::from_client_id("student", request.client_id);
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let settings = lock_settings_for_share(&mut db_transaction).await?;
     let key_use = key.claim(&mut db_transaction, admin.id).await?;
     if key_use == KeyUse::First {

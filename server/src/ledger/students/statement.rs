@@ -82,7 +82,7 @@ async fn get_statement(
     _admin: AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Statement>> {
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     if find_unknown_id(&mut connection, &[id]).await?.is_some() {
         return Err(ApiError::NotFound);
     }

@@ -29,7 +29,7 @@ impl StudentWrite {
     /// Locks the student, and the settings against a change of currency.
     pub async fn begin(state: &AppState, admin: CurrentUser, student_id: Uuid) -> ApiResult<Self> {
         let now = state.clock.now();
-        let mut db_transaction = state.pool.begin().await?;
+        let mut db_transaction = state.get_pool().begin().await?;
         let settings = lock_settings_for_share(&mut db_transaction).await?;
         let student = lock_student(&mut db_transaction, student_id)
             .await?

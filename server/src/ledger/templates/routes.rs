@@ -23,5 +23,7 @@ async fn list_transaction_templates(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<Vec<TransactionTemplate>>> {
-    Ok(Json(queries::list_templates(&state.pool, user.id).await?))
+    Ok(Json(
+        queries::list_templates(&state.get_pool(), user.id).await?,
+    ))
 }

@@ -30,14 +30,14 @@ async fn get_transaction_totals(
     Query(parameters): Query<FilterParameters>,
 ) -> ApiResult<Json<TransactionTotals>> {
     let (currency, currency_exponent) = match &parameters.currency {
-        Some(code) => (code.clone(), load_exponent(&state.pool, code).await?),
+        Some(code) => (code.clone(), load_exponent(&state.get_pool(), code).await?),
         None => {
-            let settings = load_settings(&state.pool).await?;
+            let settings = load_settings(&state.get_pool()).await?;
             (settings.currency, settings.currency_exponent)
         }
     };
-    let filter = TransactionFilter::parse(&state.pool, &user, parameters).await?;
-    let sums = queries::sum_by_status(&state.pool, &filter).await?;
+    let filter = TransactionFilter::parse(&state.get_pool(), &user, parameters).await?;
+    let sums = queries::sum_by_status(&state.get_pool(), &filter).await?;
     Ok(Json(build_totals(&sums, currency, currency_exponent)))
 }
 

@@ -47,7 +47,7 @@ async fn look_up_transactions(
     Query(parameters): Query<LookupParameters>,
 ) -> ApiResult<Json<Vec<TransactionRecord>>> {
     let ids = parameters.parse_ids()?;
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let mut query = build_select_query();
     query.push(" WHERE id = ANY(").push_bind(&ids);
     query.push(") ORDER BY number");

@@ -42,9 +42,9 @@ async fn list_transactions(
     Query(filter_parameters): Query<FilterParameters>,
     Query(page_parameters): Query<PageParameters>,
 ) -> ApiResult<Json<TransactionPage>> {
-    let filter = TransactionFilter::parse(&state.pool, &user, filter_parameters).await?;
+    let filter = TransactionFilter::parse(&state.get_pool(), &user, filter_parameters).await?;
     let page_request = page_parameters.parse()?;
-    let page = queries::list_transactions(&state.pool, &filter, page_request).await?;
+    let page = queries::list_transactions(&state.get_pool(), &filter, page_request).await?;
     Ok(Json(TransactionPage {
         items: page.items,
         next_cursor: page.next_cursor.map(Cursor::encode),
@@ -66,7 +66,7 @@ async fn create_transaction(
     user: CurrentUser,
     Json(request): Json<CreateTransactionRequest>,
 ) -> ApiResult<(StatusCode, Json<TransactionDetail>)> {
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let now = state.clock.now();
     let (status_code, id) = match create_or_replay(&mut connection, &user, request, now).await? {
         Creation::Inserted(id) => (StatusCode::CREATED, id),
@@ -88,7 +88,7 @@ async fn get_transaction(
     user: CurrentUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<TransactionDetail>> {
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     let detail = load_transaction_detail(&mut connection, &user, id, state.clock.now()).await?;
     Ok(Json(detail))
 }
@@ -114,7 +114,7 @@ async fn update_transaction(
         expected_values: request.expected_values.take(),
         ..WriteRequest::new(id, Action::Edit)
     };
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if let WriteStart::Permitted(transition) =
         begin_write(&mut db_transaction, &user, write).await?
     {

@@ -169,7 +169,7 @@ async fn change_status(
     write: WriteRequest,
 ) -> ApiResult<Json<TransactionDetail>> {
     let id = write.transaction_id;
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if let WriteStart::Permitted(transition) = begin_write(&mut db_transaction, user, write).await?
     {
         apply_transition(&mut db_transaction, transition).await?;

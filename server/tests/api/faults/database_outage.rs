@@ -9,11 +9,17 @@ use super::database_proxy::{DatabaseProxy, LinkState};
 use super::fixtures::retry_until_success;
 use super::http_client::HttpClient;
 use crate::ledger::fixtures::TestSchool;
-use crate::support::{LiveSocket, TestApp};
+use crate::mail::send_support_message;
+use crate::support::{LiveSocket, SmtpServer, TestApp};
+
+const TIMEOUT_VARIABLE: (&str, &str) = ("REQUEST_TIMEOUT_SECONDS", "5");
+
+fn build_pool_behind_proxy(proxy: &DatabaseProxy) -> PgPool {
+    build_pool(proxy.connect_options.clone(), Duration::from_secs(5))
+}
 
 fn build_app_behind_proxy(proxy: &DatabaseProxy) -> TestApp {
-    let pool = build_pool(proxy.connect_options.clone(), Duration::from_secs(5));
-    TestApp::with_variables(pool, &[("REQUEST_TIMEOUT_SECONDS", "5")])
+    TestApp::with_variables(build_pool_behind_proxy(proxy), &[TIMEOUT_VARIABLE])
 }
 
 async fn assert_requests_recover(pool: PgPool, outage: LinkState) {
@@ -63,6 +69,20 @@ async fn assert_live_updates_recover(pool: PgPool, outage: LinkState) {
     assert_eq!(socket.receive_topics().await, ["transactions"]);
 }
 
+async fn assert_busy_clients_recover(school: &TestSchool, app: &TestApp, proxy: &DatabaseProxy) {
+    let client = HttpClient::new(app.start_server().await.address, &school.staff);
+    retry_until_success(async || client.get("/health").await).await;
+    let acquisitions = (0..app.pool.options().get_max_connections()).map(|_| app.pool.acquire());
+    let connections = try_join_all(acquisitions).await.unwrap();
+
+    proxy.silence_open_connections();
+    drop(connections);
+
+    let send_read = async || client.get("/dashboard").await;
+    join_all((0..8).map(|_| retry_until_success(send_read))).await;
+    retry_until_success(async || client.get("/health").await).await;
+}
+
 #[sqlx::test]
 async fn requests_return_503_and_recover_after_closed_connections(pool: PgPool) {
     assert_requests_recover(pool, LinkState::Closed).await;
@@ -86,17 +106,39 @@ async fn live_updates_recover_after_silent_connections(pool: PgPool) {
 #[sqlx::test]
 async fn busy_clients_recover_after_every_connection_in_use_goes_silent(pool: PgPool) {
     let proxy = DatabaseProxy::start(&pool).await;
-    let school = TestSchool::new(pool).await;
     let app = build_app_behind_proxy(&proxy);
-    let client = HttpClient::new(app.start_server().await.address, &school.staff);
-    retry_until_success(async || client.get("/health").await).await;
-    let acquisitions = (0..app.pool.options().get_max_connections()).map(|_| app.pool.acquire());
-    let connections = try_join_all(acquisitions).await.unwrap();
+
+    assert_busy_clients_recover(&TestSchool::new(pool).await, &app, &proxy).await;
+}
+
+#[sqlx::test]
+async fn busy_clients_recover_after_every_pool_slot_is_lost(pool: PgPool) {
+    let proxy = DatabaseProxy::start(&pool).await;
+    // Simulates connections that go silent after the server's ping and before SQLx's.
+    let options = build_pool_behind_proxy(&proxy).options().clone();
+    let leaking_pool = options
+        .after_release(|_, _| Box::pin(async { Ok(true) }))
+        .connect_lazy_with(proxy.connect_options.clone());
+    let app = TestApp::with_variables(leaking_pool, &[TIMEOUT_VARIABLE]);
+
+    assert_busy_clients_recover(&TestSchool::new(pool).await, &app, &proxy).await;
+}
+
+#[sqlx::test]
+async fn mail_recovers_after_connections_go_silent_during_a_delivery(pool: PgPool) {
+    let proxy = DatabaseProxy::start(&pool).await;
+    let mut smtp = SmtpServer::start().await;
+    let variables = [TIMEOUT_VARIABLE, ("SMTP_URL", &smtp.url)];
+    let app = TestApp::with_variables(build_pool_behind_proxy(&proxy), &variables);
+    let staff = TestApp::new(pool).create_staff().await;
+    send_support_message(&staff, "First").await.assert_success();
+    app.start_server().await;
+    smtp.receive_mail().await;
 
     proxy.silence_open_connections();
-    drop(connections);
+    send_support_message(&staff, "Second")
+        .await
+        .assert_success();
 
-    let send_read = async || client.get("/dashboard").await;
-    join_all((0..8).map(|_| retry_until_success(send_read))).await;
-    retry_until_success(async || client.get("/health").await).await;
+    assert_eq!(smtp.receive_mail().await.subject, "[Ledgerline] Second");
 }

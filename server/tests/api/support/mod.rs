@@ -14,7 +14,7 @@ pub use client::TestClient;
 pub use clock::{TODAY, TestClock};
 pub use live_socket::LiveSocket;
 pub use response::TestResponse;
-pub use smtp_server::{SmtpFault, SmtpServer};
+pub use smtp_server::{SmtpEncryption, SmtpFault, SmtpServer};
 
 /// Fails the test, instead of hanging it, if `future` never completes.
 pub async fn with_timeout<T>(future: impl Future<Output = T>) -> T {

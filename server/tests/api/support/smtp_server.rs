@@ -2,7 +2,7 @@ use std::sync::atomic::{AtomicBool, Ordering};
 use std::sync::{Arc, Mutex};
 
 use mail_parser::{Address, MessageParser};
-use tokio::io::{AsyncBufRead, AsyncBufReadExt, AsyncWrite, AsyncWriteExt, BufReader};
+use tokio::io::{AsyncBufRead, AsyncBufReadExt, AsyncRead, AsyncWrite, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
 use tokio::sync::mpsc::{UnboundedReceiver, UnboundedSender, unbounded_channel};
 use tokio_rustls::TlsAcceptor;
@@ -17,12 +17,18 @@ pub struct SmtpServer {
 }
 
 struct SharedState {
-    tls_acceptor: Option<TlsAcceptor>,
+    encryption: SmtpEncryption,
     is_available: AtomicBool,
     /// Each fault, with the prefix of the commands that it applies to.
     faults: Mutex<Vec<(String, SmtpFault)>>,
     commands: Mutex<Vec<String>>,
     sender: UnboundedSender<ReceivedMail>,
+}
+
+pub enum SmtpEncryption {
+    None,
+    ImplicitTls(TlsAcceptor),
+    StartTls(TlsAcceptor),
 }
 
 #[derive(Clone, Copy)]
@@ -41,15 +47,15 @@ pub struct ReceivedMail {
 
 impl SmtpServer {
     pub async fn start() -> Self {
-        Self::start_with_tls(None).await
+        Self::start_with_encryption(SmtpEncryption::None).await
     }
 
-    pub async fn start_with_tls(tls_acceptor: Option<TlsAcceptor>) -> Self {
+    pub async fn start_with_encryption(encryption: SmtpEncryption) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let url = format!("smtp://{}", listener.local_addr().unwrap());
         let (sender, messages) = unbounded_channel();
         let state = Arc::new(SharedState {
-            tls_acceptor,
+            encryption,
             is_available: AtomicBool::new(true),
             faults: Mutex::default(),
             commands: Mutex::default(),
@@ -131,27 +137,40 @@ async fn accept_connections(listener: TcpListener, state: Arc<SharedState>) {
     }
 }
 
-async fn handle_connection(stream: TcpStream, state: Arc<SharedState>) -> anyhow::Result<()> {
-    match &state.tls_acceptor {
-        Some(acceptor) => {
-            handle_commands(BufReader::new(acceptor.accept(stream).await?), &state).await
+async fn handle_connection(mut stream: TcpStream, state: Arc<SharedState>) -> anyhow::Result<()> {
+    match &state.encryption {
+        SmtpEncryption::None => handle_session(stream, &state).await,
+        SmtpEncryption::ImplicitTls(acceptor) => {
+            handle_session(acceptor.accept(stream).await?, &state).await
         }
-        None => handle_commands(BufReader::new(stream), &state).await,
+        SmtpEncryption::StartTls(acceptor) => {
+            handle_session(&mut stream, &state).await?;
+            handle_commands(acceptor.accept(stream).await?, &state).await
+        }
     }
 }
 
-async fn handle_commands(
-    mut stream: impl AsyncBufRead + AsyncWrite + Unpin,
+async fn handle_session(
+    mut stream: impl AsyncRead + AsyncWrite + Unpin,
     state: &SharedState,
 ) -> anyhow::Result<()> {
     stream.write_all(b"220 ready\r\n").await?;
+    handle_commands(stream, state).await
+}
+
+/// Returns after the reply to STARTTLS.
+async fn handle_commands(
+    stream: impl AsyncRead + AsyncWrite + Unpin,
+    state: &SharedState,
+) -> anyhow::Result<()> {
+    let mut stream = BufReader::new(stream);
     loop {
         let command = read_until(&mut stream, "\r\n").await?;
         state.commands.lock().unwrap().push(command.clone());
         let reply = match state.find_fault(&command) {
             Some(SmtpFault::Stall) => continue,
             Some(SmtpFault::Reply(reply)) => reply,
-            None if command.starts_with("EHLO") => "250-ready\r\n250 AUTH PLAIN",
+            None if command.starts_with("EHLO") => "250-ready\r\n250-STARTTLS\r\n250 AUTH PLAIN",
             None if command.starts_with("AUTH") => "235 ok",
             None if command == "DATA" => {
                 stream.write_all(b"354 continue\r\n").await?;
@@ -162,6 +181,9 @@ async fn handle_commands(
             None => "250 ok",
         };
         stream.write_all(format!("{reply}\r\n").as_bytes()).await?;
+        if command == "STARTTLS" {
+            return Ok(());
+        }
     }
 }
 

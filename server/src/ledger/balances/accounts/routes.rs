@@ -40,7 +40,7 @@ async fn list_money_accounts(
         user_id: (!user.is_admin()).then_some(user.id),
         ..AccountFilter::default()
     };
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     Ok(Json(queries::list_accounts(&mut connection, filter).await?))
 }
 
@@ -61,7 +61,7 @@ async fn create_money_account(
     Json(request): Json<CreateMoneyAccountRequest>,
 ) -> ApiResult<(StatusCode, Json<MoneyAccount>)> {
     let client_id = request.client_id;
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let settings = queries::lock_money_accounts(&mut db_transaction).await?;
     if let Some(id) = queries::find_id_by_client_id(&mut db_transaction, client_id).await? {
         let account = queries::load_account(&mut db_transaction, id).await?;
@@ -96,7 +96,7 @@ async fn update_money_account(
     idempotency_key: IdempotencyKey,
     Json(request): Json<UpdateMoneyAccountRequest>,
 ) -> ApiResult<Json<MoneyAccount>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
         apply_update(&mut db_transaction, &admin, id, request).await?;
     }

@@ -47,7 +47,7 @@ async fn create_balance_check(
     Path(id): Path<Uuid>,
     Json(request): Json<CreateBalanceCheckRequest>,
 ) -> ApiResult<(StatusCode, Json<BalanceCheckDetail>)> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let settings = lock_money_accounts(&mut db_transaction).await?;
     let account = find_account_record(&mut db_transaction, id)
         .await?
@@ -83,7 +83,7 @@ async fn get_balance_check(
     _admin: AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<BalanceCheckDetail>> {
-    let mut snapshot = begin_snapshot(&state.pool).await?;
+    let mut snapshot = begin_snapshot(&state.get_pool()).await?;
     Ok(Json(queries::load_check_detail(&mut snapshot, id).await?))
 }
 
@@ -104,7 +104,7 @@ async fn record_difference(
     Path(id): Path<Uuid>,
     Json(request): Json<RecordDifferenceRequest>,
 ) -> ApiResult<(StatusCode, Json<BalanceCheckDetail>)> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     lock_money_accounts(&mut db_transaction).await?;
     let current = queries::load_check_detail(&mut db_transaction, id).await?;
     if current.difference_status == DifferenceStatus::Recorded {

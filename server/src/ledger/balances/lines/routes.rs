@@ -39,7 +39,7 @@ async fn list_account_lines(
     Query(parameters): Query<PageParameters>,
 ) -> ApiResult<Json<AccountLinePage>> {
     let page_request = parameters.parse()?;
-    let mut snapshot = begin_snapshot(&state.pool).await?;
+    let mut snapshot = begin_snapshot(&state.get_pool()).await?;
     let account = find_account_record(&mut snapshot, id)
         .await?
         .filter(|account| user.is_admin() || account.user_id == Some(user.id))

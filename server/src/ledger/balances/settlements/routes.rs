@@ -30,7 +30,7 @@ async fn get_settlement(
     _admin: AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Settlement>> {
-    let mut snapshot = begin_snapshot(&state.pool).await?;
+    let mut snapshot = begin_snapshot(&state.get_pool()).await?;
     let account = load_account(&mut snapshot, id).await?;
     // A draft has an account only if it was once submitted.
     let unresolved_transactions =

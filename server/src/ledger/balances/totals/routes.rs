@@ -33,7 +33,7 @@ async fn list_account_totals(
             check_query_date(field, date)?;
         }
     }
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.get_pool().acquire().await?;
     Ok(Json(
         queries::list_account_totals(&mut connection, from, to).await?,
     ))

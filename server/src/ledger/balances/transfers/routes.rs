@@ -42,7 +42,7 @@ async fn create_transfer(
     AdminUser(admin): AdminUser,
     Json(mut request): Json<CreateTransferRequest>,
 ) -> ApiResult<(StatusCode, Json<Transfer>)> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let settings = lock_money_accounts(&mut db_transaction).await?;
     let existing_id =
         queries::find_id_by_client_id(&mut db_transaction, admin.id, request.client_id).await?;
@@ -79,7 +79,7 @@ async fn delete_transfer(
     AdminUser(admin): AdminUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Transfer>> {
-    let mut db_transaction = state.pool.begin().await?;
+    let mut db_transaction = state.get_pool().begin().await?;
     let settings = lock_money_accounts(&mut db_transaction).await?;
     let current = queries::load_transfer(&mut db_transaction, id).await?;
     if current.deleted_at.is_some() {
