@@ -147,13 +147,20 @@ export class UserClient extends ApiClient {
   /** The transaction must be a draft or rejected. */
   uploadAttachment(
     transactionId: string,
-    {name, mimeType, buffer}: FilePayload,
+    file: FilePayload,
   ): Promise<Attachment> {
+    return this.uploadFile(`/transactions/${transactionId}/attachments`, file);
+  }
+
+  uploadFile<Result>(
+    path: string,
+    {name, mimeType, buffer}: FilePayload,
+  ): Promise<Result> {
     const body = new FormData();
     body.append(
       'file',
       new File([new Uint8Array(buffer)], name, {type: mimeType}),
     );
-    return this.post(`/transactions/${transactionId}/attachments`, body);
+    return this.post(path, body);
   }
 }

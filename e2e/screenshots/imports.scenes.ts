@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 import {DEMO_USERS} from '../../dev/demo/users';
+import {createCsvFile} from '../../dev/support/imports';
+import {UserClient} from '../../dev/support/userClient';
 import {getButton, getScreenText} from '../pages/app';
 import {
   answerCashBookQuestions,
@@ -18,7 +20,7 @@ import {signIn} from '../pages/signIn';
 import {createPhotoFile} from '../support/files';
 import {
   CASH_BOOK_FILE,
-  createCsvFile,
+  exportWorkbook,
   ROSTER_FILE,
 } from '../support/importFiles';
 import {setOffline, stallRequests} from '../support/network';
@@ -97,6 +99,35 @@ test('importing entries', async ({page}) => {
   await getButton(page, 'Import 6 entries').click();
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'imports/done');
+});
+
+test('a workbook with several sheets', async ({page, server}) => {
+  const admin = await UserClient.signIn(server.url, DEMO_USERS.elena);
+  await chooseImportFile(page, 'entries', await exportWorkbook(admin));
+  const notice = getScreenText(page, /^Reading 1 of/);
+  await expect(notice).toBeVisible();
+  await captureScreen(page, 'imports/workbook');
+
+  await notice.click();
+  await captureSheet(page, 'imports/change-sheet');
+
+  await getButton(page, 'Continue').click();
+  await expect(getButton(page, 'Nothing to import')).toBeVisible();
+  await captureScreen(page, 'imports/nothing-new');
+});
+
+test('questions about a roster', async ({page}) => {
+  await chooseImportFile(
+    page,
+    'students',
+    createCsvFile('Pupils.csv', [
+      'Name,Instrument,Balance',
+      'Ines Duarte,Piano,-60.00',
+      'Ines Duarte,Cello,-20.00',
+    ]),
+  );
+  await expect(getButton(page, '2 questions to answer')).toBeVisible();
+  await captureScreen(page, 'imports/roster-questions');
 });
 
 test('importing students', async ({page}) => {

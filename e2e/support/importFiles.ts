@@ -1,7 +1,33 @@
-import type {FilePayload} from '../../dev/support/userClient';
+import {createCsvFile, uploadImportFile} from '../../dev/support/imports';
+import type {FilePayload, UserClient} from '../../dev/support/userClient';
+import type {
+  ImportAnswers,
+  ImportKind,
+  ImportRecord,
+} from '../../src/types/api.generated';
 
-export function createCsvFile(name: string, lines: string[]): FilePayload {
-  return {name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n'))};
+/** Imports `file` through the API. */
+export async function importFile(
+  admin: UserClient,
+  kind: ImportKind,
+  file: FilePayload,
+  answers: ImportAnswers = {},
+): Promise<ImportRecord> {
+  const {id} = await uploadImportFile(admin, kind, file);
+  await admin.patch(`/imports/${id}`, answers);
+  return admin.post(`/imports/${id}/commit`);
+}
+
+export async function exportWorkbook(admin: UserClient): Promise<FilePayload> {
+  const response = await admin.sendRequest(
+    'GET',
+    '/exports/transactions?format=xlsx',
+  );
+  return {
+    name: 'Books.xlsx',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(await response.arrayBuffer()),
+  };
 }
 
 /** Six entries with a net of 804.50. Every date can be read in both orders, and no row names a payment method. */
@@ -22,4 +48,11 @@ export const ROSTER_FILE = createCsvFile('Students.csv', [
   'Ines Duarte,Piano,Elena Rossi,120.00,60.00',
   'Rui Duarte,Cello,Elena Rossi,140.00,0',
   'Kofi Boateng,Guitar,Hanna Berg,100.00,-100.00',
+]);
+
+/** An expense of 20.00, and one of 55.00 that looks like a total. */
+export const CARD_FILE = createCsvFile('Card.csv', [
+  'Date,Description,Amount,Payment method',
+  '2025-11-03,Strings,-20.00,Card',
+  '2025-11-04,Total,-55.00,Card',
 ]);

@@ -42,6 +42,7 @@ export function SkippedRowsScreen({
     <Screen>
       <StackHeader title={t('importReview.leftOut')} onBack={onBack} />
       <PagedList
+        testID="skipped-list"
         query={query}
         items={query.data}
         keyExtractor={row => String(row.row_number)}
