@@ -10,12 +10,15 @@ use super::dates::is_date;
 use super::vocabulary::{
     NON_AMOUNT_WORDS, fold_column_name, get_column_names, parse_direction_code, rank_column_name,
 };
+use super::words::Terms;
 use crate::imports::models::ImportField::{self, *};
 use crate::imports::models::ImportKind;
 
 const MAX_DIRECTION_CODE_COUNT: usize = 12;
 /// Excludes "in" and "out" from the words that identify a column within a longer name.
 const MIN_KEYWORD_BYTES: usize = 4;
+/// Beside a numeric column with one of these words, "Amount" may be what was charged.
+const PAYMENT_WORDS: Terms = Terms("paid|received");
 
 pub fn propose_columns(columns: &[Column], kind: ImportKind) -> ColumnMap {
     let mut proposal = Proposal {
@@ -174,6 +177,7 @@ impl<'a> Proposal<'a> {
         self.assign_first(Date, |column| column.has_mostly(is_date));
         self.assign_amounts();
         self.unassign_ambiguous_amounts();
+        self.unassign_adjacent_tables();
         self.assign_type();
         self.assign_first(Currency, |column| {
             column.has_mostly(|text| iso_currency::Currency::from_code(text).is_some())
@@ -234,14 +238,31 @@ impl<'a> Proposal<'a> {
     /// Reading only one of two similar columns would omit the other's amounts without a question.
     fn unassign_ambiguous_amounts(&mut self) {
         let unread_columns = self.list_unassigned(|column| column.may_hold_amounts());
-        let is_ambiguous = self.assigned.iter().any(|(field, column)| {
-            field.is_amount()
-                && unread_columns
-                    .iter()
-                    .any(|other| column.has_similar_name(other))
+        let is_ambiguous = self.assigned.iter().any(|(&field, column)| {
+            unread_columns.iter().any(|other| match field {
+                Amount => {
+                    column.has_similar_name(other)
+                        || other.has_word(|word| PAYMENT_WORDS.contains(word))
+                }
+                Income | Expense => column.has_similar_name(other) || other.has_keyword(field),
+                _ => false,
+            })
         });
         if is_ambiguous {
             self.assigned.retain(|field, _| !field.is_amount());
+        }
+    }
+
+    /// A repeated date column indicates tables side by side, whose dates and amounts must not mix.
+    fn unassign_adjacent_tables(&mut self) {
+        let Some(dates) = self.assigned.get(&Date) else {
+            return;
+        };
+        let name = fold_column_name(dates.name);
+        let repeated_columns = self.list_unassigned(|column| fold_column_name(column.name) == name);
+        if !name.is_empty() && !repeated_columns.is_empty() {
+            self.assigned
+                .retain(|&field, _| field != Date && !field.is_amount());
         }
     }
 

@@ -47,7 +47,10 @@ fn proposes_the_columns_of_entries() {
             "Date,Cash in,Cash out,Bank in,Bank out\n3/11/26,,5,5,",
             "0:Date",
         ),
-        ("Date,Amount,Date,Amount\n3/11/26,5,4/11/26,6", "0:Date"),
+        ("Date,Amount,Date,Amount\n3/11/26,5,4/11/26,6", ""),
+        ("Date,Income,Date,Expense\n3/11/26,5,4/11/26,6", ""),
+        ("Date,Income,Other income,Expense\n3/11/26,5,6,", "0:Date"),
+        ("Date,Amount,Paid\n3/11/26,6,5", "0:Date"),
         ("Date,Type,Net,Gross\n3/11/26,Expense,5,6", "0:Date 1:Type"),
         ("Date,Amount,Change\n3/11/26,15,5", "0:Date 1:Amount"),
     ] {
