@@ -149,9 +149,10 @@ pub async fn lock_imported_entries(
         ImportedEntry,
         "SELECT id, date, created_by, student_ids
         FROM transactions
-        WHERE status = 'approved' AND (
-            import_id = $1
-            OR id IN (SELECT replacement_id FROM imported_corrections WHERE import_id = $1)
+        WHERE status = 'approved' AND id IN (
+            SELECT id FROM transactions WHERE import_id = $1
+            UNION ALL
+            SELECT replacement_id FROM imported_corrections WHERE import_id = $1
         )
         ORDER BY id
         FOR NO KEY UPDATE",
