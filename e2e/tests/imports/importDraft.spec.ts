@@ -132,3 +132,14 @@ test('the skipped rows continue after the first 1,000', async ({page}) => {
     page.getByTestId('skipped-row').filter({hasText: 'Row 1006'}),
   );
 });
+
+test('skipping every row can be reversed', async ({page}) => {
+  await chooseImportFile(page, 'entries', CARD_FILE);
+  await getButton(page, 'Continue').click();
+  await changeChoice(page, 'Card', 'Skip');
+  await expect(getButton(page, 'Nothing to import')).toBeVisible();
+
+  await changeChoice(page, 'Card', 'Cash');
+
+  await expect(getButton(page, 'Import 1 entry')).toBeEnabled();
+});

@@ -203,7 +203,7 @@ export const importReview = {
   seeStudents: 'See the list',
   studentFee: '{{amount}} a month',
   studentOwes: 'Owes {{amount}}',
-  studentCredit: '{{amount}} credit',
+  studentCredit: '{{amount}} ahead',
   moreStudents: 'And {{count, number}} more.',
   teachers: 'Teachers',
   linked: 'Linked',

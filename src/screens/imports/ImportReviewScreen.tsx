@@ -38,6 +38,10 @@ export function ImportReviewScreen({
   const {locale} = useFormatters();
   const {preview, isSubmitting, submitAnswers} = draft;
   const {kind, entries, roster, questions, row_count: rowCount} = preview;
+  // Skipping every row must leave the names visible, so that the choice can be changed.
+  const showsNames =
+    rowCount > 0 ||
+    preview.skipped_groups.some(({reason}) => reason === 'mapped_to_skip');
   return (
     <Screen>
       <StackHeader title={t(`imports.${kind}.title`)} onBack={onBack} />
@@ -46,7 +50,7 @@ export function ImportReviewScreen({
         header={<ReviewHeader preview={preview} />}>
         {rowCount > 0 && <TotalsSection preview={preview} />}
         <SkippedSection draft={draft} onOpenRows={onOpenRows} />
-        {entries && (
+        {entries && showsNames && (
           <>
             <NameSection
               title={t('categories.title')}
