@@ -4,6 +4,8 @@ import {skipErrors} from '../../i18n/en/imports';
 import {hasKey} from '../../i18n/hasKey';
 import type {ImportKind, SkippedRow} from '../../types/api.generated';
 
+const MAX_SAMPLE_COUNT = 3;
+
 /** Undefined unless the row's reason is an error in the file. */
 export function describeRowError({
   reason,
@@ -15,9 +17,10 @@ export function describeRowError({
 }
 
 function describeSampleRows(
-  {sampleRows, row_count: rowCount}: SkippedGroupView,
+  {firstRows, row_count: rowCount}: SkippedGroupView,
   locale: string,
 ) {
+  const sampleRows = firstRows.slice(0, MAX_SAMPLE_COUNT);
   const [firstRow] = sampleRows;
   const errorText = firstRow && describeRowError(firstRow);
   if (errorText) {

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useMemo} from 'react';
 import {useQueryState} from '../../hooks/useQueryState';
 import {
@@ -9,14 +10,15 @@ import {useListSkippedRowsInfiniteQuery} from '../../store/imports/importsApi';
 export function SkippedRowsContainer(
   props: Omit<SkippedRowsScreenProps, 'query'>,
 ) {
-  const query = useListSkippedRowsInfiniteQuery({
-    id: props.draft.preview.id,
-    reason: props.group.reason,
-    row_count: props.group.row_count,
-  });
+  const {firstRows, ...group} = props.group;
+  const query = useListSkippedRowsInfiniteQuery(
+    firstRows.length < group.row_count
+      ? {id: props.draft.preview.id, ...group}
+      : skipToken,
+  );
   const {currentData, hasNextPage} = query;
   const rows = useMemo(() => currentData?.pages.flat(), [currentData]);
-  const state = useQueryState(query, rows);
+  const state = useQueryState(query, rows ?? firstRows);
   const fetchNextPage = () => void query.fetchNextPage();
   return (
     <SkippedRowsScreen

@@ -4,10 +4,9 @@ import type {
   SkippedRow,
 } from '../../types/api.generated';
 
-const MAX_SAMPLE_COUNT = 3;
-
 export interface SkippedGroupView extends SkippedGroup {
-  sampleRows: SkippedRow[];
+  /** The rows that the preview contains. */
+  firstRows: SkippedRow[];
 }
 
 /** Groups every row that is not imported by its reason, starting with the duplicates. */
@@ -26,8 +25,6 @@ export function listSkippedGroups(
     .filter(group => group.row_count > 0)
     .map(group => ({
       ...group,
-      sampleRows: rows
-        .filter(row => row.reason === group.reason)
-        .slice(0, MAX_SAMPLE_COUNT),
+      firstRows: rows.filter(row => row.reason === group.reason),
     }));
 }
