@@ -10,9 +10,14 @@ use super::fixtures::retry_until_success;
 use super::http_client::HttpClient;
 use crate::ledger::fixtures::TestSchool;
 use crate::mail::send_support_message;
-use crate::support::{LiveSocket, SmtpServer, TestApp};
+use crate::support::{LiveSocket, SmtpServer, TestApp, with_timeout};
 
 const TIMEOUT_VARIABLE: (&str, &str) = ("REQUEST_TIMEOUT_SECONDS", "5");
+/// Makes each deletion of a sent message wait for advisory lock 1.
+const BLOCK_DEQUEUE_SQL: &str = "
+    CREATE FUNCTION wait_for_lock() RETURNS trigger LANGUAGE plpgsql
+        AS 'BEGIN PERFORM pg_advisory_xact_lock(1); RETURN NULL; END';
+    CREATE TRIGGER block_dequeue BEFORE DELETE ON queued_mail EXECUTE FUNCTION wait_for_lock()";
 
 fn build_pool_behind_proxy(proxy: &DatabaseProxy) -> PgPool {
     build_pool(proxy.connect_options.clone(), Duration::from_secs(5))
@@ -130,15 +135,24 @@ async fn mail_recovers_after_connections_go_silent_during_a_delivery(pool: PgPoo
     let mut smtp = SmtpServer::start().await;
     let variables = [TIMEOUT_VARIABLE, ("SMTP_URL", &smtp.url)];
     let app = TestApp::with_variables(build_pool_behind_proxy(&proxy), &variables);
-    let staff = TestApp::new(pool).create_staff().await;
-    send_support_message(&staff, "First").await.assert_success();
+    let school = TestSchool::new(pool).await;
+    school.app.execute_sql(BLOCK_DEQUEUE_SQL).await;
+    let dequeue_lock = school.hold_locks("SELECT pg_advisory_xact_lock(1)").await;
+    send_support_message(&school.staff, "First").await;
     app.start_server().await;
     smtp.receive_mail().await;
+    school.wait_for_blocked_sessions(1).await;
+    // The worker's next claim must end first, or its timeout would mask the blocked deletion.
+    with_timeout(async {
+        while app.pool.size() as usize > app.pool.num_idle() + 1 {
+            tokio::time::sleep(Duration::from_millis(5)).await;
+        }
+    })
+    .await;
 
     proxy.silence_open_connections();
-    send_support_message(&staff, "Second")
-        .await
-        .assert_success();
+    dequeue_lock.rollback().await.unwrap();
+    send_support_message(&school.staff, "Second").await;
 
     assert_eq!(smtp.receive_mail().await.subject, "[Ledgerline] Second");
 }
