@@ -12,15 +12,7 @@ use crate::state::AppState;
 
 const CHECK_INTERVAL: Duration = Duration::from_secs(1);
 
-/// Runs until shutdown.
-pub fn start_watchdog(state: &AppState) {
-    let task = run_watchdog(state.clone());
-    state
-        .tasks
-        .spawn(state.shutdown.clone().run_until_cancelled_owned(task));
-}
-
-async fn run_watchdog(state: AppState) {
+pub async fn run_watchdog(state: AppState) {
     loop {
         tokio::time::sleep(CHECK_INTERVAL).await;
         let pool = state.get_pool();

@@ -15,7 +15,7 @@ const SHUTDOWN_GRACE_PERIOD: Duration = Duration::from_secs(20);
 /// Serves until `state.shutdown` is cancelled, then lets the work in progress finish.
 pub async fn serve(state: AppState, listener: TcpListener) -> anyhow::Result<()> {
     live::start_listener(&state).await?;
-    pool_watchdog::start_watchdog(&state);
+    state.spawn_until_shutdown(pool_watchdog::run_watchdog(state.clone()));
     state.tasks.spawn(mail::run_worker(state.clone()));
     let mut scheduler = jobs::start_scheduler(&state).await?;
 

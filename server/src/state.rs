@@ -59,6 +59,12 @@ impl AppState {
     pub fn set_pool(&self, pool: PgPool) {
         *self.pool.write().unwrap_or_else(PoisonError::into_inner) = pool;
     }
+
+    /// Spawns `task`, and cancels it when a shutdown starts.
+    pub fn spawn_until_shutdown(&self, task: impl Future<Output = ()> + Send + 'static) {
+        let shutdown = self.shutdown.clone();
+        self.tasks.spawn(shutdown.run_until_cancelled_owned(task));
+    }
 }
 
 impl Deref for AppState {

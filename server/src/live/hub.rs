@@ -11,7 +11,7 @@ use tokio::time::timeout;
 
 use super::change::{Audience, Change, NOTIFICATION_CHANNEL};
 use super::messages::{LiveMessage, LiveTopic};
-use crate::database::build_listener_pool;
+use crate::database::{build_listener_pool, run_with_timeout};
 use crate::identity::CurrentUser;
 use crate::state::AppState;
 
@@ -125,10 +125,7 @@ pub async fn start_listener(state: &AppState) -> sqlx::Result<()> {
     let listener = connect_listener(&state.get_pool()).await?;
     // Changes before this point are unknown to the history.
     state.live_hub.publish_event(LiveEvent::Gap);
-    let task = run_listener(state.clone(), listener);
-    state
-        .tasks
-        .spawn(state.shutdown.clone().run_until_cancelled_owned(task));
+    state.spawn_until_shutdown(run_listener(state.clone(), listener));
     Ok(())
 }
 
@@ -154,7 +151,7 @@ async fn receive_change(listener: &mut PgListener) -> anyhow::Result<Change> {
             Ok(Ok(None)) => anyhow::bail!("the connection was closed"),
             Ok(Err(error)) => return Err(error.into()),
             // Only traffic reveals a connection that the network dropped without closing it.
-            Err(_) => timeout(KEEPALIVE_TIMEOUT, listener.execute("SELECT 1")).await??,
+            Err(_) => run_with_timeout(KEEPALIVE_TIMEOUT, listener.execute("SELECT 1")).await?,
         };
     }
 }
