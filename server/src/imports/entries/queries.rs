@@ -76,7 +76,6 @@ pub async fn hash_descriptions(
 /// The columns of consecutive entries.
 pub struct EntryBatch<'a> {
     pub entries: &'a [Entry],
-    pub ids: &'a [Uuid],
     pub category_ids: Vec<Uuid>,
     pub payment_method_ids: Vec<Uuid>,
     pub descriptions: Vec<String>,
@@ -93,6 +92,8 @@ pub async fn insert_entries(
     batch: EntryBatch<'_>,
 ) -> sqlx::Result<()> {
     let (dates, types, amounts) = split_keys(batch.entries);
+    // Ascending ids share index pages, whereas each random id would rewrite another one.
+    let ids = batch.entries.iter().map(|_| Uuid::now_v7()).collect_vec();
     sqlx::query!(
         "WITH counter AS (
             UPDATE transaction_counter SET last_number = last_number + cardinality($2::date[])
@@ -126,7 +127,7 @@ pub async fn insert_entries(
         &batch.category_ids,
         &batch.payment_method_ids,
         &batch.descriptions,
-        batch.ids,
+        &ids,
     )
     .execute(connection)
     .await?;

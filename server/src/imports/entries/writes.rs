@@ -1,5 +1,3 @@
-use std::iter::zip;
-
 use itertools::Itertools;
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -32,17 +30,7 @@ pub async fn commit_entries(
 ) -> ApiResult<()> {
     create_missing_names(connection, context, &mut plan).await?;
     let (sheet, references) = (&context.sheet, &plan.references);
-    // Ascending ids visit each index page once, instead of at random.
-    let ids = plan
-        .entries
-        .iter()
-        .map(|_| Uuid::new_v4())
-        .sorted()
-        .collect_vec();
-    for (entries, ids) in zip(
-        plan.entries.chunks(BATCH_ROW_COUNT),
-        ids.chunks(BATCH_ROW_COUNT),
-    ) {
+    for entries in plan.entries.chunks(BATCH_ROW_COUNT) {
         let (category_ids, payment_method_ids, descriptions) = entries
             .iter()
             .map(|entry| {
@@ -63,7 +51,6 @@ pub async fn commit_entries(
             .multiunzip();
         let batch = EntryBatch {
             entries,
-            ids,
             category_ids,
             payment_method_ids,
             descriptions,

@@ -6,7 +6,7 @@ use csv::{Reader, ReaderBuilder, StringRecord};
 use itertools::Itertools;
 
 use super::dates::is_date;
-use super::table::{MAX_COLUMN_COUNT, Table, TableFormat};
+use super::table::{MAX_COLUMN_COUNT, MAX_HEADING_ROW_COUNT, Table, TableFormat};
 use super::vocabulary::find_named_field;
 use crate::files::FORMULA_PREFIXES;
 use crate::imports::file_error::FileError;
@@ -72,6 +72,7 @@ fn score_delimiter(sample: &str, delimiter: u8) -> (usize, usize) {
     let records = build_reader(sample, delimiter)
         .into_records()
         .flatten()
+        .take(2 * MAX_HEADING_ROW_COUNT)
         .collect_vec();
     let recognized_count = records
         .iter()

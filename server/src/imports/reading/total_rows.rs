@@ -37,7 +37,7 @@ pub fn is_total_label(text: &str) -> bool {
             || parse_month_name(word).is_some()
     };
     LABEL_PREFIXES.matches_start(&label)
-        || (label.split(' ').all(is_label_word) && has_keyword(&label))
+        || (has_keyword(&label) && label.split(' ').all(is_label_word))
 }
 
 pub fn mentions_total(text: &str) -> bool {

@@ -57,16 +57,15 @@ pub fn fold_words(text: &str) -> String {
         .to_lowercase()
         .split(|character: char| !character.is_alphanumeric())
         .filter(|word| !word.is_empty())
+        .collect_vec()
         .join(" ")
 }
 
 /// Returns `text` on one line, with at most `max_length` characters.
 pub fn truncate_line(text: &str, max_length: usize) -> String {
-    let line: String = text
-        .split_whitespace()
-        .join(" ")
-        .chars()
-        .take(max_length)
-        .collect();
-    line.trim_end().to_owned()
+    let line = text.split_whitespace().collect_vec().join(" ");
+    match line.char_indices().nth(max_length) {
+        Some((end_index, _)) => line[..end_index].trim_end().to_owned(),
+        None => line,
+    }
 }
