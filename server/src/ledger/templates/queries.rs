@@ -18,18 +18,19 @@ pub async fn list_templates(
         r#"SELECT type AS "type: _", amount_minor, category_id, payment_method_id, description,
             count(*) AS "use_count!"
         FROM (
-            SELECT type, amount_minor, currency, category_id, payment_method_id, description, created_at
+            SELECT type, amount_minor, currency, category_id, payment_method_id, description, date,
+                created_at
             FROM transactions
             WHERE created_by = $1 AND status IN ('pending', 'approved')
                 AND (type = 'income' OR student_ids IS NULL)
-            ORDER BY created_at DESC
+            ORDER BY date DESC, created_at DESC
             LIMIT $2
         ) AS recent
         WHERE currency = (SELECT currency FROM settings)
             AND category_id NOT IN (SELECT id FROM categories WHERE archived)
             AND payment_method_id NOT IN (SELECT id FROM payment_methods WHERE archived)
         GROUP BY amount_minor, category_id, type, payment_method_id, description
-        ORDER BY count(*) DESC, max(created_at) DESC
+        ORDER BY count(*) DESC, max(date) DESC, max(created_at) DESC
         LIMIT $3"#,
         user_id,
         RECENT_TRANSACTION_COUNT,

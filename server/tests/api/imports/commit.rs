@@ -183,3 +183,17 @@ async fn an_uncommitted_file_is_erased_after_a_day(pool: PgPool) {
         );
     }
 }
+
+#[sqlx::test]
+async fn old_entries_do_not_displace_the_admins_templates(pool: PgPool) {
+    let school = create_school(pool).await;
+    school
+        .create_approved(json!({"date": "2027-01-08", "amount_minor": 4500}))
+        .await;
+
+    let old_rows = "2026-03-10,Lesson,30.00,Cash\n".repeat(200);
+    import_entries(&school, format!("{LESSON_FILE}{old_rows}")).await;
+
+    let templates = school.admin.get("/transaction-templates").await.json();
+    assert_eq!(collect_field(&templates, "amount_minor"), [3000, 4500]);
+}

@@ -1,0 +1,2 @@
+-- Templates are read from transactions_by_creator.
+DROP INDEX transactions_recent_by_creator;
