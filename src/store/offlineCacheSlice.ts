@@ -55,14 +55,16 @@ function patchOfflineData(
   return {...cache, ...Object.fromEntries(entries)};
 }
 
-/** The accounts are refetched together with the first page, so its row is the version that they count. */
+/** The accounts are refetched together with both lists, so a list's row is the version that they count. */
 function patchMoneyAccounts(
-  {moneyAccounts, firstPage, details}: OfflineCache,
+  {moneyAccounts, firstPage, dashboard, details}: OfflineCache,
   written: TransactionDetail,
 ) {
-  const previous = [...(firstPage?.items ?? []), ...details].find(
-    ({id}) => id === written.id,
-  );
+  const previous = [
+    ...(firstPage?.items ?? []),
+    ...(dashboard?.recent_transactions ?? []),
+    ...details,
+  ].find(({id}) => id === written.id);
   return previous || written.version === 1
     ? copyWithStructuralSharing(
         moneyAccounts,
