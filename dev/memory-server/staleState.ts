@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {z} from 'zod';
 import {ApiError, parseBody} from './http';
 import type {UserContext} from './route';
@@ -13,11 +14,11 @@ export function applyChanges<Row extends Record<string, unknown>>(
   const body = parseBody(bodySchema, request);
   const getFieldKey = (field: string) => `${request.path} ${field}`;
   const fields = Object.keys(changes).filter(
-    field => changes[field] !== row[field],
+    field => !isEqual(changes[field], row[field]),
   );
   for (const field of fields) {
     const expectedValue = body[`expected_${field}`];
-    if (expectedValue !== undefined && expectedValue !== row[field]) {
+    if (expectedValue !== undefined && !isEqual(expectedValue, row[field])) {
       throw new ApiError('stale_state', undefined, {
         field,
         current_value: row[field],

@@ -21,7 +21,9 @@ import {createPhotoFile} from '../support/files';
 import {
   CASH_BOOK_FILE,
   exportWorkbook,
+  GROUPED_ROSTER_FILE,
   ROSTER_FILE,
+  UNDATED_ROWS_FILE,
 } from '../support/importFiles';
 import {setOffline, stallRequests} from '../support/network';
 import {captureScreen} from './support/captureScreen';
@@ -77,6 +79,12 @@ test('questions and columns', async ({page}) => {
   await captureScreen(page, 'imports/columns');
 });
 
+test('rows without a date', async ({page}) => {
+  await chooseImportFile(page, 'entries', UNDATED_ROWS_FILE);
+  await chooseOption(page, 'Use the date above');
+  await captureScreen(page, 'imports/missing-dates');
+});
+
 test('importing entries', async ({page}) => {
   await chooseImportFile(page, 'entries', CASH_BOOK_FILE);
   await answerCashBookQuestions(page);
@@ -128,6 +136,12 @@ test('questions about a roster', async ({page}) => {
   );
   await expect(getButton(page, '2 questions to answer')).toBeVisible();
   await captureScreen(page, 'imports/roster-questions');
+});
+
+test('a roster with headings', async ({page}) => {
+  await chooseImportFile(page, 'students', GROUPED_ROSTER_FILE);
+  await expect(getButton(page, '1 question to answer')).toBeVisible();
+  await captureScreen(page, 'imports/roster-headings');
 });
 
 test('importing students', async ({page}) => {

@@ -43,6 +43,21 @@ export const CASH_BOOK_FILE = createCsvFile('Cash book.csv', [
   '30/02/2025,Guitar,Fees,100.00,',
 ]);
 
+export const UNDATED_ROWS_FILE = createCsvFile('Day book.csv', [
+  'Date,Description,Income,Method',
+  '2025-11-17,Piano lesson,30.00,Cash',
+  ',Violin lesson,40.00,Cash',
+  ',Cello lesson,50.00,Card',
+]);
+
+export const GROUPED_ROSTER_FILE = createCsvFile('Classes.csv', [
+  'Name,Note',
+  'Piano,',
+  'Ines Duarte,Grade 3',
+  'Strings,',
+  'Tomas Berg,Grade 1',
+]);
+
 export const ROSTER_FILE = createCsvFile('Students.csv', [
   'Name,Instrument,Teacher,Monthly fee,Amount owed',
   'Ines Duarte,Piano,Elena Rossi,120.00,60.00',

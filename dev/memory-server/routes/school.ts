@@ -102,9 +102,18 @@ function updatePaymentMethod(context: UserContext) {
   return applyChanges(context, paymentMethod, changes);
 }
 
-function reorderPaymentMethods({state, request}: UserContext) {
+function reorderPaymentMethods(context: UserContext) {
+  const {state, request} = context;
   const {payment_method_ids: ids} = parseBody(orderSchema, request);
   const firstMethods = ids.map(id => findById(state.paymentMethods, id));
+  const currentIds = state.paymentMethods
+    .map(({id}) => id)
+    .filter(id => ids.includes(id));
+  applyChanges(
+    context,
+    {payment_method_ids: currentIds},
+    {payment_method_ids: ids},
+  );
   state.paymentMethods = [
     ...new Set([...firstMethods, ...state.paymentMethods]),
   ];

@@ -17,6 +17,8 @@ import {
   CARD_FILE,
   CASH_BOOK_FILE,
   exportWorkbook,
+  GROUPED_ROSTER_FILE,
+  UNDATED_ROWS_FILE,
 } from '../../support/importFiles';
 import {loseWriteResponses, restoreRequests} from '../../support/network';
 
@@ -57,6 +59,24 @@ test('a column that the admin removes is not imported', async ({
   expect(
     (await admin.listTransactions()).filter(({description}) => description),
   ).toEqual([]);
+});
+
+test('undated rows take the date above', async ({page}) => {
+  await chooseImportFile(page, 'entries', UNDATED_ROWS_FILE);
+
+  await chooseOption(page, 'Use the date above');
+  await getButton(page, 'Continue').click();
+
+  await expect(getButton(page, 'Import 3 entries')).toBeVisible();
+});
+
+test("a roster's headings do not become students", async ({page}) => {
+  await chooseImportFile(page, 'students', GROUPED_ROSTER_FILE);
+
+  await chooseOption(page, 'Headings');
+  await getButton(page, 'Continue').click();
+
+  await expect(getButton(page, 'Import 2 students')).toBeVisible();
 });
 
 test('a row that was taken for a total can be included', async ({page}) => {

@@ -49,6 +49,14 @@ pub enum DirectionCodeAction {
     Skip,
 }
 
+/// What happens to the undated entries that directly follow a dated one.
+#[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum MissingDates {
+    DateAbove,
+    Skip,
+}
+
 /// What negative expenses are.
 #[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -69,6 +77,14 @@ pub enum SimilarEntriesAction {
 pub enum FeeStart {
     ThisMonth,
     NextMonth,
+}
+
+/// What a roster's rows of one cell are, where they seem to start sections.
+#[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum NameOnlyRows {
+    Headings,
+    Students,
 }
 
 /// What a negative value in a roster's balance column is. A positive value is the opposite.
@@ -127,6 +143,8 @@ pub struct ImportAnswers {
     #[schema(nullable = false)]
     pub date_order: Option<DateOrder>,
     #[schema(nullable = false)]
+    pub missing_dates: Option<MissingDates>,
+    #[schema(nullable = false)]
     pub decimal_separator: Option<DecimalSeparator>,
     /// Applies to a file with one amount column and no type column.
     #[schema(nullable = false)]
@@ -150,6 +168,8 @@ pub struct ImportAnswers {
     pub included_row_numbers: Option<Vec<u32>>,
     #[schema(nullable = false)]
     pub fee_start: Option<FeeStart>,
+    #[schema(nullable = false)]
+    pub name_only_rows: Option<NameOnlyRows>,
     #[schema(nullable = false)]
     pub negative_balances: Option<NegativeBalances>,
     #[schema(nullable = false)]
@@ -196,6 +216,7 @@ impl ImportAnswers {
             header_row_number: new.header_row_number.or(self.header_row_number),
             columns: self.columns,
             date_order: new.date_order.or(self.date_order),
+            missing_dates: new.missing_dates.or(self.missing_dates),
             decimal_separator: new.decimal_separator.or(self.decimal_separator),
             direction: new.direction.or(self.direction),
             direction_codes: self.direction_codes,
@@ -208,6 +229,7 @@ impl ImportAnswers {
             payment_methods: merge_choices(self.payment_methods, new.payment_methods),
             included_row_numbers: new.included_row_numbers.or(self.included_row_numbers),
             fee_start: new.fee_start.or(self.fee_start),
+            name_only_rows: new.name_only_rows.or(self.name_only_rows),
             negative_balances: new.negative_balances.or(self.negative_balances),
             repeated_names: new.repeated_names.or(self.repeated_names),
         }
@@ -224,6 +246,7 @@ impl ImportAnswers {
         self.columns.insert(field, index);
         if field == ImportField::Date {
             self.date_order = None;
+            self.missing_dates = None;
         } else if field.is_amount() {
             self.decimal_separator = None;
             self.direction = None;

@@ -16,6 +16,7 @@ use super::skipped_rows::format_excerpt;
 pub enum QuestionCode {
     MissingColumn,
     DateOrder,
+    MissingDates,
     DecimalSeparator,
     Direction,
     DirectionCode,
@@ -23,6 +24,7 @@ pub enum QuestionCode {
     TooManyNames,
     SimilarEntries,
     DefaultPaymentMethodId,
+    NameOnlyRows,
     NegativeBalances,
     RepeatedNames,
     FeeStart,

@@ -31,6 +31,11 @@ export function describeQuestion(
       };
     case 'date_order':
       return {title: t('importQuestions.dateOrder', {text})};
+    case 'missing_dates':
+      return {
+        title: t('importQuestions.missingDates', {count, locale}),
+        hint: example,
+      };
     case 'decimal_separator':
       return {title: t('importQuestions.decimalSeparator', {text})};
     case 'direction':
@@ -53,6 +58,11 @@ export function describeQuestion(
       return {
         title: t('importQuestions.paymentMethod', {count}),
         hint: t('importQuestions.paymentMethodHint', {count, locale}),
+      };
+    case 'name_only_rows':
+      return {
+        title: t('importQuestions.nameOnlyRows'),
+        hint: t('importQuestions.nameOnlyRowsHint', {count, locale, example}),
       };
     case 'negative_balances':
       return {title: t('importQuestions.negativeBalances'), hint: example};

@@ -15,7 +15,7 @@ async function openSettingsRow(title: string, server = createTestServer()) {
   const otherAdmin = server.addTestUser('Dana Lee', 'admin');
   const patchAsOtherAdmin = (path: string, changes: object) =>
     server.requestAs(otherAdmin, 'PATCH', path, changes);
-  return {server, network: platform.network, patchAsOtherAdmin};
+  return {server, network: platform.network, otherAdmin, patchAsOtherAdmin};
 }
 
 async function openEventsCategory() {
@@ -30,6 +30,16 @@ async function openEventsCategory() {
     renameAsOtherAdmin: (name: string) =>
       patchAsOtherAdmin(`/categories/${id}`, {name}),
   };
+}
+
+async function openStaleOrderForm() {
+  const {server, otherAdmin} = await openSettingsRow('Payment methods');
+  fireEvent.press(await screen.findByText('Reorder'));
+  await screen.findByText('Save order');
+  server.requestAs(otherAdmin, 'PUT', '/payment-methods/order', {
+    payment_method_ids: server.state.paymentMethods.map(({id}) => id).reverse(),
+  });
+  return {getFirstMethodName: () => server.state.paymentMethods[0]?.name};
 }
 
 test("saving the School form keeps another admin's rename", async () => {
@@ -127,6 +137,25 @@ test('an admin reorders the payment methods', async () => {
     'Bank transfer',
     'Mobile payment',
   ]);
+});
+
+test("a stale order does not replace another admin's", async () => {
+  const {getFirstMethodName} = await openStaleOrderForm();
+
+  await pressControl('Move Card up');
+  await pressControl('Save order');
+
+  await screen.findByText('Dana Lee has changed the order');
+  expect(getFirstMethodName()).toBe('Mobile payment');
+});
+
+test("saving an unchanged order keeps another admin's", async () => {
+  const {getFirstMethodName} = await openStaleOrderForm();
+
+  await pressControl('Save order');
+
+  await screen.findByText('Order saved');
+  expect(getFirstMethodName()).toBe('Mobile payment');
 });
 
 test('each failure to restore a category is shown until it is dismissed', async () => {

@@ -9,16 +9,18 @@ import type {
 const QUESTION_RANKS: Record<QuestionCode, number> = {
   missing_column: 0,
   date_order: 1,
-  decimal_separator: 2,
-  direction: 3,
-  direction_code: 4,
-  negative_expenses: 5,
-  too_many_names: 6,
-  similar_entries: 7,
-  default_payment_method_id: 8,
-  negative_balances: 9,
-  repeated_names: 10,
-  fee_start: 11,
+  missing_dates: 2,
+  decimal_separator: 3,
+  direction: 4,
+  direction_code: 5,
+  negative_expenses: 6,
+  too_many_names: 7,
+  similar_entries: 8,
+  default_payment_method_id: 9,
+  name_only_rows: 10,
+  negative_balances: 11,
+  repeated_names: 12,
+  fee_start: 13,
 };
 
 export function getQuestionKey(question: ImportQuestion): string {

@@ -41,6 +41,8 @@ export const conflicts = {
     replaced_by: '{{name}} has already corrected this entry as #{{value}}',
     icon: '{{name}} has changed the icon',
     color: '{{name}} has changed the colour',
+    category_ids: '{{name}} has changed the order',
+    payment_method_ids: '{{name}} has changed the order',
     school_name: '{{name}} has renamed the school to “{{value}}”',
     currency: '{{name}} has changed the currency to {{value}}',
     balances_start_date: '{{name}} has changed the start date of Balances',

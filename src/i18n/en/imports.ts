@@ -149,6 +149,7 @@ export const importQuestions = {
   tooManyNamesHint:
     'It has too many different values. Choose another column, or none.',
   dateOrder: 'Which day is {{text}}?',
+  missingDates: 'What about the {{count, number}} rows without a date?',
   decimalSeparator: 'How much is {{text}}?',
   direction: 'Are these amounts income or expenses?',
   directionCode: 'What does “{{code}}” mean?',
@@ -164,6 +165,9 @@ export const importQuestions = {
   paymentMethodHint_one: 'For the row that names no payment method.',
   paymentMethodHint_other:
     'For the {{count, number}} rows that name no payment method.',
+  nameOnlyRows: 'What are the rows with only a name?',
+  nameOnlyRowsHint_one: '{{example}}',
+  nameOnlyRowsHint_other: 'For {{count, number}} rows. {{example}}',
   negativeBalances: 'What does a minus on a balance mean?',
   repeatedNames: 'Is a repeated name one student?',
   repeatedNamesHint:
@@ -175,6 +179,7 @@ export const importQuestions = {
     day_first: 'Day first',
     month_first: 'Month first',
     year_first: 'Year first',
+    date_above: 'Use the date above',
     point: 'Decimal point',
     comma: 'Decimal comma',
     income: 'Income',
@@ -186,6 +191,8 @@ export const importQuestions = {
     import: 'Import as new entries',
     this_month: 'This month',
     next_month: 'Next month',
+    headings: 'Headings',
+    students: 'Students',
     owed: 'The student owes it',
     credit: 'The student has paid ahead',
     same_student: 'One student, several subjects',

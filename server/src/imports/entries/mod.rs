@@ -1,5 +1,6 @@
 //! Imports of entries.
 
+mod dates;
 mod direction;
 mod duplicates;
 mod names;

@@ -2,24 +2,21 @@
 
 use std::collections::BTreeMap;
 
-use chrono::{Days, NaiveDate};
+use chrono::NaiveDate;
 use itertools::Itertools;
 
-use crate::imports::answers::DateOrder;
+use super::dates::DateReader;
 use crate::imports::context::{AmountReader, Findings, ImportContext};
 use crate::imports::models::{ImportField, ImportKind};
-use crate::imports::questions::{Detection, ImportQuestion, QuestionCode, QuestionOption};
+use crate::imports::questions::{ImportQuestion, QuestionCode};
 use crate::imports::reading::currency::SchoolCurrency;
-use crate::imports::reading::dates::{detect_date_order, parse_date, parse_date_cell};
 use crate::imports::reading::header::count_column_names;
 use crate::imports::reading::sections::list_section_headings;
 use crate::imports::reading::sheet::Sheet;
 use crate::imports::reading::table::Row;
 use crate::imports::reading::total_rows::{is_total_label, mentions_total};
 use crate::imports::reading::vocabulary::is_approved_status;
-use crate::imports::reading::words::fold_words;
 use crate::imports::skipped_rows::{SkipCause, SkipReason};
-use crate::ledger::dates::EARLIEST_DATE;
 use crate::ledger::transactions::models::TransactionType;
 use crate::ledger::transactions::validation::{MAX_TEXT_LENGTH, parse_free_text};
 
@@ -51,10 +48,10 @@ pub fn parse_rows<'a>(context: &'a ImportContext, findings: &mut Findings) -> Ve
     }
     let section_headings = list_section_headings(&context.sheet);
     let rows = select_rows(context, &section_headings, findings);
-    let date_order = decide_date_order(context, &rows, findings);
+    let date_reader = DateReader::new(context, &rows, findings);
     let amount_reader = AmountReader::new(context, &rows, findings);
     let parse_row = |row: Row<'a>| {
-        let date = read_date(context, row, date_order)?;
+        let date = date_reader.read_date(row)?;
         let (amount_minor, column_type) = read_amount(&amount_reader, row)?;
         let description = context.sheet.get_text(row, ImportField::Description);
         parse_free_text("description", Some(description))
@@ -120,7 +117,7 @@ fn select_rows<'a>(
         let cause = if !has_date_digits(sheet, row)
             && count_column_names(row, ImportKind::Transactions) >= 2
         {
-            is_in_second_table = !rows.is_empty() && !repeats_header(sheet, row);
+            is_in_second_table = !rows.is_empty() && !sheet.repeats_header(row);
             SkipReason::Heading.into()
         } else if section_headings.contains_key(&row.index) {
             SkipReason::Heading.into()
@@ -149,13 +146,6 @@ fn has_date_digits(sheet: &Sheet, row: Row) -> bool {
         .contains(char::is_numeric)
 }
 
-fn repeats_header(sheet: &Sheet, row: Row) -> bool {
-    let mut fields = sheet.columns.keys();
-    fields.all(|&field| {
-        fold_words(sheet.get_text(row, field)) == fold_words(sheet.get_column_name(field))
-    })
-}
-
 fn is_total_row(sheet: &Sheet, row: Row) -> bool {
     if !has_date_digits(sheet, row) {
         return row.list_texts().any(mentions_total);
@@ -170,50 +160,6 @@ fn is_total_row(sheet: &Sheet, row: Row) -> bool {
     ]
     .map(|field| sheet.get_text(row, field));
     row.list_texts().take(1).chain(labels).any(is_total_label)
-}
-
-fn decide_date_order(context: &ImportContext, rows: &[Row], findings: &mut Findings) -> DateOrder {
-    let answer = context.answers.date_order;
-    let (example_rows, texts): (Vec<Row>, Vec<&str>) = rows
-        .iter()
-        .map(|&row| (row, context.sheet.get_text(row, ImportField::Date)))
-        .unique_by(|&(_, text)| text)
-        .unzip();
-    let example_index = match detect_date_order(&texts) {
-        Detection::Settled(order) => return answer.unwrap_or(order),
-        Detection::Open { example_index } => example_index,
-    };
-    let text = texts[example_index];
-    let year_first = parse_date(text, DateOrder::YearFirst).map(|_| DateOrder::YearFirst);
-    let options = [DateOrder::DayFirst, DateOrder::MonthFirst]
-        .into_iter()
-        .chain(year_first)
-        .map(|order| QuestionOption {
-            date: parse_date(text, order),
-            ..QuestionOption::new(order)
-        });
-    let question = ImportQuestion::new(QuestionCode::DateOrder, answer);
-    findings.questions.push(
-        question
-            .with_example(example_rows[example_index], text)
-            .with_options(options),
-    );
-    answer.unwrap_or(DateOrder::DayFirst)
-}
-
-fn read_date(context: &ImportContext, row: Row, order: DateOrder) -> Result<NaiveDate, SkipCause> {
-    let text = context.sheet.get_text(row, ImportField::Date);
-    let reason = match parse_date_cell(text, order, context.sheet.file.table.format) {
-        None if text.is_empty() => return Err(SkipReason::MissingDate.into()),
-        None => SkipReason::InvalidDate,
-        Some(date) if date < EARLIEST_DATE => SkipReason::DateTooEarly,
-        Some(date) if date > context.today + Days::new(1) => SkipReason::DateInFuture,
-        Some(date) if context.settings.check_period_is_open(date).is_err() => {
-            SkipReason::PeriodClosed
-        }
-        Some(date) => return Ok(date),
-    };
-    Err(reason.with_field(ImportField::Date))
 }
 
 fn read_amount(

@@ -7,6 +7,7 @@ use super::columns::{Column, ColumnMap, apply_choices, list_columns};
 use super::file::FileContent;
 use super::header::find_header;
 use super::table::{Cell, MAX_ROW_COUNT, Row, TableFormat};
+use super::words::fold_words;
 use crate::imports::answers::ImportAnswers;
 use crate::imports::file_error::FileError;
 use crate::imports::models::{ImportField, ImportKind};
@@ -101,6 +102,12 @@ impl Sheet {
     pub fn get_column_name(&self, field: ImportField) -> &str {
         self.get_header()
             .map_or("", |header| self.get_text(header, field))
+    }
+
+    pub fn repeats_header(&self, row: Row) -> bool {
+        self.columns.keys().all(|&field| {
+            fold_words(self.get_text(row, field)) == fold_words(self.get_column_name(field))
+        })
     }
 
     /// Whether Ledgerline wrote the file, so that every row is an entry and every name is exact.

@@ -1,5 +1,6 @@
 //! Imports of students.
 
+mod headings;
 mod queries;
 mod rows;
 mod students;

@@ -1,5 +1,6 @@
 //! Reads each row's student, or the reason to skip it.
 
+use super::headings::decide_headings;
 use crate::imports::answers::NegativeBalances;
 use crate::imports::context::{AmountReader, Findings, ImportContext};
 use crate::imports::models::ImportField::{self, *};
@@ -14,7 +15,7 @@ use crate::imports::skipped_rows::{SkipCause, SkipReason, format_excerpt};
 use crate::ledger::students::creation::{parse_student_name, parse_student_note};
 use crate::ledger::students::enrollments::validation::parse_subject;
 
-const NAME_FIELDS: [ImportField; 3] = [Name, FirstName, LastName];
+pub const NAME_FIELDS: [ImportField; 3] = [Name, FirstName, LastName];
 /// Words in the name of a column whose positive values are debts.
 const DEBT_WORDS: Terms = Terms("owe|owed|owes|owing|due|overdue|outstanding|arrears|debt|unpaid");
 
@@ -27,13 +28,16 @@ pub fn parse_students(context: &ImportContext, findings: &mut Findings) -> Vec<I
         ));
         return Vec::new();
     }
+    let heading_indexes = decide_headings(context, findings);
     let (rows, names): (Vec<Row>, Vec<String>) = sheet
         .list_data_rows()
         .filter_map(|row| {
-            Some((
-                row,
-                findings.accept_or_skip(row.index, read_name(context, row))?,
-            ))
+            let name = if heading_indexes.contains(&row.index) {
+                Err(SkipReason::Heading.into())
+            } else {
+                read_name(context, row)
+            };
+            Some((row, findings.accept_or_skip(row.index, name)?))
         })
         .unzip();
     let amount_reader = AmountReader::new(context, &rows, findings);

@@ -103,4 +103,7 @@ pub struct UpdateCategoryRequest {
 pub struct ReorderCategoriesRequest {
     /// Categories of one type, in their new order. That type's other categories follow them.
     pub category_ids: Vec<Uuid>,
+    /// The same ids, in the order that the client read.
+    #[schema(nullable = false)]
+    pub expected_category_ids: Option<Vec<Uuid>>,
 }

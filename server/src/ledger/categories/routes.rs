@@ -13,7 +13,7 @@ use crate::extract::{Json, Path};
 use crate::idempotency::{IdempotencyKey, KeyUse};
 use crate::identity::{AdminUser, CurrentUser};
 use crate::ledger::names::{map_name_conflict, parse_record_name};
-use crate::ledger::ordering::{parse_order, save_order};
+use crate::ledger::ordering::{OrderChange, apply_order_change};
 use crate::live::{self, Change};
 use crate::stale_state::RecordEdit;
 use crate::state::AppState;
@@ -167,18 +167,29 @@ async fn reorder_categories(
 ) -> ApiResult<Json<Vec<Category>>> {
     let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
-        apply_order(&mut db_transaction, &request.category_ids).await?;
+        apply_order(&mut db_transaction, &admin, request).await?;
     }
     let categories = queries::list_categories(&mut *db_transaction).await?;
     db_transaction.commit().await?;
     Ok(Json(categories))
 }
 
-async fn apply_order(connection: &mut PgConnection, requested_ids: &[Uuid]) -> ApiResult<()> {
+async fn apply_order(
+    connection: &mut PgConnection,
+    admin: &CurrentUser,
+    request: ReorderCategoriesRequest,
+) -> ApiResult<()> {
     queries::lock_categories(connection).await?;
-    let current_ids = queries::list_ids_of_same_type(connection, requested_ids.first()).await?;
-    let ids = parse_order("category_ids", requested_ids, current_ids.into_iter())?;
-    save_order(connection, "categories", &ids).await?;
+    let current_ids =
+        queries::list_ids_of_same_type(connection, request.category_ids.first()).await?;
+    let change = OrderChange {
+        table: "categories",
+        field: "category_ids",
+        current_ids,
+        requested_ids: request.category_ids,
+        expected_ids: request.expected_category_ids,
+    };
+    apply_order_change(connection, admin.id, change).await?;
     live::notify(connection, Change::Categories).await?;
     Ok(())
 }

@@ -63,4 +63,7 @@ pub struct UpdatePaymentMethodRequest {
 pub struct ReorderPaymentMethodsRequest {
     /// Payment methods in their new order. The others follow them.
     pub payment_method_ids: Vec<Uuid>,
+    /// The same ids, in the order that the client read.
+    #[schema(nullable = false)]
+    pub expected_payment_method_ids: Option<Vec<Uuid>>,
 }

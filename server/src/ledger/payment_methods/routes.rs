@@ -17,7 +17,7 @@ use crate::ledger::balances::accounts::queries::{
     find_account_record, load_unarchived_account, lock_money_accounts,
 };
 use crate::ledger::names::{map_name_conflict, parse_record_name};
-use crate::ledger::ordering::{parse_order, save_order};
+use crate::ledger::ordering::{OrderChange, apply_order_change};
 use crate::live::{self, Change};
 use crate::stale_state::RecordEdit;
 use crate::state::AppState;
@@ -200,19 +200,29 @@ async fn reorder_payment_methods(
 ) -> ApiResult<Json<Vec<PaymentMethod>>> {
     let mut db_transaction = state.get_pool().begin().await?;
     if idempotency_key.claim(&mut db_transaction, admin.id).await? == KeyUse::First {
-        apply_order(&mut db_transaction, &request.payment_method_ids).await?;
+        apply_order(&mut db_transaction, &admin, request).await?;
     }
     let payment_methods = queries::list_payment_methods(&mut *db_transaction).await?;
     db_transaction.commit().await?;
     Ok(Json(payment_methods))
 }
 
-async fn apply_order(connection: &mut PgConnection, requested_ids: &[Uuid]) -> ApiResult<()> {
+async fn apply_order(
+    connection: &mut PgConnection,
+    admin: &CurrentUser,
+    request: ReorderPaymentMethodsRequest,
+) -> ApiResult<()> {
     queries::lock_payment_methods(connection).await?;
     let payment_methods = queries::list_payment_methods(&mut *connection).await?;
-    let current_ids = payment_methods.iter().map(|method| method.id);
-    let ids = parse_order("payment_method_ids", requested_ids, current_ids)?;
-    save_order(connection, "payment_methods", &ids).await?;
+    let current_ids = payment_methods.iter().map(|method| method.id).collect();
+    let change = OrderChange {
+        table: "payment_methods",
+        field: "payment_method_ids",
+        current_ids,
+        requested_ids: request.payment_method_ids,
+        expected_ids: request.expected_payment_method_ids,
+    };
+    apply_order_change(connection, admin.id, change).await?;
     live::notify(connection, Change::PaymentMethods).await?;
     Ok(())
 }

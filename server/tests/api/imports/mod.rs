@@ -1,11 +1,13 @@
 mod commit;
 mod duplicates;
 pub mod fixtures;
+mod missing_dates;
 mod names;
 mod questions;
 mod reading;
 mod rejections;
 mod roster;
+mod roster_headings;
 mod round_trip;
 mod undo;
 mod workbooks;

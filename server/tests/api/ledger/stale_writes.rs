@@ -114,3 +114,40 @@ async fn changes_to_different_fields_both_apply(pool: PgPool) {
 
     assert_fields(&response.json(), json!({"name": "Lease", "color": "teal"}));
 }
+
+#[sqlx::test]
+async fn a_stale_order_conflicts(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let other_admin = school.app.create_user("Dana Lee", Role::Admin).await;
+    let category_ids = ["Rent", "Salary", "Marketing"].map(|name| school.get_category_id(name));
+    let method_ids =
+        ["Cash", "Card", "Bank transfer"].map(|name| school.get_payment_method_id(name));
+
+    for (path, field, [first, second, third]) in [
+        ("/categories/order", "category_ids", category_ids),
+        ("/payment-methods/order", "payment_method_ids", method_ids),
+    ] {
+        let earlier = json!({field: [second, first, third]});
+        other_admin.put(path, earlier).await.assert_success();
+        let request = json!({
+            field: [third, first, second],
+            format!("expected_{field}"): [first, second, third],
+        });
+
+        let response = school.admin.put(path, request).await;
+
+        assert_conflict(&response, field, json!([second, first, third]));
+    }
+}
+
+#[sqlx::test]
+async fn an_order_does_not_conflict_with_the_ids_that_it_omits(pool: PgPool) {
+    let school = TestSchool::new(pool).await;
+    let [rent, repairs] = ["Rent", "Repairs"].map(|name| school.get_category_id(name));
+    let request =
+        json!({"category_ids": [repairs, rent], "expected_category_ids": [rent, repairs]});
+
+    let response = school.admin.put("/categories/order", request).await;
+
+    response.assert_success();
+}
