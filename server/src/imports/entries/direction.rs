@@ -11,7 +11,7 @@ use crate::imports::questions::{ImportQuestion, QuestionCode, QuestionOption};
 use crate::imports::reading::vocabulary::{
     EXPENSE_HEADINGS, list_named_types, parse_direction_code,
 };
-use crate::imports::reading::words::{fold_words, truncate_line};
+use crate::imports::reading::words::{fold_words, normalize_width, truncate_line};
 use crate::imports::skipped_rows::{SkipCause, SkipReason, format_row};
 use crate::ledger::names::MAX_NAME_LENGTH;
 use crate::ledger::transactions::models::TransactionType::{self, Expense, Income};
@@ -91,7 +91,8 @@ fn read_stated_type(
 }
 
 fn read_code(row: &ParsedRow) -> String {
-    truncate_line(&row.direction_code.to_uppercase(), MAX_NAME_LENGTH)
+    let code = normalize_width(row.direction_code).to_uppercase();
+    truncate_line(&code, MAX_NAME_LENGTH)
 }
 
 fn resolve_code(context: &ImportContext, code: &str) -> Result<TransactionType, SkipReason> {

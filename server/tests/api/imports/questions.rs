@@ -87,6 +87,16 @@ async fn asks_for_each_unknown_direction_code(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn composed_and_decomposed_accents_are_one_direction_code(pool: PgPool) {
+    let school = create_school(pool).await;
+    let content = "Date,Amount,Type\n2026-11-17,1,Re\u{e7}u\n2026-11-18,2,Rec\u{327}u";
+
+    let preview = upload_entries(&school, content).await;
+
+    assert_eq!(list_question_codes(&preview), ["direction_code"]);
+}
+
+#[sqlx::test]
 async fn a_direction_code_can_be_skipped(pool: PgPool) {
     let school = create_school(pool).await;
     let preview = upload_entries(
