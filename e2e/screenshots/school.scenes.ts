@@ -1,5 +1,7 @@
 import {DEMO_USERS} from '../../dev/demo/users';
 import {runQuery} from '../../dev/support/database';
+import {UserClient} from '../../dev/support/userClient';
+import type {PaymentMethod} from '../../src/types/api.generated';
 import {getButton, getScreenText} from '../pages/app';
 import {
   getPickerField,
@@ -92,4 +94,20 @@ test('payment methods', async ({page}) => {
   await goBack(page);
   await getButton(page, 'Edit Card').click();
   await captureScreen(page, 'payment-methods/edit');
+});
+
+test('an order that was changed meanwhile', async ({page, server}) => {
+  await openSettingsRow(page, 'Payment methods');
+  await getButton(page, 'Reorder').click();
+  await getButton(page, 'Move Card up').click();
+  const otherPhone = await UserClient.signIn(server.url, DEMO_USERS.elena);
+  const methods = await otherPhone.get<PaymentMethod[]>('/payment-methods');
+  await otherPhone.sendRequest('PUT', '/payment-methods/order', {
+    body: {payment_method_ids: methods.map(({id}) => id).reverse()},
+  });
+
+  await getButton(page, 'Save order').click();
+
+  await expect(getScreenText(page, /has changed the order$/)).toBeVisible();
+  await captureScreen(page, 'payment-methods/reorder-conflict');
 });
