@@ -35,6 +35,14 @@ async function scrollThroughFees(page: Page): Promise<string[][]> {
   return snapshots;
 }
 
+/** FlashList mounts rows ahead in proportion to the velocity, which it resets after 100 ms at rest. */
+function waitForScrollRest(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => setTimeout(resolve, 250));
+  });
+}
+
 /** Serves "Fee `count`" down to "Fee 1" as copies of `template`, which is faster than creating them. */
 async function stubFeePages(page: Page, template: Transaction, count: number) {
   const rows = Array.from({length: count}, (_, index) => ({
@@ -121,6 +129,7 @@ test('scrolling 2,000 rows keeps fewer than 60 mounted', async ({
 
   while (await getListRow(page, 'Fee 1').isHidden()) {
     await scrollToListEnd(getTransactionList(page));
+    await waitForScrollRest(page);
     mountedCounts.push(await getListRows(page).count());
   }
 
