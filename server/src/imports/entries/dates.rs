@@ -5,9 +5,10 @@ use std::collections::BTreeMap;
 use chrono::{Days, NaiveDate};
 use itertools::Itertools;
 
+use super::rows::AMOUNT_FIELDS;
 use crate::imports::answers::{DateOrder, MissingDates};
 use crate::imports::context::{Findings, ImportContext};
-use crate::imports::models::ImportField::{self, *};
+use crate::imports::models::ImportField::{Category, Date, Description, Payee, Student};
 use crate::imports::questions::{Detection, ImportQuestion, QuestionCode, QuestionOption};
 use crate::imports::reading::dates::{detect_date_order, parse_date, parse_date_cell};
 use crate::imports::reading::sheet::Sheet;
@@ -142,10 +143,7 @@ fn list_dates_above<'a>(sheet: &Sheet, rows: &[Row<'a>]) -> BTreeMap<usize, &'a 
 
 /// An amount without any text may be a day's total.
 fn is_undated_entry(sheet: &Sheet, row: Row) -> bool {
-    let has_value = |field: ImportField| !sheet.get_text(row, field).is_empty();
-    !has_value(Date)
-        && [Amount, Income, Expense].into_iter().any(has_value)
-        && [Description, Category, Payee, Student]
-            .into_iter()
-            .any(has_value)
+    !sheet.has_value(row, Date)
+        && sheet.has_any_value(row, &AMOUNT_FIELDS)
+        && sheet.has_any_value(row, &[Description, Category, Payee, Student])
 }

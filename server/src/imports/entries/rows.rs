@@ -20,7 +20,7 @@ use crate::imports::skipped_rows::{SkipCause, SkipReason};
 use crate::ledger::transactions::models::TransactionType;
 use crate::ledger::transactions::validation::{MAX_TEXT_LENGTH, parse_free_text};
 
-const AMOUNT_FIELDS: [ImportField; 3] = [
+pub const AMOUNT_FIELDS: [ImportField; 3] = [
     ImportField::Amount,
     ImportField::Income,
     ImportField::Expense,

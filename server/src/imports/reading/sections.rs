@@ -16,10 +16,9 @@ pub fn list_section_headings(sheet: &Sheet) -> BTreeMap<usize, &str> {
     if sheet.has_field(Type) {
         return BTreeMap::new();
     }
-    let has_value = |row, field| !sheet.get_text(row, field).is_empty();
     let entry_indexes = sheet
         .list_data_rows()
-        .filter(|&row| has_value(row, Amount) && has_value(row, Date))
+        .filter(|&row| sheet.has_value(row, Amount) && sheet.has_value(row, Date))
         .map(|row| row.index);
     let (first_index, last_index) = entry_indexes.minmax().into_option().unwrap_or_default();
     let rows = sheet.file.table.list_rows();

@@ -99,6 +99,14 @@ impl Sheet {
         self.get_cell(row, field).text
     }
 
+    pub fn has_value(&self, row: Row, field: ImportField) -> bool {
+        !self.get_text(row, field).is_empty()
+    }
+
+    pub fn has_any_value(&self, row: Row, fields: &[ImportField]) -> bool {
+        fields.iter().any(|&field| self.has_value(row, field))
+    }
+
     pub fn get_column_name(&self, field: ImportField) -> &str {
         self.get_header()
             .map_or("", |header| self.get_text(header, field))

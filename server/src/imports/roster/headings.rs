@@ -48,6 +48,5 @@ fn list_heading_candidates(sheet: &Sheet) -> Vec<Row<'_>> {
 }
 
 fn is_name_only(sheet: &Sheet, row: Row) -> bool {
-    let has_value = |field| !sheet.get_text(row, field).is_empty();
-    row.list_cells().len() == 1 && NAME_FIELDS.into_iter().any(has_value)
+    row.list_cells().len() == 1 && sheet.has_any_value(row, &NAME_FIELDS)
 }

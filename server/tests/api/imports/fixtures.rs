@@ -26,6 +26,10 @@ pub async fn upload_entries(school: &TestSchool, content: impl AsRef<[u8]>) -> V
     post_file(school, "transactions", content).await.json()
 }
 
+pub async fn upload_roster(school: &TestSchool, content: impl AsRef<[u8]>) -> Value {
+    post_file(school, "students", content).await.json()
+}
+
 pub fn get_import_path(import: &Value, suffix: &str) -> String {
     format!("/imports/{}{suffix}", import["id"].as_str().unwrap())
 }

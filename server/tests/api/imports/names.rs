@@ -134,9 +134,7 @@ async fn asks_for_another_column_instead_of_creating_over_500_names(pool: PgPool
 #[sqlx::test]
 async fn a_student_joins_the_description_and_gets_no_credit(pool: PgPool) {
     let school = create_school(pool).await;
-    let roster = post_file(&school, "students", "Name\nMia Chen")
-        .await
-        .json();
+    let roster = upload_roster(&school, "Name\nMia Chen").await;
     post_commit(&school, &roster).await.assert_success();
 
     import_entries(

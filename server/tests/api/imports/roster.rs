@@ -9,7 +9,7 @@ const OWED_FILE: &str = "Name,Fee,Owed\nAna,120,60\nBen,120,\nCy,120,-30\nTotal,
 const TWO_SUBJECT_FILE: &str = "Name,Subject,Fee,Owed,Note\nKim Park,Piano,120,60,Grade 3\nLeo,Piano,120,0,\nKIM PARK,Violin,80,10,Rental";
 
 async fn import_with_answers(school: &TestSchool, content: &str, answers: Value) -> Value {
-    let preview = post_file(school, "students", content).await.json();
+    let preview = upload_roster(school, content).await;
     let preview = send_answers(school, &preview, answers).await;
     post_commit(school, &preview).await.json()
 }
@@ -64,7 +64,7 @@ async fn counts_students_with_one_name(pool: PgPool) {
 async fn asks_when_fees_start(pool: PgPool) {
     let school = create_school(pool).await;
 
-    let preview = post_file(&school, "students", OWED_FILE).await.json();
+    let preview = upload_roster(&school, OWED_FILE).await;
 
     assert_eq!(list_question_codes(&preview), ["fee_start"]);
     assert_fields(
@@ -167,7 +167,7 @@ async fn asks_about_a_repeated_name_only_if_its_subjects_differ(pool: PgPool) {
         ("Name,Subject\nKim,Piano\nKim,PIANO", vec![]),
         ("Name,Subject\nKim,Piano\nKim,", vec![]),
     ] {
-        let preview = post_file(&school, "students", file).await.json();
+        let preview = upload_roster(&school, file).await;
 
         assert_eq!(list_question_codes(&preview), expected_codes, "{file}");
     }
@@ -214,7 +214,7 @@ async fn skips_a_student_whose_merged_note_is_too_long(pool: PgPool) {
     let school = create_school(pool).await;
     let note = "n".repeat(300);
     let file = format!("Name,Subject,Note\nKim,Piano,{note}a\nKim,Violin,{note}b");
-    let preview = post_file(&school, "students", file).await.json();
+    let preview = upload_roster(&school, file).await;
 
     let preview = send_answers(&school, &preview, json!({"repeated_names": "same_student"})).await;
 
@@ -233,7 +233,7 @@ async fn asks_about_negative_balances_unless_the_column_names_a_debt(pool: PgPoo
         ("Name,Balance\nAna,60", vec![]),
         ("Name,Balance due\nAna,-60", vec![]),
     ] {
-        let preview = post_file(&school, "students", file).await.json();
+        let preview = upload_roster(&school, file).await;
 
         assert_eq!(list_question_codes(&preview), expected_codes, "{file}");
     }

@@ -1,16 +1,12 @@
 //! Rosters whose students are grouped under headings.
 
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
 
 use super::fixtures::*;
-use crate::ledger::fixtures::{TestSchool, assert_fields};
+use crate::ledger::fixtures::assert_fields;
 
 const GROUPED_FILE: &str = "Name,Teacher\nPiano,\nAna,Maya\nBen,Maya\nViolin,\nCy,Omar";
-
-async fn upload_roster(school: &TestSchool, content: &str) -> Value {
-    post_file(school, "students", content).await.json()
-}
 
 #[sqlx::test]
 async fn asks_about_rows_that_start_sections(pool: PgPool) {
