@@ -66,7 +66,11 @@ export function listFilteredTransactions(context: UserContext): Transaction[] {
       row => context.user.role === 'admin' || !isDeletedByCreator(context, row),
     )
     .filter(row => matchesFilters(row, filter, context.state))
-    .sort((a, b) => b.date.localeCompare(a.date) || b.number - a.number);
+    .sort(compareLatestFirst);
+}
+
+function compareLatestFirst(left: Transaction, right: Transaction): number {
+  return right.date.localeCompare(left.date) || right.number - left.number;
 }
 
 function listTransactions(context: UserContext): TransactionPage {
@@ -83,7 +87,7 @@ function listTemplates({state, user}: UserContext): TransactionTemplate[] {
       !findById(state.paymentMethods, row.payment_method_id).archived,
   );
   const templatesByKey = new Map<string, TransactionTemplate>();
-  for (const row of reusableRows.reverse()) {
+  for (const row of reusableRows.sort(compareLatestFirst)) {
     const {type, amount_minor, category_id, payment_method_id, description} =
       row;
     const fields = {
